@@ -1,0 +1,58 @@
+// The sky model. `time` is { jdUt, jdTt }, `observer` is { lat, lon, elevationM }, years are
+// astronomical, and angles are in degrees. docs/accuracy.md gives the method and its limits.
+export {
+  DEG_TO_RAD,
+  RAD_TO_DEG,
+  clampValue,
+  computeModulo,
+  interpolateLinear,
+  normalizeDegrees,
+  normalizeSignedDegrees,
+} from './angles';
+export {
+  DAYS_PER_JULIAN_YEAR,
+  GREGORIAN_START_JD,
+  J2000_JD,
+  SECONDS_PER_DAY,
+  convertEpochYearToJulianDay,
+  convertJulianDayToEpochYear,
+  convertJulianDayToUnixMs,
+  convertToCalendarDate,
+  convertToJulianDay,
+  convertUnixMsToJulianDay,
+  getDaysInMonth,
+} from './calendar';
+export {
+  computeDeltaT,
+  computeDeltaTUncertainty,
+  createAstronomicalTime,
+  createAstronomicalTimeFromTt,
+} from './deltaT';
+export { computeSiderealTime, computeSkyMatrix } from './earthRotation';
+export { findRoot } from './findRoot';
+export { computeObliquity, computePrecessionMatrix } from './precession';
+export { applyRefraction, computeRefraction, removeRefraction } from './refraction';
+export {
+  computeStarDirection,
+  computeStarHorizontalPosition,
+  computeStarMotion,
+  computeStarPosition,
+} from './stars';
+export {
+  addScaledVector,
+  addVectors,
+  computeCrossProduct,
+  computeDotProduct,
+  computeSeparationDeg,
+  computeVectorLength,
+  convertEquatorialToVector,
+  convertHorizontalToVector,
+  convertVectorToEquatorial,
+  convertVectorToHorizontal,
+  multiplyMatrices,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  transformVector,
+  transposeMatrix,
+} from './vectors';
