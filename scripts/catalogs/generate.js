@@ -1,0 +1,12 @@
+// Regenerates the sky catalogues and textures. Run download-sources.sh first.
+const { buildConstellations } = require('./constellations');
+const { buildDeepSkyObjects } = require('./deepSkyObjects');
+const { writeJson } = require('./files');
+const { buildStars, packStars } = require('./stars');
+const { writeTextures } = require('./textures');
+
+const stars = buildStars();
+writeJson('src/content/generated/stars.json', packStars(stars));
+writeJson('src/content/generated/constellations.json', buildConstellations(stars));
+writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
+writeTextures();
