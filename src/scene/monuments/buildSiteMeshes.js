@@ -1,0 +1,83 @@
+import { expandLayout, SITE_FRAME } from '../../content/monuments/expandLayout';
+import { createHeightFunction } from '../../content/monuments/terrain';
+import { resolveMaterial } from './materials';
+import { createMeshBuilder } from './meshBuilder';
+import {
+  addBox,
+  addColumn,
+  addHouse,
+  addLotusTower,
+  addStairs,
+  addSteppedPyramid,
+} from './shapes/buildings';
+import { addBank, addPatch, addPrism, addSweep } from './shapes/earthworks';
+import { addEllipsoid, addLoft, addMound, addMountain, addStone, addTree } from './shapes/natural';
+import { createRoundRings } from './shapes/rings';
+import { addWall } from './shapes/walls';
+
+const SHAPE_BUILDERS = {
+  bank: addBank,
+  box: addBox,
+  column: addColumn,
+  ellipsoid: addEllipsoid,
+  house: addHouse,
+  loft: addLoft,
+  lotusTower: addLotusTower,
+  mound: addMound,
+  mountain: addMountain,
+  patch: addPatch,
+  prism: addPrism,
+  stairs: addStairs,
+  steppedPyramid: addSteppedPyramid,
+  stone: addStone,
+  sweep: addSweep,
+  tree: addTree,
+  wall: addWall,
+};
+
+const DEFAULT_GROUND_RADIUS_M = 2500;
+
+/** Adds a polar grid whose cells grow with the distance from the origin. */
+function addGround(builder, ground, { getHeightM, getMaterial }) {
+  const { radius = DEFAULT_GROUND_RADIUS_M, levels } = ground;
+  const [ringCount, pointCount] = levels ? [56, 80] : [4, 48];
+  const sections = Array.from({ length: ringCount }, (_, index) => {
+    const fraction = 1 - index / (ringCount - 1);
+    const diameter = 2 * radius * (0.08 * fraction + 0.42 * fraction ** 3 + 0.5 * fraction ** 12);
+    return [0, diameter, diameter];
+  });
+  const rings = createRoundRings(sections, pointCount);
+  rings.forEach((ring) => ring.forEach((point) => (point[2] = getHeightM(point[0], point[1]))));
+  builder.beginPart({ ...SITE_FRAME, seed: 0 }, getMaterial(ground.material));
+  builder.addLoft(rings, { isSmooth: true, hasCaps: false });
+}
+
+function createBuildContext(layout) {
+  const materials = {};
+  return {
+    getHeightM: createHeightFunction(layout.ground),
+    getMaterial: (name) => (materials[name] ??= resolveMaterial(layout, name)),
+  };
+}
+
+/**
+ * Returns the vertex arrays of the three meshes of `layout`: `ground`, `landscape` (natural parts,
+ * present in every era) and `monument`.
+ */
+export function buildSiteMeshes(layout) {
+  const context = createBuildContext(layout);
+  const [ground, landscape, monument] = Array.from({ length: 3 }, createMeshBuilder);
+  addGround(ground, layout.ground, context);
+  expandLayout(layout).forEach((part) => {
+    const addShape = SHAPE_BUILDERS[part.shape];
+    if (!addShape) throw new RangeError(`shape must name a known shape, got "${part.shape}"`);
+    const builder = part.isNatural ? landscape : monument;
+    builder.beginPart(part, context.getMaterial(part.material));
+    addShape(builder, part, context);
+  });
+  return {
+    ground: ground.buildArrays(),
+    landscape: landscape.buildArrays(),
+    monument: monument.buildArrays(),
+  };
+}

@@ -1,0 +1,148 @@
+import { interpolateLinear } from '../../../astronomy/angles';
+import { computeHash, computeSignedHash } from '../../../content/monuments/hash';
+import { computeArcPoint } from '../../../content/monuments/paths';
+import { computeFractalNoise, computeNoise } from '../noise';
+import { createRoundRings, createSphereProfile, scaleProfile } from './rings';
+
+// Indexed by `detail`. The lowest level is below the base, so stones meet sloping ground.
+const STONE_RESOLUTIONS = [
+  { pointCount: 8, levels: [-0.06, 0.7, 1] },
+  { pointCount: 8, levels: [-0.06, 0.3, 0.62, 0.9, 1] },
+  { pointCount: 16, levels: [-0.04, 0.07, 0.22, 0.38, 0.54, 0.7, 0.84, 0.95, 1] },
+];
+
+/** Moves each point of `rings` by smooth noise of up to `amplitude`, with features `wavelength`. */
+function displaceRings(rings, seed, amplitude, wavelength) {
+  const phase = 60 * computeHash(seed, 0);
+  rings.forEach((ring) =>
+    ring.forEach((point) => {
+      const u = phase + (point[0] + 0.8 * point[1]) / wavelength;
+      const v = (point[2] - 0.6 * point[1]) / wavelength;
+      point[0] += amplitude * computeNoise(u, v);
+      point[1] += amplitude * computeNoise(u + 13, v + 21);
+      point[2] += 0.6 * amplitude * computeNoise(u + 37, v + 43);
+    }),
+  );
+  return rings;
+}
+
+export function addStone(builder, part) {
+  const { size, seed, taper = 0.15, roughness = 0.5, squareness = 0.7, slant = 0 } = part;
+  const { pointCount, levels } = STONE_RESOLUTIONS[part.detail ?? 1];
+  const [width, depth, height] = size;
+  const profile = levels.map((level) => {
+    const shoulder = (1 - squareness) * 0.7 * Math.max(level, 0) ** 8;
+    return [level, (1 - taper * level) * (1 - shoulder)];
+  });
+  const rings = createRoundRings(scaleProfile(profile, size), pointCount, squareness);
+  const topSlope = (slant * Math.sign(computeSignedHash(seed, 1))) / width;
+  rings.forEach((ring) => ring.forEach((point) => (point[2] *= 1 + topSlope * point[0])));
+  const amplitude = 0.22 * roughness * Math.min(width, depth, height);
+  const wavelength = 0.45 * Math.cbrt(width * depth * height);
+  builder.addLoft(displaceRings(rings, seed, amplitude, wavelength), { isSmooth: true });
+}
+
+export function addMound(builder, { size: [width, depth, height], top = [0, 0] }) {
+  const SLOPE_RING_COUNT = 8;
+  const sections = Array.from({ length: SLOPE_RING_COUNT }, (_, index) => {
+    const fraction = index / (SLOPE_RING_COUNT - 1);
+    return [
+      height * Math.sin((fraction * Math.PI) / 2),
+      interpolateLinear(width, top[0], fraction),
+      interpolateLinear(depth, top[1], fraction),
+    ];
+  });
+  builder.addLoft(createRoundRings(sections, width > 20 ? 40 : 16), { isSmooth: true });
+}
+
+export function addMountain(builder, { size, seed, roughness = 0.5, sharpness = 0.5 }) {
+  const RING_COUNT = 20;
+  const [width, depth, height] = size;
+  const phase = 60 * computeHash(seed, 0);
+  const profile = Array.from({ length: RING_COUNT }, (_, index) => {
+    const radius = 1 - index / (RING_COUNT - 1);
+    const domeLevel = (1 + Math.cos(Math.PI * radius)) / 2;
+    return [interpolateLinear(domeLevel, (1 - radius) ** 1.3, sharpness), radius];
+  });
+  const rings = createRoundRings(scaleProfile(profile, size), 48);
+  rings.forEach((ring, ringIndex) => {
+    // The weight is zero at the base and the summit, which keeps the stated height exact.
+    const weight = 0.35 * roughness * height * Math.sin(Math.PI * profile[ringIndex][1]);
+    ring.forEach((point) => {
+      const noise = computeFractalNoise(phase + (6 * point[0]) / width, (6 * point[1]) / depth);
+      point[2] += weight * (0.4 - 2 * Math.abs(noise));
+    });
+  });
+  builder.addLoft(rings, { isSmooth: true, hasCaps: false });
+}
+
+const CROWN_PROFILE = createSphereProfile(4);
+// prettier-ignore
+const CONIFER_PROFILE = [[0.15, 1], [0.45, 0.45], [0.43, 0.72], [0.72, 0.22], [0.7, 0.42], [1, 0]];
+
+function addBroadleafCrown(builder, { size: [width, depth, height], seed, detail = 1 }) {
+  const lobeCount = [1, 4, 9][detail];
+  const lobeScale = [1, 0.62, 0.46][detail];
+  for (let index = 0; index < lobeCount; index += 1) {
+    const spread = index === 0 ? 0 : (1 - lobeScale) * (0.4 + 0.3 * computeHash(seed, index));
+    const [x, y] = computeArcPoint([width * spread, depth * spread], index * 137.5);
+    const lobeHeight = 0.85 * lobeScale * height;
+    const drop = index === 0 ? 0 : 0.25 + 0.5 * computeHash(seed + 1, index);
+    const lobeSize = [width * lobeScale, depth * lobeScale, lobeHeight];
+    const sections = scaleProfile(CROWN_PROFILE, lobeSize, (height - lobeHeight) * (1 - drop));
+    const rings = createRoundRings(
+      sections.map((section) => [...section, y, x]),
+      7,
+    );
+    displaceRings(rings, seed + index, 0.11 * lobeSize[0], 0.2 * lobeSize[0]);
+    builder.addLoft(rings, { isSmooth: true });
+  }
+}
+
+function addPalmCrown(builder, { size: [width, , height], seed }) {
+  const FROND_COUNT = 14;
+  for (let index = 0; index < FROND_COUNT; index += 1) {
+    const [x, y] = computeArcPoint(width / 2, index * 137.5);
+    const rise = interpolateLinear(-0.3, 1.5, index / FROND_COUNT) + 0.2 * computeHash(seed, index);
+    const reach = 1 - 0.25 * Math.abs(rise - 0.3);
+    // prettier-ignore
+    const rings = [[0, 0.02], [0.55, 0.13], [1, 0.01]].map(([along, halfWidth]) => {
+      const z = height + (width / 2) * (rise * along - 0.65 * along * along - 0.6);
+      return [-halfWidth, halfWidth].map((side) => [
+        x * along * reach + y * side,
+        y * along * reach - x * side,
+        z + 0.3 * width * side,
+      ]);
+    });
+    builder.addLoft(rings);
+  }
+}
+
+export function addTree(builder, part, { getMaterial }) {
+  const { size, style = 'broadleaf', detail = 1 } = part;
+  const [width, , height] = size;
+  const trunkWidth = 0.07 * width;
+  const trunkHeight = style === 'palm' ? height - 0.3 * width : 0.6 * height;
+  const trunkSections = [
+    [-1, trunkWidth, trunkWidth],
+    [trunkHeight, 0.6 * trunkWidth, 0.6 * trunkWidth],
+  ];
+  builder.beginPart(part, getMaterial('wood'));
+  builder.addLoft(createRoundRings(trunkSections, 3 + detail), { isSmooth: true, hasCaps: false });
+  builder.beginPart(part, getMaterial('foliage'));
+  if (style === 'palm') addPalmCrown(builder, part);
+  else if (style === 'broadleaf') addBroadleafCrown(builder, part);
+  else builder.addLoft(createRoundRings(scaleProfile(CONIFER_PROFILE, size), 6));
+}
+
+export function addLoft(builder, part) {
+  const { sections, sides = 12, squareness = 0, smooth = true, displacement, seed } = part;
+  const rings = createRoundRings(sections, sides, squareness);
+  if (displacement) displaceRings(rings, seed, ...displacement);
+  builder.addLoft(rings, { isSmooth: smooth });
+}
+
+export function addEllipsoid(builder, { size, sides = 8, squareness = 0 }) {
+  const sections = scaleProfile(createSphereProfile(Math.ceil(sides / 2) + 1), size, -size[2] / 2);
+  builder.addLoft(createRoundRings(sections, sides, squareness), { isSmooth: true });
+}

@@ -1,0 +1,107 @@
+import { clampValue, interpolateLinear, normalizeDegrees } from '../../../astronomy/angles';
+import { createPartPath } from '../../../content/monuments/paths';
+
+/**
+ * Returns { x, y, leftX, leftY, distance } for each vertex of a part's path. (leftX, leftY) is the
+ * mitred offset of one metre to the left of travel. A closed path repeats its first vertex.
+ */
+export function listPathStations(part) {
+  const { points, isClosed } = createPartPath(part);
+  const vertices = isClosed ? [...points, points[0]] : points;
+  const segments = vertices.slice(1).map(([x, y], index) => {
+    const [deltaX, deltaY] = [x - vertices[index][0], y - vertices[index][1]];
+    const length = Math.hypot(deltaX, deltaY);
+    return { length, leftX: -deltaY / length, leftY: deltaX / length };
+  });
+  const lastSegment = segments[segments.length - 1];
+  let distance = 0;
+  return vertices.map(([x, y], index) => {
+    const before = segments[index - 1] ?? (isClosed ? lastSegment : segments[0]);
+    const after = segments[index] ?? (isClosed ? segments[0] : lastSegment);
+    const mitre = 1 + before.leftX * after.leftX + before.leftY * after.leftY;
+    if (index > 0) distance += before.length;
+    const leftX = (before.leftX + after.leftX) / mitre;
+    const leftY = (before.leftY + after.leftY) / mitre;
+    return { x, y, leftX, leftY, distance, nextSegment: after };
+  });
+}
+
+/** Returns the station at `distance` metres along `stations`. */
+export function interpolateStation(stations, distance) {
+  const endIndex = stations.findIndex((station) => station.distance >= distance);
+  const end = stations[endIndex] ?? stations[stations.length - 1];
+  if (endIndex <= 0 || end.distance === distance) return end;
+  const start = stations[endIndex - 1];
+  const fraction = (distance - start.distance) / (end.distance - start.distance);
+  return {
+    ...start.nextSegment,
+    x: interpolateLinear(start.x, end.x, fraction),
+    y: interpolateLinear(start.y, end.y, fraction),
+    distance,
+  };
+}
+
+export function offsetStation(station, leftM, z) {
+  return [station.x + station.leftX * leftM, station.y + station.leftY * leftM, z];
+}
+
+function listOpenings({ openings = [], arc, height: wallHeight }, length) {
+  const { fromDeg = 0, toDeg = fromDeg + 360 } = arc ?? {};
+  const convertToDistance = (position) =>
+    arc ? (length * normalizeDegrees(position - fromDeg)) / (toDeg - fromDeg) : position;
+  return openings
+    .flatMap(({ at, count = 1, spacing = 0, width, topWidth = width, sill = 0, height }) =>
+      Array.from({ length: count }, (_, index) => ({
+        centre: convertToDistance(at + index * spacing),
+        width,
+        topWidth,
+        sill,
+        head: Math.min(sill + (height ?? wallHeight), wallHeight),
+      })),
+    )
+    .sort((first, second) => first.centre - second.centre);
+}
+
+export function addWall(builder, part) {
+  const { height, thickness, topThickness = thickness, footing = 0 } = part;
+  const stations = listPathStations(part);
+  const length = stations[stations.length - 1].distance;
+  const getHalfThickness = (z) => interpolateLinear(thickness, topThickness, z / height) / 2;
+
+  function createCrossSection(lowerDistance, upperDistance, lowerZ, upperZ) {
+    const lower = interpolateStation(stations, lowerDistance);
+    const upper = interpolateStation(stations, upperDistance);
+    return [
+      offsetStation(lower, -getHalfThickness(lowerZ), lowerZ),
+      offsetStation(upper, -getHalfThickness(upperZ), upperZ),
+      offsetStation(upper, getHalfThickness(upperZ), upperZ),
+      offsetStation(lower, getHalfThickness(lowerZ), lowerZ),
+    ];
+  }
+
+  function addSpan(start, end, lowerZ, upperZ) {
+    if (end <= start || upperZ <= lowerZ) return;
+    const corners = stations.map(({ distance }) => distance).filter((at) => at > start && at < end);
+    builder.addLoft(
+      [start, ...corners, end].map((at) => createCrossSection(at, at, lowerZ, upperZ)),
+    );
+  }
+
+  let solidStart = 0;
+  listOpenings(part, length).forEach(({ centre, width, topWidth, sill, head }) => {
+    const start = clampValue(centre - width / 2, 0, length);
+    const end = clampValue(centre + width / 2, 0, length);
+    addSpan(solidStart, start, -footing, height);
+    addSpan(start, end, -footing, sill);
+    addSpan(start, end, head, height);
+    if (topWidth < width) {
+      const inset = (width - topWidth) / 2;
+      const addJamb = (lower, uppers) =>
+        builder.addLoft(uppers.map((upper) => createCrossSection(lower, upper, sill, head)));
+      addJamb(start, [start, start + inset]);
+      addJamb(end, [end - inset, end]);
+    }
+    solidStart = end;
+  });
+  addSpan(solidStart, length, -footing, height);
+}
