@@ -27,6 +27,7 @@ const MATERIALS = {
   thatch: { color: '#a88d55', stain: '#75633f', mottling: 0.8, bump: 0.7, finish: 'strata' },
   recess: { color: '#1d1813', stain: '#1d1813', mottling: 0, bump: 0 },
   water: { color: '#1f3a3c', stain: '#1f3a3c', mottling: 0, bump: 0.06, finish: 'water' },
+  sea: { color: '#1c4a6b', stain: '#1c4a6b', mottling: 0, bump: 0.3, finish: 'water' },
   guideLine: { color: '#fbbf24', stain: '#fbbf24', mottling: 0, bump: 0, finish: 'unlit' },
 };
 
@@ -35,7 +36,8 @@ export const FINISH_CODES = { matte: 0, strata: 1, carved: 2, water: 3, unlit: 4
 /** Course heights are stored in one byte, in units of this length. */
 export const COURSE_UNIT_M = 0.02;
 
-const parseColorBytes = (hex) => [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
+const parseColorBytes = (hex) =>
+  [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
 
 /**
  * Returns { color, stain, surface } as arrays of bytes for the material `name`. A layout's
