@@ -10,6 +10,13 @@ export {
   normalizeSignedDegrees,
 } from './angles';
 export {
+  computeBodyState,
+  computeBodyStates,
+  computeEclipticPosition,
+  computeEclipticPositions,
+  computeHorizontalPosition,
+} from './bodies';
+export {
   DAYS_PER_JULIAN_YEAR,
   GREGORIAN_START_JD,
   J2000_JD,
@@ -30,8 +37,21 @@ export {
 } from './deltaT';
 export { computeSiderealTime, computeSkyMatrix } from './earthRotation';
 export { findRoot } from './findRoot';
+export {
+  SYNODIC_MONTH_DAYS,
+  TROPICAL_YEAR_DAYS,
+  computeMoonPhase,
+  findMoonPhase,
+  findPreviousMoonPhase,
+  findSeasonEvents,
+  findSolarLongitude,
+} from './longitudeEvents';
+export { computeLunarNodeLongitude } from './moonTheory';
+export { AU_KM, BODY_RADII_KM, EARTH_RADIUS_KM } from './physicalConstants';
 export { computeObliquity, computePrecessionMatrix } from './precession';
 export { applyRefraction, computeRefraction, removeRefraction } from './refraction';
+export { findAltitudeCrossings, findRiseSet, findStarRiseSet, findTransit } from './riseSet';
+export { BODY_NAMES, PLANET_NAMES, computeAstrometricPositions } from './solarSystem';
 export {
   computeStarDirection,
   computeStarHorizontalPosition,

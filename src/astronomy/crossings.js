@@ -1,0 +1,49 @@
+// Searches in functions of jdUt that follow Earth's rotation, such as an altitude.
+import { findRoot } from './findRoot';
+
+const MAX_STEP_DAYS = 1 / 12;
+const TOLERANCE_DAYS = 1e-6;
+
+/**
+ * Returns { jdUt, value } samples of the interval, ends included, between which `computeValue` is
+ * monotonic. Adding each extremum keeps a search from stepping over a brief rise or set.
+ */
+export function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
+  const stepCount = Math.max(1, Math.ceil((endJdUt - startJdUt) / MAX_STEP_DAYS));
+  const stepDays = (endJdUt - startJdUt) / stepCount;
+  const samples = [];
+  let previousValue = computeValue(startJdUt - stepDays);
+  let value = computeValue(startJdUt);
+
+  for (let index = 0; index <= stepCount; index += 1) {
+    const jdUt = startJdUt + index * stepDays;
+    const nextValue = computeValue(startJdUt + (index + 1) * stepDays);
+    samples.push({ jdUt, value });
+    if ((value - previousValue) * (nextValue - value) <= 0) {
+      const curvature = previousValue - 2 * value + nextValue;
+      const vertexJdUt = jdUt + (stepDays * (previousValue - nextValue)) / (2 * curvature);
+      if (vertexJdUt > startJdUt && vertexJdUt < endJdUt) {
+        samples.push({ jdUt: vertexJdUt, value: computeValue(vertexJdUt) });
+      }
+    }
+    previousValue = value;
+    value = nextValue;
+  }
+  return samples.sort((a, b) => a.jdUt - b.jdUt);
+}
+
+/** Returns each zero of `computeValue` in the interval as { jdUt, isAscending }, in time order. */
+export function findZeroCrossings(computeValue, interval) {
+  const samples = sampleWithExtrema(computeValue, interval);
+  const crossings = [];
+  for (let index = 1; index < samples.length; index += 1) {
+    const before = samples[index - 1];
+    const after = samples[index];
+    const isAscending = after.value > 0;
+    if (isAscending !== before.value > 0) {
+      const jdUt = findRoot(computeValue, before.jdUt, after.jdUt, TOLERANCE_DAYS);
+      crossings.push({ jdUt, isAscending });
+    }
+  }
+  return crossings;
+}
