@@ -22,6 +22,7 @@ const tierZones = IMPORT_TIERS.slice(1).map((directories, index) => ({
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.venv/', '**/.expo/', '**/.cache/', '**/generated/']),
   expoConfig,
+  { rules: { 'import/named': 'error' } },
   {
     files: ['src/**/*.js', 'index.js'],
     ignores: ['**/*.test.js'],
