@@ -1,4 +1,5 @@
 // Regenerates the sky catalogues and textures. Run download-sources.sh first.
+const { buildCities } = require('./cities');
 const { buildConstellations } = require('./constellations');
 const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
@@ -9,4 +10,5 @@ const stars = buildStars();
 writeJson('src/content/generated/stars.json', packStars(stars));
 writeJson('src/content/generated/constellations.json', buildConstellations(stars));
 writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
+writeJson('src/content/generated/cities.json', buildCities());
 writeTextures();
