@@ -1,0 +1,6 @@
+export function createDeviceClock() {
+  return {
+    getNowMs: () => Date.now(),
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
+}

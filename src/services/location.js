@@ -1,0 +1,36 @@
+import * as Location from 'expo-location';
+
+const FIX_TIMEOUT_MS = 15_000;
+
+async function readPosition() {
+  // An error of one kilometre moves the sky by about half an arcminute.
+  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
+  return {
+    status: 'located',
+    position: { lat: coords.latitude, lon: coords.longitude, elevationM: coords.altitude ?? 0 },
+  };
+}
+
+/**
+ * Asks for permission, then for one position. Resolves to { status, position }, where `status` is
+ * 'located', 'denied', 'blocked' (only system settings can grant it), 'timeout' or 'unavailable'.
+ */
+async function requestPosition() {
+  let timeoutId;
+  try {
+    const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return { status: canAskAgain ? 'denied' : 'blocked' };
+    const timeout = new Promise((resolve) => {
+      timeoutId = setTimeout(() => resolve({ status: 'timeout' }), FIX_TIMEOUT_MS);
+    });
+    return await Promise.race([readPosition(), timeout]);
+  } catch {
+    return { status: 'unavailable' };
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
+export function createDeviceLocation() {
+  return { requestPosition };
+}

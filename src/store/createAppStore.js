@@ -1,0 +1,33 @@
+import { createStore } from 'zustand/vanilla';
+
+import { i18n } from '../localization/i18n';
+import { createEntitlementSlice } from './entitlementSlice';
+import { createNoticeSlice } from './noticeSlice';
+import { openRecordRepository } from './recordRepository';
+import { createSettingsSlice } from './settingsSlice';
+import { createSkyViewSlice } from './skyViewSlice';
+import { createTimeSlice } from './timeSlice';
+
+const SLICE_FACTORIES = [
+  createNoticeSlice,
+  createSettingsSlice,
+  createEntitlementSlice,
+  createTimeSlice,
+  createSkyViewSlice,
+];
+
+/** Resolves to the app's store, filled from `services.storage`. */
+export async function createAppStore(services) {
+  const showWarning = (key) => store.getState().showNotice(i18n.t(key), 'warning');
+  const records = await openRecordRepository(services.storage, () =>
+    showWarning('storage.writeFailed'),
+  );
+  const store = createStore((set, get) => {
+    const context = { set, get, services, records };
+    return Object.assign({}, ...SLICE_FACTORIES.map((createSlice) => createSlice(context)));
+  });
+
+  store.getState().resetSkyView();
+  if (records.hasUnreadableRecords()) showWarning('storage.readFailed');
+  return store;
+}

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+const ENTITLEMENT_SCHEMA = v.object({
+  pro: v.boolean(),
+  purchaseId: v.nullable(v.string()),
+  purchasedAt: v.nullable(v.string()),
+});
+
+const FREE_ENTITLEMENT = { pro: false, purchaseId: null, purchasedAt: null };
+
+export function createEntitlementSlice({ set, records }) {
+  return {
+    entitlement: records.read('entitlement', ENTITLEMENT_SCHEMA) ?? FREE_ENTITLEMENT,
+
+    setEntitlement(entitlement) {
+      set({ entitlement, reachedTimeLimit: null });
+      return records.write('entitlement', entitlement);
+    },
+  };
+}

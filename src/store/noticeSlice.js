@@ -1,0 +1,16 @@
+export function createNoticeSlice({ set, get }) {
+  return {
+    notice: null,
+    noticeHostIds: [],
+
+    /** `tone` is 'success' or 'warning'. */
+    showNotice: (message, tone = 'success') => set({ notice: { message, tone } }),
+    dismissNotice: () => set({ notice: null }),
+
+    /** Adds a banner in front of the others, and returns the function that removes it. */
+    registerNoticeHost(hostId) {
+      set({ noticeHostIds: [...get().noticeHostIds, hostId] });
+      return () => set({ noticeHostIds: get().noticeHostIds.filter((id) => id !== hostId) });
+    },
+  };
+}

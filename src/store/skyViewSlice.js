@@ -1,0 +1,96 @@
+import { getSitePlace } from '../content/sites';
+import { isPlaceLocked, isSkyLocked } from './accessPolicy';
+import { getDefaultCamera } from './defaultCamera';
+import { selectTargetJdUt, selectViewedPlace } from './selectors';
+
+const DEFAULT_VIEWPOINT_ID = 'overview';
+
+const EMPTY_ANNOTATIONS = {
+  selectedObjectId: null,
+  isFollowing: false,
+  highlightIds: [],
+  markers: [],
+  layerOverrides: {},
+};
+
+/** The place of a sky preset: its site, its own place, or else `homePlace`. */
+export function getPresetPlace(preset, homePlace) {
+  return preset.placeId ? getSitePlace(preset.placeId) : (preset.place ?? homePlace);
+}
+
+function isSamePlace(place, otherPlace) {
+  return ['id', 'name', 'lat', 'lon'].every((field) => place[field] === otherPlace?.[field]);
+}
+
+/** Where the sky is seen from, in which direction, and what is marked in it. */
+export function createSkyViewSlice({ set, get }) {
+  function createPlaceState(place, viewpointId) {
+    return {
+      visitedPlace: isSamePlace(place, get().settings.place) ? null : place,
+      viewpointId: place.source === 'site' ? (viewpointId ?? DEFAULT_VIEWPOINT_ID) : null,
+    };
+  }
+
+  return {
+    ...EMPTY_ANNOTATIONS,
+    visitedPlace: null,
+    viewpointId: null,
+    camera: getDefaultCamera(null),
+    cameraRequest: null,
+
+    saveCamera: (camera) => set({ camera }),
+    selectObject: (selectedObjectId) => set({ selectedObjectId, isFollowing: false }),
+    setFollowing: (isFollowing) => set({ isFollowing }),
+    setMarkers: (markers) => set({ markers }),
+    setViewpoint: (viewpointId) => set({ viewpointId }),
+
+    /** Asks the scene's camera controller to move. Omitted fields keep their saved values. */
+    requestCamera(target, { isAnimated = true } = {}) {
+      const savedCamera = get().camera;
+      const camera = {
+        azDeg: target.azDeg ?? savedCamera.azDeg,
+        altDeg: target.altDeg ?? savedCamera.altDeg,
+        fovDeg: target.fovDeg ?? savedCamera.fovDeg,
+      };
+      set({ camera, cameraRequest: { ...camera, isAnimated } });
+    },
+
+    /** Returns false, and changes nothing, if the preset's place or time is locked. */
+    applySkyPreset(preset, { isAnimated = false } = {}) {
+      const state = get();
+      const place = getPresetPlace(preset, state.settings.place);
+      if (isSkyLocked(preset.jd, place, state.entitlement)) return false;
+
+      const options = { isAnimated: isAnimated && isSamePlace(place, selectViewedPlace(state)) };
+      set({
+        ...createPlaceState(place, preset.viewpointId),
+        selectedObjectId: preset.selectedObjectId ?? null,
+        isFollowing: false,
+        highlightIds: preset.highlight ?? [],
+        markers: preset.markers ?? [],
+        layerOverrides: preset.layers ?? {},
+      });
+      state.openEventTime(preset.jd, options);
+      state.requestCamera(preset, options);
+      return true;
+    },
+
+    /** Shows the same instant from `place`. The home place is unchanged. */
+    visitPlace(place) {
+      const state = get();
+      if (isPlaceLocked(place, state.entitlement)) return;
+      set({ ...EMPTY_ANNOTATIONS, ...createPlaceState(place) });
+      state.requestCamera(getDefaultCamera(place), { isAnimated: false });
+      // The time range depends on the place, so the time is limited again.
+      if (!state.isLive) state.openEventTime(selectTargetJdUt(state), { isAnimated: false });
+    },
+
+    returnHome: () => get().visitPlace(get().settings.place),
+
+    /** The home sky at the present time: the state at launch and after an error. */
+    resetSkyView() {
+      get().returnToNow({ isAnimated: false });
+      if (get().settings.place) get().returnHome();
+    },
+  };
+}
