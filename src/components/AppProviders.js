@@ -1,0 +1,29 @@
+import { I18nextProvider } from 'react-i18next';
+import { SystemBars } from 'react-native-edge-to-edge';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { i18n } from '../localization/i18n';
+import { ServicesContext, StoreContext } from '../store/StoreContext';
+import { NORMAL_THEME, RED_THEME } from './theme';
+import { ThemeContext } from './ThemeContext';
+
+export function AppProviders({ services, store, children }) {
+  const theme = useStore(store, (state) => (state.settings.redMode ? RED_THEME : NORMAL_THEME));
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      {/* The system draws its bars in white, so red mode hides them. */}
+      <SystemBars style="light" hidden={theme.isRed} />
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={services}>
+            <StoreContext value={store}>
+              <ThemeContext value={theme}>{children}</ThemeContext>
+            </StoreContext>
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

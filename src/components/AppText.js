@@ -1,0 +1,47 @@
+import { Text } from 'react-native';
+
+import { NORMAL_THEME } from './theme';
+import { useTheme } from './ThemeContext';
+
+const { fonts } = NORMAL_THEME;
+const TABULAR = ['tabular-nums'];
+
+const VARIANT_STYLES = {
+  display: { fontFamily: fonts.display, fontSize: 34, lineHeight: 42 },
+  title: { fontFamily: fonts.display, fontSize: 24, lineHeight: 30 },
+  subtitle: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
+  button: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+  figure: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20, fontVariant: TABULAR },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  captionFigure: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, fontVariant: TABULAR },
+  small: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.3,
+    textTransform: 'uppercase',
+  },
+};
+
+export const MAX_FONT_SCALE = 1.3;
+const MAX_BODY_FONT_SCALE = 2;
+
+/** `color` is the name of a theme colour. The `figure` variants have tabular digits. */
+export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={variant === 'body' ? MAX_BODY_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        VARIANT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

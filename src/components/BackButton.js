@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+
+export function BackButton({ style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label={t('back')}
+      onPress={() => navigation.goBack()}
+      style={style}
+    />
+  );
+}

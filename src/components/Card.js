@@ -1,0 +1,37 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from './ThemeContext';
+
+export function Card({ style, ...viewProps }) {
+  const styles = useStyles(createStyles);
+  return <View style={[styles.card, style]} {...viewProps} />;
+}
+
+/** A card of rows with a hairline between each pair. */
+export function ListCard({ children, style, ...viewProps }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={[styles.listCard, style]} {...viewProps}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <View style={styles.separator} />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  card: {
+    padding: 16,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  listCard: { paddingVertical: 0, paddingHorizontal: 14 },
+  separator: { height: 1, backgroundColor: colors.hairline },
+});

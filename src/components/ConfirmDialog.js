@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { ModalLayer } from './ModalLayer';
+import { StaggeredEntrance } from './StaggeredEntrance';
+
+/** Asks before an action. `children` are shown under `message`, for example a TextField. */
+export function ConfirmDialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  if (!isVisible) return null;
+
+  return (
+    <ModalLayer onClose={onCancel} style={styles.layer}>
+      <StaggeredEntrance>
+        <Card style={styles.dialog}>
+          <View style={styles.row}>
+            {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accentText'} />}
+            <AppText role="heading" variant="subtitle" style={styles.title}>
+              {title}
+            </AppText>
+          </View>
+          {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+          {children}
+          <View style={[styles.row, styles.actions]}>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </Card>
+      </StaggeredEntrance>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'center', paddingHorizontal: 20 },
+  dialog: { gap: 12, padding: 20 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flex: 1 },
+  actions: { marginTop: 4, flexWrap: 'wrap' },
+  action: { flexGrow: 1, minWidth: '40%' },
+});

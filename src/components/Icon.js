@@ -1,0 +1,9 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useTheme } from './ThemeContext';
+
+/** A decorative Ionicons glyph. `color` is the name of a theme colour. */
+export function Icon({ name, size = 20, color = 'text', style }) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

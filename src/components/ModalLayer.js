@@ -1,0 +1,32 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { NoticeBanner } from './NoticeBanner';
+import { useTheme } from './ThemeContext';
+
+/** The window of a sheet or dialog. A backdrop tap and Android's Back both call `onClose`. */
+export function ModalLayer({ isBackdropClear, onClose, style, children }) {
+  const { colors } = useTheme();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={[
+            StyleSheet.absoluteFill,
+            !isBackdropClear && { backgroundColor: colors.backdrop },
+          ]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
+          {children}
+        </KeyboardAvoidingView>
+        <NoticeBanner />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });

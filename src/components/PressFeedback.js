@@ -1,0 +1,22 @@
+import { Pressable } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+const ScalablePressable = Animated.createAnimatedComponent(Pressable);
+const SPRING_CONFIG = { duration: 160, dampingRatio: 0.8 };
+const DISABLED_STYLE = { opacity: 0.45 };
+
+/** The base of every control: a button that shrinks to `pressedScale` while it is held. */
+export function PressFeedback({ pressedScale = 0.95, style, ...pressableProps }) {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  return (
+    <ScalablePressable
+      role="button"
+      {...pressableProps}
+      onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
+      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      style={[style, pressableProps.disabled && DISABLED_STYLE, scaleStyle]}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { SCREEN_PADDING } from './theme';
+import { useStyles } from './ThemeContext';
+
+/**
+ * The standard page: safe areas, title, scrolling content and keyboard avoidance.
+ * `hasBackButton` marks a stack screen, which also clears the home bar. `action` is an element at
+ * the right of the title and `footer` one fixed at the bottom. A screen that holds its own list
+ * passes `isScrollable={false}`.
+ */
+export function Screen({ title, hasBackButton, action, footer, isScrollable = true, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const insetStyle = { paddingTop: insets.top, paddingBottom: hasBackButton ? insets.bottom : 0 };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.body, insetStyle]}>
+        <View style={styles.header}>
+          {hasBackButton && <BackButton />}
+          <AppText role="heading" variant={hasBackButton ? 'title' : 'display'} style={styles.body}>
+            {title}
+          </AppText>
+          {action}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+  },
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
+});

@@ -1,0 +1,118 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { SCREEN_PADDING } from './theme';
+import { useStyles } from './ThemeContext';
+
+const ENTRANCE_OFFSET = 320;
+const DISMISS_DISTANCE = 80;
+const SLIDE_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/**
+ * A bottom sheet. `header` is an element shown instead of the `title` text. `isBackdropClear`
+ * leaves the sky undimmed. Close the sheet before navigating: it covers every screen.
+ */
+export function Sheet({ isVisible, isBackdropClear, ...panelProps }) {
+  const styles = useStyles(createStyles);
+  if (!isVisible) return null;
+  return (
+    <ModalLayer isBackdropClear={isBackdropClear} onClose={panelProps.onClose} style={styles.layer}>
+      <SheetPanel {...panelProps} />
+    </ModalLayer>
+  );
+}
+
+function SheetPanel({ title, header, isScrollable = true, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(ENTRANCE_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => {
+    offsetY.set(withTiming(0, SLIDE_CONFIG));
+  }, [offsetY]);
+
+  const dismissGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) onClose();
+      offsetY.set(withTiming(0, SLIDE_CONFIG));
+    });
+
+  const insetStyle = { marginTop: insets.top + 24, paddingBottom: insets.bottom };
+  return (
+    <Animated.View style={[styles.panel, insetStyle, slideStyle]}>
+      <GestureDetector gesture={dismissGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.title}>
+              {header ?? (
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+              )}
+            </View>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+        </View>
+      </GestureDetector>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
+    </Animated.View>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  layer: { justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: colors.selected,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 8,
+  },
+  title: { flex: 1 },
+  content: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 16 },
+});

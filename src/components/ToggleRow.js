@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { triggerSelectionHaptic } from './haptics';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { useStyles } from './ThemeContext';
+
+const THUMB_TRAVEL = 18;
+
+/** The platform switch is not used: on iOS it draws highlights that red mode cannot recolour. */
+export function ToggleRow({ title, subtitle, icon, value, onValueChange }) {
+  const styles = useStyles(createStyles);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+  }));
+
+  function toggleValue() {
+    triggerSelectionHaptic();
+    onValueChange(!value);
+  }
+
+  return (
+    <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      title={title}
+      subtitle={subtitle}
+      hasChevron={false}
+      onPress={toggleValue}
+      leading={icon && <Icon name={icon} color={value ? 'accentText' : 'textSecondary'} />}
+      trailing={
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
+        </View>
+      }
+    />
+  );
+}
+
+const createStyles = ({ colors, isRed }) => ({
+  track: { width: 46, height: 28, padding: 3, borderRadius: 14, backgroundColor: colors.selected },
+  activeTrack: { backgroundColor: colors.accent },
+  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.textSecondary },
+  activeThumb: { backgroundColor: isRed ? colors.onAccent : colors.text },
+});
