@@ -1,0 +1,20 @@
+import '../src/polyfills';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { applyStartOptions } from './applyStartOptions';
+import { createDevServices } from './createDevServices';
+import { readDevOptions } from './options';
+
+if (Platform.OS === 'web') {
+  require('@lottiefiles/dotlottie-react').setWasmUrl('/dotlottie-player.wasm');
+}
+
+const options = readDevOptions();
+const services = createDevServices(options);
+
+registerRootComponent(function DevRoot() {
+  return <App services={services} onReady={(app) => applyStartOptions(options, app)} />;
+});

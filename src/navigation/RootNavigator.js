@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { useTheme } from '../components/ThemeContext';
+import { useAppStore } from '../store/StoreContext';
+import { STACK_ROUTES, TAB_ROUTES, WELCOME_ROUTE } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+
+function MainTabs() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {TAB_ROUTES.map(({ name, icon, getComponent }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} options={{ icon }} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Until a home place is set, Welcome stands in for the tabs: no tab renders without a place. */
+export function RootNavigator({ onReady }) {
+  const { colors } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const hasHomePlace = useAppStore((state) => state.settings.place !== null);
+  const navigationTheme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => onReady(navigationRef)}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {hasHomePlace ? (
+          <Stack.Screen name="Tabs" component={MainTabs} />
+        ) : (
+          <Stack.Screen {...WELCOME_ROUTE} />
+        )}
+        {/* The key change closes the first-run picker when the home place is set. */}
+        <Stack.Group navigationKey={hasHomePlace ? 'main' : 'firstRun'}>
+          {STACK_ROUTES.map((route) => (
+            <Stack.Screen key={route.name} {...route} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

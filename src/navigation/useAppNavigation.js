@@ -1,0 +1,40 @@
+import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { isItemLocked } from '../store/accessPolicy';
+import { useAppStoreApi } from '../store/StoreContext';
+
+// 'Sky' is the tab. 'SkyView' is the same screen on the stack, above the screen that opened it.
+const SKY_ROUTE_NAMES = ['Sky', 'SkyView'];
+
+/** Navigation that obeys the access policy: a locked destination opens the Pro screen instead. */
+export function useAppNavigation() {
+  const navigation = useNavigation();
+  const store = useAppStoreApi();
+  const isSkyRoute = SKY_ROUTE_NAMES.includes(useRoute().name);
+
+  return useMemo(() => {
+    /** `target`, { name, params } or { preset }, is what the Pro screen opens after a purchase. */
+    function navigateToPro(target) {
+      navigation.navigate('Pro', { target });
+    }
+
+    function navigateToItem(item, name, params) {
+      if (isItemLocked(item, store.getState().entitlement)) navigateToPro({ name, params });
+      else navigation.navigate(name, params);
+    }
+
+    /** With `shouldReplace`, Sky View takes the calling stack screen's position in the stack. */
+    function navigateToSkyView(preset, { shouldReplace = false } = {}) {
+      const isApplied = store.getState().applySkyPreset(preset, { isAnimated: isSkyRoute });
+      if (!isApplied) {
+        navigateToPro({ preset });
+      } else if (!isSkyRoute) {
+        const createAction = shouldReplace ? StackActions.replace : CommonActions.navigate;
+        navigation.dispatch(createAction('SkyView'));
+      }
+    }
+
+    return { navigateToPro, navigateToItem, navigateToSkyView };
+  }, [navigation, store, isSkyRoute]);
+}

@@ -1,0 +1,49 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { TextField } from '../../components/TextField';
+import { searchCities } from '../../content/cities';
+
+export function CitySearch({ onSelect }) {
+  const { t } = useTranslation('place', { keyPrefix: 'city' });
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const results = useMemo(() => searchCities(deferredQuery), [deferredQuery]);
+  const emptyKey = deferredQuery === '' ? 'prompt' : 'empty';
+
+  return (
+    <View style={styles.search}>
+      <TextField
+        label={t('label')}
+        isLabelHidden
+        icon="search"
+        placeholder={t('placeholder')}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {results.length === 0 ? (
+        <EmptyState icon="earth" title={t(`${emptyKey}Title`)} message={t(`${emptyKey}Message`)} />
+      ) : (
+        <ListCard>
+          {results.map(({ place, region }) => (
+            <ListRow
+              key={place.id}
+              title={place.name}
+              subtitle={region}
+              leading={<Icon name="location-outline" color="accentText" />}
+              onPress={() => onSelect(place)}
+            />
+          ))}
+        </ListCard>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ search: { gap: 12 } });

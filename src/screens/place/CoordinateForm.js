@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { TextField } from '../../components/TextField';
+import { splitCoordinatePair } from '../../utils/coordinates';
+import { formatCoordinates } from '../../utils/formatSky';
+import { AXES, parseEntry } from './coordinateEntry';
+import { CoordinateField } from './CoordinateField';
+
+const MAX_NAME_LENGTH = 40;
+
+function createEntries({ latitudeText, longitudeText }) {
+  return {
+    latitude: { text: latitudeText, hemisphere: 'N', isCommitted: false },
+    longitude: { text: longitudeText, hemisphere: 'E', isCommitted: false },
+  };
+}
+
+export function CoordinateForm({ onSelect }) {
+  const { t } = useTranslation('place', { keyPrefix: 'coordinates' });
+  const [entries, setEntries] = useState(createEntries({ latitudeText: '', longitudeText: '' }));
+  const [name, setName] = useState('');
+
+  function changeEntry(axis, entry) {
+    // A pair that is being typed key by key is split only once it is complete.
+    const isKeystroke = entry.text.slice(0, -1) === entries[axis].text;
+    const pair = !isKeystroke && splitCoordinatePair(entry.text);
+    setEntries(pair ? createEntries(pair) : { ...entries, [axis]: entry });
+  }
+
+  function submitForm() {
+    const pair = splitCoordinatePair(entries.latitude.text);
+    const { latitude, longitude } = pair ? createEntries(pair) : entries;
+    setEntries({
+      latitude: { ...latitude, isCommitted: true },
+      longitude: { ...longitude, isCommitted: true },
+    });
+
+    const lat = parseEntry('latitude', latitude).degrees;
+    const lon = parseEntry('longitude', longitude).degrees;
+    if (lat === undefined || lon === undefined) return;
+    const placeName = name.trim() || formatCoordinates({ lat, lon });
+    onSelect({ id: 'coordinates', name: placeName, lat, lon, elevationM: 0, source: 'manual' });
+  }
+
+  return (
+    <Card style={styles.form}>
+      {Object.keys(AXES).map((axis) => (
+        <CoordinateField
+          key={axis}
+          axis={axis}
+          entry={entries[axis]}
+          onChange={(entry) => changeEntry(axis, entry)}
+          onSubmit={submitForm}
+        />
+      ))}
+      <TextField
+        label={t('name')}
+        placeholder={t('namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        enterKeyHint="done"
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('submit')} onPress={submitForm} />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('pasteHint')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 14 } });

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppStore } from '../../store/StoreContext';
+import { CitySearch } from './CitySearch';
+import { CoordinateForm } from './CoordinateForm';
+import { LocationFailureCard } from './LocationFailureCard';
+import { isLocationFailure, useDeviceLocation } from './useDeviceLocation';
+
+// Each source calls `onSelect(place)`.
+const PLACE_SOURCES = { coordinates: CoordinateForm, city: CitySearch };
+const HIDDEN_STYLE = { display: 'none' };
+
+/**
+ * Route params: `mode` is 'home' (the default), which stores the place, or 'visit', which only
+ * shows its sky. `locationFailure` is the status of a location request that led here.
+ */
+export function PlacePickerScreen({ navigation, route }) {
+  const { t } = useTranslation('place');
+  const { mode = 'home', locationFailure } = route.params ?? {};
+  const applyPlace = useAppStore((state) =>
+    mode === 'home' ? state.setHomePlace : state.visitPlace,
+  );
+  const isFirstRun = useAppStore((state) => state.settings.place === null);
+  const { isLocating, locateDevice } = useDeviceLocation();
+  const [sourceName, setSourceName] = useState('coordinates');
+
+  function closePicker() {
+    // On first run, the navigator removes this screen when the home place is set.
+    if (!isFirstRun && navigation.isFocused()) navigation.goBack();
+  }
+
+  function selectPlace(place) {
+    applyPlace(place);
+    closePicker();
+  }
+
+  async function handleLocatePress() {
+    const status = await locateDevice();
+    if (isLocationFailure(status)) navigation.setParams({ locationFailure: status });
+    else closePicker();
+  }
+
+  return (
+    <Screen title={t(`title.${mode}`)} hasBackButton>
+      {locationFailure && <LocationFailureCard status={locationFailure} />}
+      <SegmentedControl
+        label={t('sourceLabel')}
+        options={Object.keys(PLACE_SOURCES).map((value) => ({
+          value,
+          label: t(`sources.${value}`),
+        }))}
+        value={sourceName}
+        onValueChange={setSourceName}
+      />
+      {/* A hidden source keeps its state, so typed text survives a look at another source. */}
+      {Object.entries(PLACE_SOURCES).map(([name, PlaceSource]) => (
+        <View key={name} style={name !== sourceName && HIDDEN_STYLE}>
+          <PlaceSource onSelect={selectPlace} />
+        </View>
+      ))}
+      {mode === 'home' && (
+        <Button
+          variant="link"
+          icon="navigate"
+          label={t(isLocating ? 'locating' : 'useLocation')}
+          isBusy={isLocating}
+          onPress={handleLocatePress}
+        />
+      )}
+    </Screen>
+  );
+}
