@@ -1,0 +1,13 @@
+function createPlace(name, lat, lon, timeZone) {
+  return { id: name.toLowerCase(), name, lat, lon, elevationM: 0, source: 'manual', timeZone };
+}
+
+export const AMESBURY = createPlace('Amesbury', 51.18, -1.83, 'Europe/London');
+export const BERLIN = createPlace('Berlin', 52.52, 13.4, 'Europe/Berlin');
+export const GREENWICH = createPlace('Greenwich', 51.4769, 0, 'Europe/London');
+export const NEW_YORK = createPlace('New York', 40.71, -74.01, 'America/New_York');
+export const SYDNEY = createPlace('Sydney', -33.87, 151.21, 'Australia/Sydney');
+export const TROMSO = createPlace('Tromsø', 69.65, 18.96, 'Europe/Oslo');
+
+/** The default "now" of every test: a Geminid night with a waxing crescent Moon. */
+export const TEST_NOW_ISO = '2026-12-14T21:10:00Z';
