@@ -10,7 +10,7 @@ import {
   addStairs,
   addSteppedPyramid,
 } from './shapes/buildings';
-import { addBank, addPatch, addPrism, addSweep } from './shapes/earthworks';
+import { addBank, addCliff, addPatch, addPrism, addSweep } from './shapes/earthworks';
 import { addEllipsoid, addLoft, addMound, addMountain, addStone, addTree } from './shapes/natural';
 import { createRoundRings } from './shapes/rings';
 import { addWall } from './shapes/walls';
@@ -18,6 +18,7 @@ import { addWall } from './shapes/walls';
 const SHAPE_BUILDERS = {
   bank: addBank,
   box: addBox,
+  cliff: addCliff,
   column: addColumn,
   ellipsoid: addEllipsoid,
   house: addHouse,

@@ -1,6 +1,7 @@
 import { computeSignedHash } from '../../content/monuments/hash';
 
-const PART_SHADE_VARIATION = 14;
+const NEUTRAL_SHADE_BYTE = 128;
+const PART_SHADE_VARIATION = 0.1;
 
 const packBytes = (bytes, lastByte) =>
   (bytes[0] | (bytes[1] << 8) | (bytes[2] << 16) | (lastByte << 24)) >>> 0;
@@ -72,7 +73,8 @@ export function createMeshBuilder() {
     /** Sets the local frame and resolved material of the geometry that follows. */
     beginPart(nextPart, material) {
       part = nextPart;
-      const shade = 128 + Math.round(PART_SHADE_VARIATION * computeSignedHash(part.seed, -3));
+      const variation = 1 + PART_SHADE_VARIATION * computeSignedHash(part.seed, -3);
+      const shade = Math.round(NEUTRAL_SHADE_BYTE * (part.shade ?? 1) * variation);
       materialRuns.push({ start: positions.length / 3, material, shade });
     },
 

@@ -1,7 +1,9 @@
 import { ShapeUtils, Vector2 } from 'three';
 
+import { interpolateTable } from '../../../astronomy/interpolation';
 import { convertToSitePoint } from '../../../content/monuments/expandLayout';
 import { createOutline } from '../../../content/monuments/footprints';
+import { displaceRings } from './rings';
 import { interpolateStation, listPathStations, offsetStation } from './walls';
 
 const DRAPE_STEP_M = 12;
@@ -17,10 +19,10 @@ function drapePoint(part, point, getHeightM) {
   return [point[0], point[1], point[2] + getHeightM(eastM, northM) - part.origin[2]];
 }
 
-function subdivideStations(stations) {
+function subdivideStations(stations, stepM) {
   return stations.flatMap((station, index) => {
     const length = (stations[index + 1]?.distance ?? station.distance) - station.distance;
-    const stepCount = Math.max(1, Math.round(length / DRAPE_STEP_M));
+    const stepCount = Math.max(1, Math.round(length / stepM));
     return Array.from({ length: stepCount }, (_, step) =>
       interpolateStation(stations, station.distance + (length * step) / stepCount),
     );
@@ -30,8 +32,9 @@ function subdivideStations(stations) {
 export function addSweep(builder, part, { getHeightM }) {
   const { profile, smooth = false } = part;
   const stations = listPathStations(part);
-  const rings = (part.isOnGround ? subdivideStations(stations) : stations).map((station) =>
-    profile.map(([leftM, z]) => drapePoint(part, offsetStation(station, leftM, z), getHeightM)),
+  const rings = (part.isOnGround ? subdivideStations(stations, DRAPE_STEP_M) : stations).map(
+    (station) =>
+      profile.map(([leftM, z]) => drapePoint(part, offsetStation(station, leftM, z), getHeightM)),
   );
   builder.addLoft(rings, { isSmooth: smooth, isClosed: !smooth, hasCaps: true });
 }
@@ -39,6 +42,20 @@ export function addSweep(builder, part, { getHeightM }) {
 export function addBank(builder, part, context) {
   const profile = BANK_PROFILE.map(([across, level]) => [across * part.width, level * part.height]);
   addSweep(builder, { ...part, profile, smooth: true }, context);
+}
+
+export function addCliff(builder, part) {
+  const { profile, heights, displacement } = part;
+  const stations = listPathStations(part);
+  const heightTable = stations.map(({ distance }, index) => [distance, heights?.[index] ?? 1]);
+  const rings = subdivideStations(stations, displacement[1] / 2).map((station) => {
+    const heightFactor = interpolateTable(heightTable, station.distance);
+    return profile.map(([leftM, z]) => offsetStation(station, leftM, z * heightFactor));
+  });
+  // The constant seed makes adjacent cliffs meet without a gap.
+  displaceRings(rings, 0, ...displacement);
+  builder.addLoft(rings, { isSmooth: true, isClosed: false });
+  [rings[0], rings[rings.length - 1]].forEach((endRing) => builder.addLoft([endRing]));
 }
 
 function createClockwiseOutline(part) {

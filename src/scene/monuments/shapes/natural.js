@@ -1,8 +1,8 @@
 import { interpolateLinear } from '../../../astronomy/angles';
 import { computeHash, computeSignedHash } from '../../../content/monuments/hash';
 import { computeArcPoint } from '../../../content/monuments/paths';
-import { computeFractalNoise, computeNoise } from '../noise';
-import { createRoundRings, createSphereProfile, scaleProfile } from './rings';
+import { computeFractalNoise } from '../noise';
+import { createRoundRings, createSphereProfile, displaceRings, scaleProfile } from './rings';
 
 // Indexed by `detail`. The lowest level is below the base, so stones meet sloping ground.
 const STONE_RESOLUTIONS = [
@@ -10,21 +10,6 @@ const STONE_RESOLUTIONS = [
   { pointCount: 8, levels: [-0.06, 0.3, 0.62, 0.9, 1] },
   { pointCount: 16, levels: [-0.04, 0.07, 0.22, 0.38, 0.54, 0.7, 0.84, 0.95, 1] },
 ];
-
-/** Moves each point of `rings` by smooth noise of up to `amplitude`, with features `wavelength`. */
-function displaceRings(rings, seed, amplitude, wavelength) {
-  const phase = 60 * computeHash(seed, 0);
-  rings.forEach((ring) =>
-    ring.forEach((point) => {
-      const u = phase + (point[0] + 0.8 * point[1]) / wavelength;
-      const v = (point[2] - 0.6 * point[1]) / wavelength;
-      point[0] += amplitude * computeNoise(u, v);
-      point[1] += amplitude * computeNoise(u + 13, v + 21);
-      point[2] += 0.6 * amplitude * computeNoise(u + 37, v + 43);
-    }),
-  );
-  return rings;
-}
 
 export function addStone(builder, part) {
   const { size, seed, taper = 0.15, roughness = 0.5, squareness = 0.7, slant = 0 } = part;
@@ -52,7 +37,8 @@ export function addMound(builder, { size: [width, depth, height], top = [0, 0] }
       interpolateLinear(depth, top[1], fraction),
     ];
   });
-  builder.addLoft(createRoundRings(sections, width > 20 ? 40 : 16), { isSmooth: true });
+  const rings = createRoundRings([...sections, [height, 0, 0]], width > 20 ? 48 : 16);
+  builder.addLoft(rings, { isSmooth: true, hasCaps: false });
 }
 
 export function addMountain(builder, { size, seed, roughness = 0.5, sharpness = 0.5 }) {

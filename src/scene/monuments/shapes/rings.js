@@ -1,3 +1,6 @@
+import { computeHash } from '../../../content/monuments/hash';
+import { computeNoise } from '../noise';
+
 const unitRingCache = new Map();
 
 /** Returns a superellipse of unit width: a circle at `squareness` 0, nearly a square at 1. */
@@ -47,4 +50,19 @@ export function createSphereProfile(ringCount) {
     const angleRad = (Math.PI * (index + 0.3)) / (ringCount - 0.4);
     return [(1 - Math.cos(angleRad)) / 2, Math.sin(angleRad)];
   });
+}
+
+/** Moves each point of `rings` by smooth noise of up to `amplitude`, with features `wavelength`. */
+export function displaceRings(rings, seed, amplitude, wavelength) {
+  const phase = 60 * computeHash(seed, 0);
+  rings.forEach((ring) =>
+    ring.forEach((point) => {
+      const u = phase + (point[0] + 0.8 * point[1]) / wavelength;
+      const v = (point[2] - 0.6 * point[1]) / wavelength;
+      point[0] += amplitude * computeNoise(u, v);
+      point[1] += amplitude * computeNoise(u + 13, v + 21);
+      point[2] += 0.6 * amplitude * computeNoise(u + 37, v + 43);
+    }),
+  );
+  return rings;
 }
