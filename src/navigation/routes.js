@@ -9,6 +9,7 @@ export const WELCOME_ROUTE = {
 };
 
 export const STACK_ROUTES = [
+  { name: 'Lesson', getComponent: () => require('../screens/learn/LessonScreen').LessonScreen },
   {
     name: 'PlacePicker',
     getComponent: () => require('../screens/place/PlacePickerScreen').PlacePickerScreen,

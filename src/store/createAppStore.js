@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { i18n } from '../localization/i18n';
 import { createEntitlementSlice } from './entitlementSlice';
+import { createLessonProgressSlice } from './lessonProgressSlice';
 import { createNoticeSlice } from './noticeSlice';
 import { openRecordRepository } from './recordRepository';
 import { createSettingsSlice } from './settingsSlice';
@@ -14,6 +15,7 @@ const SLICE_FACTORIES = [
   createEntitlementSlice,
   createTimeSlice,
   createSkyViewSlice,
+  createLessonProgressSlice,
 ];
 
 /** Resolves to the app's store, filled from `services.storage`. */

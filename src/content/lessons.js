@@ -1,0 +1,38 @@
+import topics from './lessonTopics.json';
+
+// prettier-ignore
+const LESSON_RECORDS = [
+];
+
+// A record lists one Markdown block per string, because JSON has no multi-line strings.
+const lessons = topics.flatMap((topic) =>
+  LESSON_RECORDS.filter((record) => record.topicId === topic.id)
+    .sort((first, second) => first.order - second.order)
+    .map((record) => ({ ...record, bodyMd: record.bodyMd.join('\n\n') })),
+);
+
+export const getTopics = () => topics;
+
+export const getTopic = (topicId) => topics.find((topic) => topic.id === topicId);
+
+/** Every lesson, in course order. */
+export const getLessons = () => lessons;
+
+export const getLesson = (lessonId) => lessons.find((lesson) => lesson.id === lessonId);
+
+export const getTopicLessons = (topicId) => lessons.filter((lesson) => lesson.topicId === topicId);
+
+/**
+ * Splits `bodyMd` at its level-2 headings into [{ heading, markdown, predictions }], where
+ * `predictions` precede the section. The introduction's `heading` is ''.
+ */
+export function listLessonSections({ bodyMd, predictions }) {
+  return bodyMd.split(/\n+(?=## )/).map((markdown) => {
+    const heading = markdown.match(/^## (.+)/)?.[1] ?? '';
+    return {
+      heading,
+      markdown,
+      predictions: predictions.filter((prediction) => prediction.beforeSection === heading),
+    };
+  });
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+
+import { AppText } from '../../components/AppText';
+import { NORMAL_THEME } from '../../components/theme';
+
+// The component's default constructs a parser on every render.
+const MARKDOWN_PARSER = MarkdownIt({ typographer: true });
+
+const styles = StyleSheet.create({
+  body: { gap: 10 },
+  heading: { marginTop: 6 },
+  paragraph: { fontSize: 16, lineHeight: 25 },
+  strong: { fontFamily: NORMAL_THEME.fonts.semibold },
+});
+
+const renderEmphasis = (node, children) => (
+  <AppText key={node.key} style={[styles.paragraph, styles.strong]}>
+    {children}
+  </AppText>
+);
+
+// The supported syntax. The library's own rules have fixed colours, which red mode cannot reach.
+const MARKDOWN_RULES = {
+  body: (node, children) => (
+    <View key={node.key} style={styles.body}>
+      {children}
+    </View>
+  ),
+  heading2: (node, children) => (
+    <AppText key={node.key} role="heading" variant="subtitle" style={styles.heading}>
+      {children}
+    </AppText>
+  ),
+  paragraph: (node, children) => (
+    <AppText key={node.key} style={styles.paragraph}>
+      {children}
+    </AppText>
+  ),
+  strong: renderEmphasis,
+  em: renderEmphasis,
+  textgroup: (node, children) => children,
+  text: (node) => node.content,
+};
+
+export function LessonMarkdown({ markdown }) {
+  return (
+    <Markdown markdownit={MARKDOWN_PARSER} rules={MARKDOWN_RULES}>
+      {markdown}
+    </Markdown>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../components/ThemeContext';
+
+export function ProgressSegments({ label, filledCount, segmentCount, style }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={segmentCount}
+      aria-valuenow={filledCount}
+      style={[styles.row, style]}
+    >
+      {Array.from({ length: segmentCount }, (_, index) => (
+        <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  row: { flexDirection: 'row', gap: 4 },
+  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.selected },
+  filled: { backgroundColor: colors.accentText },
+});
