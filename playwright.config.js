@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 
+const { apiServers } = require('./e2e/support/apiConfig');
 const { browserOptions, previewServers } = require('./e2e/support/browserConfig');
 
 module.exports = defineConfig({
@@ -11,5 +12,5 @@ module.exports = defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: { ...browserOptions, actionTimeout: 45_000, contextOptions: { reducedMotion: 'reduce' } },
-  webServer: previewServers,
+  webServer: [...apiServers, ...previewServers],
 });
