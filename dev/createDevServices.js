@@ -1,11 +1,17 @@
+import { createBilling } from '../src/services/billing';
 import { createDeviceServices } from '../src/services/createDeviceServices';
+import { getDevApiUrl } from './apiUrl';
 import { createFakeClock } from './fakes/clock';
 import { createFakeLocation } from './fakes/location';
+import { createFakeNetwork } from './fakes/network';
+import { createFakeStoreBilling } from './fakes/storeBilling';
 
 /** The device's services, with the fakes that `options` ask for. */
 export function createDevServices(options) {
-  const services = createDeviceServices();
+  const services = createDeviceServices({ apiUrl: options.api ?? getDevApiUrl() });
   if (options.now) services.clock = createFakeClock(options.now, services.clock);
   if (options.location) services.location = createFakeLocation(options.location);
-  return services;
+  if (options.network) services.network = createFakeNetwork(options.network);
+  const storeBilling = createFakeStoreBilling(options, services);
+  return { ...services, billing: createBilling({ ...services, storeBilling }) };
 }

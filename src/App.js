@@ -29,6 +29,8 @@ export function App({ services, onReady }) {
     [store, isMotionReduced],
   );
 
+  useEffect(() => store?.getState().watchPurchases(), [store]);
+
   if (!store || !(areFontsLoaded || fontError)) return null;
   return (
     <AppProviders services={services} store={store}>

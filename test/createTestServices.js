@@ -1,5 +1,11 @@
 import { createFakeLocation } from '../dev/fakes/location';
+import { createFakeNetwork } from '../dev/fakes/network';
+import { createFakeStoreBilling } from '../dev/fakes/storeBilling';
+import { createApi } from '../src/services/api';
+import { createBilling } from '../src/services/billing';
 import { TEST_NOW_ISO } from './places';
+
+export const TEST_API_URL = 'http://api.test';
 
 /** The subset of AsyncStorage that the app uses. `entries` is a list of [key, text]. */
 export function createMemoryStorage(entries = []) {
@@ -12,11 +18,30 @@ export function createMemoryStorage(entries = []) {
   };
 }
 
+function createTestClock() {
+  return { getNowMs: () => Date.parse(TEST_NOW_ISO), getTimeZone: () => 'Europe/London' };
+}
+
+/**
+ * The real API client and billing over the fake store; `options` are dev options. Unless the
+ * network is offline, the test file must call setUpMockApiServer.
+ */
+export function createNetworkServices(options = {}) {
+  const storeServices = { storage: createMemoryStorage(), clock: createTestClock() };
+  const services = {
+    network: createFakeNetwork(options.network),
+    api: createApi(TEST_API_URL),
+    storeBilling: createFakeStoreBilling(options, storeServices),
+  };
+  return { ...services, billing: createBilling(services) };
+}
+
 export function createTestServices(overrides) {
   return {
     storage: createMemoryStorage(),
-    clock: { getNowMs: () => Date.parse(TEST_NOW_ISO), getTimeZone: () => 'Europe/London' },
+    clock: createTestClock(),
     location: createFakeLocation('denied'),
+    ...createNetworkServices({ network: 'offline' }),
     ...overrides,
   };
 }

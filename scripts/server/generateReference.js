@@ -2,11 +2,11 @@
 // neither code nor data with Skyfield. Usage: node scripts/server/generateReference.js
 const fs = require('node:fs');
 const path = require('node:path');
-const { Illumination, Observer, SearchRiseSet } = require('astronomy-engine');
+
+const { computeReferenceEphemeris } = require('../../dev/referenceEphemeris');
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../server/tests/ephemeris/reference.csv');
-const OBSERVER = new Observer(0, 0, 0);
-const BODIES = 'Sun Moon Mercury Venus Mars Jupiter Saturn Uranus Neptune'.split(' ');
+const BODIES = 'sun moon mercury venus mars jupiter saturn uranus neptune'.split(' ');
 const DATES = [
   '2000-01-01',
   '2008-09-22',
@@ -23,16 +23,13 @@ const LUNATION_DATES = Array.from(
 );
 
 function formatRow(body, date) {
-  const eventTimes = [+1, -1].map((direction) =>
-    SearchRiseSet(body, OBSERVER, direction, new Date(date), 1)?.date.toISOString(),
-  );
-  const magnitude = Illumination(body, new Date(`${date}T12:00:00Z`)).mag;
-  return [body.toLowerCase(), date, ...eventTimes, magnitude.toFixed(2)].join(',');
+  const { riseISO, setISO, mag } = computeReferenceEphemeris(body, date);
+  return [body, date, riseISO, setISO, mag.toFixed(2)].join(',');
 }
 
 const lines = [
   'body,date,rise_time,set_time,magnitude',
   ...BODIES.flatMap((body) => DATES.map((date) => formatRow(body, date))),
-  ...LUNATION_DATES.map((date) => formatRow('Moon', date)),
+  ...LUNATION_DATES.map((date) => formatRow('moon', date)),
 ];
 fs.writeFileSync(OUTPUT_PATH, `${lines.join('\n')}\n`);

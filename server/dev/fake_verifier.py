@@ -2,7 +2,7 @@ import re
 
 from app.entitlement.schemas import FREE_ENTITLEMENT, Entitlement, create_pro_entitlement
 
-# The format that the app's dev/fakes/fakeStoreBilling.js issues.
+# The format that the app's dev/fakes/storeBilling.js issues.
 FAKE_RECEIPT_PATTERN = re.compile(r"fake-receipt-(?P<purchased_at_ms>[0-9]{1,13})")
 
 

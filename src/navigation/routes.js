@@ -14,4 +14,5 @@ export const STACK_ROUTES = [
     name: 'PlacePicker',
     getComponent: () => require('../screens/place/PlacePickerScreen').PlacePickerScreen,
   },
+  { name: 'Pro', getComponent: () => require('../screens/pro/ProScreen').ProScreen },
 ];

@@ -1,5 +1,7 @@
 import * as Location from 'expo-location';
 
+import { applyTimeout } from './timeout';
+
 const FIX_TIMEOUT_MS = 15_000;
 
 async function readPosition() {
@@ -16,18 +18,12 @@ async function readPosition() {
  * 'located', 'denied', 'blocked' (only system settings can grant it), 'timeout' or 'unavailable'.
  */
 async function requestPosition() {
-  let timeoutId;
   try {
     const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return { status: canAskAgain ? 'denied' : 'blocked' };
-    const timeout = new Promise((resolve) => {
-      timeoutId = setTimeout(() => resolve({ status: 'timeout' }), FIX_TIMEOUT_MS);
-    });
-    return await Promise.race([readPosition(), timeout]);
+    return await applyTimeout(readPosition(), FIX_TIMEOUT_MS, { status: 'timeout' });
   } catch {
     return { status: 'unavailable' };
-  } finally {
-    clearTimeout(timeoutId);
   }
 }
 

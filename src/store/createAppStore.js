@@ -2,8 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { i18n } from '../localization/i18n';
 import { createEntitlementSlice } from './entitlementSlice';
+import { createEphemerisSlice } from './ephemerisSlice';
 import { createLessonProgressSlice } from './lessonProgressSlice';
 import { createNoticeSlice } from './noticeSlice';
+import { createPurchaseSlice } from './purchaseSlice';
 import { openRecordRepository } from './recordRepository';
 import { createSettingsSlice } from './settingsSlice';
 import { createSkyViewSlice } from './skyViewSlice';
@@ -13,6 +15,8 @@ const SLICE_FACTORIES = [
   createNoticeSlice,
   createSettingsSlice,
   createEntitlementSlice,
+  createPurchaseSlice,
+  createEphemerisSlice,
   createTimeSlice,
   createSkyViewSlice,
   createLessonProgressSlice,

@@ -1,10 +1,4 @@
-import * as v from 'valibot';
-
-const ENTITLEMENT_SCHEMA = v.object({
-  pro: v.boolean(),
-  purchaseId: v.nullable(v.string()),
-  purchasedAt: v.nullable(v.string()),
-});
+import { ENTITLEMENT_SCHEMA } from '../services/apiSchemas';
 
 const FREE_ENTITLEMENT = { pro: false, purchaseId: null, purchasedAt: null };
 

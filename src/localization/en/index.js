@@ -2,4 +2,5 @@
 export { common } from './common';
 export { learn } from './learn';
 export { place } from './place';
+export { pro } from './pro';
 export { time } from './time';
