@@ -1,5 +1,6 @@
 // Each export is one i18next namespace.
 export { common } from './common';
+export { exhibits } from './exhibits';
 export { learn } from './learn';
 export { place } from './place';
 export { pro } from './pro';

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { CANVAS_WIDTH } from './geometry';
+
+const ADJUST_DIRECTIONS = { increment: 1, decrement: -1 };
+const ADJUST_ACTIONS = Object.keys(ADJUST_DIRECTIONS).map((name) => ({ name }));
+
+/**
+ * Makes the WidgetCanvas inside it draggable. Points are in canvas units:
+ * `onDragStart(point)` on touch, `onDrag(point, previousPoint)` on each move, and
+ * `onDragEnd(point, velocityPerSecond)` on release. A screen reader announces `label` and
+ * `valueText`, and its swipes call `onAdjust(1)` or `onAdjust(-1)`.
+ */
+export function DragSurface({
+  label,
+  valueText,
+  testID,
+  onDragStart,
+  onDrag,
+  onDragEnd,
+  onAdjust,
+  children,
+}) {
+  const [unitsPerPoint, setUnitsPerPoint] = useState(1);
+  const convertToCanvas = (x, y) => ({ x: x * unitsPerPoint, y: y * unitsPerPoint });
+
+  // With no minimum distance the pan activates before a parent scroll view passes its touch slop.
+  const panGesture = Gesture.Pan()
+    .withTestId(testID)
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => onDragStart?.(convertToCanvas(x, y)))
+    .onChange(({ x, y, changeX, changeY }) =>
+      onDrag(convertToCanvas(x, y), convertToCanvas(x - changeX, y - changeY)),
+    )
+    .onFinalize(({ x, y, velocityX, velocityY }) =>
+      onDragEnd?.(convertToCanvas(x, y), convertToCanvas(velocityX, velocityY)),
+    );
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setUnitsPerPoint(CANVAS_WIDTH / layout.width);
+  }
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onAdjust(ADJUST_DIRECTIONS[nativeEvent.actionName])
+        }
+        onLayout={handleLayout}
+        testID={testID}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+
+/** The widget's main value in large amber type. `children` are placed at its right. */
+export function Headline({ value, caption, testID, children }) {
+  return (
+    <View style={styles.headline}>
+      <View style={styles.headlineText}>
+        <AppText variant="title" color="amber" testID={testID}>
+          {value}
+        </AppText>
+        {Boolean(caption) && (
+          <AppText variant="captionFigure" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A row of equal columns. `items` is [{ label, value, color? }]; `color` names a theme colour. */
+export function Readouts({ items }) {
+  return (
+    <View style={styles.row}>
+      {items.map((item) => (
+        <Readout key={item.label} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const Readout = memo(function Readout({ label, value, color }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.readout}>
+      <AppText variant="small" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  headlineText: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: 8 },
+  readout: { flex: 1, justifyContent: 'space-between' },
+});

@@ -1,0 +1,123 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { RangeSlider } from '../../components/RangeSlider';
+import { useStyles } from '../../components/ThemeContext';
+import { findDetent } from './detents';
+import { PlayButton } from './PlayButton';
+import { useChangeHaptic } from './useChangeHaptic';
+
+const NO_DETENTS = [];
+const DETENT_RADIUS_FRACTION = 0.015;
+// The slider allocates an array entry per step on every render, so finer ranges are rounded here.
+const MAX_NATIVE_STEP_COUNT = 400;
+const THUMB_RADIUS = 12;
+const DETENT_LABEL_WIDTH = 96;
+
+/**
+ * A slider over [minimum, maximum] in multiples of `step`. It snaps to `detents`, a stable array
+ * of { value, label? }. `hasHeader` shows `label` and `valueText`, which otherwise only a screen
+ * reader gets. `onTogglePlayback` adds a play button.
+ */
+export const Scrubber = memo(function Scrubber({
+  label,
+  valueText,
+  value,
+  minimum,
+  maximum,
+  step = 1,
+  detents = NO_DETENTS,
+  color,
+  hasHeader,
+  isPlaying,
+  onTogglePlayback,
+  onValueChange,
+  style,
+}) {
+  const styles = useStyles(createStyles);
+  const stepCount = Math.round((maximum - minimum) / step);
+  const activeDetent = findDetent(detents, value, 0);
+  useChangeHaptic(activeDetent?.value);
+
+  function handleSliderChange(stepIndex) {
+    const steppedValue = minimum + ((maximum - minimum) * Math.round(stepIndex)) / stepCount;
+    const detent = findDetent(detents, steppedValue, (maximum - minimum) * DETENT_RADIUS_FRACTION);
+    onValueChange(detent?.value ?? steppedValue);
+  }
+
+  return (
+    <View style={[styles.row, style]}>
+      {onTogglePlayback && <PlayButton isPlaying={isPlaying} onPress={onTogglePlayback} />}
+      <View style={styles.track}>
+        {hasHeader && (
+          <View aria-hidden style={styles.header}>
+            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.track}>
+              {label}
+            </AppText>
+            <AppText variant="captionFigure">{valueText}</AppText>
+          </View>
+        )}
+        <View style={detents.some((detent) => detent.label) && styles.labelledTrack}>
+          <DetentMarks {...{ detents, activeDetent, minimum, maximum }} />
+          <RangeSlider
+            label={label}
+            valueText={valueText}
+            color={color}
+            maximumValue={stepCount}
+            step={stepCount <= MAX_NATIVE_STEP_COUNT ? 1 : 0}
+            value={(stepCount * (value - minimum)) / (maximum - minimum)}
+            onValueChange={handleSliderChange}
+          />
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const DetentMarks = memo(function DetentMarks({ detents, activeDetent, minimum, maximum }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View aria-hidden style={styles.detents}>
+      {detents.map((detent) => {
+        const fraction = (detent.value - minimum) / (maximum - minimum);
+        return (
+          <View key={detent.value} style={[styles.detent, { left: `${100 * fraction}%` }]}>
+            <View style={styles.tick} />
+            <AppText
+              variant="small"
+              color={detent === activeDetent ? 'amber' : 'textSecondary'}
+              maxFontSizeMultiplier={1}
+              style={[
+                styles.detentLabel,
+                fraction === 0 && styles.firstLabel,
+                fraction === 1 && styles.lastLabel,
+              ]}
+            >
+              {detent.label}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const createStyles = ({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  track: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: -8 },
+  labelledTrack: { paddingBottom: 6 },
+  detents: { position: 'absolute', top: 27, left: THUMB_RADIUS, right: THUMB_RADIUS },
+  detent: {
+    position: 'absolute',
+    width: DETENT_LABEL_WIDTH,
+    marginLeft: -DETENT_LABEL_WIDTH / 2,
+    alignItems: 'center',
+    gap: 2,
+  },
+  tick: { width: 1.5, height: 5, borderRadius: 1, backgroundColor: colors.textSecondary },
+  detentLabel: { fontSize: 11, width: DETENT_LABEL_WIDTH, textAlign: 'center' },
+  firstLabel: { textAlign: 'left', left: DETENT_LABEL_WIDTH / 2 - THUMB_RADIUS },
+  lastLabel: { textAlign: 'right', right: DETENT_LABEL_WIDTH / 2 - THUMB_RADIUS },
+});
