@@ -5,7 +5,7 @@ import { useSvgId } from '../../components/useSvgId';
 
 /** A disc of light that fades to its edge. `fill` is a colour from the theme or a palette. */
 export function Glow({ x, y, radius, fill, opacity = 1 }) {
-  const gradientId = useSvgId();
+  const gradientId = useSvgId('glow');
   return (
     <>
       <GlowGradient id={gradientId} color={fill} />
