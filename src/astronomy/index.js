@@ -45,6 +45,7 @@ export {
   findPreviousMoonPhase,
   findSeasonEvents,
   findSolarLongitude,
+  findSolarLongitudeInYear,
 } from './longitudeEvents';
 export { computeLunarNodeLongitude } from './moonTheory';
 export { AU_KM, BODY_RADII_KM, EARTH_RADIUS_KM } from './physicalConstants';

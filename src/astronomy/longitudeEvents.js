@@ -35,22 +35,23 @@ export function findSolarLongitude(longitudeDeg, nearJdTt) {
   return findAngleCrossing(computeLongitudeDeg, longitudeDeg, nearJdTt, TROPICAL_YEAR_DAYS);
 }
 
+/** Returns the `time` of a solar longitude in [0°, 360°), counted from the March equinox of `year`. */
+export function findSolarLongitudeInYear(longitudeDeg, year) {
+  const nearJdTt = MARCH_EQUINOX_2000_JD + (year - 2000 + longitudeDeg / 360) * TROPICAL_YEAR_DAYS;
+  return createAstronomicalTimeFromTt(findSolarLongitude(longitudeDeg, nearJdTt));
+}
+
 /**
  * Returns the March equinox of the calendar year and the three events after it, each as a `time`.
  * The names do not predict the month in the Julian calendar: before about 1200 BC the December
  * solstice falls in the next calendar year.
  */
 export function findSeasonEvents(year) {
-  function findEvent(longitudeDeg) {
-    const nearJdTt =
-      MARCH_EQUINOX_2000_JD + (year - 2000 + longitudeDeg / 360) * TROPICAL_YEAR_DAYS;
-    return createAstronomicalTimeFromTt(findSolarLongitude(longitudeDeg, nearJdTt));
-  }
   return {
-    marchEquinox: findEvent(0),
-    juneSolstice: findEvent(90),
-    septemberEquinox: findEvent(180),
-    decemberSolstice: findEvent(270),
+    marchEquinox: findSolarLongitudeInYear(0, year),
+    juneSolstice: findSolarLongitudeInYear(90, year),
+    septemberEquinox: findSolarLongitudeInYear(180, year),
+    decemberSolstice: findSolarLongitudeInYear(270, year),
   };
 }
 

@@ -1,0 +1,58 @@
+export const events = {
+  title: 'Events',
+  context: '{{place}} · {{year}}',
+  eventLabel: 'Rising or setting',
+  events: { rise: 'Sunrise', set: 'Sunset' },
+  seasons: {
+    north: {
+      marchEquinox: 'Spring equinox',
+      juneSolstice: 'Summer solstice',
+      septemberEquinox: 'Autumn equinox',
+      decemberSolstice: 'Winter solstice',
+    },
+    south: {
+      marchEquinox: 'Autumn equinox',
+      juneSolstice: 'Winter solstice',
+      septemberEquinox: 'Spring equinox',
+      decemberSolstice: 'Summer solstice',
+    },
+  },
+  outcomes: { alwaysUp: 'The Sun does not set', alwaysDown: 'The Sun does not rise' },
+  notices: {
+    alwaysUp: 'The Sun does not set here on {{date}}. This is the sky at midnight.',
+    alwaysDown: 'The Sun does not rise here on {{date}}. This is the sky at midday.',
+  },
+  calendarDrift:
+    'The Julian calendar drifts against the seasons, so our June solstice falls on {{date}}.',
+  sun: {
+    title: 'The Sun’s extremes',
+    subtitle: 'Where it rises and sets at the solstices',
+    unavailable: 'At the solstices the Sun neither rises nor sets here',
+  },
+  moon: {
+    title: 'The Moon’s extremes',
+    subtitle: 'The limits of its 18.6-year cycle',
+    unavailable: 'At its extremes the Moon neither rises nor sets here',
+  },
+  today: {
+    title: 'Then and now',
+    subtitle: 'Today’s markers beside those of {{year}}',
+    unavailable: 'Travel back a few centuries to see them move',
+    comparison: '{{then}} then, {{today}} now',
+    shift: '{{name}} · {{shift}}',
+  },
+  sunPath: { title: 'The Sun’s path', subtitle: 'Its arc across the sky on this day' },
+  moonLimits: {
+    majorNorth: 'Northern major',
+    minorNorth: 'Northern minor',
+    minorSouth: 'Southern minor',
+    majorSouth: 'Southern major',
+  },
+  faceMarker: 'Face {{title}}, {{detail}}',
+  markers: {
+    sun: { rise: '{{season}} sunrise', set: '{{season}} sunset' },
+    moon: { rise: '{{limit}} moonrise', set: '{{limit}} moonset' },
+    today: 'Today',
+    todayWithShift: 'Today, {{shift}} away',
+  },
+};

@@ -1,0 +1,26 @@
+export const explore = {
+  sectionLabel: 'What to explore',
+  sections: { sites: 'Sites' },
+  siteCaption: '{{region}} · {{year}}',
+  builtCaption: '{{region}} · built about {{year}}',
+  viewSky: 'View sky here',
+  alignments: 'Alignments',
+  suggestedDates: 'Suggested dates',
+  approximations: 'What is approximate',
+  sources: 'Sources',
+  notAffiliated: 'Thuban is not affiliated with any site authority.',
+  plan: {
+    label: 'Plan of {{name}}, north at the top, with a numbered line for each alignment',
+    scale: '{{length}} m',
+  },
+  statuses: { established: 'Established', plausible: 'Plausible', disputed: 'Disputed' },
+  statusLegend:
+    'Established: widely accepted by scholars. Plausible: it fits, but intent is unproven. Disputed: many scholars doubt it.',
+  bearings: {
+    published: '{{direction}} {{azimuth}}, a published figure',
+    computed: '{{direction}} about {{azimuth}}, worked out from the plan',
+    estimated: '{{direction}} about {{azimuth}}, an estimate',
+    solved: '{{direction}} about {{azimuth}}, from the sky and not from a survey',
+  },
+  seeAlignment: 'See it: {{label}}',
+};
