@@ -1,5 +1,6 @@
 // Regenerates the sky catalogues and textures. Run download-sources.sh first.
 const { buildCities } = require('./cities');
+const { buildCoastlines } = require('./coastlines');
 const { buildConstellations } = require('./constellations');
 const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
@@ -11,4 +12,5 @@ writeJson('src/content/generated/stars.json', packStars(stars));
 writeJson('src/content/generated/constellations.json', buildConstellations(stars));
 writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
+writeJson('src/content/generated/coastlines.json', buildCoastlines());
 writeTextures();
