@@ -1,9 +1,10 @@
-// Regenerates the sky catalogues and textures. Run download-sources.sh first.
+// Regenerates the sky catalogues, textures and glyph atlas. Run download-sources.sh first.
 const { buildCities } = require('./cities');
 const { buildCoastlines } = require('./coastlines');
 const { buildConstellations } = require('./constellations');
 const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
+const { buildGlyphAtlas } = require('./glyphAtlas');
 const { buildStars, packStars } = require('./stars');
 const { writeTextures } = require('./textures');
 
@@ -14,3 +15,4 @@ writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
 writeJson('src/content/generated/coastlines.json', buildCoastlines());
 writeTextures();
+buildGlyphAtlas().then((atlas) => writeJson('src/scene/labels/generated/glyphAtlas.json', atlas));

@@ -12,7 +12,36 @@ const MOTION_OVERRIDES = {
 };
 
 /** Radial velocities in km/s of stars faster than 1″ a year that sefstars.txt omits. */
-const RADIAL_VELOCITY_OVERRIDES = {};
+const RADIAL_VELOCITY_OVERRIDES = {
+  171: -37.6,
+  2941: 18.6,
+  3765: -10.0,
+  10138: 53.1,
+  10644: -6.6,
+  12114: 26.0,
+  15371: 11.5,
+  23311: 22.2,
+  26394: 9.4,
+  37853: 102.6,
+  40693: 30.5,
+  41926: 15.7,
+  56452: -22.6,
+  57443: 15.3,
+  57939: -99.1,
+  59750: 8.0,
+  64924: -8.4,
+  73184: 29.1,
+  75181: -69.4,
+  84405: 0.9,
+  84709: 0.9,
+  84720: 23.0,
+  84862: -79.1,
+  98959: -12.2,
+  99461: -129.8,
+  99825: -54.4,
+  110618: 25.2,
+  114622: -18.2,
+};
 
 /**
  * Maps the fainter star of a physical pair to its primary, whose motion it takes. Orbital motion
@@ -21,6 +50,7 @@ const RADIAL_VELOCITY_OVERRIDES = {};
 const PRIMARY_BY_COMPANION = {
   2487: 2484, // β Tucanae
   5743: 5737, // ζ Piscium
+  15330: 15371, // ζ Reticuli
   26220: 26221, // θ¹ Orionis
   62561: 62572, // 32 Camelopardalis
   71681: 71683, // α Centauri

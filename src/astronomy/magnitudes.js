@@ -3,7 +3,7 @@ import { evaluatePolynomial } from './polynomials';
 import { computeDotProduct, convertEquatorialToVector, normalizeVector } from './vectors';
 
 const SUN_MAGNITUDE_AT_1_AU = -26.74;
-const SATURN_POLE = convertEquatorialToVector(40.589, 83.537);
+export const SATURN_POLE = convertEquatorialToVector(40.589, 83.537);
 
 // Magnitude at 1 au from both the Sun and the observer, as polynomials in phase angle (degrees).
 const PHASE_POLYNOMIALS = {

@@ -49,3 +49,12 @@ export function getBrightStars(magnitudeLimit) {
   while (columns.mag[stars.length] <= magnitudeLimit) stars.push(getStarAtIndex(stars.length));
   return stars;
 }
+
+/** Returns the stars that have a proper name, brightest first. */
+export function getNamedStars() {
+  const stars = [];
+  columns.name.forEach((name, index) => {
+    if (name) stars.push(getStarAtIndex(index));
+  });
+  return stars;
+}

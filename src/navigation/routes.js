@@ -1,7 +1,13 @@
 // Screens load through `getComponent`, so that launch evaluates only the first screen's modules.
 
 /** In display order: Tonight, Sky, Explore, Learn, Settings. `icon` is an Ionicons name. */
-export const TAB_ROUTES = [];
+export const TAB_ROUTES = [
+  {
+    name: 'Sky',
+    icon: 'telescope',
+    getComponent: () => require('../screens/sky/SkyScreen').SkyScreen,
+  },
+];
 
 export const WELCOME_ROUTE = {
   name: 'Welcome',
@@ -9,6 +15,11 @@ export const WELCOME_ROUTE = {
 };
 
 export const STACK_ROUTES = [
+  {
+    name: 'SkyView',
+    options: { gestureEnabled: false },
+    getComponent: () => require('../screens/sky/SkyScreen').SkyScreen,
+  },
   { name: 'Lesson', getComponent: () => require('../screens/learn/LessonScreen').LessonScreen },
   {
     name: 'PlacePicker',

@@ -1,0 +1,78 @@
+import { getButton } from '../../e2e/support/app';
+import {
+  applyRefraction,
+  convertUnixMsToJulianDay,
+  createAstronomicalTime,
+  findAltitudeCrossings,
+} from '../../src/astronomy';
+import { computeObjectState } from '../../src/content/skyObjects';
+import { AMESBURY, BABYLON, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
+import { defineScreenshot } from './defineScreenshot';
+
+const parseJulianDay = (isoText) => convertUnixMsToJulianDay(Date.parse(isoText));
+const WINTER_NOON_JD = parseJulianDay('2026-12-14T12:00Z');
+const WINTER_NIGHT_JD = parseJulianDay('2026-12-14T23:30Z');
+
+function defineSkyScreenshot(name, preset, prepareState) {
+  defineScreenshot(`sky-${name}`, { preset }, prepareState);
+}
+
+function createCenteredPreset(objectId, jd, place, fovDeg) {
+  const state = computeObjectState(objectId, createAstronomicalTime(jd), place);
+  return { jd, place, azDeg: state.azimuthDeg, altDeg: applyRefraction(state.altitudeDeg), fovDeg };
+}
+
+function createDuskPreset(sunAltitudeDeg, azDeg) {
+  const { setJdUt } = findAltitudeCrossings('sun', sunAltitudeDeg, WINTER_NOON_JD, AMESBURY);
+  return { jd: setJdUt, azDeg, altDeg: 19, fovDeg: 80 };
+}
+
+const NIGHT_PRESET = { jd: WINTER_NIGHT_JD, azDeg: 163, altDeg: 27, fovDeg: 90 };
+
+defineSkyScreenshot('noon', { jd: WINTER_NOON_JD, azDeg: 174, altDeg: 19, fovDeg: 80 });
+defineSkyScreenshot('sunset', createDuskPreset(0.2, 228));
+defineSkyScreenshot('twilight-civil', createDuskPreset(-3, 232));
+defineSkyScreenshot('twilight-civil-east', createDuskPreset(-3, 60));
+defineSkyScreenshot('twilight-nautical', createDuskPreset(-9, 245));
+defineSkyScreenshot('twilight-astronomical', createDuskPreset(-14, 258));
+defineSkyScreenshot('night', NIGHT_PRESET);
+defineSkyScreenshot('milky-way', {
+  jd: parseJulianDay('2026-06-14T09:40Z'),
+  place: SYDNEY,
+  azDeg: 108,
+  altDeg: 27,
+  fovDeg: 90,
+});
+defineSkyScreenshot('info-card', { ...NIGHT_PRESET, selectedObjectId: 'star:32349' });
+defineSkyScreenshot('layers', NIGHT_PRESET, (page) => getButton(page, 'Layers').click());
+defineSkyScreenshot('reference-lines', {
+  ...NIGHT_PRESET,
+  azDeg: 10,
+  highlight: ['asterism:big-dipper', 'star:68756'],
+  layers: { grid: true, celestialPole: true, ground: false },
+});
+defineSkyScreenshot('markers', {
+  ...createDuskPreset(-5, 228),
+  layers: { sunPath: true, ecliptic: true },
+  markers: [
+    { id: 'sun', kind: 'sun', label: 'Winter solstice sunset', azimuthDeg: 231.9, altitudeDeg: 0 },
+    { id: 'moon', kind: 'moon', label: 'Southernmost moonset', azimuthDeg: 220, altitudeDeg: 0 },
+  ],
+});
+
+const CENTERED_VIEWS = {
+  moon: ['moon', parseJulianDay('2026-12-14T17:40Z'), AMESBURY, 1.5],
+  moonlight: ['moon', parseJulianDay('2026-11-22T17:50Z'), AMESBURY, 90],
+  saturn: ['saturn', parseJulianDay('2017-06-15T14:00Z'), SYDNEY, 1],
+  pleiades: ['deepSky:M45', WINTER_NIGHT_JD, AMESBURY, 6],
+  andromeda: ['deepSky:M31', WINTER_NIGHT_JD, AMESBURY, 22],
+  'solar-eclipse-partial': ['sun', parseJulianDay('2024-04-08T18:15Z'), DALLAS, 3],
+  'solar-eclipse-total': ['sun', parseJulianDay('2024-04-08T18:42:40Z'), DALLAS, 5],
+  'lunar-eclipse': ['moon', 2270453.5278, JAMAICA, 1.8],
+  conjunction: ['venus', 1720860.215, BABYLON, 1],
+  supernova: ['supernova:1054', 2106215.42, KAIFENG, 100],
+};
+
+for (const [name, view] of Object.entries(CENTERED_VIEWS)) {
+  defineSkyScreenshot(name, createCenteredPreset(...view));
+}

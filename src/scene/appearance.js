@@ -1,0 +1,46 @@
+// Rules for what is drawn and how large, shared by the layers, the labels and picking.
+import { convertVectorToHorizontal } from '../astronomy';
+import { getDeepSkyObjects } from '../content/deepSkyObjects';
+import { getSkylineAltitude } from '../content/sites';
+import { isObjectPresent } from '../content/skyObjects';
+import { convertAngleToPoints } from './camera/projection';
+import { computeRamp } from './lighting';
+
+// At true scale in a wide view the Moon is 4 points across, too small to show its phase.
+const MINIMUM_DISC_RADIUS_PT = { sun: 10, moon: 13 };
+
+/** Returns the apparent angle in degrees by which an ENU direction clears the drawn skyline. */
+export function computeSkylineClearanceDeg({ inputs }, direction) {
+  if (!inputs.layers.ground) return Infinity;
+  const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(direction);
+  return altitudeDeg - getSkylineAltitude(inputs.place, azimuthDeg);
+}
+
+/**
+ * Returns the drawn radius of a body's disc. The Sun and Moon are enlarged in a wide view, but
+ * never so far as to touch the skyline, so they rise and set at their true size.
+ */
+export function computeDiscRadiusPt(frame, bodyName) {
+  const { angularRadiusDeg, apparentDirection } = frame.sky.bodies[bodyName];
+  const clearancePt = convertAngleToPoints(
+    frame.view,
+    computeSkylineClearanceDeg(frame, apparentDirection),
+  );
+  const enlargedRadiusPt = Math.min(MINIMUM_DISC_RADIUS_PT[bodyName] ?? 0, clearancePt);
+  return Math.max(convertAngleToPoints(frame.view, angularRadiusDeg), enlargedRadiusPt);
+}
+
+/** Returns the magnitude of the faintest star that is clearly drawn. */
+export function computeStarMagnitudeLimit({ inputs, sky }) {
+  return Math.min(inputs.magLimit, sky.lighting.limitingMagnitude);
+}
+
+/** Returns the opacity of constellation figures and names, which fade out in twilight. */
+export function computeFigureOpacity({ sky }) {
+  return computeRamp(sky.lighting.limitingMagnitude, 2.4, 4.6);
+}
+
+export function listVisibleDeepSkyObjects({ inputs, sky }) {
+  if (!inputs.layers.deepSky || sky.lighting.faintLightVisibility === 0) return [];
+  return getDeepSkyObjects().filter(({ id }) => isObjectPresent(`deepSky:${id}`, inputs.jdUt));
+}

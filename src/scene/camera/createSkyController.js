@@ -1,0 +1,172 @@
+import { convertVectorToHorizontal } from '../../astronomy';
+import { getApparentDirection } from '../skyState';
+import { createCamera } from './createCamera';
+import { convertQuaternionToAngles } from './projection';
+
+const FLIGHT_DURATION_MS = 1100;
+const MODE_CHANGE_DURATION_MS = 600;
+
+/**
+ * Creates the owner of the live camera, which arbitrates between gestures, the store's camera
+ * requests, following and an external orientation. It outlives the GL context, and saves the camera
+ * to `store` whenever a movement ends.
+ */
+export function createSkyController(store, { isMotionReduced = false, initialCamera } = {}) {
+  const camera = createCamera(initialCamera ?? store.getState().camera);
+  const frameListeners = new Set();
+  let requestFrame = null;
+  let frame = null;
+  let followedObjectId = null;
+  let dragHandler = null;
+  let isExternallyOriented = false;
+  let isSavePending = false;
+
+  function moveCamera(changes, durationMs) {
+    camera.moveTo(changes, isMotionReduced ? 0 : durationMs);
+    requestFrame?.();
+  }
+
+  /** Returns the live { azDeg, altDeg, fovDeg }, or the destination of a flight in progress. */
+  function getCamera() {
+    const { azDeg, altDeg, fovDeg } = camera.getTarget();
+    return { azDeg, altDeg, fovDeg };
+  }
+
+  function saveCamera() {
+    isSavePending = false;
+    store.getState().saveCamera(getCamera());
+  }
+
+  function scheduleSave() {
+    isSavePending = true;
+    requestFrame?.();
+  }
+
+  function applyCameraRequest({ cameraRequest }, previousState) {
+    if (!cameraRequest || cameraRequest === previousState.cameraRequest) return;
+    const { isAnimated, ...pose } = cameraRequest;
+    const changes = isExternallyOriented ? { fovDeg: pose.fovDeg } : pose;
+    moveCamera(changes, isAnimated ? FLIGHT_DURATION_MS : 0);
+  }
+
+  function followSelectedObject(sky) {
+    const { isFollowing, selectedObjectId } = store.getState();
+    const previousObjectId = followedObjectId;
+    followedObjectId = isFollowing && !isExternallyOriented ? selectedObjectId : null;
+    if (followedObjectId !== previousObjectId) isSavePending = true;
+    if (!followedObjectId) return;
+    const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
+      getApparentDirection(sky, followedObjectId),
+    );
+    const pose = { azDeg: azimuthDeg, altDeg: altitudeDeg };
+    if (followedObjectId === previousObjectId) camera.setTarget(pose);
+    else moveCamera(pose, MODE_CHANGE_DURATION_MS);
+  }
+
+  return {
+    getCamera,
+    isMotionReduced,
+    isMoving: camera.isMoving,
+
+    /** Starts from the store's camera and tracks its requests. Returns the disconnect function. */
+    connectStore() {
+      moveCamera({ ...store.getState().camera, rollDeg: 0 }, 0);
+      const unsubscribe = store.subscribe(applyCameraRequest);
+      return () => {
+        unsubscribe();
+        saveCamera();
+      };
+    },
+
+    /** Registers the renderer's request for a frame. Returns the function that removes it. */
+    setFrameRequester(requester) {
+      requestFrame = requester;
+      return () => {
+        if (requestFrame === requester) requestFrame = null;
+      };
+    },
+
+    /** Advances the camera by one frame and returns its view. */
+    advanceView({ sky, viewport, deltaMs }) {
+      camera.setViewport(viewport);
+      followSelectedObject(sky);
+      camera.advanceTime(deltaMs);
+      if (camera.isMoving()) requestFrame?.();
+      else if (isSavePending) saveCamera();
+      return camera.getView();
+    },
+
+    publishFrame(drawnFrame) {
+      frame = drawnFrame;
+      frameListeners.forEach((listener) => listener(frame));
+    },
+
+    /** Returns the last frame drawn, or null before the first. */
+    getFrame: () => frame,
+
+    /** Calls `listener(frame)` for every frame drawn. Returns the unsubscribe function. */
+    subscribe(listener) {
+      frameListeners.add(listener);
+      return () => {
+        frameListeners.delete(listener);
+      };
+    },
+
+    /** Takes a camera-to-ENU quaternion at sensor rate; null levels the view and restores drags. */
+    setExternalOrientation(quaternion) {
+      if (quaternion && isExternallyOriented) {
+        camera.setTarget(convertQuaternionToAngles(quaternion));
+        requestFrame?.();
+      } else if (quaternion) {
+        store.getState().setFollowing(false);
+        moveCamera(convertQuaternionToAngles(quaternion), MODE_CHANGE_DURATION_MS);
+      } else if (isExternallyOriented) {
+        moveCamera({ rollDeg: 0 }, MODE_CHANGE_DURATION_MS);
+        scheduleSave();
+      }
+      isExternallyOriented = Boolean(quaternion);
+    },
+
+    /** Diverts drags to `handler`, { onChange(deltaAzimuthDeg), onEnd() }; null restores panning. */
+    setDragHandler(handler) {
+      dragHandler = handler;
+    },
+
+    stopInertia: () => camera.setVelocity(0, 0),
+
+    startDrag() {
+      if (dragHandler) return;
+      camera.stopMotion();
+      if (store.getState().isFollowing) store.getState().setFollowing(false);
+    },
+
+    dragBy(deltaXPt, deltaYPt) {
+      if (dragHandler) dragHandler.onChange(camera.convertDragToAngles(deltaXPt, 0).azDeg);
+      else camera.panBy(deltaXPt, deltaYPt);
+      requestFrame?.();
+    },
+
+    endDrag(velocityXPtS, velocityYPtS) {
+      if (dragHandler) dragHandler.onEnd();
+      else if (!isMotionReduced) camera.setVelocity(velocityXPtS, velocityYPtS);
+      scheduleSave();
+    },
+
+    turnBy(azimuthChangeDeg, altitudeChangeDeg) {
+      const { azDeg, altDeg } = getCamera();
+      store.getState().setFollowing(false);
+      moveCamera(
+        { azDeg: azDeg + azimuthChangeDeg, altDeg: altDeg + altitudeChangeDeg },
+        MODE_CHANGE_DURATION_MS,
+      );
+      scheduleSave();
+    },
+
+    zoomBy(scale, focalPoint) {
+      camera.zoomBy(scale, isExternallyOriented || followedObjectId ? null : focalPoint);
+      requestFrame?.();
+    },
+
+    endZoom: scheduleSave,
+  };
+}

@@ -1,0 +1,30 @@
+/** Converts '#rrggbb' to display-space [red, green, blue], each in [0, 1]. */
+export function parseHexColor(hex) {
+  return [1, 3, 5].map((offset) => parseInt(hex.slice(offset, offset + 2), 16) / 255);
+}
+
+export const USER_CONSTELLATION_HEX_COLOR = '#f9a8d4';
+
+/** Colours of the annotations drawn over the sky. Shaders apply the red-mode conversion. */
+export const ANNOTATION_COLORS = {
+  selection: parseHexColor('#34d399'),
+  sun: parseHexColor('#fbbf24'),
+  moon: parseHexColor('#c7d7fe'),
+  planet: parseHexColor('#fde9c2'),
+  star: parseHexColor('#e4e4e7'),
+  constellation: parseHexColor('#8ba7e0'),
+  deepSky: parseHexColor('#c4b5fd'),
+  userConstellation: parseHexColor(USER_CONSTELLATION_HEX_COLOR),
+  reference: parseHexColor('#7dd3fc'),
+  compass: parseHexColor('#d4d4d8'),
+};
+
+export const PLANET_COLORS = {
+  mercury: parseHexColor('#ead9c6'),
+  venus: parseHexColor('#fffaea'),
+  mars: parseHexColor('#ff9a66'),
+  jupiter: parseHexColor('#ffeccf'),
+  saturn: parseHexColor('#f7dfa4'),
+  uranus: parseHexColor('#b5eef0'),
+  neptune: parseHexColor('#8fb0ff'),
+};

@@ -1,0 +1,81 @@
+// Each function appends to `overlay`, which is { shapes, labels, reservedRectangles }.
+import { clampValue, convertHorizontalToVector } from '../../astronomy';
+import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
+import { isPointInView, projectDirection } from '../camera/projection';
+import { SHAPE_TYPES } from '../meshes/shapeBatch';
+import { createRectangle, hasOverlap } from './labelLayout';
+import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
+import { getTextRun } from './textRuns';
+
+const COMPASS_OFFSET_PT = 15;
+const CHIP_PADDING_PT = 9;
+const CHIP_SPACING_PT = 5;
+const MARKER_LINE_LENGTH_PT = 78;
+
+const COMPASS_POINTS = [0, 45, 90, 135, 180, 225, 270, 315].map((azimuthDeg) => ({
+  text: formatCompassPoint(azimuthDeg),
+  direction: convertHorizontalToVector(azimuthDeg, 0),
+  style: azimuthDeg % 90 === 0 ? LABEL_STYLES.cardinalPoint : LABEL_STYLES.intercardinalPoint,
+}));
+
+function addCenteredLabel(overlay, run, x, y, rectangle) {
+  overlay.labels.push({ run, x: x - run.width / 2, y, opacity: 1 });
+  overlay.reservedRectangles.push(rectangle);
+}
+
+export function addCompassPoints({ inputs, view }, overlay) {
+  for (const { text, direction, style } of COMPASS_POINTS) {
+    const point = projectDirection(view, direction);
+    if (!isPointInView(view, point, COMPASS_OFFSET_PT)) continue;
+    const run = getTextRun(text, style, inputs.fontScale);
+    const y = point.y + COMPASS_OFFSET_PT;
+    addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, run.width, run.height));
+  }
+}
+
+export function formatMarkerText({ label, azimuthDeg }) {
+  return `${label} · ${formatDegrees(azimuthDeg, 1)}`;
+}
+
+/** Returns { marker, point } for each marker whose foot on the skyline is in view. */
+export function listMarkersInView({ inputs, view }) {
+  return inputs.markers
+    .map((marker) => ({
+      marker,
+      point: projectDirection(
+        view,
+        convertHorizontalToVector(marker.azimuthDeg, marker.altitudeDeg),
+      ),
+    }))
+    .filter(({ point }) => isPointInView(view, point));
+}
+
+/** Adds a chip above each marker, raised until it is clear of the others, on a dashed line. */
+export function addMarkers(frame, overlay) {
+  const chips = [];
+  for (const { marker, point } of listMarkersInView(frame)) {
+    const style = MARKER_STYLES[marker.kind];
+    const { color } = style;
+    const run = getTextRun(formatMarkerText(marker), style, frame.inputs.fontScale);
+    const width = run.width + 2 * CHIP_PADDING_PT;
+    const height = run.height + CHIP_PADDING_PT;
+    const marginPt = width / 2 + CHIP_SPACING_PT;
+    const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
+    let y = point.y - MARKER_LINE_LENGTH_PT - height / 2;
+    while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
+      y -= height + CHIP_SPACING_PT;
+    }
+    const lineLengthPt = point.y - y - height / 2;
+    overlay.shapes.push({
+      type: SHAPE_TYPES.dashedLine,
+      x: point.x,
+      y: point.y - lineLengthPt / 2,
+      width: 1,
+      height: lineLengthPt,
+      color,
+    });
+    chips.push({ type: SHAPE_TYPES.chip, x, y, width, height, color });
+    addCenteredLabel(overlay, run, x, y, createRectangle(x, y, width, height));
+  }
+  overlay.shapes.push(...chips);
+}

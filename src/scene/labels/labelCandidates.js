@@ -1,0 +1,144 @@
+import { interpolateTable } from '../../astronomy/interpolation';
+import { getConstellations } from '../../content/constellations';
+import { getDeepSkyObjects } from '../../content/deepSkyObjects';
+import { computeFigureCenter, getSkyObject } from '../../content/skyObjects';
+import { getNamedStars } from '../../content/stars';
+import {
+  computeDiscRadiusPt,
+  computeFigureOpacity,
+  computeSkylineClearanceDeg,
+  computeStarMagnitudeLimit,
+  listVisibleDeepSkyObjects,
+} from '../appearance';
+import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
+import { convertCatalogToApparent } from '../skyState';
+import { createStarField, findRecordsInCone } from '../starField';
+import { LABEL_STYLES } from './labelStyles';
+import { getTextRun } from './textRuns';
+
+// [field of view in degrees, faintest labelled star, faintest labelled deep-sky object or planet]
+const LABEL_MAGNITUDE_LIMITS = [
+  [6, 6.5, 9],
+  [20, 4.2, 6],
+  [40, 3, 4.5],
+  [70, 2, 3.5],
+  [100, 1.5, 2.4],
+];
+const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 80;
+
+const namedStarField = createStarField(getNamedStars());
+const deepSkyField = createStarField(getDeepSkyObjects());
+const constellationField = createStarField(
+  [...getConstellations()].sort((first, second) => first.rank - second.rank),
+);
+
+function findRecordsInView({ sky, view }, field, magnitudeLimit) {
+  const radiusRad = Math.atan(Math.hypot(view.width, view.height) / 2 / view.focalLengthPt);
+  return findRecordsInCone(field, sky, { axis: view.forward, radiusRad, magnitudeLimit });
+}
+
+function computePointGapPt(magnitude) {
+  return Math.max(3.5, 6.5 - 0.9 * magnitude);
+}
+
+function addBodyCandidates(frame, addCandidate) {
+  const { bodies, pointSources, lighting } = frame.sky;
+  for (const id of ['sun', 'moon']) {
+    if (id === 'moon' && frame.sky.solarObscuration > 0) continue;
+    addCandidate(
+      id,
+      getSkyObject(id).name,
+      LABEL_STYLES.body,
+      bodies[id].apparentDirection,
+      computeDiscRadiusPt(frame, id) + 5,
+    );
+  }
+  const magnitudeLimit = Math.min(
+    lighting.limitingMagnitude,
+    interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg, 2),
+  );
+  for (const { id, direction, magnitude } of pointSources) {
+    if (magnitude > magnitudeLimit) break;
+    addCandidate(
+      id,
+      getSkyObject(id).name,
+      LABEL_STYLES.body,
+      direction,
+      computePointGapPt(magnitude),
+    );
+  }
+}
+
+function addUserConstellationCandidates({ inputs, sky }, addCandidate) {
+  for (const { id, name, lines } of inputs.userConstellations) {
+    const direction = convertCatalogToApparent(sky, computeFigureCenter(lines, sky.time.jdTt));
+    addCandidate(`user:${id}`, name, LABEL_STYLES.userConstellation, direction, 0);
+  }
+}
+
+function addStarCandidates(frame, addCandidate) {
+  const magnitudeLimit = Math.min(
+    computeStarMagnitudeLimit(frame) - 0.3,
+    interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg),
+  );
+  for (const { record, direction } of findRecordsInView(frame, namedStarField, magnitudeLimit)) {
+    addCandidate(
+      `star:${record.hip}`,
+      record.name,
+      LABEL_STYLES.star,
+      direction,
+      computePointGapPt(record.mag),
+    );
+  }
+}
+
+function addConstellationCandidates(frame, addCandidate) {
+  if (computeFigureOpacity(frame) < 0.4) return;
+  const maximumRank = frame.view.fovDeg > FAINT_CONSTELLATION_MAXIMUM_FOV_DEG ? 2 : 3;
+  for (const { record, direction } of findRecordsInView(frame, constellationField)) {
+    if (record.rank > maximumRank) break;
+    addCandidate(
+      `constellation:${record.id}`,
+      record.name,
+      LABEL_STYLES.constellation,
+      direction,
+      0,
+    );
+  }
+}
+
+function addDeepSkyCandidates(frame, addCandidate) {
+  const visibleRecords = listVisibleDeepSkyObjects(frame);
+  const magnitudeLimit = interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg, 2);
+  for (const { record, direction } of findRecordsInView(frame, deepSkyField)) {
+    if (record.mag > magnitudeLimit || !visibleRecords.includes(record)) continue;
+    const gapPt = 3 + convertAngleToPoints(frame.view, record.minorAxisArcmin / 120);
+    addCandidate(`deepSky:${record.id}`, record.name, LABEL_STYLES.deepSky, direction, gapPt);
+  }
+}
+
+/** Returns the label candidates of the objects in view, highest priority first. */
+export function listLabelCandidates(frame) {
+  const { inputs, view } = frame;
+  const candidates = [];
+
+  function addCandidate(id, text, style, direction, gapPt) {
+    const point = projectDirection(view, direction);
+    if (!isPointInView(view, point) || computeSkylineClearanceDeg(frame, direction) < 0) return;
+    candidates.push({
+      id,
+      text,
+      run: getTextRun(text, style, inputs.fontScale),
+      x: point.x,
+      y: point.y,
+      gapPt,
+    });
+  }
+
+  addBodyCandidates(frame, addCandidate);
+  if (inputs.layers.userConstellations) addUserConstellationCandidates(frame, addCandidate);
+  if (inputs.layers.starNames) addStarCandidates(frame, addCandidate);
+  if (inputs.layers.constellationNames) addConstellationCandidates(frame, addCandidate);
+  addDeepSkyCandidates(frame, addCandidate);
+  return candidates;
+}

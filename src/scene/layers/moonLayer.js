@@ -1,0 +1,103 @@
+import moonImage from '../../../assets/textures/moon.jpg';
+import { computeRamp } from '../lighting';
+import { loadTexture } from '../loadTexture';
+import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
+import { RENDER_ORDER } from '../renderOrder';
+import { OUTPUT_COLOR_GLSL } from '../shaders/outputColor';
+import { SKY_COLOR_GLSL } from '../shaders/skyColor';
+import { createUniforms, setUniforms } from '../uniforms';
+
+const NO_SHADOW = [100, 100, 1, 2];
+
+const fragmentShader = /* glsl */ `
+${OUTPUT_COLOR_GLSL}
+${SKY_COLOR_GLSL}
+uniform sampler2D surfaceMap;
+uniform vec3 discDirection;
+uniform vec3 lightDirection;
+uniform vec3 northPole;
+// The offset of the Moon from the axis of the Earth's shadow, then the umbral and penumbral radii.
+uniform vec4 earthShadow;
+uniform float umbraExposure;
+uniform float earthshine;
+uniform float horizonReddening;
+uniform float discOpacity;
+uniform float darkSideOpacity;
+varying vec2 vDiscPoint;
+const float PI = 3.14159265;
+
+vec3 computeEclipseTint() {
+  float axisDistance = length(earthShadow.xy + vDiscPoint);
+  float penumbra = clamp((axisDistance - earthShadow.z) / (earthShadow.w - earthShadow.z), 0.0, 1.0);
+  float sunlit = smoothstep(-0.12, 0.16, axisDistance - earthShadow.z);
+  float umbraEdge = smoothstep(0.25, 1.0, axisDistance / earthShadow.z);
+  vec3 umbra = mix(vec3(0.36, 0.08, 0.04), vec3(0.92, 0.42, 0.18), umbraEdge * umbraEdge);
+  return mix(umbra * umbraExposure, vec3(0.66 + 0.34 * penumbra), sunlit);
+}
+
+void main() {
+  float radius = length(vDiscPoint);
+  float coverage = clamp((1.0 - radius) / length(dFdx(vDiscPoint)) + 0.5, 0.0, 1.0);
+  vec3 normal = normalize(vec3(vDiscPoint, sqrt(max(1.0 - radius * radius, 1e-4))));
+  vec2 north = normalize(northPole.xy);
+  float longitude = atan(dot(normal.xy, vec2(north.y, -north.x)), normal.z);
+  float latitude = asin(dot(normal.xy, north));
+  float albedo = texture2D(surfaceMap, 0.5 + vec2(longitude / (2.0 * PI), latitude / PI)).g;
+
+  // Lommel-Seeliger reflectance keeps a full Moon bright to its limb. Albedo stands in for relief.
+  float incidence = max(dot(normal, lightDirection) + 0.22 * (albedo - 0.42) * normal.z, 0.0);
+  float shading = min(pow(2.0 * incidence / (incidence + normal.z + 0.02), 0.62), 1.12);
+  vec3 surface = vec3(1.0, 0.98, 0.94) * (0.16 + 1.36 * albedo);
+  surface *= mix(vec3(1.0), vec3(1.0, 0.78, 0.52), horizonReddening);
+  vec3 light = min(surface * (shading * computeEclipseTint() + earthshine * vec3(0.8, 0.9, 1.1)), 1.0);
+
+  // The air is in front of the Moon, so the unlit side has the colour of the sky and hides stars.
+  float alpha = mix(light.g, 1.0, darkSideOpacity);
+  vec3 airlight = computeSkyColor(discDirection) * (1.0 - light.r) * darkSideOpacity;
+  gl_FragColor = vec4(convertOutputColor(light + airlight), alpha) * coverage * discOpacity;
+}
+`;
+
+function packEarthShadow({ axisOffset, umbraRadius, penumbraRadius }, discAxes) {
+  const [offsetX, offsetY] = convertToDiscFrame(discAxes, axisOffset);
+  return [offsetX, offsetY, umbraRadius, penumbraRadius];
+}
+
+export function createMoonLayer({ uniforms, requestFrame }) {
+  const surfaceMap = loadTexture(moonImage, requestFrame, { hasMipmaps: true });
+  const ownUniforms = createUniforms({
+    surfaceMap,
+    lightDirection: null,
+    northPole: null,
+    earthShadow: NO_SHADOW,
+    umbraExposure: 0,
+    earthshine: 0,
+    discOpacity: 1,
+    darkSideOpacity: 1,
+  });
+  const { object, placeDisc } = createDiscMesh({
+    bodyName: 'moon',
+    quadRadius: 1.3,
+    uniforms: { ...uniforms, ...ownUniforms },
+    fragmentShader,
+    renderOrder: RENDER_ORDER.moon,
+  });
+
+  function update(frame) {
+    const { bodies, eclipticPole, lunarEclipse, lighting } = frame.sky;
+    const axes = placeDisc(frame);
+    setUniforms(ownUniforms, {
+      lightDirection: convertToDiscFrame(axes, bodies.sun.direction),
+      // The lunar pole is within 1.6° of the ecliptic pole. Libration is not drawn.
+      northPole: convertToDiscFrame(axes, eclipticPole),
+      earthShadow: lunarEclipse ? packEarthShadow(lunarEclipse, axes) : NO_SHADOW,
+      umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1),
+      earthshine: 0.13 * (1 - bodies.moon.illuminatedFraction) ** 2 * lighting.nightFraction,
+      // A Moon this near the Sun is invisible; the Sun's layer draws its silhouette in an eclipse.
+      discOpacity: computeRamp(bodies.moon.elongationDeg, 3, 7),
+      darkSideOpacity: lighting.nightFraction,
+    });
+  }
+
+  return { object, update, dispose: () => surfaceMap.dispose() };
+}

@@ -1,0 +1,73 @@
+import { Group, Points } from 'three';
+import { PLANET_NAMES, computeSeparationDeg } from '../../astronomy';
+import { getSupernovae } from '../../content/supernovae';
+import { convertAngleToPoints } from '../camera/projection';
+import { PLANET_COLORS } from '../colors';
+import { computeRamp } from '../lighting';
+import { createPlanetDiscBatch } from '../meshes/planetDiscBatch';
+import { createGeometry, createSkyMesh } from '../meshes/skyMesh';
+import { RENDER_ORDER } from '../renderOrder';
+import { POINT_SOURCE_FRAGMENT_SHADER, POINT_SOURCE_VERTEX_GLSL } from '../shaders/pointSource';
+
+const SUPERNOVA_COLOR = [0.86, 0.92, 1];
+// A planet's glare gives way to its disc, at true scale, between these radii.
+const DISC_FADE_START_PT = 0.7;
+const DISC_FADE_END_PT = 1.5;
+
+const vertexShader = /* glsl */ `
+${POINT_SOURCE_VERTEX_GLSL}
+attribute vec3 pointColor;
+attribute float magnitude;
+attribute float pointOpacity;
+
+void main() {
+  emitPointSource(position, magnitude, pointColor, pointOpacity);
+}
+`;
+
+function isOcculted(direction, { apparentDirection, angularRadiusDeg }) {
+  return computeSeparationDeg(direction, apparentDirection) < angularRadiusDeg;
+}
+
+/** Draws the planets and any active supernova as points, and magnified planets as discs. */
+export function createPlanetLayer({ uniforms }) {
+  const capacity = PLANET_NAMES.length + getSupernovae().length;
+  const createValues = (size) => [new Float32Array(capacity * size), size];
+  const geometry = createGeometry({
+    position: createValues(3),
+    pointColor: createValues(3),
+    magnitude: createValues(1),
+    pointOpacity: createValues(1),
+  });
+  const points = createSkyMesh({
+    ObjectClass: Points,
+    geometry,
+    uniforms,
+    vertexShader,
+    fragmentShader: POINT_SOURCE_FRAGMENT_SHADER,
+    renderOrder: RENDER_ORDER.planets,
+  });
+  const discs = createPlanetDiscBatch(uniforms);
+
+  function update({ sky, view }) {
+    const { position, pointColor, magnitude, pointOpacity } = geometry.attributes;
+    const sources = sky.pointSources.filter(
+      ({ direction }) => !isOcculted(direction, sky.bodies.moon),
+    );
+    const resolvedPlanets = [];
+    sources.forEach((source, index) => {
+      const radiusPt = convertAngleToPoints(view, sky.bodies[source.id]?.angularRadiusDeg ?? 0);
+      const opacity = computeRamp(radiusPt, DISC_FADE_START_PT, DISC_FADE_END_PT);
+      if (opacity > 0) resolvedPlanets.push({ name: source.id, radiusPt, opacity });
+      position.array.set(source.direction, index * 3);
+      pointColor.array.set(PLANET_COLORS[source.id] ?? SUPERNOVA_COLOR, index * 3);
+      magnitude.array[index] = source.magnitude;
+      pointOpacity.array[index] = 1 - opacity;
+    });
+    for (const name in geometry.attributes) geometry.attributes[name].needsUpdate = true;
+    geometry.setDrawRange(0, sources.length);
+    discs.drawPlanets(resolvedPlanets, sky);
+  }
+
+  return { object: new Group().add(points, discs.object), update };
+}

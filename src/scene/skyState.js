@@ -1,0 +1,91 @@
+import {
+  BODY_NAMES,
+  DAYS_PER_JULIAN_YEAR,
+  DEG_TO_RAD,
+  J2000_JD,
+  PLANET_NAMES,
+  RAD_TO_DEG,
+  applyRefraction,
+  computeBodyStates,
+  computeSkyMatrix,
+  computeStarDirection,
+  createAstronomicalTime,
+  transformVector,
+} from '../astronomy';
+import { computeLunarEclipse, computeSolarObscuration } from '../astronomy/eclipses';
+import { computeMeanAxes } from '../astronomy/precession';
+import { computeCatalogDirection, getSkyObject } from '../content/skyObjects';
+import { computeSupernovaMagnitude, getSupernovae } from '../content/supernovae';
+import { computeLighting } from './lighting';
+
+// Uranus and Neptune are drawn no fainter than this, so that a search for them finds something.
+const FAINTEST_PLANET_MAGNITUDE = 5.9;
+
+/** Converts an airless ENU unit vector to the direction in which it is seen and drawn. */
+export function refractDirection(direction) {
+  const cosAltitude = Math.sqrt(direction[0] * direction[0] + direction[1] * direction[1]);
+  if (cosAltitude === 0) return direction;
+  const apparentRad =
+    applyRefraction(Math.atan2(direction[2], cosAltitude) * RAD_TO_DEG) * DEG_TO_RAD;
+  const horizontalScale = Math.cos(apparentRad) / cosAltitude;
+  return [direction[0] * horizontalScale, direction[1] * horizontalScale, Math.sin(apparentRad)];
+}
+
+/** Returns the point sources that the star catalogue lacks: planets and active supernovae. */
+function listPointSources(bodies, time, skyMatrix) {
+  const pointSources = PLANET_NAMES.map((id) => ({
+    id,
+    direction: bodies[id].apparentDirection,
+    magnitude: Math.min(bodies[id].magnitude, FAINTEST_PLANET_MAGNITUDE),
+  }));
+  for (const supernova of getSupernovae()) {
+    const magnitude = computeSupernovaMagnitude(supernova, time.jdUt);
+    if (magnitude === null) continue;
+    const direction = convertCatalogToApparent(
+      { skyMatrix },
+      computeStarDirection(supernova, time.jdTt),
+    );
+    pointSources.push({ id: `supernova:${supernova.id}`, direction, magnitude });
+  }
+  return pointSources.sort((first, second) => first.magnitude - second.magnitude);
+}
+
+/** Computes everything in a frame that depends on time and place but not on the camera. */
+export function computeSkyState(jdUt, place, hasDaylight) {
+  const time = createAstronomicalTime(jdUt);
+  const skyMatrix = computeSkyMatrix(time, place);
+  const bodies = computeBodyStates(time, place);
+  for (const name of BODY_NAMES) {
+    bodies[name].apparentDirection = refractDirection(bodies[name].direction);
+  }
+  const { sun, moon } = bodies;
+  const solarObscuration = computeSolarObscuration(sun, moon);
+  const lunarEclipse = computeLunarEclipse(sun, moon);
+  const { equatorPole, eclipticPole, equinox } = computeMeanAxes(time.jdTt);
+  return {
+    time,
+    elapsedYears: (time.jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR,
+    skyMatrix,
+    equatorPole: transformVector(skyMatrix, equatorPole),
+    eclipticPole: transformVector(skyMatrix, eclipticPole),
+    equinox: transformVector(skyMatrix, equinox),
+    bodies,
+    pointSources: listPointSources(bodies, time, skyMatrix),
+    solarObscuration,
+    lunarEclipse,
+    lighting: computeLighting({ sun, moon, solarObscuration, lunarEclipse, hasDaylight }),
+  };
+}
+
+/** Converts a J2000 unit vector to the ENU direction in which it is drawn. */
+export function convertCatalogToApparent(sky, catalogDirection) {
+  return refractDirection(transformVector(sky.skyMatrix, catalogDirection));
+}
+
+/** Returns the ENU direction in which the sky object `objectId` is drawn. */
+export function getApparentDirection(sky, objectId) {
+  return (
+    sky.bodies[objectId]?.apparentDirection ??
+    convertCatalogToApparent(sky, computeCatalogDirection(getSkyObject(objectId), sky.time.jdTt))
+  );
+}

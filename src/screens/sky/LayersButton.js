@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '../../components/AppText';
+import { triggerSelectionHaptic } from '../../components/haptics';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { PressFeedback } from '../../components/PressFeedback';
+import { Sheet } from '../../components/Sheet';
+import { useStyles } from '../../components/ThemeContext';
+import { ToggleRow } from '../../components/ToggleRow';
+import { selectLayers } from '../../store/selectors';
+import { useAppStore } from '../../store/StoreContext';
+
+const LAYER_ICONS = {
+  constellationLines: 'analytics-outline',
+  constellationNames: 'text-outline',
+  starNames: 'star-outline',
+  milkyWay: 'cloudy-night-outline',
+  deepSky: 'sparkles-outline',
+  userConstellations: 'brush-outline',
+  ecliptic: 'planet-outline',
+  grid: 'globe-outline',
+  celestialPole: 'locate-outline',
+  daylight: 'partly-sunny-outline',
+  sunPath: 'sunny-outline',
+  ground: 'image-outline',
+};
+
+function LayerTile({ layerName, isVisible }) {
+  const { t } = useTranslation('sky');
+  const styles = useStyles(createStyles);
+  const setLayerVisibility = useAppStore((state) => state.setLayerVisibility);
+  const label = t(`layers.names.${layerName}`);
+
+  function toggleLayer() {
+    triggerSelectionHaptic();
+    setLayerVisibility(layerName, !isVisible);
+  }
+
+  return (
+    <PressFeedback
+      role="switch"
+      aria-label={label}
+      aria-checked={isVisible}
+      onPress={toggleLayer}
+      style={[styles.tile, isVisible && styles.activeTile]}
+    >
+      <Icon name={LAYER_ICONS[layerName]} color={isVisible ? 'accentText' : 'textSecondary'} />
+      <AppText variant="small" color={isVisible ? 'text' : 'textSecondary'} isCentered>
+        {label}
+      </AppText>
+    </PressFeedback>
+  );
+}
+
+function LayerControls() {
+  const { t } = useTranslation('sky');
+  const styles = useStyles(createStyles);
+  const layers = useAppStore(useShallow(selectLayers));
+  const isRed = useAppStore((state) => state.settings.redMode);
+  const updateSettings = useAppStore((state) => state.updateSettings);
+  return (
+    <>
+      <ToggleRow
+        icon="eye-outline"
+        title={t('layers.redMode')}
+        subtitle={t('layers.redModeHint')}
+        value={isRed}
+        onValueChange={(redMode) => updateSettings({ redMode })}
+      />
+      <View style={styles.grid}>
+        {Object.keys(LAYER_ICONS).map((layerName) => (
+          <LayerTile key={layerName} layerName={layerName} isVisible={layers[layerName]} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** The toolbar button and its sheet. The sky stays undimmed, so each change shows at once. */
+export function LayersButton() {
+  const { t } = useTranslation('sky');
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="layers-outline"
+        label={t('layers.title')}
+        onPress={() => setSheetVisible(true)}
+      />
+      <Sheet
+        isBackdropClear
+        isVisible={isSheetVisible}
+        title={t('layers.title')}
+        onClose={() => setSheetVisible(false)}
+      >
+        <LayerControls />
+      </Sheet>
+    </>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 72,
+    padding: 4,
+    gap: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+  activeTile: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
+});
