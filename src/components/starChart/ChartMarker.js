@@ -1,0 +1,34 @@
+import { Circle, Defs } from 'react-native-svg';
+
+import { useTheme } from '../ThemeContext';
+import { useSvgId } from '../useSvgId';
+import { GLOW_RADIUS_RATIO, GlowGradient } from './GlowGradient';
+
+/** A glowing dot of `radius` and a ring of `ringRadius`; each is drawn only when given. */
+export function ChartMarker({ marker: { point, color = '#fbbf24', radius, ringRadius } }) {
+  const { convertColor } = useTheme();
+  const glowId = useSvgId('marker');
+  const center = { cx: point.x, cy: point.y };
+  return (
+    <>
+      {radius > 0 && (
+        <>
+          <Defs>
+            <GlowGradient id={glowId} color={color} />
+          </Defs>
+          <Circle {...center} r={radius * GLOW_RADIUS_RATIO} fill={`url(#${glowId})`} />
+          <Circle {...center} r={radius} fill={convertColor(color)} />
+        </>
+      )}
+      {ringRadius > 0 && (
+        <Circle
+          {...center}
+          r={ringRadius}
+          fill="none"
+          stroke={convertColor(color)}
+          strokeWidth={1.25}
+        />
+      )}
+    </>
+  );
+}
