@@ -1,6 +1,6 @@
 export const events = {
   title: 'Events',
-  context: '{{place}} · {{year}}',
+  context: '{{year}} · {{place}}',
   eventLabel: 'Rising or setting',
   events: { rise: 'Sunrise', set: 'Sunset' },
   seasons: {
@@ -19,8 +19,8 @@ export const events = {
   },
   outcomes: { alwaysUp: 'The Sun does not set', alwaysDown: 'The Sun does not rise' },
   notices: {
-    alwaysUp: 'The Sun does not set here on {{date}}. This is the sky at midnight.',
-    alwaysDown: 'The Sun does not rise here on {{date}}. This is the sky at midday.',
+    alwaysUp: 'The Sun does not set here on this day. This is the sky at midnight.',
+    alwaysDown: 'The Sun does not rise here on this day. This is the sky at midday.',
   },
   calendarDrift:
     'The Julian calendar drifts against the seasons, so our June solstice falls on {{date}}.',
@@ -39,7 +39,7 @@ export const events = {
     subtitle: 'Today’s markers beside those of {{year}}',
     unavailable: 'Travel back a few centuries to see them move',
     comparison: '{{then}} then, {{today}} now',
-    shift: '{{name}} · {{shift}}',
+    shift: 'Moved by {{shift}}',
   },
   sunPath: { title: 'The Sun’s path', subtitle: 'Its arc across the sky on this day' },
   moonLimits: {
@@ -48,7 +48,7 @@ export const events = {
     minorSouth: 'Southern minor',
     majorSouth: 'Southern major',
   },
-  faceMarker: 'Face {{title}}, {{detail}}',
+  bearing: { rise: 'Rises {{direction}} {{azimuth}}', set: 'Sets {{direction}} {{azimuth}}' },
   markers: {
     sun: { rise: '{{season}} sunrise', set: '{{season}} sunset' },
     moon: { rise: '{{limit}} moonrise', set: '{{limit}} moonset' },

@@ -17,10 +17,10 @@ export const explore = {
   statusLegend:
     'Established: widely accepted by scholars. Plausible: it fits, but intent is unproven. Disputed: many scholars doubt it.',
   bearings: {
-    published: '{{direction}} {{azimuth}}, a published figure',
-    computed: '{{direction}} about {{azimuth}}, worked out from the plan',
-    estimated: '{{direction}} about {{azimuth}}, an estimate',
-    solved: '{{direction}} about {{azimuth}}, from the sky and not from a survey',
+    published: '{{direction}} {{azimuth}}, published',
+    computed: '{{direction}} about {{azimuth}}, from the plan',
+    estimated: '{{direction}} about {{azimuth}}, estimated',
+    solved: '{{direction}} about {{azimuth}}, calculated, not surveyed',
   },
-  seeAlignment: 'See it: {{label}}',
+  alignmentHint: 'Shows this event in the sky',
 };

@@ -1,0 +1,96 @@
+import { computeObliquity, createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
+import { computeGleamAzimuth } from '../astronomy/horizonEvents';
+import { i18n } from '../localization/i18n';
+import { formatDegrees } from '../utils/formatSky';
+import { getSkyline, getSkylineAltitude } from './sites';
+import { findSeasonSunEvent } from './skyMoments';
+
+const t = i18n.getFixedT(null, 'events');
+
+const LUNAR_INCLINATION_DEG = 5.145;
+
+// declination = sign × (obliquity + offsetDeg)
+const EXTREME_TRACKS = {
+  juneSolstice: { body: 'sun', sign: 1, offsetDeg: 0 },
+  decemberSolstice: { body: 'sun', sign: -1, offsetDeg: 0 },
+  majorNorth: { body: 'moon', sign: 1, offsetDeg: LUNAR_INCLINATION_DEG },
+  minorNorth: { body: 'moon', sign: 1, offsetDeg: -LUNAR_INCLINATION_DEG },
+  minorSouth: { body: 'moon', sign: -1, offsetDeg: -LUNAR_INCLINATION_DEG },
+  majorSouth: { body: 'moon', sign: -1, offsetDeg: LUNAR_INCLINATION_DEG },
+};
+
+const MARKER_ID_PATTERN = /^(\w+):(rise|set)(:today)?$/;
+
+/** Splits '<track>:<rise|set>[:today]' into { track, event, isToday }; null for any other id. */
+export function parseMarkerId(markerId) {
+  const match = MARKER_ID_PATTERN.exec(markerId);
+  return match && { track: match[1], event: match[2], isToday: match[3] !== undefined };
+}
+
+/** Returns the ids of the extreme rising and setting points of `body`, 'sun' or 'moon'. */
+export function listExtremeMarkerIds(body) {
+  const tracks = Object.keys(EXTREME_TRACKS).filter((track) => EXTREME_TRACKS[track].body === body);
+  return ['rise', 'set'].flatMap((event) => tracks.map((track) => `${track}:${event}`));
+}
+
+/** Returns the name of a season event in the hemisphere of `place`, such as "Summer solstice". */
+export function formatSeasonName(season, place) {
+  return t(`seasons.${place.lat < 0 ? 'south' : 'north'}.${season}`);
+}
+
+function computeTrackAzimuth({ track, event }, place, jdUt) {
+  if (!(track in EXTREME_TRACKS)) {
+    // The Sun's declination changes by 0.4° a day at an equinox, so the day's own event is used.
+    const { outcome, azimuthDeg } = findSeasonSunEvent({ season: track, event }, place, jdUt);
+    return outcome === 'found' ? azimuthDeg : null;
+  }
+  const { body, sign, offsetDeg } = EXTREME_TRACKS[track];
+  const obliquityDeg = computeObliquity(createAstronomicalTime(jdUt).jdTt);
+  return computeGleamAzimuth({
+    body,
+    event,
+    declinationDeg: sign * (obliquityDeg + offsetDeg),
+    latitudeDeg: place.lat,
+    skyline: getSkyline(place),
+  });
+}
+
+/** Formats the angle between two azimuths after rounding each to 0.1°, as their labels do. */
+export function formatAzimuthShift(thenAzimuthDeg, todayAzimuthDeg) {
+  const shiftDeg = Number(todayAzimuthDeg.toFixed(1)) - Number(thenAzimuthDeg.toFixed(1));
+  return formatDegrees(Math.abs(normalizeSignedDegrees(shiftDeg)), 1);
+}
+
+function formatMarkerLabel(parsedId, azimuthDeg, { place, jdUt }) {
+  const { track, event, isToday } = parsedId;
+  if (isToday) {
+    const thenAzimuthDeg = computeTrackAzimuth(parsedId, place, jdUt);
+    return thenAzimuthDeg === null
+      ? t('markers.today')
+      : t('markers.todayWithShift', { shift: formatAzimuthShift(thenAzimuthDeg, azimuthDeg) });
+  }
+  return EXTREME_TRACKS[track]?.body === 'moon'
+    ? t(`markers.moon.${event}`, { limit: t(`moonLimits.${track}`) })
+    : t(`markers.sun.${event}`, { season: formatSeasonName(track, place) });
+}
+
+/**
+ * Returns the sky markers for `markerIds` at `place` in the era of jdUt, or of nowJdUt for a
+ * ':today' id. A track that never crosses the skyline has no marker.
+ */
+export function createHorizonMarkers(markerIds, { place, jdUt, nowJdUt }) {
+  return markerIds.flatMap((id) => {
+    const parsedId = parseMarkerId(id);
+    const azimuthDeg = computeTrackAzimuth(parsedId, place, parsedId.isToday ? nowJdUt : jdUt);
+    if (azimuthDeg === null) {
+      return [];
+    }
+    return {
+      id,
+      label: formatMarkerLabel(parsedId, azimuthDeg, { place, jdUt }),
+      azimuthDeg,
+      altitudeDeg: getSkylineAltitude(place, azimuthDeg),
+      kind: parsedId.isToday ? 'today' : (EXTREME_TRACKS[parsedId.track]?.body ?? 'sun'),
+    };
+  });
+}

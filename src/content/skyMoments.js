@@ -1,0 +1,118 @@
+import {
+  computeDeltaTUncertainty,
+  convertToJulianDay,
+  createAstronomicalTime,
+  findSolarLongitudeInYear,
+  SECONDS_PER_DAY,
+} from '../astronomy';
+import {
+  computeSkylineClearance,
+  findMeridianCrossing,
+  findSkylineEvent,
+} from '../astronomy/horizonEvents';
+import { convertLocalToJulianDay, getLocalDateTime, MINUTES_PER_DAY } from '../utils/localTime';
+import { getSkyline } from './sites';
+import { computeObjectState } from './skyObjects';
+
+export const SEASON_LONGITUDES_DEG = {
+  marchEquinox: 0,
+  juneSolstice: 90,
+  septemberEquinox: 180,
+  decemberSolstice: 270,
+};
+
+const MAX_DATE_MARGIN_DAYS = 0.25;
+
+function createPositionFunction(objectId, place) {
+  return (jdUt) => computeObjectState(objectId, createAstronomicalTime(jdUt), place);
+}
+
+// Events are searched in the mean solar day, so that a sunset after civil midnight keeps its date.
+function computeMeanMidnight(noonJdUt, place) {
+  const offsetDays = 0.5 + place.lon / 360;
+  return Math.floor(noonJdUt + offsetDays) - offsetDays;
+}
+
+function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place) {
+  const startJdUt = computeMeanMidnight(noonJdUt, place);
+  const computeDiscPosition = createPositionFunction(objectId, place);
+  const computeCentrePosition = (jdUt) => ({ ...computeDiscPosition(jdUt), angularRadiusDeg: 0 });
+  const [computePosition, skyline] =
+    altitudeDeg === undefined
+      ? [computeDiscPosition, getSkyline(place)]
+      : [computeCentrePosition, [[0, altitudeDeg]]];
+
+  const jdUt =
+    event === 'transit'
+      ? findMeridianCrossing(computePosition, startJdUt)
+      : findSkylineEvent(event, computePosition, skyline, startJdUt);
+  if (jdUt !== null) {
+    return { jdUt, outcome: 'found' };
+  }
+  return computeSkylineClearance(computePosition(startJdUt + 0.5), skyline) > 0
+    ? { jdUt: startJdUt + 1 - 1 / MINUTES_PER_DAY, outcome: 'alwaysUp' }
+    : { jdUt: startJdUt + 0.5, outcome: 'alwaysDown' };
+}
+
+function resolveOnDate(moment, { year, month, day }, place) {
+  const { event, hour = 12, offsetDays = 0, offsetMinutes = 0 } = moment;
+  const clockJdUt = convertLocalToJulianDay({ year, month, day, hour }, place) + offsetDays;
+  const { jdUt, outcome } = event
+    ? findDayEvent(moment, clockJdUt, place)
+    : { jdUt: clockJdUt, outcome: 'found' };
+  return { jdUt: jdUt + offsetMinutes / MINUTES_PER_DAY, outcome };
+}
+
+// `tropicalYear` counts from each March equinox. The result depends on nothing else, so an
+// occurrence has the same jdUt whichever date it is requested from.
+function resolveInTropicalYear(moment, tropicalYear, place) {
+  const longitudeDeg = moment.solarLongitudeDeg ?? SEASON_LONGITUDES_DEG[moment.season];
+  const { jdUt } = findSolarLongitudeInYear(longitudeDeg, tropicalYear);
+  // Where ΔT leaves the date ambiguous, the later date is taken: its sunrise is the nearer one.
+  const marginDays = Math.min(
+    computeDeltaTUncertainty(jdUt) / SECONDS_PER_DAY,
+    MAX_DATE_MARGIN_DAYS,
+  );
+  return resolveOnDate(moment, getLocalDateTime(jdUt + marginDays, place), place);
+}
+
+// The seasons drift through the Julian calendar, so a year holds zero, one or two occurrences.
+function resolveInCalendarYear(moment, referenceJdUt, place) {
+  const { year } = getLocalDateTime(referenceJdUt, place);
+  const occurrences = [year - 1, year]
+    .map((tropicalYear) => resolveInTropicalYear(moment, tropicalYear, place))
+    .sort((a, b) => Math.abs(a.jdUt - referenceJdUt) - Math.abs(b.jdUt - referenceJdUt));
+  return (
+    occurrences.find(({ jdUt }) => getLocalDateTime(jdUt, place).year === year) ?? occurrences[0]
+  );
+}
+
+/**
+ * Resolves a moment (docs/content.md) at `place` to { jdUt, outcome }. Omitted date fields are
+ * those of referenceJdUt. `outcome` is 'found' unless the event does not occur on that day: then it
+ * is 'alwaysUp', with jdUt at mean midnight, or 'alwaysDown', with jdUt at mean noon.
+ */
+export function resolveMoment(moment, place, referenceJdUt) {
+  const { year, month, day } = moment;
+  const dateJdUt =
+    year === undefined ? referenceJdUt : convertToJulianDay({ year, month: 7, day: 2 });
+  if (moment.season !== undefined || moment.solarLongitudeDeg !== undefined) {
+    return resolveInCalendarYear(moment, dateJdUt, place);
+  }
+  const referenceDate = getLocalDateTime(dateJdUt, place);
+  return resolveOnDate(
+    moment,
+    month === undefined ? referenceDate : { ...referenceDate, month, day },
+    place,
+  );
+}
+
+/**
+ * Returns { season, event, jdUt, outcome, azimuthDeg, altitudeDeg } for a season's sunrise or sunset
+ * in the calendar year of viewedJdUt. The position is the Sun's airless centre at jdUt.
+ */
+export function findSeasonSunEvent({ season, event }, place, viewedJdUt) {
+  const { jdUt, outcome } = resolveMoment({ season, event }, place, viewedJdUt);
+  const { azimuthDeg, altitudeDeg } = createPositionFunction('sun', place)(jdUt);
+  return { season, event, jdUt, outcome, azimuthDeg, altitudeDeg };
+}
