@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,7 +9,7 @@ import { PlayButton } from './PlayButton';
 import { useChangeHaptic } from './useChangeHaptic';
 
 const NO_DETENTS = [];
-const DETENT_RADIUS_FRACTION = 0.015;
+const DETENT_RADIUS = 4;
 // The slider allocates an array entry per step on every render, so finer ranges are rounded here.
 const MAX_NATIVE_STEP_COUNT = 400;
 const THUMB_RADIUS = 12;
@@ -36,20 +36,28 @@ export const Scrubber = memo(function Scrubber({
   style,
 }) {
   const styles = useStyles(createStyles);
+  const [trackWidth, setTrackWidth] = useState(Infinity);
   const stepCount = Math.round((maximum - minimum) / step);
   const activeDetent = findDetent(detents, value, 0);
   useChangeHaptic(activeDetent?.value);
 
   function handleSliderChange(stepIndex) {
     const steppedValue = minimum + ((maximum - minimum) * Math.round(stepIndex)) / stepCount;
-    const detent = findDetent(detents, steppedValue, (maximum - minimum) * DETENT_RADIUS_FRACTION);
+    const detent = findDetent(
+      detents,
+      steppedValue,
+      ((maximum - minimum) * DETENT_RADIUS) / trackWidth,
+    );
     onValueChange(detent?.value ?? steppedValue);
   }
 
   return (
     <View style={[styles.row, style]}>
       {onTogglePlayback && <PlayButton isPlaying={isPlaying} onPress={onTogglePlayback} />}
-      <View style={styles.track}>
+      <View
+        style={styles.track}
+        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+      >
         {hasHeader && (
           <View aria-hidden style={styles.header}>
             <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.track}>

@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Path } from 'react-native-svg';
+
+import { normalizeVector, scaleVector } from '../../astronomy';
+import { useTheme } from '../../components/ThemeContext';
+import { formatMonth } from '../../utils/formatTime';
+import { DragHandle } from '../parts/DragHandle';
+import { createLinePath, createPolygonPath } from '../parts/geometry';
+import { Globe } from '../parts/Globe';
+import { createOrthographicView, findCircleAngleDeg } from '../parts/orthographicView';
+import { StarBackdrop } from '../parts/StarBackdrop';
+import { SunFigure } from '../parts/SunFigure';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { computeEarthAxis, computeEarthPosition, listOrbitPositions } from './seasonsModel';
+
+const HEIGHT = 172;
+const EARTH_RADIUS = 17;
+const ORBIT_SEGMENT_COUNT = 72;
+// Seen from the equinox direction, the axis leans to the right by its full angle.
+const VIEW = createOrthographicView({
+  center: { x: 160, y: 87 },
+  radius: 128,
+  viewerDirection: normalizeVector([1, 0, 0.48]),
+  up: [0, 0, 1],
+});
+// Earth is opposite the Sun, so angles on this circle are solar longitudes.
+const ORBIT = { xAxis: [-1, 0, 0], yAxis: [0, -1, 0] };
+
+export const findSolarLongitudeAtPoint = (point) => findCircleAngleDeg(VIEW, ORBIT, point);
+
+const projectOrbitPoint = (solarLongitudeDeg, distanceAu) =>
+  VIEW.projectVector(computeEarthPosition({ solarLongitudeDeg, distanceAu }));
+
+export function OrbitView({ orbitYear, state, tiltDeg, longitudeDeg }) {
+  const { colors } = useTheme();
+  const position = computeEarthPosition(state);
+  const point = VIEW.projectVector(position);
+  return (
+    <WidgetCanvas height={HEIGHT} background={<OrbitBackground orbitYear={orbitYear} />}>
+      <Path d={createLinePath([VIEW.center, point])} stroke={colors.amber} strokeOpacity={0.3} />
+      <SunFigure {...VIEW.center} radius={15} />
+      <DragHandle {...point} radius={EARTH_RADIUS + 6} />
+      <Globe
+        {...point}
+        radius={EARTH_RADIUS}
+        axis={VIEW.convertToView(computeEarthAxis(tiltDeg))}
+        axisRatio={1.8}
+        sunDirection={VIEW.convertToView(scaleVector(position, -1 / state.distanceAu))}
+        facingLongitudeDeg={longitudeDeg}
+      />
+    </WidgetCanvas>
+  );
+}
+
+const OrbitBackground = memo(function OrbitBackground({ orbitYear }) {
+  const { t } = useTranslation('exhibits');
+  const { colors } = useTheme();
+  const orbitPoints = listOrbitPositions(orbitYear, ORBIT_SEGMENT_COUNT).map(VIEW.projectVector);
+  const monthBoundaries = orbitYear.monthLongitudesDeg.map((longitudeDeg) =>
+    createLinePath([0.6, 0.985].map((distanceAu) => projectOrbitPoint(longitudeDeg, distanceAu))),
+  );
+  return (
+    <>
+      <StarBackdrop height={HEIGHT} />
+      <Path
+        d={createPolygonPath(orbitPoints)}
+        fill={colors.nightSky}
+        fillOpacity={0.9}
+        stroke={colors.constellation}
+        strokeOpacity={0.75}
+        strokeWidth={1.2}
+      />
+      <Path d={monthBoundaries.join('')} stroke={colors.constellation} strokeOpacity={0.2} />
+      {orbitYear.monthLongitudesDeg.map((longitudeDeg, index) => (
+        <SvgLabel key={index} {...projectOrbitPoint(longitudeDeg + 15, 0.76)} size={10}>
+          {formatMonth(index + 1, 'short')}
+        </SvgLabel>
+      ))}
+      <SvgLabel x={12} y={16} size={10} anchor="start" color="accentText">
+        {t('seasons.dragHint')}
+      </SvgLabel>
+      <SvgLabel x={308} y={16} size={10} anchor="end">
+        {t('notToScale')}
+      </SvgLabel>
+    </>
+  );
+});

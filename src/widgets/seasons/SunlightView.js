@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { convertEquatorialToVector } from '../../astronomy';
+import { useTheme } from '../../components/ThemeContext';
+import { useSvgId } from '../../components/useSvgId';
+import { CANVAS_WIDTH, sampleRange } from '../parts/geometry';
+import { Globe } from '../parts/Globe';
+import { createOrthographicView } from '../parts/orthographicView';
+import { SunArc } from '../parts/SunArc';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { computeEarthAxis } from './seasonsModel';
+
+const HEIGHT = 140;
+const GLOBE = { x: 78, y: 79, radius: 45 };
+const DOME = { x: 229, y: 102, radius: 71 };
+// The close-up follows Earth around the orbit, a little to the sunward side of the terminator.
+const VIEWER_OFFSET_DEG = 78;
+const VIEWER_ELEVATION_DEG = 10;
+
+/** Earth in close-up with sunlight from the left, beside the Sun's path at `latitudeDeg`. */
+export function SunlightView({ state, tiltDeg, latitudeDeg, latitudeText, longitudeDeg }) {
+  const { t } = useTranslation('exhibits');
+  const { convertToView } = createOrthographicView({
+    viewerDirection: convertEquatorialToVector(
+      state.solarLongitudeDeg + VIEWER_OFFSET_DEG,
+      VIEWER_ELEVATION_DEG,
+    ),
+    up: [0, 0, 1],
+  });
+  return (
+    <WidgetCanvas
+      height={HEIGHT}
+      label={t('seasons.sunlightDescription')}
+      background={<SunlightBackground latitudeText={latitudeText} />}
+    >
+      <Globe
+        {...GLOBE}
+        axis={convertToView(computeEarthAxis(tiltDeg))}
+        axisRatio={1.22}
+        sunDirection={convertToView(convertEquatorialToVector(state.solarLongitudeDeg, 0))}
+        facingLongitudeDeg={longitudeDeg + 25}
+        latitudeDeg={latitudeDeg}
+      />
+      <SunArc
+        {...DOME}
+        latitudeDeg={latitudeDeg}
+        declinationDeg={state.declinationDeg}
+        tiltDeg={tiltDeg}
+      />
+    </WidgetCanvas>
+  );
+}
+
+const SunlightBackground = memo(function SunlightBackground({ latitudeText }) {
+  const { t } = useTranslation('exhibits');
+  const { colors } = useTheme();
+  const gradientId = useSvgId('sunlight');
+  const arrows = sampleRange(-32, 32, 4, (dy) => `M7 ${GLOBE.y + dy}h15m-4 -3l4 3l-4 3`);
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId}>
+          <Stop offset={0} stopColor={colors.amber} stopOpacity={0} />
+          <Stop offset={1} stopColor={colors.amber} stopOpacity={0.2} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={CANVAS_WIDTH} height={1} fill={colors.hairline} />
+      <Rect
+        y={GLOBE.y - GLOBE.radius}
+        width={GLOBE.x}
+        height={2 * GLOBE.radius}
+        fill={`url(#${gradientId})`}
+      />
+      <Path d={arrows.join('')} fill="none" stroke={colors.amber} strokeLinecap="round" />
+      <SvgLabel x={GLOBE.x} y={14} size={10}>
+        {t('seasons.globeTitle')}
+      </SvgLabel>
+      <SvgLabel x={DOME.x} y={14} size={10}>
+        {t('seasons.domeTitle', { latitude: latitudeText })}
+      </SvgLabel>
+    </>
+  );
+});
