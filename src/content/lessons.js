@@ -2,6 +2,7 @@ import topics from './lessonTopics.json';
 
 // prettier-ignore
 const LESSON_RECORDS = [
+  require('./lessons/seasons.json'),
 ];
 
 // A record lists one Markdown block per string, because JSON has no multi-line strings.
