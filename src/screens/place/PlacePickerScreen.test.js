@@ -1,0 +1,61 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createFakeLocation } from '../../../dev/fakes/location';
+import { AMESBURY } from '../../../test/places';
+import { renderScreen } from '../../../test/renderApp';
+import { PlacePickerScreen } from './PlacePickerScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const pressControl = (label) => fireEventAsync.press(screen.getByLabelText(label));
+
+test('south and west can be entered without a minus key', async () => {
+  const { store } = await renderScreen(PlacePickerScreen, { home: null });
+  await pressControl('South');
+  enterText('Latitude', '13,16');
+  enterText('Longitude', '72,54');
+  await pressControl('West');
+  await pressControl('Use this place');
+  expect(store.getState().settings.place).toMatchObject({ lat: -13.16, lon: -72.54 });
+});
+
+test('a pasted pair fills both fields', async () => {
+  const { store } = await renderScreen(PlacePickerScreen, { home: null });
+  enterText('Longitude', '51.18, −1.83');
+  await pressControl('Use this place');
+  expect(store.getState().settings.place.name).toBe('51.18° N, 1.83° W');
+});
+
+test.each([
+  ['95', /from −90 to 90/],
+  ['12abc', /not a number of degrees/],
+  ['51 E', /north or south\./],
+  ['', /Enter a latitude, such as/],
+])('the latitude %p is refused with its cause', async (text, message) => {
+  const { store } = await renderScreen(PlacePickerScreen);
+  enterText('Latitude', text);
+  enterText('Longitude', '10');
+  await pressControl('Use this place');
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(store.getState().settings.place).toEqual(AMESBURY);
+});
+
+test.each(['denied', 'blocked', 'timeout', 'unavailable'])(
+  'on first run, the location status %p opens the picker',
+  async (status) => {
+    const services = { location: createFakeLocation(status) };
+    const { navigation } = await renderScreen(WelcomeScreen, { home: null, services });
+    await pressControl('Use my location');
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'PlacePicker',
+      params: { locationFailure: status },
+    });
+  },
+);
+
+test('a device position becomes the home place, named by the nearest city', async () => {
+  const services = { location: createFakeLocation('-33.89,151.27') };
+  const { store } = await renderScreen(WelcomeScreen, { home: null, services });
+  await pressControl('Use my location');
+  expect(store.getState().settings.place).toMatchObject({ name: 'Near Sydney', source: 'device' });
+});

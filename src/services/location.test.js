@@ -1,0 +1,40 @@
+import * as Location from 'expo-location';
+
+import { createDeviceLocation } from './location';
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const { requestPosition } = createDeviceLocation();
+
+afterEach(() => jest.useRealTimers());
+
+test('a fix without an altitude is at sea level', async () => {
+  const coords = { latitude: 51.18, longitude: -1.83, altitude: null };
+  Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords });
+  expect((await requestPosition()).position).toEqual({ lat: 51.18, lon: -1.83, elevationM: 0 });
+});
+
+test.each([
+  [true, 'denied'],
+  [false, 'blocked'],
+])('a refusal with canAskAgain %p is %p', async (canAskAgain, status) => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain });
+  expect(await requestPosition()).toEqual({ status });
+});
+
+test('a failed fix is unavailable', async () => {
+  Location.getCurrentPositionAsync.mockRejectedValueOnce(new Error('location services are off'));
+  expect(await requestPosition()).toEqual({ status: 'unavailable' });
+});
+
+test('a fix that never arrives times out after 15 s', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+  const request = requestPosition();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(await request).toEqual({ status: 'timeout' });
+});

@@ -1,0 +1,7 @@
+const UNIX_EPOCH_JD = 2440587.5;
+const MS_PER_DAY = 86_400_000;
+
+/** The Julian Day of an ISO 8601 instant, computed independently of the app's calendar. */
+export function parseJulianDay(isoText) {
+  return UNIX_EPOCH_JD + Date.parse(isoText) / MS_PER_DAY;
+}
