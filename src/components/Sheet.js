@@ -21,8 +21,9 @@ const DISMISS_DISTANCE = 80;
 const SLIDE_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /**
- * A bottom sheet. `header` is an element shown instead of the `title` text. `isBackdropClear`
- * leaves the sky undimmed. Close the sheet before navigating: it covers every screen.
+ * A bottom sheet. `header` is an element shown instead of the `title` text, and `action` is one
+ * beside it. `isBackdropClear` leaves the sky undimmed. Close the sheet before navigating: it
+ * covers every screen.
  */
 export function Sheet({ isVisible, isBackdropClear, ...panelProps }) {
   const styles = useStyles(createStyles);
@@ -34,7 +35,7 @@ export function Sheet({ isVisible, isBackdropClear, ...panelProps }) {
   );
 }
 
-function SheetPanel({ title, header, isScrollable = true, onClose, children }) {
+function SheetPanel({ title, header, action, isScrollable = true, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -68,6 +69,7 @@ function SheetPanel({ title, header, isScrollable = true, onClose, children }) {
                 </AppText>
               )}
             </View>
+            {action}
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
         </View>

@@ -22,12 +22,16 @@ export function createTimeSlice({ set, get, services }) {
     return nightEndCache.endJdUt;
   }
 
-  function limitTime(requestedJdUt) {
+  function limitTime(requestedJdUt, seasonAnchor) {
     const { entitlement, eventJdUt } = get();
     const place = selectViewedPlace(get());
-    const earliestJdUt = getYearStartJdUt(getEarliestYear(entitlement), place);
+    const earliestYear = getEarliestYear(entitlement);
+    const earliestJdUt = getYearStartJdUt(earliestYear, place);
     if (requestedJdUt < earliestJdUt) {
-      return { jdUt: earliestJdUt, reachedTimeLimit: entitlement.pro ? 'earliest' : 'free' };
+      return {
+        jdUt: seasonAnchor ? findSeasonTime(seasonAnchor, earliestYear, place) : earliestJdUt,
+        reachedTimeLimit: entitlement.pro ? 'earliest' : 'free',
+      };
     }
     const eventEndJdUt = eventJdUt === null ? -Infinity : eventJdUt + EVENT_PLAYBACK_DAYS;
     const latestJdUt = Math.max(getNightEndJdUt(place), eventEndJdUt);
@@ -42,9 +46,15 @@ export function createTimeSlice({ set, get, services }) {
   }
 
   function applyTime(requestedJdUt, { isAnimated, isPlayback, seasonAnchor = null } = {}) {
-    const { jdUt, reachedTimeLimit } = limitTime(requestedJdUt);
+    const { jdUt, reachedTimeLimit } = limitTime(requestedJdUt, seasonAnchor);
     if (!isPlayback || reachedTimeLimit) get().pausePlayback();
-    set({ ...createMotionState(jdUt, isAnimated), isLive: false, reachedTimeLimit, seasonAnchor });
+    set({
+      ...createMotionState(jdUt, isAnimated),
+      isLive: false,
+      reachedTimeLimit,
+      requestedJdUt,
+      seasonAnchor,
+    });
   }
 
   return {
@@ -56,6 +66,8 @@ export function createTimeSlice({ set, get, services }) {
     playback: { isPlaying: false, stepUnit: 'hour', direction: 1 },
     /** 'free', 'earliest' or 'latest' if the last change was stopped by that end of the range. */
     reachedTimeLimit: null,
+    /** The last requested time, before it was limited. A purchase continues to it. */
+    requestedJdUt: null,
     /** The time of the last preset. It can be later than tonight, and extends the range. */
     eventJdUt: null,
     /** Kept across consecutive year changes, so that rounding to whole days does not accumulate. */

@@ -1,0 +1,14 @@
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Props that let a screen reader operate a draggable view. `onAdjust` receives 1 or -1. */
+export function createAdjustableProps({ label, valueText, onAdjust }) {
+  return {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    'aria-label': label,
+    'aria-valuetext': valueText,
+    accessibilityActions: ADJUST_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}

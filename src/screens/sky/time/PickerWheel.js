@@ -1,0 +1,45 @@
+import { Picker } from '@react-native-picker/picker';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../../components/ThemeContext';
+import { listWheelValues } from './listWheelValues';
+
+// The native picker holds every item, so a long range is shown as a window around the value.
+const WINDOW_RADIUS = 100;
+// Rows are padded natively, and a narrow picker truncates them. It is drawn wider and clipped.
+const OVERFLOW_WIDTH = 30;
+
+/** The iOS wheel. It takes the props of SnappingWheel. */
+export function PickerWheel({
+  label,
+  height,
+  minimum,
+  maximum,
+  value,
+  formatValue,
+  onValueChange,
+}) {
+  const { colors, fonts } = useTheme();
+  const values = listWheelValues({ center: value, radius: WINDOW_RADIUS, minimum, maximum });
+  return (
+    <View style={styles.clip}>
+      <Picker
+        accessibilityLabel={label}
+        selectedValue={String(value)}
+        onValueChange={(itemValue) => onValueChange(Number(itemValue))}
+        selectionColor="transparent"
+        itemStyle={{ height, color: colors.text, fontFamily: fonts.medium, fontSize: 17 }}
+        style={styles.picker}
+      >
+        {values.map((itemValue) => (
+          <Picker.Item key={itemValue} value={String(itemValue)} label={formatValue(itemValue)} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  picker: { marginHorizontal: -OVERFLOW_WIDTH },
+});

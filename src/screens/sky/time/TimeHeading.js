@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { formatYear } from '../../../utils/formatTime';
+
+/** The year with its Julian tag, above one line that joins the non-empty `details`. */
+export function TimeHeading({ localTime, details, accessory }) {
+  const { t } = useTranslation('time');
+  // Non-breaking spaces make a long line wrap between details.
+  const detailText = details
+    .filter(Boolean)
+    .map((detail) => detail.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <AppText variant="title">{formatYear(localTime.year)}</AppText>
+        {localTime.calendar === 'julian' && <Chip tone="amber" label={t('julian')} />}
+        {accessory}
+      </View>
+      <AppText variant="caption" color="textSecondary" style={styles.details}>
+        {detailText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  details: { fontSize: 12, lineHeight: 16, fontVariant: ['tabular-nums'] },
+});

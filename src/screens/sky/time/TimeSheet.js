@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { formatTimeUncertainty } from '../../../utils/formatTime';
+import { DateTimeWheels } from './DateTimeWheels';
+import { getEraName } from './eras';
+import { EraScrubber } from './EraScrubber';
+import { NowButton } from './NowButton';
+import { PlaybackControls } from './PlaybackControls';
+import { TimeHeading } from './TimeHeading';
+import { TimeLimitPrompt } from './TimeLimitPrompt';
+import { useViewedTime } from './useViewedTime';
+import { YearEntry } from './YearEntry';
+
+export function TimeSheet({ isVisible, onClose }) {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      isBackdropClear
+      isScrollable={false}
+      header={<EraHeading />}
+      action={<NowButton />}
+      onClose={onClose}
+    >
+      <TimeControls onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function EraHeading() {
+  const { t } = useTranslation('time');
+  const { jdUt, localTime } = useViewedTime();
+  const details = [t(`eras.${getEraName(localTime.year)}`), formatTimeUncertainty(jdUt)];
+  return <TimeHeading localTime={localTime} details={details} />;
+}
+
+function TimeControls({ onClose }) {
+  const { t } = useTranslation('time');
+  const [isEnteringYear, setIsEnteringYear] = useState(false);
+
+  // The entry replaces the other controls, so that the sheet fits above the keyboard.
+  if (isEnteringYear) return <YearEntry onClose={() => setIsEnteringYear(false)} />;
+  return (
+    <>
+      {/* First, so that the sheet grows upward and no control moves under the finger. */}
+      <TimeLimitPrompt onNavigate={onClose} />
+      <EraScrubber />
+      <DateTimeWheels />
+      <PlaybackControls>
+        <Button
+          variant="pill"
+          label={t('yearEntry.open')}
+          onPress={() => setIsEnteringYear(true)}
+        />
+      </PlaybackControls>
+    </>
+  );
+}
