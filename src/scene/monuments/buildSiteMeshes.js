@@ -37,6 +37,8 @@ const SHAPE_BUILDERS = {
 };
 
 const DEFAULT_GROUND_RADIUS_M = 2500;
+// Trees farther from the origin join the ground mesh, which the shadow passes do not draw.
+const TREE_SHADOW_RADIUS_M = 200;
 
 /** Adds a polar grid whose cells grow with the distance from the origin. */
 function addGround(builder, ground, { getHeightM, getMaterial }) {
@@ -61,24 +63,43 @@ function createBuildContext(layout) {
   };
 }
 
+function isDistantTree({ shape, origin }) {
+  return shape === 'tree' && Math.hypot(origin[0], origin[1]) > TREE_SHADOW_RADIUS_M;
+}
+
+function addPart(builder, part, context) {
+  const addShape = SHAPE_BUILDERS[part.shape];
+  if (!addShape) throw new RangeError(`shape must name a known shape, got "${part.shape}"`);
+  builder.beginPart(part, context.getMaterial(part.material));
+  addShape(builder, part, context);
+}
+
 /**
- * Returns the vertex arrays of the three meshes of `layout`: `ground`, `landscape` (natural parts,
- * present in every era) and `monument`.
+ * Returns the vertex arrays of the meshes of `layout`: `ground`, `pool` (reflective water),
+ * `landscape` (natural parts, present in every era) and `monument`.
  */
 export function buildSiteMeshes(layout) {
   const context = createBuildContext(layout);
-  const [ground, landscape, monument] = Array.from({ length: 3 }, createMeshBuilder);
+  const [ground, pool, landscape, monument] = Array.from({ length: 4 }, createMeshBuilder);
   addGround(ground, layout.ground, context);
   expandLayout(layout).forEach((part) => {
-    const addShape = SHAPE_BUILDERS[part.shape];
-    if (!addShape) throw new RangeError(`shape must name a known shape, got "${part.shape}"`);
-    const builder = part.isNatural ? landscape : monument;
-    builder.beginPart(part, context.getMaterial(part.material));
-    addShape(builder, part, context);
+    if (part.reflective) addPart(pool, part, context);
+    else if (isDistantTree(part)) addPart(ground, part, context);
+    else addPart(part.isNatural ? landscape : monument, part, context);
   });
   return {
     ground: ground.buildArrays(),
+    pool: pool.buildArrays(),
     landscape: landscape.buildArrays(),
     monument: monument.buildArrays(),
   };
+}
+
+/** Returns the vertex arrays of the guide lines that `layout` shows from one viewpoint. */
+export function buildGuideMesh(layout, viewpointId) {
+  const context = createBuildContext(layout);
+  const builder = createMeshBuilder();
+  const parts = expandLayout({ ...layout, parts: layout.guides?.[viewpointId] ?? [] });
+  parts.forEach((part) => addPart(builder, part, context));
+  return builder.buildArrays();
 }

@@ -1,4 +1,4 @@
-import { clampValue } from '../../astronomy/angles';
+import { clampValue, interpolateLinear } from '../../astronomy/angles';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { applyRefraction } from '../../astronomy/refraction';
 import { interpolateSkyline } from '../../astronomy/skyline';
@@ -14,12 +14,12 @@ const SUNLIGHT = [
   [60, 1.6, 1.52, 1.36],
 ];
 const SKYLIGHT = [
-  [-18, 0.034, 0.043, 0.082],
-  [-10, 0.046, 0.055, 0.11],
-  [-5, 0.1, 0.1, 0.18],
+  [-18, 0.062, 0.074, 0.135],
+  [-10, 0.074, 0.084, 0.16],
+  [-5, 0.12, 0.12, 0.21],
   [0, 0.2, 0.19, 0.28],
-  [8, 0.28, 0.32, 0.44],
-  [30, 0.34, 0.42, 0.58],
+  [8, 0.22, 0.25, 0.36],
+  [30, 0.28, 0.35, 0.5],
 ];
 // Light from the bright part of the twilight sky, which arrives from the Sun's azimuth.
 const TWILIGHT_GLOW = [
@@ -29,11 +29,17 @@ const TWILIGHT_GLOW = [
   [3, 0.36, 0.22, 0.12],
   [20, 0.08, 0.08, 0.08],
 ];
-const FULL_MOONLIGHT = [0.17, 0.21, 0.3];
+const GLOW_ALTITUDE_DEG = 15;
+const FULL_MOONLIGHT = [0.24, 0.28, 0.38];
 const MOONLIT_SKY_FRACTION = 0.12;
-// The Moon becomes the shadow-casting light between these Sun altitudes.
-const MOONLIGHT_START_DEG = -2;
-const MOONLIGHT_FULL_DEG = -8;
+// [Sun altitude in degrees, fraction by which shade darkens toward the Sun].
+const BACKLIGHT = [
+  [-12, 0],
+  [-4, 0.55],
+  [4, 0.62],
+  [25, 0],
+];
+const NIGHT_SATURATION = 0.45;
 
 const interpolateColor = (table, altitudeDeg) =>
   [1, 2, 3].map((columnIndex) => interpolateTable(table, altitudeDeg, columnIndex));
@@ -48,26 +54,27 @@ function computeExposure({ azimuthDeg, altitudeDeg, angularRadiusDeg }, skyline)
 }
 
 /**
- * Returns { direction, directColor, skyColor, glowColor, glowDirection } in ENU and linear RGB for
- * the body states `sun` and `moon`. The direct light is the Sun by day and the Moon by night.
+ * Returns the lighting uniforms, in ENU and linear RGB, for a result of computeSkyState. The direct
+ * light is the Sun by day and the Moon by night, and only the part of its disc above `skyline`.
  */
-export function computeSiteLighting({ sun, moon, skyline }) {
-  const moonWeight = clampValue(
-    (sun.altitudeDeg - MOONLIGHT_START_DEG) / (MOONLIGHT_FULL_DEG - MOONLIGHT_START_DEG),
-    0,
-    1,
-  );
-  const isMoonlit = moonWeight > 0;
-  const { direction, fraction } = computeExposure(isMoonlit ? moon : sun, skyline);
-  const directColor = isMoonlit
-    ? scaleVector(FULL_MOONLIGHT, moonWeight * fraction * moon.illuminatedFraction)
-    : scaleVector(interpolateColor(SUNLIGHT, sun.altitudeDeg), Math.sqrt(fraction));
-  const skyColor = interpolateColor(SKYLIGHT, sun.altitudeDeg);
+export function computeSiteLighting({ bodies: { sun, moon }, lighting }, skyline) {
+  const { effectiveSunAltitudeDeg, nightFraction, moonBrightness, sunlightFraction } = lighting;
+  const isNight = nightFraction > 0;
+  const { direction, fraction } = computeExposure(isNight ? moon : sun, skyline);
+  const directColor = isNight
+    ? scaleVector(FULL_MOONLIGHT, nightFraction * moonBrightness * fraction)
+    : scaleVector(
+        interpolateColor(SUNLIGHT, sun.altitudeDeg),
+        sunlightFraction * Math.sqrt(fraction),
+      );
+  const skyColor = interpolateColor(SKYLIGHT, effectiveSunAltitudeDeg);
   return {
-    direction,
-    directColor,
-    skyColor: addScaledVector(skyColor, directColor, isMoonlit ? MOONLIT_SKY_FRACTION : 0),
-    glowColor: interpolateColor(TWILIGHT_GLOW, sun.altitudeDeg),
-    glowDirection: convertHorizontalToVector(sun.azimuthDeg, 15),
+    uLightDirection: direction,
+    uDirectColor: directColor,
+    uSkylightColor: addScaledVector(skyColor, directColor, isNight ? MOONLIT_SKY_FRACTION : 0),
+    uGlowColor: interpolateColor(TWILIGHT_GLOW, effectiveSunAltitudeDeg),
+    uGlowDirection: convertHorizontalToVector(sun.azimuthDeg, GLOW_ALTITUDE_DEG),
+    uBacklight: interpolateTable(BACKLIGHT, effectiveSunAltitudeDeg),
+    uSaturation: interpolateLinear(1, NIGHT_SATURATION, nightFraction),
   };
 }

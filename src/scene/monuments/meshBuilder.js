@@ -30,6 +30,20 @@ function accumulateNormals(positions, indices, normals, { start, end }) {
   }
 }
 
+/** Returns the corners of the box that holds `positions` and the origin. */
+function computeBounds(positions) {
+  const minimum = [0, 0, 0];
+  const maximum = [0, 0, 0];
+  for (let axis = 0; axis < 3; axis += 1) {
+    for (let index = axis; index < positions.length; index += 3) {
+      const value = positions[index];
+      if (value < minimum[axis]) minimum[axis] = value;
+      else if (value > maximum[axis]) maximum[axis] = value;
+    }
+  }
+  return { minimum, maximum };
+}
+
 /**
  * Merges parts into one indexed mesh. Flat-shaded vertices keep a zero normal, for which the
  * fragment shader derives the face normal, so adjacent faces share their vertices.
@@ -125,6 +139,7 @@ export function createMeshBuilder() {
         return new Uint8Array(words.buffer);
       };
       return {
+        ...computeBounds(positions),
         positions: new Float32Array(positions),
         normals,
         colors: createByteAttribute(({ material, shade }) => packBytes(material.color, shade)),

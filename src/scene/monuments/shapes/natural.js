@@ -13,8 +13,11 @@ const STONE_RESOLUTIONS = [
 
 export function addStone(builder, part) {
   const { size, seed, taper = 0.15, roughness = 0.5, squareness = 0.7, slant = 0 } = part;
-  const { pointCount, levels } = STONE_RESOLUTIONS[part.detail ?? 1];
+  const { detail = 1 } = part;
   const [width, depth, height] = size;
+  const isLying = 2 * height < Math.max(width, depth);
+  const { pointCount } = STONE_RESOLUTIONS[detail];
+  const { levels } = STONE_RESOLUTIONS[isLying ? Math.min(detail, 1) : detail];
   const profile = levels.map((level) => {
     const shoulder = (1 - squareness) * 0.7 * Math.max(level, 0) ** 8;
     return [level, (1 - taper * level) * (1 - shoulder)];

@@ -1,0 +1,157 @@
+import { Box3, Group, Vector3 } from 'three';
+
+import { getMonumentLayout } from '../../content/monumentLayouts';
+import { createUniforms, setUniforms } from '../uniforms';
+import { buildGuideMesh, buildSiteMeshes } from './buildSiteMeshes';
+import { computeSiteLighting } from './lighting';
+import { resolveMaterial } from './materials';
+import { createNoiseTexture } from './noiseTexture';
+import { createShadowMaps } from './shadowMaps';
+import { createGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
+import { buildSkylineMesh } from './skylineMesh';
+
+const DEFAULT_DETAIL_RADIUS_M = 80;
+const DEFAULT_HAZE_DISTANCE_M = 9000;
+const BUILT_OBJECT_NAMES = [
+  'pool',
+  'reflectedMonument',
+  'reflectedLandscape',
+  'monument',
+  'guides',
+];
+const REFLECTION_OBJECT_NAMES = ['reflectedMonument', 'reflectedLandscape'];
+const OUTLINE_OBJECT_NAMES = ['outlineDepth', 'outlineFaces', 'outlineEdges'];
+
+const ZERO_VECTOR = [0, 0, 0];
+const INITIAL_UNIFORM_VALUES = {
+  uEyePosition: ZERO_VECTOR,
+  uGlarePosition: ZERO_VECTOR,
+  uReflectedEyePosition: ZERO_VECTOR,
+  uLightDirection: ZERO_VECTOR,
+  uDirectColor: ZERO_VECTOR,
+  uSkylightColor: ZERO_VECTOR,
+  uGlowDirection: ZERO_VECTOR,
+  uGlowColor: ZERO_VECTOR,
+  uGroundAlbedo: ZERO_VECTOR,
+  uBacklight: 0,
+  uSaturation: 1,
+  uHazeDistanceM: DEFAULT_HAZE_DISTANCE_M,
+};
+
+function assignGeometries(objects, meshes, skylineMesh) {
+  const monument = createGeometry(meshes.monument);
+  const landscape = createGeometry(meshes.landscape);
+  const geometries = {
+    ground: createGeometry(meshes.ground),
+    skyline: createGeometry(skylineMesh),
+    pool: createGeometry(meshes.pool),
+    reflectedMonument: monument,
+    reflectedLandscape: landscape,
+    monument,
+    landscape,
+    outlineDepth: monument,
+    outlineFaces: monument,
+    outlineEdges: createGeometry({ ...meshes.monument, indices: meshes.monument.edgeIndices }),
+  };
+  Object.entries(geometries).forEach(([name, geometry]) =>
+    replaceGeometry(objects[name], geometry),
+  );
+}
+
+function replaceGeometry(object, geometry) {
+  object.geometry.dispose();
+  object.geometry = geometry;
+}
+
+function updateVisibility(objects, isBuilt) {
+  const hasPool = objects.pool.geometry.index.count > 0;
+  const hiddenNames = [
+    ...(isBuilt ? OUTLINE_OBJECT_NAMES : BUILT_OBJECT_NAMES),
+    ...(hasPool ? [] : REFLECTION_OBJECT_NAMES),
+  ];
+  Object.values(objects).forEach((object) => {
+    object.visible = object.geometry.index.count > 0 && !hiddenNames.includes(object.name);
+  });
+}
+
+/**
+ * Draws one site at a time: its ground, skyline and monument. Changing site replaces geometries
+ * only, so the shaders are compiled and the shadow maps are allocated once.
+ */
+export function createSiteRenderer(sceneUniforms) {
+  const shadowMaps = createShadowMaps();
+  const noiseTexture = createNoiseTexture();
+  const uniforms = {
+    ...sceneUniforms,
+    ...createUniforms({
+      ...INITIAL_UNIFORM_VALUES,
+      ...shadowMaps.getUniformValues(),
+      uNoiseTexture: noiseTexture,
+    }),
+  };
+  const objects = createSiteObjects(uniforms);
+  const bounds = new Box3();
+  let layout = null;
+  let depthBitCount = null;
+  let previous = {};
+
+  // The ground is drawn first: after the shadow pass, and with the screen's framebuffer bound.
+  objects.ground.onBeforeRender = (renderer) => {
+    setUniforms(uniforms, shadowMaps.getUniformValues());
+    if (depthBitCount !== null) return;
+    const gl = renderer.getContext();
+    depthBitCount = gl.getParameter(gl.DEPTH_BITS);
+    selectDepthEncoding(objects, depthBitCount);
+  };
+
+  function loadSite(site) {
+    layout = getMonumentLayout(site.id);
+    const meshes = buildSiteMeshes(layout);
+    assignGeometries(objects, meshes, buildSkylineMesh(layout, site.skyline));
+    bounds.set(new Vector3(...meshes.monument.minimum), new Vector3(...meshes.monument.maximum));
+    const groundColor = resolveMaterial(layout, layout.ground.material).color;
+    setUniforms(uniforms, {
+      uGroundAlbedo: groundColor.map((byte) => (byte / 255) ** 2.2),
+      uHazeDistanceM: layout.ground.hazeDistance ?? DEFAULT_HAZE_DISTANCE_M,
+    });
+  }
+
+  function moveEye(eyePosition) {
+    const [eastM, northM, upM] = eyePosition;
+    const poolHeightM = objects.pool.geometry.attributes.position.array[2] ?? 0;
+    setUniforms(uniforms, {
+      uEyePosition: eyePosition,
+      uGlarePosition: eyePosition,
+      uReflectedEyePosition: [eastM, northM, 2 * poolHeightM - upM],
+    });
+    shadowMaps.setRegion(bounds, eyePosition, layout.detailRadius ?? DEFAULT_DETAIL_RADIUS_M);
+  }
+
+  return {
+    object: new Group().add(...shadowMaps.lights, ...Object.values(objects)),
+
+    /** `state` is { site, viewpointId, eyePosition, isBuilt, sky }; fields compare by identity. */
+    update(state) {
+      const hasChanged = (...names) => names.some((name) => state[name] !== previous[name]);
+      if (hasChanged('site')) loadSite(state.site);
+      if (hasChanged('site', 'viewpointId')) {
+        replaceGeometry(objects.guides, createGeometry(buildGuideMesh(layout, state.viewpointId)));
+      }
+      if (hasChanged('site', 'viewpointId', 'isBuilt')) updateVisibility(objects, state.isBuilt);
+      if (hasChanged('site', 'eyePosition', 'isBuilt')) moveEye(state.eyePosition);
+      if (hasChanged('site', 'sky'))
+        setUniforms(uniforms, computeSiteLighting(state.sky, state.site.skyline));
+      shadowMaps.setLightDirection(uniforms.uLightDirection.value);
+      previous = state;
+    },
+
+    dispose() {
+      Object.values(objects).forEach(({ geometry, material }) => {
+        geometry.dispose();
+        material.dispose();
+      });
+      shadowMaps.lights.forEach((light) => light.dispose());
+      noiseTexture.dispose();
+    },
+  };
+}

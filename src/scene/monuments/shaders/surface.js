@@ -1,0 +1,171 @@
+import { OUTPUT_COLOR_GLSL } from '../../shaders/outputColor';
+import { SKY_COLOR_GLSL } from '../../shaders/skyColor';
+import { COURSE_UNIT_M, FINISH_CODES } from '../materials';
+import { SHADOWS_GLSL } from './shadows';
+import { SURFACE_DETAIL_GLSL } from './surfaceDetail';
+
+// The scene's camera stays at the origin, so positions are made relative to uEyePosition here.
+export const SURFACE_VERTEX_SHADER = /* glsl */ `
+  const float NEAR_PLANE_M = 0.1;
+  uniform vec3 uEyePosition;
+  attribute vec4 aColor;
+  attribute vec4 aStain;
+  attribute vec4 aSurface;
+  varying vec3 vOffset;
+  varying vec3 vNormal;
+  flat varying vec3 vColor;
+  flat varying vec3 vStain;
+  flat varying vec4 vSurface;
+
+  void main() {
+    vOffset = position - uEyePosition;
+    vNormal = normal / max(length(normal), 1e-9);
+    vColor = pow(aColor.rgb, vec3(2.2)) * 2.0 * aColor.a;
+    vStain = pow(aStain.rgb, vec3(2.2)) * 2.0 * aColor.a;
+    vSurface = aSurface * vec4(1.0, 1.0, 255.0 * ${COURSE_UNIT_M}, 255.0);
+    vec3 offset = vOffset;
+    #ifdef IS_REFLECTION
+      offset.z = -offset.z;
+    #endif
+    gl_Position = projectionMatrix * vec4(mat3(viewMatrix) * offset, 1.0);
+    #ifdef IS_AT_FAR_PLANE
+      gl_Position.z = 0.999999 * gl_Position.w;
+    #else
+      gl_Position.z = gl_Position.w - 2.0 * NEAR_PLANE_M;
+    #endif
+  }
+`;
+
+const FRAGMENT_PRELUDE = /* glsl */ `
+  ${OUTPUT_COLOR_GLSL}
+  varying vec3 vOffset;
+  varying vec3 vNormal;
+
+  // For 16-bit depth buffers. A logarithmic scale from 1/16 m to 16 km resolves 0.02% of the
+  // distance, where the perspective scale would resolve 1.5 m at 100 m.
+  void writeDepth(float distanceM) {
+    #ifdef HAS_LOG_DEPTH
+      gl_FragDepth = (log2(distanceM) + 4.0) / 18.0;
+    #endif
+  }
+
+  vec3 computeFaceNormal() {
+    vec3 normal = normalize(cross(normalize(dFdx(vOffset)), normalize(dFdy(vOffset))));
+    return faceforward(normal, vOffset, normal);
+  }
+
+  vec3 selectNormal(vec3 faceNormal) {
+    return dot(vNormal, vNormal) > 0.01 ? normalize(vNormal) : faceNormal;
+  }
+`;
+
+export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
+  ${FRAGMENT_PRELUDE}
+  ${SKY_COLOR_GLSL}
+  ${SURFACE_DETAIL_GLSL}
+  ${SHADOWS_GLSL}
+  uniform vec3 uEyePosition;
+  uniform vec3 uLightDirection;
+  uniform vec3 uDirectColor;
+  uniform vec3 uSkylightColor;
+  uniform vec3 uGlowDirection;
+  uniform vec3 uGlowColor;
+  uniform vec3 uGroundAlbedo;
+  uniform float uHazeDistanceM;
+  uniform vec3 uGlarePosition;
+  uniform float uBacklight;
+  uniform float uSaturation;
+
+  const vec3 INTERIOR_LIGHT = vec3(0.022, 0.022, 0.03);
+
+  vec3 computeIrradiance(vec3 viewDirection, vec3 normal, float upwardness, float directVisibility, float skyVisibility) {
+    // Grass and grit stand upright, so level ground catches more of a low Sun than a plane does.
+    float grazing = 0.3 * smoothstep(0.85, 1.0, upwardness) * (1.0 - uLightDirection.z);
+    vec3 direct = uDirectColor * max(dot(normal, uLightDirection) + grazing, 0.0);
+    vec3 groundLight = uGroundAlbedo * (uSkylightColor + uDirectColor * (0.1 + 0.7 * max(uLightDirection.z, 0.0)));
+    // The fixed horizontal gradient keeps adjacent faces distinct under a uniform night sky.
+    vec3 ambient = uSkylightColor * (0.72 + dot(normal, vec3(0.2, -0.12, 0.3)))
+      + groundLight * 0.5 * (1.0 - normal.z)
+      + uGlowColor * max(0.25 + 0.75 * dot(normal, uGlowDirection), 0.0);
+    vec3 bounce = (0.14 * uSkylightColor + 0.06 * uDirectColor + INTERIOR_LIGHT) * (0.65 - 0.6 * dot(normal, viewDirection) + 0.3 * normal.z);
+    // Facing a low Sun, the eye adapts to the sky and shaded faces become silhouettes.
+    float adaptation = 1.0 - uBacklight * smoothstep(0.1, 0.9, dot(viewDirection, uGlowDirection));
+    return direct * directVisibility + adaptation * mix(bounce, ambient, skyVisibility);
+  }
+
+  vec3 convertToDisplay(vec3 radiance) {
+    return pow(1.0 - exp(-1.35 * radiance), vec3(1.0 / 1.9));
+  }
+
+  // The veil around a light that the eye can see.
+  vec3 computeGlare(vec3 viewDirection) {
+    float separation = distance(viewDirection, uLightDirection);
+    float eyeVisibility = textureLod(uNearShadowMap, (uNearShadowMatrix * vec4(uGlarePosition, 1.0)).xyz, 0.0);
+    float falloff = 0.34 * exp(-30.0 * separation) + 0.11 * exp(-8.0 * separation);
+    return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility;
+  }
+
+  vec3 applyReflection(vec3 color, vec3 viewDirection, vec3 normal, float directVisibility) {
+    vec3 reflected = reflect(viewDirection, normal);
+    // Waves tilt toward the viewer, so rough water reflects a higher and darker part of the sky.
+    vec3 skyDirection = normalize(vec3(reflected.xy, abs(reflected.z) + vSurface.y));
+    float reflectance = (0.25 + 0.6 * pow(1.0 - abs(viewDirection.z), 4.0)) * (1.0 - 1.6 * vSurface.y);
+    vec3 deviation = (reflected - uLightDirection) * vec3(40.0, 40.0, 7.0);
+    vec3 glint = uDirectColor * directVisibility * 0.5 * exp(-dot(deviation, deviation));
+    return mix(color, computeSkyColor(skyDirection), reflectance) + glint;
+  }
+
+  void main() {
+    float distanceM = length(vOffset);
+    vec3 viewDirection = vOffset / distanceM;
+    vec3 faceNormal = computeFaceNormal();
+    vec3 normal = selectNormal(faceNormal);
+    #ifdef IS_SKYLINE
+      if (vOffset.z < 0.0) normal = vec3(0.0, 0.0, 1.0);
+      vec3 position = 0.012 * (vOffset + vec3(viewDirection.xy * 3.0 * vOffset.z, 0.0));
+      float directVisibility = 1.0;
+      float skyVisibility = 1.0;
+    #else
+      writeDepth(distanceM);
+      vec3 position = vOffset + uEyePosition;
+      float directVisibility = uDirectColor.r > 0.0 ? computeDirectVisibility(position, faceNormal) : 0.0;
+      float skyVisibility = computeSkyVisibility(position, normal, distanceM);
+    #endif
+
+    float upwardness = normal.z;
+    vec3 albedo = applySurfaceDetail(position, normal);
+    // Level ground is darkened, so that the monument and the controls above it stand out.
+    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation) * (1.0 - 0.3 * smoothstep(0.8, 1.0, upwardness));
+    vec3 color = convertToDisplay(albedo * computeIrradiance(viewDirection, normal, upwardness, directVisibility, skyVisibility));
+    if (hasFinish(${FINISH_CODES.water})) color = applyReflection(color, viewDirection, normal, directVisibility);
+
+    vec3 hazeColor = computeSkyColor(normalize(vec3(viewDirection.xy, max(viewDirection.z, 0.0) + 0.08)));
+    color = mix(color, 0.85 * hazeColor, 1.0 - exp(-distanceM / uHazeDistanceM));
+    color += computeGlare(viewDirection);
+    if (hasFinish(${FINISH_CODES.unlit})) color = 0.8 * sqrt(vColor);
+    #ifdef IS_REFLECTION
+      float ripple = sampleNoise(viewDirection.xy * 50.0 + vec2(0.0, 650.0 * viewDirection.z)).x;
+      color = mix(0.68 * color, 0.7 * hazeColor, 0.1 + 0.16 * ripple);
+    #endif
+    gl_FragColor = vec4(convertOutputColor(color), 1.0);
+  }
+`;
+
+// Draws a monument that is not built yet: the edges of flat faces and the rims of curved ones.
+export const OUTLINE_FRAGMENT_SHADER = /* glsl */ `
+  ${FRAGMENT_PRELUDE}
+  const vec3 OUTLINE_COLOR = vec3(0.82, 0.88, 1.0);
+
+  void main() {
+    float distanceM = length(vOffset);
+    #ifdef IS_EDGE
+      float opacity = 0.3;
+      writeDepth(0.997 * distanceM);
+    #else
+      float facing = abs(dot(selectNormal(computeFaceNormal()), vOffset / distanceM));
+      float opacity = 0.05 + 0.45 * length(vNormal) * pow(1.0 - facing, 2.5);
+      writeDepth(distanceM);
+    #endif
+    gl_FragColor = vec4(convertOutputColor(OUTLINE_COLOR), 1.0) * opacity;
+  }
+`;

@@ -1,0 +1,80 @@
+import { COURSE_UNIT_M, FINISH_CODES } from '../materials';
+import { NOISE_TEXTURE_SIZE } from '../noiseTexture';
+
+/** Declares applySurfaceDetail: stains, grain, masonry and carving, without texture coordinates. */
+export const SURFACE_DETAIL_GLSL = /* glsl */ `
+  uniform sampler2D uNoiseTexture;
+  flat varying vec3 vColor;
+  flat varying vec3 vStain;
+  flat varying vec4 vSurface;
+
+  const mat2 OCTAVE_ROTATION = mat2(0.8, 0.6, -0.6, 0.8);
+
+  bool hasFinish(int code) {
+    return int(vSurface.w + 0.5) == code;
+  }
+
+  // Returns four independent values in [-0.5, 0.5], with features one unit across.
+  vec4 sampleNoise(vec2 point) {
+    return texture(uNoiseTexture, point / ${NOISE_TEXTURE_SIZE}.0) - 0.5;
+  }
+
+  vec4 getCellNoise(vec2 cell) {
+    return texelFetch(uNoiseTexture, ivec2(floor(cell)) & ${NOISE_TEXTURE_SIZE - 1}, 0) - 0.5;
+  }
+
+  // Returns a brightness factor. Joints and blocks fade out before they become smaller than a pixel.
+  float computeMasonry(vec2 point, float pixelM, float courseM) {
+    vec2 cell = point / (courseM * vec2(2.1, 1.0));
+    cell.x += 7.0 * getCellNoise(vec2(0.0, cell.y)).x;
+    vec2 edge = (0.5 - abs(fract(cell) - 0.5)) * vec2(2.1, 1.0);
+    float pixel = pixelM / courseM;
+    float joint = 1.0 - smoothstep(0.0, 0.06 + pixel, min(edge.x, edge.y));
+    float visibility = 1.0 - smoothstep(0.3, 1.2, pixel);
+    return 1.0 + visibility * (0.4 * vSurface.x * getCellNoise(cell).y - 0.036 * joint / (0.06 + pixel));
+  }
+
+  // Returns a brightness factor for registers of sunk glyphs: rounded boxes, solid or outlined.
+  float computeCarving(vec2 point, float pixelM, float registerM) {
+    const float ROW_COUNT = 5.0;
+    vec2 cell = point * ROW_COUNT / registerM;
+    float pixel = pixelM * ROW_COUNT / registerM;
+    vec4 glyph = getCellNoise(cell);
+    vec2 local = fract(cell) - 0.5;
+    local.x += step(0.2, glyph.w) * 0.7 * local.y;
+    vec2 halfSize = clamp(vec2(0.22) + vec2(0.6, -0.6) * glyph.x, 0.05, 0.36);
+    float radius = min(halfSize.x, halfSize.y) * step(-0.2, glyph.y);
+    vec2 corner = abs(local) - halfSize + radius;
+    float edge = length(max(corner, 0.0)) + min(max(corner.x, corner.y), 0.0) - radius;
+    if (glyph.z > -0.2) edge = abs(edge) - 0.04;
+    if (mod(cell.y, ROW_COUNT) < 1.0) edge = abs(abs(local.y) - 0.2) - 0.04;
+    float cut = 1.0 - smoothstep(-pixel, 0.03 + pixel, edge);
+    return 1.0 - 0.4 * mix(cut, 0.2, smoothstep(0.25, 0.7, pixel));
+  }
+
+  // Returns the albedo at a site position and perturbs the normal.
+  vec3 applySurfaceDetail(vec3 position, inout vec3 normal) {
+    bool isLevel = abs(normal.z) > 0.8;
+    float along = abs(normal.x) > 1.07 * abs(normal.y) ? position.y : position.x;
+    vec2 point = isLevel ? position.xy : vec2(along, position.z);
+    float pixelM = max(fwidth(point.x), fwidth(point.y));
+    // Rain stretches stains vertically; bedding planes stretch them horizontally.
+    vec2 stretch = hasFinish(${FINISH_CODES.strata}) ? vec2(0.1, 2.2) : vec2(1.4, 0.55);
+    vec4 broad = sampleNoise(OCTAVE_ROTATION * point * 0.011) + sampleNoise(point * OCTAVE_ROTATION * 0.09);
+    vec4 coarse = sampleNoise(isLevel ? point * 0.6 : point * stretch);
+    vec4 medium = sampleNoise(OCTAVE_ROTATION * point * 3.7 + coarse.zw);
+    vec4 fine = sampleNoise(point * OCTAVE_ROTATION * 19.0);
+
+    float stain = smoothstep(-0.35, 0.6, 0.7 * broad.x + 0.7 * coarse.w + 0.5 * medium.w + 0.25 * fine.w);
+    vec3 albedo = mix(vColor, vStain, stain * vSurface.x);
+    albedo *= 1.0 + vSurface.x * (0.2 * broad.y + 0.3 * medium.x + 0.4 * fine.x);
+    if (vSurface.z > 0.0 && !isLevel) {
+      albedo *= hasFinish(${FINISH_CODES.carved})
+        ? computeCarving(point + 0.08 * medium.yz, pixelM, vSurface.z)
+        : computeMasonry(point + 0.12 * vSurface.y * (medium.yz + coarse.yz), pixelM, vSurface.z);
+    }
+    vec3 relief = 0.45 * coarse.xyz + 0.5 * medium.xyz + 0.45 * fine.xyz;
+    normal = normalize(normal + vSurface.y * (isLevel ? 0.35 : 0.8) * relief);
+    return albedo;
+  }
+`;

@@ -1,0 +1,110 @@
+import {
+  AlwaysDepth,
+  BackSide,
+  BufferAttribute,
+  BufferGeometry,
+  CustomBlending,
+  DoubleSide,
+  LineSegments,
+  Mesh,
+  OneFactor,
+  ShaderMaterial,
+  Sphere,
+} from 'three';
+
+import { RENDER_ORDER } from '../renderOrder';
+import {
+  OUTLINE_FRAGMENT_SHADER,
+  SURFACE_FRAGMENT_SHADER,
+  SURFACE_VERTEX_SHADER,
+} from './shaders/surface';
+
+/** Wraps the result of a mesh builder's buildArrays. */
+export function createGeometry({ positions, normals, colors, stains, surfaces, indices }) {
+  const geometry = new BufferGeometry()
+    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('normal', new BufferAttribute(normals, 3))
+    .setAttribute('aColor', new BufferAttribute(colors, 4, true))
+    .setAttribute('aStain', new BufferAttribute(stains, 4, true))
+    .setAttribute('aSurface', new BufferAttribute(surfaces, 4, true))
+    .setIndex(new BufferAttribute(indices, 1));
+  // Nothing is culled or sorted by distance; a preset sphere saves three's pass over the vertices.
+  geometry.boundingSphere = new Sphere();
+  return geometry;
+}
+
+/** Returns the objects that draw any site, by name and in draw order, with empty geometries. */
+export function createSiteObjects(uniforms) {
+  const createMaterial = (options) =>
+    new ShaderMaterial({
+      uniforms,
+      vertexShader: SURFACE_VERTEX_SHADER,
+      fragmentShader: SURFACE_FRAGMENT_SHADER,
+      shadowSide: DoubleSide,
+      ...options,
+    });
+  const createOutlineMaterial = (options) =>
+    createMaterial({
+      fragmentShader: OUTLINE_FRAGMENT_SHADER,
+      blending: CustomBlending,
+      blendSrc: OneFactor,
+      polygonOffset: true,
+      polygonOffsetFactor: 1,
+      polygonOffsetUnits: 2,
+      ...options,
+    });
+  const createMesh = (material) => new Mesh(undefined, material);
+  const surfaceMaterial = createMaterial();
+  const reflectionMaterial = createMaterial({
+    uniforms: { ...uniforms, uEyePosition: uniforms.uReflectedEyePosition },
+    defines: { IS_REFLECTION: true },
+    side: BackSide,
+  });
+
+  const objects = {
+    ground: createMesh(surfaceMaterial),
+    skyline: createMesh(
+      createMaterial({
+        uniforms: { ...uniforms, uEyePosition: { value: [0, 0, 0] } },
+        defines: { IS_SKYLINE: true, IS_AT_FAR_PLANE: true },
+        depthWrite: false,
+      }),
+    ),
+    // The pool resets the ground's depth, so the reflections below ground level show only there.
+    pool: createMesh(
+      createMaterial({ defines: { IS_AT_FAR_PLANE: true }, depthFunc: AlwaysDepth }),
+    ),
+    reflectedMonument: createMesh(reflectionMaterial),
+    reflectedLandscape: createMesh(reflectionMaterial),
+    monument: createMesh(surfaceMaterial),
+    landscape: createMesh(surfaceMaterial),
+    guides: createMesh(surfaceMaterial),
+    outlineDepth: createMesh(createOutlineMaterial({ colorWrite: false })),
+    outlineFaces: createMesh(createOutlineMaterial()),
+    outlineEdges: new LineSegments(
+      undefined,
+      createOutlineMaterial({ defines: { IS_EDGE: true } }),
+    ),
+  };
+  Object.entries(objects).forEach(([name, object], index, entries) => {
+    object.name = name;
+    object.frustumCulled = false;
+    object.castShadow = name === 'monument' || name === 'landscape';
+    object.renderOrder = RENDER_ORDER.ground + index / entries.length;
+  });
+  return objects;
+}
+
+/**
+ * Switches `objects` to logarithmic depth if `depthBitCount` is below 24, as on some Android
+ * devices. Writing gl_FragDepth disables early depth rejection, so it is avoided otherwise.
+ */
+export function selectDepthEncoding(objects, depthBitCount) {
+  if (depthBitCount >= 24) return;
+  Object.values(objects)
+    .filter(({ material }) => !material.defines.IS_AT_FAR_PLANE)
+    .forEach(({ material }) => {
+      material.defines.HAS_LOG_DEPTH = true;
+      material.needsUpdate = true;
+    });
+}

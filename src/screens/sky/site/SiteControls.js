@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { PressFeedback } from '../../../components/PressFeedback';
+import { TOUCH_TARGET_SIZE } from '../../../components/theme';
+import { useStyles } from '../../../components/ThemeContext';
+import { countYearsUntilBuilt, getPlaceSite, getViewpoint } from '../../../content/siteViews';
+import { selectLayers, selectViewedPlace } from '../../../store/selectors';
+import { useAppStore } from '../../../store/StoreContext';
+import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
+import { ViewpointSheet } from './ViewpointSheet';
+
+function selectShownSite(state) {
+  return selectLayers(state).ground ? getPlaceSite(selectViewedPlace(state)) : undefined;
+}
+
+function selectYearsUntilBuilt(state) {
+  const site = selectShownSite(state);
+  return site ? countYearsUntilBuilt(site, state.jdUt) : 0;
+}
+
+function NotBuiltChip() {
+  const { t } = useTranslation('monuments');
+  const styles = useStyles(createStyles);
+  const yearCount = useThrottledStoreValue(selectYearsUntilBuilt);
+  if (yearCount === 0) return null;
+  return (
+    <Chip
+      tone="amber"
+      icon="hourglass-outline"
+      label={t('notBuilt', { count: yearCount })}
+      style={styles.chip}
+    />
+  );
+}
+
+/** Sky View's viewpoint picker and building-date notice. Renders nothing away from a site. */
+export function SiteControls() {
+  const { t } = useTranslation('monuments');
+  const styles = useStyles(createStyles);
+  const site = useAppStore(selectShownSite);
+  const viewpointId = useAppStore((state) => state.viewpointId);
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  if (!site) return null;
+
+  const { id, name } = getViewpoint(site, viewpointId);
+  return (
+    <View style={styles.container}>
+      <NotBuiltChip />
+      <PressFeedback
+        aria-label={t('viewpointButton', { name })}
+        style={styles.button}
+        onPress={() => setSheetVisible(true)}
+      >
+        <Icon name="footsteps-outline" size={16} />
+        <AppText variant="caption" numberOfLines={1} style={styles.label}>
+          {name}
+        </AppText>
+        <Icon name="chevron-up" size={14} color="textSecondary" />
+      </PressFeedback>
+      <ViewpointSheet
+        site={site}
+        selectedId={id}
+        isVisible={isSheetVisible}
+        onClose={() => setSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  container: { alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
+  chip: { backgroundColor: colors.overlay },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.overlay,
+  },
+  label: { flexShrink: 1 },
+});
