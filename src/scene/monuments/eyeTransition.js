@@ -1,7 +1,7 @@
 import { interpolateLinear } from '../../astronomy/angles';
 import { computeVectorLength, subtractVectors } from '../../astronomy/vectors';
 
-export const EYE_TRANSITION_DURATION_MS = 1200;
+export const EYE_TRANSITION_DURATION_MS = 1100;
 // The path arcs upward by this fraction of its length, to clear the terrain between viewpoints.
 const ARC_HEIGHT_FRACTION = 0.05;
 
