@@ -4,6 +4,7 @@ export { events } from './events';
 export { exhibits } from './exhibits';
 export { explore } from './explore';
 export { learn } from './learn';
+export { monuments } from './monuments';
 export { place } from './place';
 export { pro } from './pro';
 export { sky } from './sky';

@@ -1,3 +1,4 @@
+import { createMonumentLayer } from '../monuments/monumentLayer';
 import { createAnnotationLayer } from './annotationLayer';
 import { createAtmosphereLayer } from './atmosphereLayer';
 import { createDeepSkyLayer } from './deepSkyLayer';
@@ -33,5 +34,6 @@ export const LAYER_FACTORIES = [
   createMoonLayer,
   createPlanetLayer,
   createGroundLayer,
+  createMonumentLayer,
   createAnnotationLayer,
 ];

@@ -7,6 +7,7 @@ import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
+import { SiteControls } from './site/SiteControls';
 
 const EDGE_MARGIN = 12;
 
@@ -34,6 +35,7 @@ export function SkyScreen({ route }) {
         style={[styles.bottomPanel, { paddingBottom }]}
         onLayout={({ nativeEvent }) => setBottomPanelHeight(nativeEvent.layout.height)}
       >
+        <SiteControls />
         <InfoCard />
       </View>
     </View>
