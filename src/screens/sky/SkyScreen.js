@@ -1,34 +1,49 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TOUCH_TARGET_SIZE } from '../../components/theme';
+
+import { BackButton } from '../../components/BackButton';
 import { useStyles } from '../../components/ThemeContext';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
+import { PlaceChip, ReturnHomeButton } from './PlaceChip';
 import { SiteControls } from './site/SiteControls';
+import { TimeBar } from './time/TimeBar';
 
 const EDGE_MARGIN = 12;
 
-/** The Sky tab, and the stack route 'SkyView', which has no tab bar below it. */
+/** The Sky tab, and the stack route 'SkyView', which has a Back button and no tab bar. */
 export function SkyScreen({ route }) {
   const styles = useStyles(createStyles);
   const controller = useSkyController();
   const insets = useSafeAreaInsets();
-  const toolbarTop = insets.top + EDGE_MARGIN;
-  const paddingBottom = EDGE_MARGIN + (route.name === 'SkyView' ? insets.bottom : 0);
+  const isStackRoute = route.name === 'SkyView';
+  const paddingBottom = EDGE_MARGIN + (isStackRoute ? insets.bottom : 0);
+  const [topPanelHeight, setTopPanelHeight] = useState(0);
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
       <SkyCanvas
         controller={controller}
-        labelInsets={{ top: toolbarTop + TOUCH_TARGET_SIZE, bottom: bottomPanelHeight }}
+        labelInsets={{ top: topPanelHeight, bottom: bottomPanelHeight }}
       />
-      <View style={[styles.toolbar, { top: toolbarTop }]}>
-        <View style={styles.buttons}>
-          <LayersButton />
+      <View
+        style={[styles.topPanel, { paddingTop: insets.top + EDGE_MARGIN }]}
+        onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}
+      >
+        <View style={styles.row}>
+          {isStackRoute ? <BackButton /> : <PlaceChip />}
+          <View style={[styles.row, styles.trailing]}>
+            <LayersButton />
+          </View>
+        </View>
+        <View style={styles.row}>
+          {isStackRoute && <PlaceChip />}
+          <ReturnHomeButton />
+          <View style={[styles.row, styles.trailing]} />
         </View>
       </View>
       <View
@@ -37,6 +52,7 @@ export function SkyScreen({ route }) {
       >
         <SiteControls />
         <InfoCard />
+        <TimeBar />
       </View>
     </View>
   );
@@ -52,7 +68,8 @@ const OVERLAY = {
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { ...OVERLAY, flexDirection: 'row', alignItems: 'flex-start' },
-  buttons: { flexDirection: 'row', gap: 8, marginLeft: 'auto', pointerEvents: 'box-none' },
+  topPanel: { ...OVERLAY, top: 0 },
+  row: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
+  trailing: { marginLeft: 'auto' },
   bottomPanel: { ...OVERLAY, bottom: 0 },
 });
