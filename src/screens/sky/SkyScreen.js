@@ -6,6 +6,7 @@ import { BackButton } from '../../components/BackButton';
 import { useStyles } from '../../components/ThemeContext';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
+import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
 import { PlaceChip, ReturnHomeButton } from './PlaceChip';
@@ -37,6 +38,7 @@ export function SkyScreen({ route }) {
         <View style={styles.row}>
           {isStackRoute ? <BackButton /> : <PlaceChip />}
           <View style={[styles.row, styles.trailing]}>
+            <EventsButton />
             <LayersButton />
           </View>
         </View>

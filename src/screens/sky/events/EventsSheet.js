@@ -1,0 +1,92 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Sheet } from '../../../components/Sheet';
+import { formatSeasonName } from '../../../content/horizonMarkers';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppStoreApi } from '../../../store/StoreContext';
+import { formatCompassPoint, formatDegrees } from '../../../utils/formatSky';
+import { formatClockTime, formatDayMonth, formatYear } from '../../../utils/formatTime';
+import { getLocalDateTime } from '../../../utils/localTime';
+import { EventTiles } from './EventTiles';
+import { getMarkerGroups } from './markerGroups';
+import { MarkerControls } from './MarkerControls';
+import { createSeasonEventPreset, listSeasonEvents } from './seasonEvents';
+
+const FAMILIAR_SOLSTICE = { month: 6, day: 21, toleranceDays: 2 };
+
+function hasCalendarDrift(solsticeJdUt, place) {
+  const { month, day } = getLocalDateTime(solsticeJdUt, place);
+  return (
+    month !== FAMILIAR_SOLSTICE.month ||
+    Math.abs(day - FAMILIAR_SOLSTICE.day) > FAMILIAR_SOLSTICE.toleranceDays
+  );
+}
+
+/** `context` is { place, jdUt, nowJdUt }, and `event` is 'rise' or 'set'. */
+export function EventsSheet({ context, event, onEventChange, onClose }) {
+  const { t } = useTranslation('events');
+  const store = useAppStoreApi();
+  const { navigateToSkyView } = useAppNavigation();
+  const { place, jdUt } = context;
+  const seasonEvents = useMemo(() => listSeasonEvents(event, place, jdUt), [event, place, jdUt]);
+  const solsticeJdUt = seasonEvents.find(({ season }) => season === 'juneSolstice').jdUt;
+
+  function showSeasonEvent(seasonEvent) {
+    const { markers, showNotice } = store.getState();
+    onClose();
+    navigateToSkyView(
+      createSeasonEventPreset(seasonEvent, { ...context, markerGroups: getMarkerGroups(markers) }),
+    );
+    if (seasonEvent.outcome !== 'found') {
+      showNotice(t(`notices.${seasonEvent.outcome}`));
+    }
+  }
+
+  function createTile(seasonEvent) {
+    const { season, outcome, azimuthDeg } = seasonEvent;
+    const date = formatDayMonth(seasonEvent.jdUt, place, 'short');
+    return {
+      icon: season.endsWith('Solstice') ? 'sunny' : 'contrast',
+      title: formatSeasonName(season, place),
+      details: [
+        `${date} · ${formatClockTime(seasonEvent.jdUt, place)}`,
+        outcome === 'found'
+          ? `${formatCompassPoint(azimuthDeg)} ${formatDegrees(azimuthDeg, 1)}`
+          : t(`outcomes.${outcome}`),
+      ],
+      onPress: () => showSeasonEvent(seasonEvent),
+    };
+  }
+
+  const header = (
+    <>
+      <AppText role="heading" variant="title">
+        {t('title')}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        {t('context', { year: formatYear(getLocalDateTime(jdUt, place).year), place: place.name })}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Sheet isVisible isBackdropClear header={header} onClose={onClose}>
+      <SegmentedControl
+        label={t('eventLabel')}
+        options={['rise', 'set'].map((value) => ({ value, label: t(`events.${value}`) }))}
+        value={event}
+        onValueChange={onEventChange}
+      />
+      <EventTiles tiles={seasonEvents.map(createTile)} />
+      {hasCalendarDrift(solsticeJdUt, place) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('calendarDrift', { date: formatDayMonth(solsticeJdUt, place) })}
+        </AppText>
+      )}
+      <MarkerControls context={context} event={event} onClose={onClose} />
+    </Sheet>
+  );
+}
