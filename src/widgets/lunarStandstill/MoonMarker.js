@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { G } from 'react-native-svg';
+
+import { MoonFigure } from '../../components/MoonDisc';
+import { useTheme } from '../../components/ThemeContext';
+import { Glow } from '../parts/Glow';
+
+export function MoonMarker({ x, y, radius }) {
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <GlowingMoon radius={radius} />
+    </G>
+  );
+}
+
+const GlowingMoon = memo(function GlowingMoon({ radius }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Glow x={0} y={0} radius={3 * radius} fill={colors.text} opacity={0.7} />
+      <MoonFigure x={0} y={0} radius={radius} illuminatedFraction={1} />
+    </>
+  );
+});

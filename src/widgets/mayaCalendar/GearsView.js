@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { computeTzolkinDate } from '../../astronomy/mayaCalendar';
+import { useTheme } from '../../components/ThemeContext';
+import { useSvgId } from '../../components/useSvgId';
+import { CANVAS_WIDTH } from '../parts/geometry';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { HaabWheel } from './HaabWheel';
+import {
+  GEARS_HEIGHT,
+  HAAB_GEAR,
+  NAME_GEAR,
+  NUMBER_GEAR,
+  READING_Y,
+  computeGearRotations,
+} from './mayaGears';
+import { NameWheel, NumberWheel } from './TzolkinWheels';
+
+const WINDOW_RADIUS = 15;
+
+const createRotation = ({ center }, angleDeg) => `rotate(${angleDeg} ${center.x} ${center.y})`;
+
+export function GearsView({ dayCount }) {
+  const { numberDeg, nameDeg, haabDeg } = computeGearRotations(dayCount);
+  const wholeDayCount = Math.round(dayCount);
+  return (
+    <WidgetCanvas height={GEARS_HEIGHT}>
+      <G transform={createRotation(HAAB_GEAR, haabDeg)}>
+        <HaabWheel dayCount={wholeDayCount} />
+      </G>
+      <G transform={createRotation(NAME_GEAR, nameDeg)}>
+        <NameWheel />
+      </G>
+      <G transform={createRotation(NUMBER_GEAR, numberDeg)}>
+        <NumberWheel />
+      </G>
+      <ReadingWindow />
+      <SvgLabel {...NUMBER_GEAR.center} size={15} font="semibold" color="text">
+        {String(computeTzolkinDate(wholeDayCount).number)}
+      </SvgLabel>
+    </WidgetCanvas>
+  );
+}
+
+const ReadingWindow = memo(function ReadingWindow() {
+  const { colors } = useTheme();
+  const gradientId = useSvgId('vignette');
+  const x = NUMBER_GEAR.center.x - WINDOW_RADIUS;
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          {[0.62, 0.22, 0, 0.22, 0.62].map((opacity, index) => (
+            <Stop
+              key={index}
+              offset={index / 4}
+              stopColor={colors.background}
+              stopOpacity={opacity}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width={CANVAS_WIDTH} height={GEARS_HEIGHT} fill={`url(#${gradientId})`} />
+      <Rect
+        x={x}
+        y={READING_Y - WINDOW_RADIUS}
+        width={CANVAS_WIDTH - 3 - x}
+        height={2 * WINDOW_RADIUS}
+        rx={WINDOW_RADIUS}
+        fill={colors.text}
+        fillOpacity={0.07}
+        stroke={colors.amber}
+        strokeWidth={1.6}
+      />
+    </>
+  );
+});

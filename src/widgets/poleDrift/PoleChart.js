@@ -1,0 +1,171 @@
+import { memo, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, G, Path } from 'react-native-svg';
+
+import {
+  J2000_JD,
+  convertEpochYearToJulianDay,
+  convertVectorToEquatorial,
+} from '../../astronomy';
+import { StarChartFigure } from '../../components/StarChart';
+import { createEquatorialProjection } from '../../components/starChart/chartProjection';
+import { useTheme } from '../../components/ThemeContext';
+import { formatYear } from '../../utils/formatTime';
+import { DragHandle } from '../parts/DragHandle';
+import {
+  CANVAS_WIDTH,
+  computeDistance,
+  computePolarAngleDeg,
+  computePolarPoint,
+  createLinePath,
+  sampleRange,
+} from '../parts/geometry';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
+
+const HEIGHT = 262;
+const FOV_DEG = { north: 68, south: 68 };
+const PATH_SEGMENT_COUNT = 100;
+const TRAIL_YEARS = 3000;
+// No charted star's proper motion is visible over this interval.
+const STAR_EPOCH_STEP_YEARS = 500;
+const STAR_REDRAW_DELAY_MS = 120;
+
+export const CHART_CENTER = { x: CANVAS_WIDTH / 2, y: HEIGHT / 2 };
+
+function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
+
+function createChartProjection(sky, starEpochYear) {
+  return createEquatorialProjection({
+    ...convertVectorToEquatorial(sky.center),
+    width: CANVAS_WIDTH,
+    height: HEIGHT,
+    fovDeg: FOV_DEG[sky.hemisphere],
+    rotationDeg: sky.hemisphere === 'north' ? 0 : 180,
+    jdTt: convertEpochYearToJulianDay(starEpochYear),
+    equinoxJdTt: J2000_JD,
+  });
+}
+
+export function PoleChart({ sky, year, state, starName }) {
+  const { colors } = useTheme();
+  // Redrawing the stars costs more than a frame, so it waits until the finger slows down.
+  const starEpochYear = useDebouncedValue(
+    Math.round(year / STAR_EPOCH_STEP_YEARS) * STAR_EPOCH_STEP_YEARS,
+    STAR_REDRAW_DELAY_MS,
+  );
+  const projection = useMemo(() => createChartProjection(sky, starEpochYear), [sky, starEpochYear]);
+  const pathPoints = useMemo(() => {
+    const { projectDirection } = createChartProjection(sky, 2000);
+    return sampleRange(FIRST_YEAR, LAST_YEAR, PATH_SEGMENT_COUNT, (pathYear) => ({
+      year: pathYear,
+      ...projectDirection(computePoleDirection(pathYear, sky.hemisphere)),
+    }));
+  }, [sky]);
+
+  const polePoint = projection.projectDirection(state.pole);
+  const starPoint = projection.projectStar(state.nearestStar);
+  const isLandmark = sky.landmarks.some(({ star }) => star === state.nearestStar);
+  const createTrailPath = (lengthYears) =>
+    createLinePath([
+      ...pathPoints.filter((point) => point.year < year && point.year > year - lengthYears),
+      polePoint,
+    ]);
+
+  return (
+    <WidgetCanvas height={HEIGHT} background={<ChartStars {...{ sky, projection, pathPoints }} />}>
+      <G fill="none" stroke={colors.amber} strokeWidth={2} strokeOpacity={0.4}>
+        {[1, 2, 3].map((third) => (
+          <Path key={third} d={createTrailPath((TRAIL_YEARS * third) / 3)} />
+        ))}
+      </G>
+      <G fill="none" stroke={colors.text}>
+        <Path d={createLinePath([polePoint, starPoint])} strokeDasharray="2 2" />
+        <Circle cx={starPoint.x} cy={starPoint.y} r={5} />
+      </G>
+      <G transform={`translate(${polePoint.x} ${polePoint.y})`}>
+        <PoleMarker />
+      </G>
+      {!isLandmark && (
+        <SvgLabel {...computeLabelPosition(starPoint, polePoint, -1)} color="text" hasHalo>
+          {starName}
+        </SvgLabel>
+      )}
+    </WidgetCanvas>
+  );
+}
+
+/** Returns a label position clear of the star and of the pole's path: `side` 1 is outside it. */
+function computeLabelPosition(starPoint, pathPoint, side) {
+  const [starRadius, pathRadius] = [starPoint, pathPoint].map(
+    (point) => side * computeDistance(point, CHART_CENTER),
+  );
+  const radius = side * (Math.max(starRadius + 10, pathRadius + 18));
+  const point = computePolarPoint(CHART_CENTER, radius, computePolarAngleDeg(CHART_CENTER, starPoint));
+  const cosine = (side * (point.x - CHART_CENTER.x)) / radius;
+  if (Math.abs(cosine) < 0.4) return { ...point, anchor: 'middle' };
+  return { ...point, anchor: cosine > 0 ? 'start' : 'end' };
+}
+
+const PoleMarker = memo(function PoleMarker() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <DragHandle x={0} y={0} radius={11} />
+      <Path
+        d="M-15 0h7M15 0h-7M0 -15v7M0 15v-7"
+        stroke={colors.accentText}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
+    </>
+  );
+});
+
+const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
+  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
+  const { colors } = useTheme();
+  return (
+    <>
+      <StarChartFigure projection={projection} />
+      <Path
+        d={createLinePath(pathPoints)}
+        fill="none"
+        stroke={colors.amber}
+        strokeOpacity={0.8}
+        strokeWidth={1.3}
+        strokeLinecap="round"
+        strokeDasharray="0.5 4"
+      />
+      {sky.landmarks.map(({ star, year }) => {
+        const starPoint = projection.projectStar(star);
+        const pathPoint = projection.projectDirection(computePoleDirection(year, sky.hemisphere));
+        const isInside =
+          computeDistance(starPoint, CHART_CENTER) < computeDistance(pathPoint, CHART_CENTER) - 20;
+        const side = isInside ? -1 : 1;
+        return (
+          <G key={star.hip}>
+            <Circle cx={pathPoint.x} cy={pathPoint.y} r={3.5} fill="none" stroke={colors.amber} />
+            <SvgLabel {...computeLabelPosition(starPoint, pathPoint, side)} size={12} color="text" hasHalo>
+              {star.name}
+            </SvgLabel>
+            <SvgLabel {...computeLabelPosition(pathPoint, pathPoint, -side)} size={10} color="amber" hasHalo>
+              {formatYear(year)}
+            </SvgLabel>
+          </G>
+        );
+      })}
+      <SvgLabel x={12} y={16} size={10} anchor="start" color="accentText" hasHalo>
+        {t('dragHint')}
+      </SvgLabel>
+    </>
+  );
+});

@@ -1,0 +1,125 @@
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { convertToCalendarDate } from '../../astronomy';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useStyles } from '../../components/ThemeContext';
+import { formatStarDesignation } from '../../content/skyObjects';
+import { formatDegrees } from '../../utils/formatSky';
+import { formatYear } from '../../utils/formatTime';
+import { DragSurface } from '../parts/DragSurface';
+import { computeRotationDeg } from '../parts/geometry';
+import { GoalList } from '../parts/GoalList';
+import { Headline, Readouts } from '../parts/Readouts';
+import { Scrubber } from '../parts/Scrubber';
+import { useDetentDrag } from '../parts/useDetentDrag';
+import { useGoals } from '../parts/useGoals';
+import { useOpeningJdUt } from '../parts/useOpeningJdUt';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { CANVAS_COLOR } from '../parts/WidgetCanvas';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { CHART_CENTER, PoleChart } from './PoleChart';
+import {
+  FIRST_YEAR,
+  LAST_YEAR,
+  computePoleState,
+  createPolarSky,
+  evaluatePoleGoals,
+  roundEraYear,
+} from './poleDriftModel';
+import { PrecessingEarth } from './PrecessingEarth';
+
+const YEAR_RANGE = { minimum: FIRST_YEAR, maximum: LAST_YEAR };
+const PLAYBACK_YEARS_PER_SECOND = 1400;
+const SNAP_RADIUS_YEARS = 240;
+const ADJUST_STEP_YEARS = 500;
+// Seen from the ground, the north pole circles counterclockwise and the south pole clockwise.
+const YEARS_PER_CLOCKWISE_DEGREE = { north: -25772 / 360, south: 25772 / 360 };
+
+export function PoleDriftWidget() {
+  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
+  const styles = useStyles(createStyles);
+  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const [hemisphere, setHemisphere] = useState('north');
+  const sky = useMemo(() => createPolarSky(hemisphere), [hemisphere]);
+  const detents = useMemo(
+    () => sky.landmarks.map(({ star, year }) => ({ value: year, label: star.name })),
+    [sky],
+  );
+  const year = useWidgetValue({
+    ...YEAR_RANGE,
+    initialValue: currentYear,
+    unitsPerSecond: PLAYBACK_YEARS_PER_SECOND,
+  });
+  const dragProps = useDetentDrag(year, {
+    ...YEAR_RANGE,
+    detents,
+    snapRadius: SNAP_RADIUS_YEARS,
+    adjustStep: ADJUST_STEP_YEARS,
+    computeChange: (point, previousPoint) =>
+      computeRotationDeg(CHART_CENTER, previousPoint, point) *
+      YEARS_PER_CLOCKWISE_DEGREE[hemisphere],
+  });
+
+  const state = computePoleState(sky, year.value);
+  const goals = useGoals(t, evaluatePoleGoals(state, hemisphere));
+  const yearText =
+    year.value === currentYear ? t('today') : formatYear(roundEraYear(year.value, 10));
+  const starName = state.nearestStar.name ?? formatStarDesignation(state.nearestStar);
+  const starText = `${starName} · ${formatDegrees(state.distanceDeg, 1)}`;
+
+  return (
+    <WidgetCard>
+      <DragSurface
+        {...dragProps}
+        testID="pole-chart"
+        label={t('chartLabel')}
+        valueText={`${yearText}, ${starText}`}
+      >
+        <PoleChart sky={sky} year={year.value} state={state} starName={starName} />
+      </DragSurface>
+      <View style={styles.row}>
+        <View style={styles.earth}>
+          <PrecessingEarth sky={sky} year={year.value} pole={state.pole} />
+        </View>
+        <View style={styles.readouts}>
+          <Headline value={yearText} testID="widget-headline" />
+          <Readouts items={[{ label: t('nearestStar'), value: starText }]} />
+          <HemisphereControl value={hemisphere} onValueChange={setHemisphere} />
+        </View>
+      </View>
+      <WidgetPanel style={styles.panel}>
+        <Scrubber
+          {...YEAR_RANGE}
+          label={t('year')}
+          valueText={yearText}
+          value={year.value}
+          detents={detents}
+          isPlaying={year.isPlaying}
+          onTogglePlayback={year.togglePlayback}
+          onValueChange={year.setValue}
+        />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}
+
+const HemisphereControl = memo(function HemisphereControl(controlProps) {
+  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
+  const options = ['north', 'south'].map((value) => ({ value, label: t(value) }));
+  return <SegmentedControl label={t('pole')} options={options} {...controlProps} />;
+});
+
+const createStyles = ({ colors, convertColor }) => ({
+  row: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: convertColor(CANVAS_COLOR),
+  },
+  earth: { width: '49%', justifyContent: 'center' },
+  readouts: { flex: 1, justifyContent: 'space-around', gap: 2, paddingVertical: 6, paddingRight: 12 },
+  panel: { paddingBottom: 4 },
+});

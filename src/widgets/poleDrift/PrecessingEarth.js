@@ -1,0 +1,92 @@
+import { Fragment, memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, Path } from 'react-native-svg';
+
+import { addScaledVector, normalizeVector } from '../../astronomy';
+import { useTheme } from '../../components/ThemeContext';
+import { createLinePath, createPolygonPath, sampleRange } from '../parts/geometry';
+import { Globe } from '../parts/Globe';
+import { createOrthographicView } from '../parts/orthographicView';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { computePoleDirection } from './poleDriftModel';
+
+const WIDTH = 160;
+const HEIGHT = 136;
+const CENTER = { x: 78, y: 98 };
+const GLOBE_RADIUS = 29;
+const AXIS_LENGTH = 80;
+const SUN_DIRECTION = normalizeVector([-0.7, 0.1, 0.7]);
+// One turn of the axis.
+const CONE_YEARS = [-12900, 12900];
+
+/** Views Earth from a little above the J2000 equinox, with the pole of `sky` at the top. */
+function createEarthView(sky) {
+  return createOrthographicView({
+    center: CENTER,
+    radius: AXIS_LENGTH,
+    viewerDirection: normalizeVector(addScaledVector([1, 0, 0], sky.center, 0.33)),
+    up: sky.center,
+  });
+}
+
+export function PrecessingEarth({ sky, year, pole }) {
+  const { t } = useTranslation('exhibits');
+  const { colors } = useTheme();
+  const view = useMemo(() => createEarthView(sky), [sky]);
+  const tip = view.projectVector(pole);
+  const base = view.projectVector(pole.map((value) => (value * GLOBE_RADIUS) / AXIS_LENGTH));
+  return (
+    <WidgetCanvas
+      width={WIDTH}
+      height={HEIGHT}
+      label={t('poleDrift.earthDescription')}
+      background={<AxisCone sky={sky} view={view} />}
+    >
+      <Globe
+        {...CENTER}
+        radius={GLOBE_RADIUS}
+        axis={view.convertToView(computePoleDirection(year, 'north'))}
+        axisRatio={1.25}
+        sunDirection={SUN_DIRECTION}
+        facingLongitudeDeg={25}
+      />
+      <Path d={createLinePath([base, tip])} stroke={colors.accentText} strokeWidth={1.8} />
+      <Circle cx={tip.x} cy={tip.y} r={3.2} fill={colors.accentText} />
+    </WidgetCanvas>
+  );
+}
+
+const AxisCone = memo(function AxisCone({ sky, view }) {
+  const { colors } = useTheme();
+  const projectYear = (year) => view.projectVector(computePoleDirection(year, sky.hemisphere));
+  const rim = sampleRange(...CONE_YEARS, 48, projectYear);
+  const rimByX = rim.slice().sort((a, b) => a.x - b.x);
+  return (
+    <>
+      <Path
+        d={createPolygonPath([rimByX[0], CENTER, rimByX.at(-1)])}
+        fill={colors.amber}
+        fillOpacity={0.1}
+      />
+      <Path d={createPolygonPath(rim)} fill={colors.nightSky} stroke={colors.amberBorder} />
+      {sky.landmarks.slice(0, 3).map(({ star, year }) => {
+        const { x, y } = projectYear(year);
+        const side = Math.abs(x - CENTER.x) < 22 ? 0 : Math.sign(x - CENTER.x);
+        return (
+          <Fragment key={star.hip}>
+            <Circle cx={x} cy={y} r={1.8} fill={colors.amber} />
+            <SvgLabel
+              x={x + 7 * side}
+              y={side === 0 ? y - 9 : y}
+              size={9.5}
+              anchor={['end', 'middle', 'start'][side + 1]}
+            >
+              {star.name}
+            </SvgLabel>
+          </Fragment>
+        );
+      })}
+    </>
+  );
+});
