@@ -1,4 +1,5 @@
 import { DEG_TO_RAD } from './angles';
+import { computeDiurnalDirection } from './diurnalCircle';
 import { findRoot } from './findRoot';
 import { applyRefraction } from './refraction';
 import { interpolateSkyline } from './skyline';
@@ -64,16 +65,9 @@ export function findMeridianCrossing(computePosition, startJdUt) {
 
 function computeDiurnalPosition(body, declinationDeg, latitudeDeg, daysSinceLowerTransit) {
   const { angularRadiusDeg, parallaxDeg } = MEAN_DISCS[body];
-  const hourAngleRad = 2 * Math.PI * (daysSinceLowerTransit - 0.5);
-  const latitudeRad = latitudeDeg * DEG_TO_RAD;
-  const polarComponent = Math.sin(declinationDeg * DEG_TO_RAD);
-  const circleRadius = Math.cos(declinationDeg * DEG_TO_RAD);
-  const meridianComponent = circleRadius * Math.cos(hourAngleRad);
-  const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal([
-    -circleRadius * Math.sin(hourAngleRad),
-    polarComponent * Math.cos(latitudeRad) - meridianComponent * Math.sin(latitudeRad),
-    polarComponent * Math.sin(latitudeRad) + meridianComponent * Math.cos(latitudeRad),
-  ]);
+  const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
+    computeDiurnalDirection(declinationDeg, latitudeDeg, 360 * (daysSinceLowerTransit - 0.5)),
+  );
   return {
     azimuthDeg,
     altitudeDeg: altitudeDeg - parallaxDeg * Math.cos(altitudeDeg * DEG_TO_RAD),

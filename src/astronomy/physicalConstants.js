@@ -6,6 +6,9 @@ export const EARTH_MOON_MASS_RATIO = 81.30056;
 export const EARTH_RADIUS_KM = 6378.137;
 export const EARTH_ECCENTRICITY_SQUARED = 0.00669437999;
 
+/** The mean inclination of the Moon's orbit to the ecliptic. */
+export const LUNAR_INCLINATION_DEG = 5.145;
+
 export const BODY_RADII_KM = {
   sun: 695700,
   moon: 1737.4,

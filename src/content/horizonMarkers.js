@@ -1,13 +1,12 @@
 import { computeObliquity, createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
 import { computeGleamAzimuth } from '../astronomy/horizonEvents';
+import { LUNAR_INCLINATION_DEG } from '../astronomy/physicalConstants';
 import { i18n } from '../localization/i18n';
 import { formatDegrees } from '../utils/formatSky';
 import { getSkyline, getSkylineAltitude } from './sites';
 import { findSeasonSunEvent } from './skyMoments';
 
 const t = i18n.getFixedT(null, 'events');
-
-const LUNAR_INCLINATION_DEG = 5.145;
 
 // declination = sign × (obliquity + offsetDeg)
 const EXTREME_TRACKS = {

@@ -3,6 +3,9 @@ import topics from './lessonTopics.json';
 // prettier-ignore
 const LESSON_RECORDS = [
   require('./lessons/seasons.json'),
+  require('./lessons/pole-drift.json'),
+  require('./lessons/maya-calendar.json'),
+  require('./lessons/lunar-standstill.json'),
 ];
 
 // A record lists one Markdown block per string, because JSON has no multi-line strings.

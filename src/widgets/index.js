@@ -2,6 +2,9 @@
 // prettier-ignore
 const WIDGET_LOADERS = {
   'seasons': () => require('./seasons/SeasonsWidget').SeasonsWidget,
+  'pole-drift': () => require('./poleDrift/PoleDriftWidget').PoleDriftWidget,
+  'maya-calendar': () => require('./mayaCalendar/MayaCalendarWidget').MayaCalendarWidget,
+  'lunar-standstill': () => require('./lunarStandstill/LunarStandstillWidget').LunarStandstillWidget,
 };
 
 /** Returns the component named by a lesson's `widget` field. It takes no props. */

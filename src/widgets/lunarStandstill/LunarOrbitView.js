@@ -64,7 +64,14 @@ export function LunarOrbitView({ state, cycleDeg }) {
           <Circle cx={point.x} cy={point.y} r={3} fill={colors.accentText} />
         </Fragment>
       ))}
-      <SvgLabel x={nodePoints[1].x + 12} y={nodePoints[1].y + 9} size={10} anchor="start" color="accentText" hasHalo>
+      <SvgLabel
+        x={nodePoints[1].x + 12}
+        y={nodePoints[1].y + 9}
+        size={10}
+        anchor="start"
+        color="accentText"
+        hasHalo
+      >
         {t('node')}
       </SvgLabel>
       <MoonMarker {...projectOrbit(northernmostDeg + cycleDeg)} radius={6.5} />

@@ -41,7 +41,10 @@ const NODE_CYCLE_YEARS = 18.613;
 const PLAYBACK_YEARS_PER_SECOND = 1.5;
 const SNAP_RADIUS_YEARS = 0.2;
 const CYCLE_DEG_PER_DAY = 360 / 27.32;
-const DETENTS = STANDSTILLS.map(({ epochYear }) => ({ value: epochYear, label: String(Math.floor(epochYear)) }));
+const DETENTS = STANDSTILLS.map(({ epochYear }) => ({
+  value: epochYear,
+  label: String(Math.floor(epochYear)),
+}));
 
 function computeYearChange(point, previousPoint) {
   const nodeChangeDeg = normalizeSignedDegrees(
@@ -101,7 +104,10 @@ export function LunarStandstillWidget() {
       <DeclinationPlot epochYear={year.value} {...{ limitDeg, cycleDeg, declinationDeg }} />
       <WidgetPanel style={styles.panel}>
         <Headline value={dateText} testID="widget-headline">
-          <Chip tone={['major', 'minor'].includes(stageName) ? 'amber' : 'accent'} label={stageText} />
+          <Chip
+            tone={['major', 'minor'].includes(stageName) ? 'amber' : 'accent'}
+            label={stageText}
+          />
         </Headline>
         <Scrubber
           {...YEAR_RANGE}

@@ -36,11 +36,7 @@ export const DateJumps = memo(function DateJumps({ getTodayDayCount, onJump, onB
           label={t('birthday.button')}
           onPress={() => setSheetName('birthday')}
         />
-        <Button
-          {...buttonProps}
-          label={t('famous.title')}
-          onPress={() => setSheetName('famous')}
-        />
+        <Button {...buttonProps} label={t('famous.title')} onPress={() => setSheetName('famous')} />
       </View>
       <BirthdaySheet
         isVisible={sheetName === 'birthday'}

@@ -94,7 +94,11 @@ export function MayaCalendarWidget() {
       </DragSurface>
       <LongCountOdometer dayCount={value} />
       <WidgetPanel>
-        <Headline value={calendarRound} caption={formatCivilDate(dayCount)} testID="widget-headline">
+        <Headline
+          value={calendarRound}
+          caption={formatCivilDate(dayCount)}
+          testID="widget-headline"
+        >
           <PlayButton isPlaying={isPlaying} onPress={togglePlayback} />
         </Headline>
         <DateJumps

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { createAdjustableProps } from '../../components/accessibility';
 import { CANVAS_WIDTH } from './geometry';
-
-const ADJUST_DIRECTIONS = { increment: 1, decrement: -1 };
-const ADJUST_ACTIONS = Object.keys(ADJUST_DIRECTIONS).map((name) => ({ name }));
 
 /**
  * Makes the WidgetCanvas inside it draggable. Points are in canvas units:
@@ -47,15 +45,8 @@ export function DragSurface({
   return (
     <GestureDetector gesture={panGesture}>
       <View
-        accessible
+        {...createAdjustableProps({ label, valueText, onAdjust })}
         collapsable={false}
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onAdjust(ADJUST_DIRECTIONS[nativeEvent.actionName])
-        }
         onLayout={handleLayout}
         testID={testID}
       >

@@ -2,11 +2,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
-import {
-  J2000_JD,
-  convertEpochYearToJulianDay,
-  convertVectorToEquatorial,
-} from '../../astronomy';
+import { J2000_JD, convertEpochYearToJulianDay, convertVectorToEquatorial } from '../../astronomy';
 import { StarChartFigure } from '../../components/StarChart';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
 import { useTheme } from '../../components/ThemeContext';
@@ -108,8 +104,12 @@ function computeLabelPosition(starPoint, pathPoint, side) {
   const [starRadius, pathRadius] = [starPoint, pathPoint].map(
     (point) => side * computeDistance(point, CHART_CENTER),
   );
-  const radius = side * (Math.max(starRadius + 10, pathRadius + 18));
-  const point = computePolarPoint(CHART_CENTER, radius, computePolarAngleDeg(CHART_CENTER, starPoint));
+  const radius = side * Math.max(starRadius + 10, pathRadius + 18);
+  const point = computePolarPoint(
+    CHART_CENTER,
+    radius,
+    computePolarAngleDeg(CHART_CENTER, starPoint),
+  );
   const cosine = (side * (point.x - CHART_CENTER.x)) / radius;
   if (Math.abs(cosine) < 0.4) return { ...point, anchor: 'middle' };
   return { ...point, anchor: cosine > 0 ? 'start' : 'end' };
@@ -154,10 +154,20 @@ const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
         return (
           <G key={star.hip}>
             <Circle cx={pathPoint.x} cy={pathPoint.y} r={3.5} fill="none" stroke={colors.amber} />
-            <SvgLabel {...computeLabelPosition(starPoint, pathPoint, side)} size={12} color="text" hasHalo>
+            <SvgLabel
+              {...computeLabelPosition(starPoint, pathPoint, side)}
+              size={12}
+              color="text"
+              hasHalo
+            >
               {star.name}
             </SvgLabel>
-            <SvgLabel {...computeLabelPosition(pathPoint, pathPoint, -side)} size={10} color="amber" hasHalo>
+            <SvgLabel
+              {...computeLabelPosition(pathPoint, pathPoint, -side)}
+              size={10}
+              color="amber"
+              hasHalo
+            >
               {formatYear(year)}
             </SvgLabel>
           </G>

@@ -120,6 +120,12 @@ const createStyles = ({ colors, convertColor }) => ({
     backgroundColor: convertColor(CANVAS_COLOR),
   },
   earth: { width: '49%', justifyContent: 'center' },
-  readouts: { flex: 1, justifyContent: 'space-around', gap: 2, paddingVertical: 6, paddingRight: 12 },
+  readouts: {
+    flex: 1,
+    justifyContent: 'space-around',
+    gap: 2,
+    paddingVertical: 6,
+    paddingRight: 12,
+  },
   panel: { paddingBottom: 4 },
 });
