@@ -114,7 +114,9 @@ def compute_directions(
     )
     x_axis, y_axis = compute_plane_axes(values["eclipticQ"] + 1j * values["eclipticP"])
     axes = np.stack([x_axis, y_axis, np.cross(x_axis, y_axis)], axis=1)
-    directions: FloatArray = erfa.trxp(axes, erfa.s2c(values["meanLongitude"] + longitude, latitude))
+    directions: FloatArray = erfa.trxp(
+        axes, erfa.s2c(values["meanLongitude"] + longitude, latitude)
+    )
     return directions
 
 

@@ -16,9 +16,9 @@ from frames import (
     parse_positions,
     read_input_rows,
 )
+from gauss_newton import solve_least_squares
 from integration import EARTH_MOON_MASS_RATIO, GRAVITATIONAL_PARAMETERS, INITIAL_JD
 from numpy.polynomial.polynomial import polyfit, polyval
-from gauss_newton import solve_least_squares
 from series_fit import Term, fit_series
 
 JUPITER_INDEX = 5

@@ -10,6 +10,8 @@ from scipy.fft import fft, fftfreq, next_fast_len
 AMPLITUDE_DEGREE = 5
 SOLVER_SAMPLE_COUNT = 24000
 TERMS_PER_JOINT_SOLUTION = 12
+PRESENT_WEIGHT = 10
+PRESENT_DECAY_TIME = 0.1  # normalized time; 870 years
 # Keeps terms of nearly equal frequency from taking large amplitudes that cancel.
 RIDGE_WEIGHT = 1e-11
 
@@ -88,8 +90,11 @@ def fit_series(
     """Fits evenly spaced `samples`. A real function is the real part of the returned sum."""
     is_real = not np.iscomplexobj(samples)
     values = samples.astype(np.complex128)
-    # A random subset cannot alias one frequency onto another, as a regular stride would.
-    subset = np.random.default_rng(0).permutation(len(time))[:SOLVER_SAMPLE_COUNT]
+    # A random subset cannot alias one frequency onto another, as a regular stride would. It is
+    # densest around the present, where most use is and an unweighted fit has its largest error.
+    density = 1 + PRESENT_WEIGHT * np.exp((time - 1) / PRESENT_DECAY_TIME)
+    generator = np.random.default_rng(0)
+    subset = generator.choice(len(time), SOLVER_SAMPLE_COUNT, p=density / density.sum())
 
     def solve(terms: list[Term], targets: ComplexArray, threshold: float = 0) -> list[Term]:
         return solve_amplitudes(terms, time[subset], targets[subset], is_real, threshold)

@@ -17,10 +17,12 @@ export function findRoot(computeValue, lower, upper, tolerance) {
   }
 
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const step = (estimateValue * (bound - estimate)) / (estimateValue - boundValue);
-    if (Math.abs(step) <= tolerance / 2) {
-      return estimate + step;
+    if (estimateValue === 0 || Math.abs(bound - estimate) <= tolerance) {
+      break;
     }
+    // The minimum step crosses a root that is already close, which closes the bracket.
+    const secantStep = (estimateValue * (bound - estimate)) / (estimateValue - boundValue);
+    const step = Math.sign(secantStep) * Math.max(Math.abs(secantStep), tolerance / 2);
     const nextValue = computeValue(estimate + step);
     if (nextValue * estimateValue < 0) {
       bound = estimate;

@@ -8,8 +8,8 @@ export const SYNODIC_MONTH_DAYS = 29.530589;
 
 const MARCH_EQUINOX_2000_JD = 2451623.82;
 const MAX_ITERATION_COUNT = 12;
-// The secant method converges superlinearly: a step this small leaves under 0.01 s of error.
-const FINAL_STEP_DAYS = 1e-4;
+// The last secant step is applied too, which leaves about 0.1 s of error at most.
+const FINAL_STEP_DAYS = 1e-5;
 
 /** Finds where a steadily increasing angle equals `targetDeg`, within half a turn of `nearJd`. */
 function findAngleCrossing(computeAngleDeg, targetDeg, nearJd, periodDays) {
