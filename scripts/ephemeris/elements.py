@@ -30,7 +30,8 @@ def convert_states_to_elements(states: FloatArray, gravitational_parameter: floa
     distance = compute_lengths(position)
     momentum = np.cross(position, velocity)
     normal = momentum / compute_lengths(momentum)
-    inclination = (1j * normal[:, 0] - normal[:, 1]) / np.sqrt(2 * (1 + normal[:, 2]))
+    node_vector = (1j * normal[:, 0] - normal[:, 1]).astype(np.complex128)
+    inclination = node_vector / np.sqrt(2 * (1 + normal[:, 2]))
 
     x_axis, y_axis = compute_plane_axes(inclination)
     complex_axes = x_axis + 1j * y_axis

@@ -31,7 +31,8 @@ def normalize_time(jd_tt: FloatArray) -> FloatArray:
 
 def compute_lengths(vectors: FloatArray) -> FloatArray:
     """Returns the lengths of `vectors` with shape (..., 1)."""
-    return np.sqrt(np.sum(vectors**2, axis=-1, keepdims=True))
+    lengths: FloatArray = np.linalg.norm(vectors, axis=-1, keepdims=True)
+    return lengths
 
 
 def compute_direction_errors(actual: FloatArray, expected: FloatArray) -> FloatArray:

@@ -107,7 +107,9 @@ def compute_directions(
     polynomials: Polynomials, series: dict[str, Series], centuries: FloatArray
 ) -> FloatArray:
     """Returns geocentric J2000 ecliptic directions."""
-    values = {name: polyval(centuries, polynomial) for name, polynomial in polynomials.items()}
+    values: Polynomials = {
+        name: polyval(centuries, polynomial) for name, polynomial in polynomials.items()
+    }
     longitude, latitude = (
         sum_series(series[coordinate], values, centuries) * ARCSEC_TO_RAD
         for coordinate in ("longitude", "latitude")

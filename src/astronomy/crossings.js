@@ -1,14 +1,16 @@
 // Searches in functions of jdUt that follow Earth's rotation, such as an altitude.
+// An interval is { startJdUt, endJdUt }.
 import { findRoot } from './findRoot';
 
 const MAX_STEP_DAYS = 1 / 12;
 const TOLERANCE_DAYS = 1e-6;
+const SLOPE_STEP_DAYS = 5e-5;
 
 /**
  * Returns { jdUt, value } samples of the interval, ends included, between which `computeValue` is
  * monotonic. Adding each extremum keeps a search from stepping over a brief rise or set.
  */
-export function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
+function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
   const stepCount = Math.max(1, Math.ceil((endJdUt - startJdUt) / MAX_STEP_DAYS));
   const stepDays = (endJdUt - startJdUt) / stepCount;
   const samples = [];
@@ -46,4 +48,41 @@ export function findZeroCrossings(computeValue, interval) {
     }
   }
   return crossings;
+}
+
+/** Returns the parts of `interval` in which `computeValue` is positive, in time order. */
+export function findPositiveIntervals(computeValue, interval) {
+  const intervals = [];
+  let startJdUt = computeValue(interval.startJdUt) > 0 ? interval.startJdUt : null;
+  for (const { jdUt, isAscending } of findZeroCrossings(computeValue, interval)) {
+    if (!isAscending) {
+      intervals.push({ startJdUt, endJdUt: jdUt });
+    }
+    startJdUt = isAscending ? jdUt : null;
+  }
+  return startJdUt === null ? intervals : [...intervals, { startJdUt, endJdUt: interval.endJdUt }];
+}
+
+/** Returns the { jdUt, value } at which `computeValue` is greatest; null without `intervals`. */
+export function findMaximum(computeValue, intervals) {
+  const computeSlope = (jdUt) =>
+    computeValue(jdUt + SLOPE_STEP_DAYS) - computeValue(jdUt - SLOPE_STEP_DAYS);
+
+  function findIntervalMaximum(interval) {
+    const sample = sampleWithExtrema(computeValue, interval).reduce(selectGreaterSample);
+    const lowerJdUt = Math.max(interval.startJdUt, sample.jdUt - MAX_STEP_DAYS);
+    const upperJdUt = Math.min(interval.endJdUt, sample.jdUt + MAX_STEP_DAYS);
+    const jdUt = findRoot(computeSlope, lowerJdUt, upperJdUt, SLOPE_STEP_DAYS);
+    return jdUt === null
+      ? sample
+      : selectGreaterSample(sample, { jdUt, value: computeValue(jdUt) });
+  }
+
+  return intervals.length === 0
+    ? null
+    : intervals.map(findIntervalMaximum).reduce(selectGreaterSample);
+}
+
+function selectGreaterSample(sample, otherSample) {
+  return otherSample.value > sample.value ? otherSample : sample;
 }

@@ -4,9 +4,11 @@ import { computeJulianCenturies } from './calendar';
 import { evaluatePolynomial } from './polynomials';
 import { computeCrossProduct, computeSeparationDeg, normalizeVector } from './vectors';
 
+const { PI, cos, sin, sqrt } = Math;
+
 const J2000_OBLIQUITY_RAD = 84381.406 * ARCSEC_TO_RAD;
-const COS_J2000_OBLIQUITY = Math.cos(J2000_OBLIQUITY_RAD);
-const SIN_J2000_OBLIQUITY = Math.sin(J2000_OBLIQUITY_RAD);
+const COS_J2000_OBLIQUITY = cos(J2000_OBLIQUITY_RAD);
+const SIN_J2000_OBLIQUITY = sin(J2000_OBLIQUITY_RAD);
 
 // Each series gives two pole coordinates in arcseconds. A periodic term is
 // [period in centuries, first cosine, second cosine, first sine, second sine].
@@ -53,15 +55,15 @@ function evaluatePoleSeries(series, jdTt) {
   let secondArcsec = evaluatePolynomial(series.secondPolynomial, centuries);
   for (let index = 0; index < series.terms.length; index += 1) {
     const term = series.terms[index];
-    const angleRad = (2 * Math.PI * centuries) / term[0];
-    const cosine = Math.cos(angleRad);
-    const sine = Math.sin(angleRad);
+    const angleRad = (2 * PI * centuries) / term[0];
+    const cosine = cos(angleRad);
+    const sine = sin(angleRad);
     firstArcsec += term[1] * cosine + term[3] * sine;
     secondArcsec += term[2] * cosine + term[4] * sine;
   }
   const first = firstArcsec * ARCSEC_TO_RAD;
   const second = secondArcsec * ARCSEC_TO_RAD;
-  return [first, second, Math.sqrt(1 - first * first - second * second)];
+  return [first, second, sqrt(1 - first * first - second * second)];
 }
 
 /** Rotates a vector from the J2000 ecliptic frame to the J2000 equatorial frame. */

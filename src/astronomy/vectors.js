@@ -2,6 +2,8 @@
 // The horizontal frame is ENU: x east, y north, z up.
 import { DEG_TO_RAD, RAD_TO_DEG, normalizeDegrees } from './angles';
 
+const { atan2, cos, sin, sqrt } = Math;
+
 export function addVectors(a, b) {
   return [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
 }
@@ -28,7 +30,7 @@ export function computeCrossProduct(a, b) {
 }
 
 export function computeVectorLength(vector) {
-  return Math.sqrt(computeDotProduct(vector, vector));
+  return sqrt(computeDotProduct(vector, vector));
 }
 
 export function normalizeVector(vector) {
@@ -38,7 +40,7 @@ export function normalizeVector(vector) {
 /** Returns the angle between two vectors of any non-zero length. */
 export function computeSeparationDeg(a, b) {
   const crossLength = computeVectorLength(computeCrossProduct(a, b));
-  return Math.atan2(crossLength, computeDotProduct(a, b)) * RAD_TO_DEG;
+  return atan2(crossLength, computeDotProduct(a, b)) * RAD_TO_DEG;
 }
 
 export function transformVector(matrix, vector) {
@@ -74,8 +76,8 @@ export function transposeMatrix(matrix) {
 export function convertEquatorialToVector(raDeg, decDeg) {
   const raRad = raDeg * DEG_TO_RAD;
   const decRad = decDeg * DEG_TO_RAD;
-  const cosDec = Math.cos(decRad);
-  return [cosDec * Math.cos(raRad), cosDec * Math.sin(raRad), Math.sin(decRad)];
+  const cosDec = cos(decRad);
+  return [cosDec * cos(raRad), cosDec * sin(raRad), sin(decRad)];
 }
 
 /** Accepts a vector of any length. */
@@ -83,8 +85,8 @@ export function convertVectorToEquatorial(vector) {
   const x = vector[0];
   const y = vector[1];
   return {
-    raDeg: normalizeDegrees(Math.atan2(y, x) * RAD_TO_DEG),
-    decDeg: Math.atan2(vector[2], Math.sqrt(x * x + y * y)) * RAD_TO_DEG,
+    raDeg: normalizeDegrees(atan2(y, x) * RAD_TO_DEG),
+    decDeg: atan2(vector[2], sqrt(x * x + y * y)) * RAD_TO_DEG,
   };
 }
 

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card, ListCard } from '../../components/Card';
+import { PressFeedback } from '../../components/PressFeedback';
+import { StarChart } from '../../components/StarChart';
+import { createFittedProjection } from '../../components/starChart/chartProjection';
+import { listLineStars } from '../../components/starChart/chartStars';
+import { SCREEN_PADDING } from '../../components/theme';
+import { formatClockTime } from '../../utils/formatTime';
+import { formatDirection } from './formatTonight';
+import { findBestConstellations } from './model/constellations';
+import { Section, SectionMessage } from './Section';
+import { useOpenSight } from './useOpenSight';
+
+const CHART_LAYOUT = { width: 136, height: 120, padding: 14 };
+const MAGNITUDE_LIMIT = 4.5;
+
+function ConstellationCard({ constellation: { id, record, view, bestView }, place }) {
+  const { t } = useTranslation('tonight');
+  const openSight = useOpenSight();
+  // South is up for an observer who faces the equator from the southern hemisphere.
+  const rotationDeg = place.lat < 0 ? 180 : 0;
+  const stars = listLineStars(record.lines);
+  return (
+    <PressFeedback
+      accessibilityHint={t('openHint')}
+      onPress={() => openSight({ objectIds: [id], view: bestView })}
+    >
+      <Card style={styles.card}>
+        <StarChart
+          projection={createFittedProjection({ ...CHART_LAYOUT, stars, rotationDeg })}
+          lines={record.lines}
+          magnitudeLimit={MAGNITUDE_LIMIT}
+          hasConstellationLines={false}
+          hasMilkyWay={false}
+        />
+        <View style={styles.text}>
+          <AppText variant="label">{record.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDirection(view)}
+          </AppText>
+        </View>
+      </Card>
+    </PressFeedback>
+  );
+}
+
+export const ConstellationSection = memo(function ConstellationSection({ night }) {
+  const { t } = useTranslation('tonight');
+  const { jdUt, constellations } = findBestConstellations(night);
+  const caption = jdUt && t('atTime', { time: formatClockTime(jdUt, night.place) });
+  return (
+    <Section testID="constellations" title={t('constellations.title')} caption={caption}>
+      {constellations.length === 0 ? (
+        <ListCard>
+          <SectionMessage>{t('constellations.empty')}</SectionMessage>
+        </ListCard>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.cards}
+        >
+          {constellations.map((constellation) => (
+            <ConstellationCard
+              key={constellation.id}
+              constellation={constellation}
+              place={night.place}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SCREEN_PADDING },
+  cards: { gap: 10, paddingHorizontal: SCREEN_PADDING },
+  card: { flexGrow: 1, width: CHART_LAYOUT.width + 2, padding: 0 },
+  text: { paddingHorizontal: 12, paddingVertical: 10 },
+});

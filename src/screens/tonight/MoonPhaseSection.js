@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { MoonDisc } from '../../components/MoonDisc';
+import { PressFeedback } from '../../components/PressFeedback';
+import { formatMoonPhase } from '../../utils/formatMoonPhase';
+import { formatDayMonth } from '../../utils/formatTime';
+import { findBodyView } from './model/eventCircumstances';
+import { computeIllumination, listNextMoonPhases } from './model/moon';
+import { Section } from './Section';
+import { useOpenSight } from './useOpenSight';
+
+const DISC_SIZE = 44;
+
+export const MoonPhaseSection = memo(function MoonPhaseSection({ night: { startJdUt, place } }) {
+  const { t } = useTranslation('tonight');
+  const openSight = useOpenSight();
+  const northAngleDeg = place.lat < 0 ? 180 : 0;
+
+  return (
+    <Section testID="moon-phases" title={t('moon.nextPhases')}>
+      <Card style={styles.card}>
+        {listNextMoonPhases(startJdUt).map(({ phaseDeg, jdUt }) => (
+          <PressFeedback
+            key={phaseDeg}
+            accessibilityHint={t('openHint')}
+            onPress={() =>
+              openSight({ objectIds: ['moon'], view: findBodyView('moon', jdUt, place) })
+            }
+            style={styles.phase}
+          >
+            <MoonDisc
+              size={DISC_SIZE}
+              illuminatedFraction={computeIllumination(phaseDeg)}
+              brightLimbAngleDeg={northAngleDeg + (phaseDeg < 180 ? 90 : 270)}
+              northAngleDeg={northAngleDeg}
+              style={styles.disc}
+            />
+            <AppText variant="label" isCentered>
+              {formatDayMonth(jdUt, place, 'short')}
+            </AppText>
+            <AppText variant="small" color="textSecondary" isCentered>
+              {formatMoonPhase(phaseDeg)}
+            </AppText>
+          </PressFeedback>
+        ))}
+      </Card>
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingHorizontal: 4, paddingVertical: 14 },
+  phase: { flex: 1, alignItems: 'center' },
+  disc: { marginBottom: 8 },
+});

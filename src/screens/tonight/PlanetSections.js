@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { PlanetPicture } from '../../components/PlanetPicture';
+import { getSkyObject } from '../../content/skyObjects';
+import { formatMagnitude } from '../../utils/formatSky';
+import { formatClockTime } from '../../utils/formatTime';
+import { formatDirection, formatPass } from './formatTonight';
+import { findNextPlanet } from './model/planets';
+import { ROW_PICTURE_SIZE, RowFigures, Section, SectionMessage } from './Section';
+import { useOpenSight } from './useOpenSight';
+
+function PlanetRow({ planet, place }) {
+  const { t } = useTranslation('tonight');
+  const openSight = useOpenSight();
+  const title = (
+    <>
+      {getSkyObject(planet.id).name}
+      {planet.opticalAid && (
+        <AppText variant="small" color="amber" style={styles.opticalAid}>
+          {`  ${t(`planets.opticalAids.${planet.opticalAid}`)}`}
+        </AppText>
+      )}
+    </>
+  );
+  const magnitude = t('planets.magnitude', { magnitude: formatMagnitude(planet.magnitude) });
+  return (
+    <ListRow
+      title={title}
+      subtitle={formatPass(planet.pass, place)}
+      leading={<PlanetPicture planet={planet.id} size={ROW_PICTURE_SIZE} style={styles.picture} />}
+      trailing={<RowFigures figure={formatDirection(planet.view)} caption={magnitude} />}
+      accessibilityHint={t('openHint')}
+      onPress={() => openSight({ objectIds: [planet.id], view: planet.bestView })}
+    />
+  );
+}
+
+/** `period` is 'evening' or 'dawn'. */
+function PlanetSection({ period, jdUt, listedPlanets, summary }) {
+  const { t } = useTranslation('tonight');
+  const { place } = summary.night;
+
+  function formatEmptyMessage() {
+    const next = findNextPlanet(summary.planets, jdUt);
+    if (!next) return t(`planets.${period}.empty`);
+    const values = { name: getSkyObject(next.id).name, time: formatClockTime(next.jdUt, place) };
+    return `${t(`planets.${period}.empty`)} ${t('planets.laterPlanet', values)}`;
+  }
+
+  return (
+    <Section
+      testID={`${period}-planets`}
+      title={t(`planets.${period}.title`)}
+      caption={t('atTime', { time: formatClockTime(jdUt, place) })}
+    >
+      <ListCard>
+        {listedPlanets.map((planet) => (
+          <PlanetRow key={planet.id} planet={planet} place={place} />
+        ))}
+        {listedPlanets.length === 0 && <SectionMessage>{formatEmptyMessage()}</SectionMessage>}
+      </ListCard>
+    </Section>
+  );
+}
+
+export const PlanetSections = memo(function PlanetSections({ summary }) {
+  const { t } = useTranslation('tonight');
+  const { night, eveningPlanets, dawnPlanets } = summary;
+  if (night.isMidnightSun) {
+    return (
+      <Section title={t('planets.title')}>
+        <ListCard>
+          <SectionMessage>{t('planets.midnightSun')}</SectionMessage>
+        </ListCard>
+      </Section>
+    );
+  }
+  return (
+    <>
+      <PlanetSection
+        period="evening"
+        jdUt={night.eveningJdUt}
+        listedPlanets={eveningPlanets}
+        summary={summary}
+      />
+      <PlanetSection
+        period="dawn"
+        jdUt={night.dawnJdUt}
+        listedPlanets={dawnPlanets}
+        summary={summary}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  picture: { marginHorizontal: -3 },
+  opticalAid: { lineHeight: 20 },
+});

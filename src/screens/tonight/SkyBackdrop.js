@@ -1,0 +1,57 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { createAstronomicalTime } from '../../astronomy';
+import { StarChart } from '../../components/StarChart';
+import { createHorizonProjection } from '../../components/starChart/chartProjection';
+import { useTheme } from '../../components/ThemeContext';
+
+const HEIGHT = 380;
+// Covers the area that iOS reveals when the page is pulled down.
+const OVERSCROLL_HEIGHT = 600;
+const VIEW = { azDeg: 180, altDeg: 70, fovDeg: 80 };
+const MAGNITUDE_LIMIT = 5.2;
+
+/** The evening's real stars behind the top of the page, fading into its background. */
+export const SkyBackdrop = memo(function SkyBackdrop({ night, hasStars }) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const time = createAstronomicalTime(night.eveningJdUt);
+
+  return (
+    <View style={[styles.backdrop, { backgroundColor: colors.nightSky }]}>
+      {hasStars && !night.isMidnightSun && (
+        <StarChart
+          projection={createHorizonProjection({
+            width,
+            height: HEIGHT,
+            time,
+            observer: night.place,
+            ...VIEW,
+          })}
+          magnitudeLimit={MAGNITUDE_LIMIT}
+          hasBackground={false}
+          hasConstellationLines={false}
+          hasCompass={false}
+          style={styles.stars}
+        />
+      )}
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    left: 0,
+    right: 0,
+    height: OVERSCROLL_HEIGHT + HEIGHT,
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
+  stars: { opacity: 0.45 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: HEIGHT },
+});

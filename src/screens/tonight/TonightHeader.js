@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { PressFeedback } from '../../components/PressFeedback';
+import { TOUCH_TARGET_SIZE } from '../../components/theme';
+import { formatDate } from './formatTonight';
+
+export function TonightHeader({ night }) {
+  const { t } = useTranslation('tonight');
+  const navigation = useNavigation();
+  const { place } = night;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="display">
+          {t('title')}
+        </AppText>
+        <IconButton
+          icon="search-outline"
+          label={t('search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      </View>
+      <View style={styles.contextRow}>
+        <PressFeedback
+          aria-label={t('place:changePlace', { name: place.name })}
+          onPress={() => navigation.navigate('PlacePicker')}
+          style={styles.placeButton}
+        >
+          <Icon name="location-outline" size={14} color="accentText" />
+          <AppText variant="caption" color="accentText" numberOfLines={1} style={styles.placeName}>
+            {place.name}
+          </AppText>
+          <Icon name="chevron-down" size={12} color="accentText" />
+        </PressFeedback>
+        <AppText variant="caption" color="textSecondary">
+          {formatDate(night.noonJdUt, place)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 12 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  contextRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginTop: -10,
+    marginRight: TOUCH_TARGET_SIZE,
+  },
+  placeButton: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  placeName: { flexShrink: 1 },
+});

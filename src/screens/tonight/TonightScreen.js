@@ -1,0 +1,91 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StaggeredEntrance } from '../../components/StaggeredEntrance';
+import { SCREEN_PADDING } from '../../components/theme';
+import { useStyles } from '../../components/ThemeContext';
+import { useAppStore } from '../../store/StoreContext';
+import { ConstellationSection } from './ConstellationSection';
+import { EphemerisCheckRow } from './EphemerisCheckRow';
+import { NightCard } from './graph/NightCard';
+import { findTonightIndex } from './model/night';
+import { computeNightSummary } from './model/nightSummary';
+import { MoonPhaseSection } from './MoonPhaseSection';
+import { MoonSummary } from './MoonSummary';
+import { NightHeadline } from './NightHeadline';
+import { NightNotes } from './NightNotes';
+import { PlanetSections } from './PlanetSections';
+import { ShowerSection } from './ShowerSection';
+import { SkyBackdrop } from './SkyBackdrop';
+import { TonightHeader } from './TonightHeader';
+import { UpcomingSection } from './UpcomingSection';
+import { useCurrentMinute } from './useCurrentMinute';
+
+export function TonightScreen() {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
+  const place = useAppStore((state) => state.settings.place);
+  const nowJdUt = useCurrentMinute();
+  const nightIndex = useMemo(() => findTonightIndex(nowJdUt, place), [nowJdUt, place]);
+  const summary = useMemo(() => computeNightSummary(nightIndex, place), [nightIndex, place]);
+  const { night } = summary;
+  // What is decorative or below the first screen renders in an interruptible pass after the paint.
+  const isPainted = useDeferredValue(true, false);
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        ref={scrollRef}
+        testID="tonight"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+      >
+        <SkyBackdrop night={night} hasStars={isPainted} />
+        <TonightHeader night={night} />
+        <StaggeredEntrance index={0}>
+          <MoonSummary summary={summary} nowJdUt={nowJdUt} />
+        </StaggeredEntrance>
+        <StaggeredEntrance index={1}>
+          <NightHeadline summary={summary} nowJdUt={nowJdUt} />
+          <NightNotes summary={summary} />
+        </StaggeredEntrance>
+        <StaggeredEntrance index={2}>
+          <NightCard key={night.startJdUt} summary={summary} nowJdUt={nowJdUt} />
+        </StaggeredEntrance>
+        <StaggeredEntrance index={3}>
+          <PlanetSections summary={summary} />
+          <ShowerSection summary={summary} />
+        </StaggeredEntrance>
+        {isPainted && (
+          <StaggeredEntrance index={4}>
+            <ConstellationSection night={night} />
+            <MoonPhaseSection night={night} />
+            <UpcomingSection night={night} nowJdUt={nowJdUt} />
+            <View style={styles.footer}>
+              <EphemerisCheckRow />
+            </View>
+          </StaggeredEntrance>
+        )}
+      </ScrollView>
+      <View style={[styles.statusBarCover, { height: insets.top }]} />
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
+  footer: { marginTop: 16 },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: `${colors.nightSky}f0`,
+  },
+});

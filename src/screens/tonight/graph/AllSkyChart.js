@@ -1,0 +1,96 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  RAD_TO_DEG,
+  addScaledVector,
+  createAstronomicalTime,
+  normalizeVector,
+} from '../../../astronomy';
+import { computeAltitude } from '../../../astronomy/riseSet';
+import { computeLimitingMagnitude } from '../../../astronomy/visibility';
+import { MoonFigure } from '../../../components/MoonDisc';
+import { StarChart } from '../../../components/StarChart';
+import { createAllSkyProjection } from '../../../components/starChart/chartProjection';
+import { getConstellations } from '../../../content/constellations';
+import { getSkyObject } from '../../../content/skyObjects';
+import { formatClockTime } from '../../../utils/formatTime';
+import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../model/night';
+import { getBodyColor, getSkyLight } from './skyLight';
+
+const COMPASS_MARGIN = 16;
+const MAGNITUDE_LIMIT = 3.8;
+const MOON_RADIUS = 7;
+const SUN_RADIUS = 6;
+const PLANET_RADIUS = 2.4;
+const PROMINENT_LINES = getConstellations()
+  .filter(({ rank }) => rank === 1)
+  .flatMap(({ lines }) => lines);
+
+/** The Moon, lit from the direction that the great circle to the Sun takes on the chart. */
+function ChartMoon({ projection, direction, sunDirection, illumination }) {
+  const point = projection.projectFrameVector(direction);
+  const sunward = projection.projectFrameVector(
+    normalizeVector(addScaledVector(direction, sunDirection, 0.01)),
+  );
+  const brightLimbAngleDeg = Math.atan2(sunward.x - point.x, point.y - sunward.y) * RAD_TO_DEG;
+  return (
+    <MoonFigure
+      {...point}
+      radius={MOON_RADIUS}
+      illuminatedFraction={illumination}
+      brightLimbAngleDeg={brightLimbAngleDeg}
+    />
+  );
+}
+
+export const AllSkyChart = memo(function AllSkyChart({
+  summary: { night, moon, planets },
+  jdUt,
+  size,
+}) {
+  const { t } = useTranslation('tonight');
+  const time = createAstronomicalTime(jdUt);
+  const projection = createAllSkyProjection({
+    size,
+    time,
+    observer: night.place,
+    margin: COMPASS_MARGIN,
+  });
+  const { zenithColor, horizonColor } = getSkyLight(night, jdUt);
+  const sunDirection = normalizeVector(night.sunTrack(jdUt));
+  const moonDirection = normalizeVector(moon.track(jdUt));
+  const sunAltitudeDeg = computeAltitude(sunDirection);
+
+  const markers = [{ id: 'sun', track: night.sunTrack }, ...(night.isMidnightSun ? [] : planets)]
+    .filter(({ track, opticalAid }) => !opticalAid && computeAltitude(track(jdUt)) > 0)
+    .map(({ id, track }) => ({
+      point: projection.projectFrameVector(normalizeVector(track(jdUt))),
+      radius: id === 'sun' ? SUN_RADIUS : PLANET_RADIUS,
+      color: getBodyColor(id),
+      label: getSkyObject(id).name,
+    }));
+
+  return (
+    <StarChart
+      label={t('graph.chart', { time: formatClockTime(jdUt, night.place) })}
+      projection={projection}
+      markers={markers}
+      magnitudeLimit={Math.min(MAGNITUDE_LIMIT, computeLimitingMagnitude(sunAltitudeDeg))}
+      lines={sunAltitudeDeg < CIVIL_DARKNESS_DEG ? PROMINENT_LINES : undefined}
+      hasConstellationLines={false}
+      hasMilkyWay={sunAltitudeDeg < NAUTICAL_DARKNESS_DEG}
+      zenithColor={zenithColor}
+      horizonColor={horizonColor}
+    >
+      {computeAltitude(moonDirection) > 0 && (
+        <ChartMoon
+          projection={projection}
+          direction={moonDirection}
+          sunDirection={sunDirection}
+          illumination={moon.illumination}
+        />
+      )}
+    </StarChart>
+  );
+});

@@ -1,0 +1,99 @@
+import { Fragment, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClipPath, Defs, G, Rect } from 'react-native-svg';
+
+import { SvgPicture } from '../../../components/SvgPicture';
+import { useTheme } from '../../../components/ThemeContext';
+import { useSvgId } from '../../../components/useSvgId';
+import { getSkyObject } from '../../../content/skyObjects';
+import { formatTwoDigits } from '../../../utils/formatTime';
+import { SvgLabel } from '../../../widgets/parts/SvgLabel';
+import { findDarkIntervals } from '../model/night';
+import { listHourTicks } from '../model/nightClock';
+import { TWILIGHT_LEVELS, getBodyColor, getSkyLight } from './skyLight';
+
+const PLOT_RADIUS = 8;
+const VISIBLE_BAR_HEIGHT = 5;
+const UP_BAR_HEIGHT = 1.5;
+const MOONLIGHT_COLOR = '#9db4ee';
+const FULL_MOONLIGHT_OPACITY = 0.26;
+
+/** The static part of the graph. A thick bar marks a body in view, and a thin one that it is up. */
+export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, layout }) {
+  const { t } = useTranslation('tonight');
+  const { colors, convertColor } = useTheme();
+  const clipId = useSvgId('plot');
+  const { plot, lanes, convertTimeToX, convertIntervalToSpan } = layout;
+
+  const renderSpans = (intervals, props) =>
+    intervals.map((interval) => (
+      <Rect
+        key={interval.startJdUt}
+        y={plot.y}
+        height={plot.height}
+        {...convertIntervalToSpan(interval)}
+        {...props}
+      />
+    ));
+  const renderBars = (intervals, y, height, props) =>
+    renderSpans(intervals, { y: y - height / 2, height, rx: height / 2, ...props });
+
+  return (
+    <SvgPicture width={layout.width} height={layout.height}>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect {...plot} rx={PLOT_RADIUS} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <Rect {...plot} fill={convertColor(getSkyLight(night, night.startJdUt).bandColor)} />
+        {TWILIGHT_LEVELS.map(({ name, sunAltitudeDeg, bandColor }) => (
+          <G key={name} fill={convertColor(bandColor)}>
+            {renderSpans(findDarkIntervals(night, sunAltitudeDeg))}
+          </G>
+        ))}
+        {renderSpans(moon.upIntervals, {
+          fill: convertColor(MOONLIGHT_COLOR),
+          fillOpacity: FULL_MOONLIGHT_OPACITY * Math.sqrt(moon.illumination),
+        })}
+      </G>
+      {listHourTicks(night).map(({ jdUt, hour }) => (
+        <Fragment key={jdUt}>
+          <Rect
+            {...plot}
+            x={convertTimeToX(jdUt)}
+            width={0.5}
+            fill={colors.text}
+            fillOpacity={0.1}
+          />
+          <SvgLabel x={convertTimeToX(jdUt)} y={plot.y + plot.height + 13} size={10}>
+            {formatTwoDigits(hour)}
+          </SvgLabel>
+        </Fragment>
+      ))}
+      {lanes.map(({ id, y, upIntervals, visibleIntervals, opticalAid }) => {
+        const isDarkLane = id === 'dark';
+        const fill = isDarkLane ? colors.accentText : convertColor(getBodyColor(id));
+        return (
+          <Fragment key={id}>
+            <SvgLabel
+              x={0}
+              y={y}
+              anchor="start"
+              color={isDarkLane ? 'accentText' : 'textSecondary'}
+            >
+              {isDarkLane ? t('graph.darkLane') : getSkyObject(id).name}
+            </SvgLabel>
+            {renderBars(upIntervals, y, UP_BAR_HEIGHT, { fill, fillOpacity: 0.4 })}
+            {renderBars(
+              visibleIntervals,
+              y,
+              opticalAid ? VISIBLE_BAR_HEIGHT - 2 : VISIBLE_BAR_HEIGHT,
+              { fill },
+            )}
+          </Fragment>
+        );
+      })}
+    </SvgPicture>
+  );
+});

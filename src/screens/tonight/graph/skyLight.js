@@ -1,0 +1,59 @@
+import { computeAltitude } from '../../../astronomy/riseSet';
+import { PLANET_ART } from '../../../components/planetArt';
+import {
+  ASTRONOMICAL_DARKNESS_DEG,
+  CIVIL_DARKNESS_DEG,
+  NAUTICAL_DARKNESS_DEG,
+} from '../model/night';
+
+const DAYLIGHT = {
+  name: 'day',
+  bandColor: '#35558f',
+  zenithColor: '#2659ab',
+  horizonColor: '#8fb4dc',
+};
+
+/** From light to dark. Each applies while the Sun is down, and below `sunAltitudeDeg`. */
+export const TWILIGHT_LEVELS = [
+  {
+    name: 'civil',
+    sunAltitudeDeg: 0,
+    bandColor: '#96553f',
+    zenithColor: '#172c5e',
+    horizonColor: '#a06f82',
+  },
+  {
+    name: 'nautical',
+    sunAltitudeDeg: CIVIL_DARKNESS_DEG,
+    bandColor: '#4b3568',
+    zenithColor: '#0b1638',
+    horizonColor: '#3f3f7e',
+  },
+  {
+    name: 'astronomical',
+    sunAltitudeDeg: NAUTICAL_DARKNESS_DEG,
+    bandColor: '#1d2455',
+    zenithColor: '#070c22',
+    horizonColor: '#1c2858',
+  },
+  {
+    name: 'night',
+    sunAltitudeDeg: ASTRONOMICAL_DARKNESS_DEG,
+    bandColor: '#080c20',
+    zenithColor: '#050816',
+    horizonColor: '#101940',
+  },
+];
+
+const LUMINARY_COLORS = { sun: '#ffd35c', moon: '#e4e8f4' };
+
+/** `jdUt` must be within the night. */
+export function getSkyLight(night, jdUt) {
+  if (night.isMidnightSun) return DAYLIGHT;
+  const sunAltitudeDeg = computeAltitude(night.sunTrack(jdUt));
+  return TWILIGHT_LEVELS.findLast((level) => sunAltitudeDeg < level.sunAltitudeDeg);
+}
+
+export function getBodyColor(body) {
+  return LUMINARY_COLORS[body] ?? PLANET_ART[body].color;
+}

@@ -1,0 +1,70 @@
+// Builds events with the view of each from one place. A null result cannot be seen from there.
+import { createBodyTracks } from '../../../astronomy/tracks';
+import { HOUR_DAYS, createIntervalAround } from './intervals';
+import { findLunarEclipse, findSolarEclipse } from './localEclipses';
+import { createNearestNight } from './night';
+import { findPairing } from './pairings';
+import { describeBodies } from './planets';
+import { describeRadiant } from './showers';
+import { computeView } from './viewing';
+
+const ECLIPSE_SEARCH_RADIUS_DAYS = 5 * HOUR_DAYS;
+const SUNRISE_VIEW_DELAY_DAYS = HOUR_DAYS / 6;
+
+/** Chooses the closer view of the two nights around the geocentric closest approach. */
+export function createPairingEvent(bodyIds, closestJdUt, place) {
+  const [pairing] = [-0.5, 0.5]
+    .map((offsetDays) => createNearestNight(closestJdUt + offsetDays, place))
+    .map((night) => findPairing(describeBodies(bodyIds, night), night))
+    .filter(Boolean)
+    .sort((a, b) => a.separationDeg - b.separationDeg);
+  return pairing ? { kind: 'pairing', jdUt: pairing.view.jdUt, ...pairing } : null;
+}
+
+/** Returns the body's best view on the night nearest to `jdUt`. */
+export function findBodyView(body, jdUt, place) {
+  return describeBodies([body], createNearestNight(jdUt, place))[0].bestView;
+}
+
+export function createPlanetEvent(kind, planet, jdUt, place) {
+  const [{ bestView, visibleIntervals, opticalAid }] = describeBodies(
+    [planet],
+    createNearestNight(jdUt, place),
+  );
+  const isVisible = visibleIntervals.length > 0;
+  return { kind, jdUt, objectIds: [planet], view: bestView, isVisible, opticalAid };
+}
+
+export function createShowerEvent(shower, peakJdUt, place) {
+  const { id, bestView, visibleIntervals } = describeRadiant(
+    shower,
+    createNearestNight(peakJdUt, place),
+  );
+  const isVisible = visibleIntervals.length > 0;
+  return {
+    kind: 'showerPeak',
+    jdUt: peakJdUt,
+    objectIds: [id],
+    view: bestView,
+    isVisible,
+    zhr: shower.zhr,
+  };
+}
+
+/** The view is of that day's sunrise, or of its end of night where the Sun does not rise. */
+export function createSeasonEvent(season, jdUt, place) {
+  const { sunTrack, endJdUt } = createNearestNight(jdUt - 0.5, place);
+  const view = computeView(sunTrack, endJdUt + SUNRISE_VIEW_DELAY_DAYS);
+  return { kind: 'season', jdUt, objectIds: ['sun'], view, season };
+}
+
+/** `kind` is 'solarEclipse' or 'lunarEclipse', and `syzygyJdUt` the new or full Moon. */
+export function createEclipseEvent(kind, syzygyJdUt, place) {
+  const interval = createIntervalAround(syzygyJdUt, ECLIPSE_SEARCH_RADIUS_DAYS);
+  const tracks = createBodyTracks(['sun', 'moon'], interval, place);
+  const isSolar = kind === 'solarEclipse';
+  const eclipse = isSolar ? findSolarEclipse(tracks, interval) : findLunarEclipse(tracks, interval);
+  return (
+    eclipse && { kind, jdUt: eclipse.view.jdUt, objectIds: [isSolar ? 'sun' : 'moon'], ...eclipse }
+  );
+}

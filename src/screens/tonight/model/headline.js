@@ -1,0 +1,119 @@
+// Ranks what is still to be seen tonight. A candidate is { kind, score } and the fields that its
+// sentence needs. Scores are editorial: about 50 is a bright planet, 100 a once-a-year sight.
+import { DEG_TO_RAD, computeSeparationDeg } from '../../../astronomy';
+import { HOUR_DAYS, clampTime, computeDurationDays, intersectIntervals } from './intervals';
+import { findLunarEclipse } from './localEclipses';
+import { findPairing, listPairs } from './pairings';
+import { findHighestView } from './viewing';
+
+const FULL_MOON_ILLUMINATION = 0.995;
+const ECLIPSE_MIN_ILLUMINATION = 0.99;
+// The Moon moves up to 8° between midnight and either end of a night.
+const PAIRING_SEARCH_SEPARATION_DEG = 15;
+const MIN_METEORS_PER_HOUR = 8;
+const MOONLIT_RATE_FACTOR = 0.25;
+const RATE_FACTOR_PER_NIGHT_FROM_PEAK = 0.3;
+
+/** Returns { objectIds, interval, view } for the part of `object`'s night that remains, or null. */
+function findRemainingView(object, remaining) {
+  const intervals = intersectIntervals(object.visibleIntervals, [remaining]);
+  if (intervals.length === 0) return null;
+  const view = findHighestView(object.track, intervals);
+  const interval = object.visibleIntervals.findLast(({ startJdUt }) => startJdUt <= view.jdUt);
+  return { objectIds: [object.id], interval, view };
+}
+
+function listEclipseCandidates({ night, moon }, remaining) {
+  if (moon.illumination < ECLIPSE_MIN_ILLUMINATION) return [];
+  const eclipse = findLunarEclipse({ sun: night.sunTrack, moon: moon.track }, night);
+  if (!eclipse || eclipse.view.jdUt + HOUR_DAYS < remaining.startJdUt) return [];
+  return [{ kind: 'lunarEclipse', score: 500, objectIds: ['moon'], ...eclipse }];
+}
+
+function listShowerCandidates({ showers }, remaining) {
+  return showers.map((shower) => {
+    const sight = findRemainingView(shower, remaining);
+    if (!sight || Math.abs(shower.nightsUntilPeak) > 1) return null;
+    const isMoonlit = shower.limitations.includes('moonlight');
+    const meteorsPerHour =
+      shower.zhr *
+      Math.sin(sight.view.altitudeDeg * DEG_TO_RAD) *
+      RATE_FACTOR_PER_NIGHT_FROM_PEAK ** Math.abs(shower.nightsUntilPeak) *
+      (isMoonlit ? MOONLIT_RATE_FACTOR : 1);
+    if (meteorsPerHour < MIN_METEORS_PER_HOUR) return null;
+    const peakKind = isMoonlit ? 'moonlitShowerPeak' : 'showerPeak';
+    const kind = shower.nightsUntilPeak === 0 ? peakKind : 'showerNearPeak';
+    return { ...sight, kind, score: 55 + meteorsPerHour, zhr: shower.zhr };
+  });
+}
+
+function listPairingCandidates({ night, moon, planets }, remaining) {
+  return listPairs([moon, ...planets.filter(({ opticalAid }) => !opticalAid)])
+    .filter((pair) => {
+      const positions = pair.map(({ track }) => track(night.midnightJdUt));
+      return computeSeparationDeg(...positions) < PAIRING_SEARCH_SEPARATION_DEG;
+    })
+    .map((pair) => {
+      const pairing = findPairing(pair, remaining);
+      if (!pairing) return null;
+      const isLunar = pair[0] === moon;
+      const score = (isLunar ? 80 : 90) - 3 * pairing.separationDeg - 3 * pair[1].magnitude;
+      return { ...pairing, kind: isLunar ? 'moonPairing' : 'planetPairing', score };
+    });
+}
+
+/** A planet that culminates out of sight is either sinking from dusk or climbing until dawn. */
+function getPlanetKind({ bestView }, { interval, view }) {
+  if (interval.endJdUt - view.jdUt < HOUR_DAYS / 60) return 'risingPlanet';
+  const isSinking = view.altitudeDeg < bestView.altitudeDeg - 1 || view.jdUt === interval.startJdUt;
+  return isSinking ? 'sinkingPlanet' : 'culminatingPlanet';
+}
+
+function listPlanetCandidates({ planets }, remaining) {
+  return planets
+    .filter(({ opticalAid }) => !opticalAid)
+    .map((planet) => {
+      const sight = findRemainingView(planet, remaining);
+      if (!sight) return null;
+      const waitHours = Math.max(0, sight.interval.startJdUt - remaining.startJdUt) / HOUR_DAYS;
+      const score =
+        28 - 4 * planet.magnitude + Math.min(sight.view.altitudeDeg, 30) * 0.6 - waitHours;
+      return { ...sight, kind: getPlanetKind(planet, sight), score };
+    });
+}
+
+function listMoonCandidates({ moon }, remaining) {
+  const sight = findRemainingView(moon, remaining);
+  const isFull = moon.illumination > FULL_MOON_ILLUMINATION;
+  return [sight && { ...sight, kind: isFull ? 'fullMoon' : 'moon', score: isFull ? 64 : 32 }];
+}
+
+function listSkyCandidates({ night, darkness }, remaining) {
+  if (night.isMidnightSun) return [{ kind: 'midnightSun', score: 0 }];
+  const { darkWindow } = darkness;
+  const [remainingWindow] = darkWindow ? intersectIntervals([darkWindow], [remaining]) : [];
+  if (!remainingWindow) {
+    const hasDarknessPassed = darkness.kind !== 'twilight';
+    return [{ kind: hasDarknessPassed ? 'nightEnding' : 'twilight', score: 0 }];
+  }
+  const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / HOUR_DAYS;
+  return [{ kind: 'darkSky', score, interval: darkWindow }];
+}
+
+const CANDIDATE_SOURCES = [
+  listEclipseCandidates,
+  listShowerCandidates,
+  listPairingCandidates,
+  listPlanetCandidates,
+  listMoonCandidates,
+  listSkyCandidates,
+];
+
+/** Returns the best candidate of the rest of the night. It has a `view` if it can be opened. */
+export function selectHeadline(summary, nowJdUt) {
+  const { night } = summary;
+  const remaining = { startJdUt: clampTime(night, nowJdUt), endJdUt: night.endJdUt };
+  return CANDIDATE_SOURCES.flatMap((listCandidates) => listCandidates(summary, remaining))
+    .filter(Boolean)
+    .sort((a, b) => b.score - a.score)[0];
+}

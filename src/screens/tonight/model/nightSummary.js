@@ -1,0 +1,21 @@
+import { PLANET_NAMES } from '../../../astronomy';
+import { describeDarkness, describeMoon } from './moon';
+import { createNight } from './night';
+import { describeBodies, listPlanetsAt } from './planets';
+import { listActiveShowers } from './showers';
+
+/** Returns all that Tonight shows first. It is the same at every moment of one night. */
+export function computeNightSummary(nightIndex, place) {
+  const night = createNight(nightIndex, place);
+  const moon = describeMoon(night);
+  const planets = describeBodies(PLANET_NAMES, night);
+  return {
+    night,
+    moon,
+    planets,
+    darkness: describeDarkness(night, moon),
+    eveningPlanets: listPlanetsAt(planets, night, night.eveningJdUt),
+    dawnPlanets: listPlanetsAt(planets, night, night.dawnJdUt),
+    showers: listActiveShowers(night, moon),
+  };
+}

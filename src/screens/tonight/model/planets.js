@@ -1,0 +1,53 @@
+import { PLANET_NAMES, computeBodyStates, createAstronomicalTime } from '../../../astronomy';
+import { createNightTracks } from './night';
+import {
+  MIN_ALTITUDE_DEG,
+  computeSunAltitudeLimit,
+  computeView,
+  findPass,
+  findViewing,
+} from './viewing';
+
+const OPTICAL_AIDS = { uranus: 'binoculars', neptune: 'telescope' };
+
+export const NAKED_EYE_PLANETS = PLANET_NAMES.filter((planet) => !OPTICAL_AIDS[planet]);
+
+/**
+ * Returns { id, track, magnitude, elongationDeg, opticalAid, visibleIntervals, bestView } for each
+ * of `bodies`, brightest first, which puts Uranus and Neptune last.
+ */
+export function describeBodies(bodies, night) {
+  const tracks = createNightTracks(bodies, night);
+  const states = computeBodyStates(createAstronomicalTime(night.midnightJdUt), night.place, bodies);
+  return bodies
+    .map((id) => ({
+      id,
+      track: tracks[id],
+      magnitude: states[id].magnitude,
+      elongationDeg: states[id].elongationDeg,
+      opticalAid: OPTICAL_AIDS[id] ?? null,
+      ...findViewing(tracks[id], night, computeSunAltitudeLimit(states[id].magnitude)),
+    }))
+    .sort((a, b) => a.magnitude - b.magnitude);
+}
+
+/** Returns the `planets` above MIN_ALTITUDE_DEG at `jdUt`, each with its `view` and `pass` then. */
+export function listPlanetsAt(planets, night, jdUt) {
+  if (night.isMidnightSun) return [];
+  return planets
+    .map((planet) => ({ ...planet, view: computeView(planet.track, jdUt) }))
+    .filter(({ view }) => view.altitudeDeg > MIN_ALTITUDE_DEG)
+    .map((planet) => ({ ...planet, pass: findPass(planet.id, planet.track, night, jdUt) }));
+}
+
+/** Returns { id, jdUt } for the first naked-eye planet to come into view after `jdUt`, or null. */
+export function findNextPlanet(planets, jdUt) {
+  const [next = null] = planets
+    .filter(({ opticalAid }) => !opticalAid)
+    .flatMap(({ id, visibleIntervals }) =>
+      visibleIntervals.map(({ startJdUt }) => ({ id, jdUt: startJdUt })),
+    )
+    .filter((appearance) => appearance.jdUt > jdUt)
+    .sort((a, b) => a.jdUt - b.jdUt);
+  return next;
+}

@@ -1,0 +1,89 @@
+// When and where an object is seen. A view is { jdUt, azimuthDeg, altitudeDeg }, airless.
+import { convertVectorToHorizontal } from '../../../astronomy';
+import {
+  findMaximum,
+  findPositiveIntervals,
+  findZeroCrossings,
+} from '../../../astronomy/crossings';
+import { interpolateTable } from '../../../astronomy/interpolation';
+import { computeAltitude, computeHorizonClearance } from '../../../astronomy/riseSet';
+import { createIntervalAround, intersectIntervals } from './intervals';
+import { findDarkIntervals, getTrackInterval } from './night';
+
+export const MIN_ALTITUDE_DEG = 5;
+
+// [magnitude, Sun altitude in degrees below which such an object stands out]. This is darker than
+// computeLimitingMagnitude requires, to allow for extinction near the horizon.
+const SUN_ALTITUDE_LIMITS = [
+  [-4.5, -4.5],
+  [-2, -6],
+  [0, -7.5],
+  [2, -10],
+  [5.5, -16],
+];
+
+export function computeSunAltitudeLimit(magnitude) {
+  return interpolateTable(SUN_ALTITUDE_LIMITS, magnitude);
+}
+
+export function computeView(track, jdUt) {
+  return { jdUt, ...convertVectorToHorizontal(track(jdUt)) };
+}
+
+export function findIntervalsAbove(track, altitudeDeg, interval) {
+  return findPositiveIntervals((jdUt) => computeAltitude(track(jdUt)) - altitudeDeg, interval);
+}
+
+/** Returns the highest view within `intervals`, of which there must be at least one. */
+export function findHighestView(track, intervals) {
+  return computeView(track, findMaximum((jdUt) => computeAltitude(track(jdUt)), intervals).jdUt);
+}
+
+/** The darkest moment at which the object is up tonight, or else its highest moment by day. */
+function findFallbackView(track, night) {
+  const { altitudeDeg } = findHighestView(track, [night]);
+  const intervals = findIntervalsAbove(track, Math.min(MIN_ALTITUDE_DEG, altitudeDeg / 2), night);
+  const darkest = findMaximum((jdUt) => -computeAltitude(night.sunTrack(jdUt)), intervals);
+  return darkest
+    ? computeView(track, darkest.jdUt)
+    : findHighestView(track, [createIntervalAround(night.midnightJdUt, 0.5)]);
+}
+
+/**
+ * Returns `visibleIntervals`, in which the object is above MIN_ALTITUDE_DEG and the Sun below
+ * `sunAltitudeLimitDeg`, and `bestView`, the highest in them. Every object has a best view.
+ */
+export function findViewing(track, night, sunAltitudeLimitDeg) {
+  const visibleIntervals = intersectIntervals(
+    findIntervalsAbove(track, MIN_ALTITUDE_DEG, night),
+    findDarkIntervals(night, sunAltitudeLimitDeg),
+  );
+  const bestView =
+    visibleIntervals.length > 0
+      ? findHighestView(track, visibleIntervals)
+      : findFallbackView(track, night);
+  return { visibleIntervals, bestView };
+}
+
+/** Returns the parts of the night between the body's rise and its set. */
+export function findUpIntervals(body, track, night) {
+  return findPositiveIntervals((jdUt) => computeHorizonClearance(track(jdUt), body), night);
+}
+
+/**
+ * Returns { isUp, events } for the body's pass across the sky at `jdUt`. `events` holds the rise
+ * before and the set after it as { jdUt, isAscending }, in time order. Near the poles, where one
+ * of them can be days away, the nearest on the other side replaces it, or it is left out.
+ */
+export function findPass(body, track, night, jdUt) {
+  const computeClearanceDeg = (sampleJdUt) => computeHorizonClearance(track(sampleJdUt), body);
+  const crossings = findZeroCrossings(computeClearanceDeg, getTrackInterval(night));
+  const rises = crossings.filter(({ isAscending }) => isAscending);
+  const sets = crossings.filter(({ isAscending }) => !isAscending);
+  const rise = rises.findLast((crossing) => crossing.jdUt <= jdUt) ?? rises[0];
+  const set = sets.find((crossing) => crossing.jdUt >= jdUt) ?? sets.at(-1);
+  return {
+    isUp: computeClearanceDeg(jdUt) > 0,
+    events: crossings.filter((crossing) => crossing === rise || crossing === set),
+  };
+}

@@ -1,0 +1,13 @@
+import { normalizeDegrees } from '../astronomy';
+import { i18n } from '../localization/i18n';
+
+// The phase advances by up to 14.4° a day, so each principal phase names at least one night.
+const PRINCIPAL_PHASE_TOLERANCE_DEG = 7.5;
+
+/** Names the phase of computeMoonPhase (0° new, 180° full), such as "Waxing crescent". */
+export function formatMoonPhase(phaseDeg) {
+  const shiftedDeg = normalizeDegrees(phaseDeg + PRINCIPAL_PHASE_TOLERANCE_DEG);
+  const isPrincipal = shiftedDeg % 90 <= 2 * PRINCIPAL_PHASE_TOLERANCE_DEG;
+  const index = 2 * Math.floor(shiftedDeg / 90) + (isPrincipal ? 0 : 1);
+  return i18n.t(`tonight:moon.phases.${index}`);
+}
