@@ -9,6 +9,7 @@ export const DALLAS = createPlace('Dallas', 32.78, -96.8, 'America/Chicago');
 export const GREENWICH = createPlace('Greenwich', 51.4769, 0, 'Europe/London');
 export const JAMAICA = createPlace('Jamaica', 18.44, -77.2, 'America/Jamaica');
 export const KAIFENG = createPlace('Kaifeng', 34.7972, 114.3076, 'Asia/Shanghai');
+export const KIRITIMATI = createPlace('Kiritimati', 1.87, -157.43, 'Pacific/Kiritimati');
 export const NEW_YORK = createPlace('New York', 40.71, -74.01, 'America/New_York');
 export const SYDNEY = createPlace('Sydney', -33.87, 151.21, 'Australia/Sydney');
 export const TROMSO = createPlace('Tromsø', 69.65, 18.96, 'Europe/Oslo');

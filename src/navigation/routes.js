@@ -3,6 +3,11 @@
 /** In display order: Tonight, Sky, Explore, Learn, Settings. `icon` is an Ionicons name. */
 export const TAB_ROUTES = [
   {
+    name: 'Tonight',
+    icon: 'moon',
+    getComponent: () => require('../screens/tonight/TonightScreen').TonightScreen,
+  },
+  {
     name: 'Sky',
     icon: 'telescope',
     getComponent: () => require('../screens/sky/SkyScreen').SkyScreen,

@@ -9,3 +9,4 @@ export { place } from './place';
 export { pro } from './pro';
 export { sky } from './sky';
 export { time } from './time';
+export { tonight } from './tonight';
