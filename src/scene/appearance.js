@@ -30,6 +30,11 @@ export function computeDiscRadiusPt(frame, bodyName) {
   return Math.max(convertAngleToPoints(frame.view, angularRadiusDeg), enlargedRadiusPt);
 }
 
+/** The Moon is invisible near the Sun. In an eclipse the Sun's layer draws its silhouette. */
+export function computeMoonOpacity({ sky }) {
+  return computeRamp(sky.bodies.moon.elongationDeg, 3, 7);
+}
+
 /** Returns the magnitude of the faintest star that is clearly drawn. */
 export function computeStarMagnitudeLimit({ inputs, sky }) {
   return Math.min(inputs.magLimit, sky.lighting.limitingMagnitude);

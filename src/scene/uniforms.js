@@ -2,7 +2,7 @@ import { Matrix3 } from 'three';
 import { clampValue, scaleVector } from '../astronomy';
 import { createGlyphTexture } from './labels/glyphTexture';
 
-const REFERENCE_FOV_DEG = 70;
+const REFERENCE_FOV_DEG = 80;
 
 /** Wraps each of `values` as a three uniform. */
 export function createUniforms(values) {
@@ -51,7 +51,7 @@ export function updateSharedUniforms(uniforms, { inputs, sky, view, pixelRatio }
     pixelRatio,
     redMode: Number(inputs.isRed),
     limitingMagnitude,
-    zoomGainMag: Math.min(0.8 * Math.log2(REFERENCE_FOV_DEG / view.fovDeg), 2.8),
+    zoomGainMag: Math.min(0.75 * Math.log2(REFERENCE_FOV_DEG / view.fovDeg), 3),
     extinctionStrength: Number(inputs.layers.ground),
     skyZenith: colors.zenith,
     skyMiddle: colors.middle,

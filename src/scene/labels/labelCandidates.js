@@ -6,6 +6,7 @@ import { getNamedStars } from '../../content/stars';
 import {
   computeDiscRadiusPt,
   computeFigureOpacity,
+  computeMoonOpacity,
   computeSkylineClearanceDeg,
   computeStarMagnitudeLimit,
   listVisibleDeepSkyObjects,
@@ -24,7 +25,7 @@ const LABEL_MAGNITUDE_LIMITS = [
   [70, 2, 3.5],
   [100, 1.5, 2.4],
 ];
-const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 80;
+const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 
 const namedStarField = createStarField(getNamedStars());
 const deepSkyField = createStarField(getDeepSkyObjects());
@@ -43,8 +44,10 @@ function computePointGapPt(magnitude) {
 
 function addBodyCandidates(frame, addCandidate) {
   const { bodies, pointSources, lighting } = frame.sky;
+  // No text is legible in the glare of the daytime Sun, and the new Moon is not drawn.
+  const isLabelled = { sun: !frame.inputs.layers.daylight, moon: computeMoonOpacity(frame) > 0.5 };
   for (const id of ['sun', 'moon']) {
-    if (id === 'moon' && frame.sky.solarObscuration > 0) continue;
+    if (!isLabelled[id]) continue;
     addCandidate(
       id,
       getSkyObject(id).name,

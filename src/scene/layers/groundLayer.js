@@ -10,12 +10,12 @@ const COLUMN_COUNT = 720;
 // The view from a hilltop, far to near. The first ridge is the level horizon, for which rise and
 // set times are computed, and no other reaches it.
 const RIDGES = [
-  { topDeg: 0, reliefDeg: 0, haze: 0.56 },
-  { topDeg: 0, reliefDeg: 1.5, haze: 0.42 },
-  { topDeg: -0.3, reliefDeg: 3.4, haze: 0.28 },
-  { topDeg: -1.2, reliefDeg: 6.5, haze: 0.16 },
-  { topDeg: -3.5, reliefDeg: 11, haze: 0.07 },
-  { topDeg: -9, reliefDeg: 16, haze: 0 },
+  { topDeg: 0, reliefDeg: 0, haze: 0.62 },
+  { topDeg: 0, reliefDeg: 1.5, haze: 0.5 },
+  { topDeg: -0.3, reliefDeg: 3.4, haze: 0.37 },
+  { topDeg: -1.2, reliefDeg: 6.5, haze: 0.24 },
+  { topDeg: -3.5, reliefDeg: 11, haze: 0.13 },
+  { topDeg: -9, reliefDeg: 16, haze: 0.04 },
 ];
 
 const VARYINGS_GLSL = /* glsl */ `
@@ -37,13 +37,14 @@ const float ANTIALIAS_MARGIN_DEG = 0.3;
 void main() {
   vec2 bearing = vec2(sin(position.x), cos(position.x));
   float reliefDeg = ridge.y;
-  vec2 noisePoint = bearing * 9.0 / sqrt(1.0 + reliefDeg) + 11.0 + 3.0 * reliefDeg;
+  vec2 noisePoint = bearing * 12.0 / sqrt(1.0 + reliefDeg) + 11.0 + 3.0 * reliefDeg;
   float crestDeg = ridge.x - reliefDeg * computeFractalNoise(noisePoint);
   float altitudeDeg = mix(crestDeg + ANTIALIAS_MARGIN_DEG, position.z, position.y);
   vDepthDeg = crestDeg - altitudeDeg;
   vMistDepthDeg = 0.8 + 0.7 * reliefDeg;
   vHaze = ridge.z;
-  vHazeColor = computeSkyColor(normalize(vec3(bearing, 0.42 - 0.62 * vHaze)));
+  vec3 horizonColor = computeSkyColor(normalize(vec3(bearing, 0.2 - 0.27 * vHaze)));
+  vHazeColor = horizonColor * mix(vec3(0.62, 0.72, 1.0), vec3(1.1, 0.96, 1.05), vHaze / 0.62);
   float altitudeRad = radians(altitudeDeg);
   gl_Position = projectDirection(vec3(bearing * cos(altitudeRad), sin(altitudeRad)));
 }
@@ -54,12 +55,12 @@ ${OUTPUT_COLOR_GLSL}
 ${DITHER_GLSL}
 ${VARYINGS_GLSL}
 uniform vec3 ambientColor;
-const vec3 GROUND_ALBEDO = vec3(0.09, 0.17, 0.12);
+const vec3 GROUND_ALBEDO = vec3(0.09, 0.18, 0.09);
 
 void main() {
   float coverage = clamp(vDepthDeg / max(fwidth(vDepthDeg), 1e-6) + 0.5, 0.0, 1.0);
   float mist = vHaze * (1.0 + 0.3 * smoothstep(0.0, vMistDepthDeg, vDepthDeg));
-  vec3 color = mix(GROUND_ALBEDO * ambientColor, vHazeColor, mist);
+  vec3 color = mix(GROUND_ALBEDO * ambientColor * ambientColor, vHazeColor, mist);
   gl_FragColor = vec4(convertOutputColor(color + computeDither()), 1.0) * coverage;
 }
 `;

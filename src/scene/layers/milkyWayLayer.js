@@ -34,7 +34,7 @@ void main() {
 }
 `;
 
-// The photograph is graded toward the eye's impression: less saturated, with the faint arms lifted.
+// The photograph is graded toward the eye's impression: less saturated, on a black background.
 const fragmentShader = /* glsl */ `
 ${OUTPUT_COLOR_GLSL}
 uniform sampler2D panorama;
@@ -44,8 +44,8 @@ varying float vBrightness;
 void main() {
   vec3 photograph = texture2D(panorama, vUv).rgb;
   float luma = dot(photograph, vec3(0.3, 0.45, 0.25));
-  vec3 color = mix(vec3(luma), photograph, 0.5) * vec3(1.1, 0.94, 0.98);
-  float gain = 1.5 * smoothstep(0.0, 0.07, luma) / (1.0 + 1.35 * luma);
+  vec3 color = mix(vec3(luma), photograph, 0.55) * vec3(1.1, 0.94, 0.98);
+  float gain = 1.5 * luma / ((luma + 0.075) * (1.0 + 0.6 * luma));
   gl_FragColor = vec4(convertOutputColor(color * gain * vBrightness), 0.0);
 }
 `;

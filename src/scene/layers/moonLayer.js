@@ -1,4 +1,5 @@
 import moonImage from '../../../assets/textures/moon.jpg';
+import { computeMoonOpacity } from '../appearance';
 import { computeRamp } from '../lighting';
 import { loadTexture } from '../loadTexture';
 import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
@@ -92,9 +93,8 @@ export function createMoonLayer({ uniforms, requestFrame }) {
       northPole: convertToDiscFrame(axes, eclipticPole),
       earthShadow: lunarEclipse ? packEarthShadow(lunarEclipse, axes) : NO_SHADOW,
       umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1),
-      earthshine: 0.13 * (1 - bodies.moon.illuminatedFraction) ** 2 * lighting.nightFraction,
-      // A Moon this near the Sun is invisible; the Sun's layer draws its silhouette in an eclipse.
-      discOpacity: computeRamp(bodies.moon.elongationDeg, 3, 7),
+      earthshine: 0.2 * (1 - bodies.moon.illuminatedFraction) ** 2 * lighting.nightFraction,
+      discOpacity: computeMoonOpacity(frame),
       darkSideOpacity: lighting.nightFraction,
     });
   }

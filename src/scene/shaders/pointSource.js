@@ -24,13 +24,13 @@ void emitPointSource(vec3 direction, float magnitude, vec3 color, float opacity)
   float drawnMagnitude = magnitude + extinctionMag + twilightLossMag - zoomGainMag;
 
   float brightness = max(6.5 - drawnMagnitude, 0.0);
-  float radiusPt = 0.5 + 0.09 * brightness + 0.036 * brightness * min(brightness, 8.0);
+  float radiusPt = 0.52 + 0.11 * brightness + 0.046 * brightness * min(brightness, 7.0);
   // A core under one pixel would flicker as it moves, so it is widened and dimmed instead.
   vCoreRadiusPt = max(radiusPt, 0.85 / pixelRatio);
-  vHaloStrength = smoothstep(2.0, 7.5, brightness);
+  vHaloStrength = smoothstep(1.2, 6.5, brightness);
   vSpriteRadiusPt = vCoreRadiusPt * mix(2.2, 7.0, sqrt(vHaloStrength));
   vOpacity = opacity * visibility * radiusPt / vCoreRadiusPt;
-  vOpacity *= clamp(1.0 - 0.21 * (drawnMagnitude - 3.6), 0.0, 1.0);
+  vOpacity *= clamp(1.0 - 0.23 * (drawnMagnitude - 4.0), 0.0, 1.0);
   vColor = color * mix(vec3(1.0), vec3(1.0, 0.86, 0.7), min(extinctionMag * 0.6, 1.0));
 
   gl_PointSize = 2.0 * vSpriteRadiusPt * pixelRatio;
@@ -48,7 +48,7 @@ void main() {
   float squaredDistance = coreDistance * coreDistance;
   float core = min(mix(1.3, 2.6, vHaloStrength) * exp(-mix(1.1, 2.0, vHaloStrength) * squaredDistance), 1.0);
   float edgeFade = max(1.0 - spriteDistance * spriteDistance, 0.0);
-  float halo = vHaloStrength * 0.72 * edgeFade * edgeFade / (1.0 + 0.5 * squaredDistance);
+  float halo = vHaloStrength * 0.74 * edgeFade * edgeFade / (1.0 + 0.42 * squaredDistance);
   vec3 coreColor = mix(vColor, vec3(1.0), 0.35 * core);
   gl_FragColor = vec4(convertOutputColor(coreColor * core + vColor * halo) * vOpacity, 0.0);
 }
