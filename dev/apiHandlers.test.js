@@ -29,7 +29,7 @@ test.each([
   const { schema } = operation.responses[response.status].content['application/json'];
   const validator = new Validator(
     { ...schema, components, unevaluatedProperties: false },
-    '2020-12',
+    { defaultDraft: '2020-12' },
   );
 
   expect(validator.validate(await response.json()).errors).toEqual([]);
