@@ -1,8 +1,10 @@
 import { createFakeLocation } from '../dev/fakes/location';
+import { createFakeSensors } from '../dev/fakes/motion';
 import { createFakeNetwork } from '../dev/fakes/network';
 import { createFakeStoreBilling } from '../dev/fakes/storeBilling';
 import { createApi } from '../src/services/api';
 import { createBilling } from '../src/services/billing';
+import { createMotion } from '../src/services/motion/createMotion';
 import { TEST_NOW_ISO } from './places';
 
 export const TEST_API_URL = 'http://api.test';
@@ -41,6 +43,7 @@ export function createTestServices(overrides) {
     storage: createMemoryStorage(),
     clock: createTestClock(),
     location: createFakeLocation('denied'),
+    motion: createMotion(createFakeSensors({ isAvailable: false }), 'android'),
     ...createNetworkServices({ network: 'offline' }),
     ...overrides,
   };

@@ -30,5 +30,6 @@ export const STACK_ROUTES = [
     name: 'PlacePicker',
     getComponent: () => require('../screens/place/PlacePickerScreen').PlacePickerScreen,
   },
+  { name: 'Search', getComponent: () => require('../screens/search/SearchScreen').SearchScreen },
   { name: 'Pro', getComponent: () => require('../screens/pro/ProScreen').ProScreen },
 ];

@@ -5,7 +5,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { triggerSelectionHaptic } from '../components/haptics';
 import { useAppStoreApi } from '../store/StoreContext';
 import { describeView } from './describeView';
-import { findTappedObjectId } from './picking';
 import { useFrameValue } from './useFrameValue';
 
 const DRAG_THRESHOLD_PT = 6;
@@ -39,8 +38,7 @@ function createGesture(controller, store, isEnabled) {
     .maxDistance(DRAG_THRESHOLD_PT)
     .runOnJS(true)
     .onStart((point) => {
-      const frame = controller.getFrame();
-      const objectId = frame && findTappedObjectId(frame, point);
+      const objectId = controller.pickTappedObjectId(point);
       if (objectId) triggerSelectionHaptic();
       store.getState().selectObject(objectId);
     });

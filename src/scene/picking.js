@@ -12,7 +12,7 @@ import { getApparentDirection } from './skyState';
 import { findRecordsInCone, getCatalogStarField } from './starField';
 
 const TAP_RADIUS_PT = 24;
-const CENTER_RADIUS_PT = 40;
+export const CENTER_RADIUS_PT = 40;
 const DIRECT_HIT_RADIUS_PT = 6;
 // A finger is imprecise, so one magnitude of brightness outweighs this much distance.
 const POINTS_PER_MAGNITUDE = 4;

@@ -9,12 +9,14 @@ export function useFrameValue(controller, selectValue, intervalMs) {
 
   useEffect(() => {
     let timeoutId = null;
-    const unsubscribe = controller.subscribe(() => {
+    function scheduleUpdate() {
       timeoutId ??= setTimeout(() => {
         timeoutId = null;
         setValue(selectValue(controller.getFrame()));
       }, intervalMs);
-    });
+    }
+    if (controller.getFrame()) scheduleUpdate();
+    const unsubscribe = controller.subscribe(scheduleUpdate);
     return () => {
       unsubscribe();
       clearTimeout(timeoutId);

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Sensors from 'expo-sensors';
+import { Platform } from 'react-native';
 
 import { createApi } from './api';
 import { createDeviceClock } from './clock';
 import { createDeviceLocation } from './location';
+import { createMotion } from './motion/createMotion';
 import { createDeviceNetwork } from './network';
 
 /** The real services. Billing is absent: each entry point adds its own. */
@@ -11,6 +14,7 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     clock: createDeviceClock(),
     location: createDeviceLocation(),
+    motion: createMotion(Sensors, Platform.OS),
     network: createDeviceNetwork(),
     api: createApi(apiUrl),
   };

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { i18n } from '../localization/i18n';
 import { createEntitlementSlice } from './entitlementSlice';
 import { createEphemerisSlice } from './ephemerisSlice';
+import { createHeadingOffsetSlice } from './headingOffsetSlice';
 import { createLessonProgressSlice } from './lessonProgressSlice';
 import { createNoticeSlice } from './noticeSlice';
 import { createPurchaseSlice } from './purchaseSlice';
@@ -14,6 +15,7 @@ import { createTimeSlice } from './timeSlice';
 const SLICE_FACTORIES = [
   createNoticeSlice,
   createSettingsSlice,
+  createHeadingOffsetSlice,
   createEntitlementSlice,
   createPurchaseSlice,
   createEphemerisSlice,

@@ -1,6 +1,5 @@
 export const tonight = {
   title: 'Tonight',
-  search: 'Search the sky',
   date: '{{weekday}} {{dayMonth}}',
   openHint: 'Shows it in the sky',
   directions: [

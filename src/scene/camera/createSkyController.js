@@ -1,4 +1,5 @@
-import { convertVectorToHorizontal } from '../../astronomy';
+import { DEG_TO_RAD, convertVectorToHorizontal } from '../../astronomy';
+import { findTappedObjectId } from '../picking';
 import { getApparentDirection } from '../skyState';
 import { createCamera } from './createCamera';
 import { convertQuaternionToAngles } from './projection';
@@ -18,8 +19,10 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
   let frame = null;
   let followedObjectId = null;
   let dragHandler = null;
+  let tapPicker = null;
   let isExternallyOriented = false;
   let isSavePending = false;
+  let lastSeenRequest = store.getState().cameraRequest;
 
   function moveCamera(changes, durationMs) {
     camera.moveTo(changes, isMotionReduced ? 0 : durationMs);
@@ -70,10 +73,14 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
 
     /** Starts from the store's camera and tracks its requests. Returns the disconnect function. */
     connectStore() {
-      moveCamera({ ...store.getState().camera, rollDeg: 0 }, 0);
+      const { camera: pose, cameraRequest } = store.getState();
+      // A flight requested from a screen that covered the sky, such as Search, starts now.
+      const isFlightPending = cameraRequest !== lastSeenRequest && cameraRequest.isAnimated;
+      moveCamera({ ...pose, rollDeg: 0 }, isFlightPending ? FLIGHT_DURATION_MS : 0);
       const unsubscribe = store.subscribe(applyCameraRequest);
       return () => {
         unsubscribe();
+        lastSeenRequest = store.getState().cameraRequest;
         saveCamera();
       };
     },
@@ -132,6 +139,14 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
       dragHandler = handler;
     },
 
+    /** Lets `picker(frame, point)` name the object of a tap first; null removes it. */
+    setTapPicker(picker) {
+      tapPicker = picker;
+    },
+
+    pickTappedObjectId: (point) =>
+      frame && (tapPicker?.(frame, point) ?? findTappedObjectId(frame, point)),
+
     stopInertia: () => camera.setVelocity(0, 0),
 
     startDrag() {
@@ -141,8 +156,13 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     },
 
     dragBy(deltaXPt, deltaYPt) {
-      if (dragHandler) dragHandler.onChange(camera.convertDragToAngles(deltaXPt, 0).azDeg);
-      else camera.panBy(deltaXPt, deltaYPt);
+      if (dragHandler) {
+        const rollRad = camera.getTarget().rollDeg * DEG_TO_RAD;
+        const alongHorizonPt = deltaXPt * Math.cos(rollRad) - deltaYPt * Math.sin(rollRad);
+        dragHandler.onChange(camera.convertDragToAngles(alongHorizonPt, 0).azDeg);
+      } else {
+        camera.panBy(deltaXPt, deltaYPt);
+      }
       requestFrame?.();
     },
 

@@ -6,10 +6,15 @@ import { BackButton } from '../../components/BackButton';
 import { useStyles } from '../../components/ThemeContext';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
+import { SearchButton } from '../search/SearchButton';
 import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
 import { PlaceChip, ReturnHomeButton } from './PlaceChip';
+import { CorrectionButtons, PointButton } from './point/PointButtons';
+import { PointMessages } from './point/PointMessages';
+import { Reticle } from './point/Reticle';
+import { usePointMode } from './point/usePointMode';
 import { SiteControls } from './site/SiteControls';
 import { TimeBar } from './time/TimeBar';
 
@@ -19,6 +24,7 @@ const EDGE_MARGIN = 12;
 export function SkyScreen({ route }) {
   const styles = useStyles(createStyles);
   const controller = useSkyController();
+  const pointMode = usePointMode(controller);
   const insets = useSafeAreaInsets();
   const isStackRoute = route.name === 'SkyView';
   const paddingBottom = EDGE_MARGIN + (isStackRoute ? insets.bottom : 0);
@@ -31,6 +37,7 @@ export function SkyScreen({ route }) {
         controller={controller}
         labelInsets={{ top: topPanelHeight, bottom: bottomPanelHeight }}
       />
+      {pointMode.isActive && <Reticle controller={controller} />}
       <View
         style={[styles.topPanel, { paddingTop: insets.top + EDGE_MARGIN }]}
         onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}
@@ -38,6 +45,7 @@ export function SkyScreen({ route }) {
         <View style={styles.row}>
           {isStackRoute ? <BackButton /> : <PlaceChip />}
           <View style={[styles.row, styles.trailing]}>
+            <PointButton pointMode={pointMode} />
             <EventsButton />
             <LayersButton />
           </View>
@@ -45,15 +53,19 @@ export function SkyScreen({ route }) {
         <View style={styles.row}>
           {isStackRoute && <PlaceChip />}
           <ReturnHomeButton />
-          <View style={[styles.row, styles.trailing]} />
+          <View style={[styles.row, styles.trailing]}>
+            {pointMode.isActive && <CorrectionButtons pointMode={pointMode} />}
+            <SearchButton origin={pointMode.isActive ? 'point' : 'sky'} />
+          </View>
         </View>
+        {pointMode.isActive && <PointMessages pointMode={pointMode} />}
       </View>
       <View
         style={[styles.bottomPanel, { paddingBottom }]}
         onLayout={({ nativeEvent }) => setBottomPanelHeight(nativeEvent.layout.height)}
       >
         <SiteControls />
-        <InfoCard />
+        <InfoCard canFollow={!pointMode.isActive} />
         <TimeBar />
       </View>
     </View>

@@ -12,7 +12,7 @@ import { formatClockTime } from '../../utils/formatTime';
 
 const t = i18n.getFixedT(null, 'sky', 'info');
 
-function formatObjectType({ kind, record }, { illuminatedFraction }) {
+export function formatObjectType({ kind, record }, { illuminatedFraction }) {
   const type = t(`types.${kind === 'deepSky' ? record.type : kind}`);
   if (kind === 'moon')
     return `${type} · ${t('percentLit', { percent: Math.round(100 * illuminatedFraction) })}`;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { PressFeedback } from '../../components/PressFeedback';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
+import { SearchButton } from '../search/SearchButton';
 import { formatDate } from './formatTonight';
 
 export function TonightHeader({ night }) {
@@ -20,11 +20,7 @@ export function TonightHeader({ night }) {
         <AppText role="heading" variant="display">
           {t('title')}
         </AppText>
-        <IconButton
-          icon="search-outline"
-          label={t('search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <SearchButton />
       </View>
       <View style={styles.contextRow}>
         <PressFeedback

@@ -1,0 +1,34 @@
+import { expect, getButton } from './app';
+
+/** Changes the fake sensors' state: the fields of dev/fakes/motion.js. */
+export function setSensorState(page, changes) {
+  return page.evaluate((state) => window.fakeSensors.setState(state), changes);
+}
+
+export function getSensorListenerCount(page) {
+  return page.evaluate(() => window.fakeSensors.getListenerCount());
+}
+
+export async function enterPointMode(page) {
+  await getButton(page, 'Point mode').click();
+  await expect(page.getByTestId('reticle')).toBeVisible();
+}
+
+/** Returns the row of Search or of the alignment sheet for the object `name`. */
+export function getObjectRow(page, name) {
+  return page.getByRole('button', { name: new RegExp(`^${name}, (?!show details)`) });
+}
+
+export async function typeSearchQuery(page, query) {
+  await page.getByRole('textbox', { name: 'Search the sky' }).fill(query);
+}
+
+export async function openSearch(page) {
+  await getButton(page, 'Search').click();
+}
+
+export async function chooseSearchResult(page, query, name) {
+  await openSearch(page);
+  await typeSearchQuery(page, query);
+  await getObjectRow(page, name).click();
+}

@@ -1,0 +1,49 @@
+export const point = {
+  title: 'Point mode',
+  sensorsSilent: 'The motion sensors are not answering, so Point mode is off. Drag to look around.',
+  resetOffset: 'Reset compass correction of {{offset}}',
+  showDetails: '{{name}}, show details',
+  hint: {
+    title: 'Hold your phone up to the sky',
+    message: 'Stars not lined up? Drag sideways until they match.',
+    dismiss: 'Got it',
+  },
+  calibration: {
+    title: 'Calibrate the compass',
+    message: 'Wave the phone in a figure eight, away from magnets and metal.',
+    dismiss: 'Dismiss compass warning',
+  },
+  otherSky: {
+    time: 'Not the sky right now',
+    place: 'Not the sky where you are',
+    placeAndTime: 'Not the sky here and now',
+    action: 'Show mine',
+    label: '{{status}}. Show mine',
+  },
+  guide: {
+    left: '{{name}}: turn left',
+    right: '{{name}}: turn right',
+    up: '{{name}}: aim higher',
+    down: '{{name}}: aim lower',
+    found: '{{name}}: in the circle',
+    belowHorizon: 'Below the horizon · {{riseText}}',
+    sunTitle: 'Never look at the Sun',
+    sunMessage: 'It can harm your eyes, so no arrow leads there.',
+    nearSunMessage: '{{name}} is too close to the real Sun, so no arrow leads there.',
+  },
+  align: {
+    title: 'Align on an object',
+    prompt: 'Pick one that you can see in the real sky. Aiming at it corrects the compass.',
+    emptyTitle: 'Nothing to align on yet',
+    emptyMessage:
+      'No Moon, planet or bright star is in clear view. Try again after dusk, or drag the sky sideways to correct it.',
+    aimTitle: 'Aim at the real {{name}}',
+    aimMessage:
+      'Face it, and hold the phone square on at arm’s length so that the circle covers it.',
+    position: 'Look {{compassPoint}}, {{altitude}} up',
+    confirm: 'Tap to align',
+    tooLow: 'It is higher in the sky than that. Aim higher and try again.',
+    tooHigh: 'It is lower in the sky than that. Aim lower and try again.',
+    done: 'Aligned. The compass correction is now {{offset}}.',
+  },
+};

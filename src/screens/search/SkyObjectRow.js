@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { computeObjectState, getSkyObject, isObjectPresent } from '../../content/skyObjects';
+import { formatMagnitude } from '../../utils/formatSky';
+import { formatObjectType } from '../sky/objectInfo';
+import { formatNextRise, formatPosition, isAboveHorizon } from './objectStatus';
+import { SkyObjectPicture } from './SkyObjectPicture';
+
+/** A sky object and where it is at `time`. `alias`, the nickname searched for, is the subtitle. */
+export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, place, onSelect }) {
+  const { t } = useTranslation('search');
+  const object = getSkyObject(objectId);
+  const state = computeObjectState(objectId, time, place);
+  const subtitle = alias ? t('alias', { alias }) : formatObjectType(object, state);
+
+  function describeStatus() {
+    if (!isObjectPresent(objectId, time.jdUt))
+      return { status: t('absent'), color: 'textSecondary' };
+    if (!isAboveHorizon(state)) {
+      return {
+        status: formatNextRise(objectId, time.jdUt, place),
+        detail: t('belowHorizon'),
+        color: 'amber',
+      };
+    }
+    const detail =
+      state.magnitude !== null && t('magnitude', { magnitude: formatMagnitude(state.magnitude) });
+    return { status: formatPosition(state), detail, color: 'text' };
+  }
+  const { status, detail, color } = describeStatus();
+
+  return (
+    <ListRow
+      aria-label={[object.name, subtitle, status, detail].filter(Boolean).join(', ')}
+      title={object.name}
+      subtitle={subtitle}
+      leading={<SkyObjectPicture objectId={objectId} time={time} place={place} />}
+      trailing={
+        <View style={styles.status}>
+          <AppText variant="figure" color={color} style={styles.statusText}>
+            {status}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+      }
+      hasChevron={false}
+      onPress={() => onSelect(objectId)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', maxWidth: '40%' },
+  statusText: { fontSize: 14, textAlign: 'right' },
+});

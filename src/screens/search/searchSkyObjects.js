@@ -1,0 +1,99 @@
+import { getConstellations } from '../../content/constellations';
+import { getSkyObject } from '../../content/skyObjects';
+import { getStar, getStars } from '../../content/stars';
+import { computePrefixEditDistance } from './editDistance';
+import { getSearchEntries, normalizeObjectName } from './searchIndex';
+
+export const MAX_QUERY_LENGTH = 60;
+
+const MIN_SUBSTRING_LENGTH = 3;
+// The query lengths from which one, two and three typing errors are accepted.
+const TYPO_LENGTH_THRESHOLDS = [4, 7, 10];
+const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, secondary: 3, substring: 4 };
+
+let constellationNames = null;
+
+function rankTerm(term, { spacedText, compactText }) {
+  if (term.isSecondary) return Infinity;
+  if (term.compactText === compactText) return MATCH_RANKS.exact;
+  if (term.compactText.startsWith(compactText)) return MATCH_RANKS.prefix;
+  return term.spacedText.includes(spacedText) ? MATCH_RANKS.wordPrefix : Infinity;
+}
+
+function rankEntry(entry, query) {
+  const hasAllWords = query.spacedWords.every((word) => entry.allWords.includes(word));
+  if (!hasAllWords && !entry.allCompactTexts.includes(query.compactText)) return Infinity;
+  const substringRank =
+    query.compactText.length < MIN_SUBSTRING_LENGTH ? Infinity : MATCH_RANKS.substring;
+  return Math.min(
+    hasAllWords ? MATCH_RANKS.secondary : substringRank,
+    ...entry.terms.map((term) => rankTerm(term, query)),
+  );
+}
+
+function countTypos({ terms }, { compactText }) {
+  const limit = TYPO_LENGTH_THRESHOLDS.filter((length) => compactText.length >= length).length;
+  return Math.min(
+    ...terms
+      .filter((term) => !term.isSecondary && term.compactText.length >= compactText.length - limit)
+      .map((term) => computePrefixEditDistance(compactText, term.compactText, limit)),
+  );
+}
+
+/** Returns the ids of the entries with a finite integer rank: by rank, then by prominence. */
+function listRankedIds(computeRank, query) {
+  const idsByRank = [];
+  for (const entry of getSearchEntries()) {
+    const rank = computeRank(entry, query);
+    if (rank !== Infinity) (idsByRank[rank] ??= []).push(entry.id);
+  }
+  return idsByRank.flat();
+}
+
+/** Finds any catalogue star, named or not, from "tau ceti", "61 cyg" or "hip 8102". */
+function listDesignatedStarIds([prefix, ...otherWords]) {
+  const suffix = otherWords.join(' ');
+  if (prefix === 'hip') return getStar(Number(suffix)) ? [`star:${Number(suffix)}`] : [];
+  if (suffix.length < MIN_SUBSTRING_LENGTH) return [];
+
+  constellationNames ??= getConstellations().map(({ id, genitive }) => ({
+    id,
+    names: [id, genitive].map(normalizeObjectName),
+  }));
+  return constellationNames
+    .filter(({ names }) => names.some((name) => name.startsWith(suffix)))
+    .flatMap(({ id }) => getStars().filter(({ constellationId }) => constellationId === id))
+    .filter(
+      ({ bayer, flamsteed }) =>
+        (bayer && normalizeObjectName(bayer) === prefix) ||
+        (flamsteed && String(flamsteed) === prefix),
+    )
+    .map(({ hip }) => `star:${hip}`);
+}
+
+/**
+ * Returns the ids of the sky objects that match `queryText`, best first, whatever its case, accents,
+ * spacing and punctuation. If nothing matches, it returns the names with the fewest typing errors.
+ */
+export function searchSkyObjects(queryText) {
+  const text = normalizeObjectName(queryText);
+  if (text === '') return [];
+  const words = text.split(' ');
+  const query = {
+    spacedText: ` ${text}`,
+    compactText: words.join(''),
+    spacedWords: words.map((word) => ` ${word}`),
+  };
+  const ids = [...new Set([...listDesignatedStarIds(words), ...listRankedIds(rankEntry, query)])];
+  return ids.length > 0 ? ids : listRankedIds(countTypos, query);
+}
+
+/** Returns the nickname by which `queryText` finds the object, or null if its own name matches. */
+export function findMatchingAlias(objectId, queryText) {
+  const { name, aliases } = getSkyObject(objectId);
+  const text = normalizeObjectName(queryText);
+  const match = [name, ...aliases].find((candidate) =>
+    normalizeObjectName(candidate).includes(text),
+  );
+  return match === undefined || match === name ? null : match;
+}

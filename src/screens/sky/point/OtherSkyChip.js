@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { useStyles } from '../../../components/ThemeContext';
+import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
+import { SkyChipButton } from './SkyChipButton';
+
+function selectDifference({ isLive, visitedPlace }) {
+  if (visitedPlace) return isLive ? 'place' : 'placeAndTime';
+  return isLive ? null : 'time';
+}
+
+/** Says that the map is not the sky above the user, and returns to that sky. */
+export function OtherSkyChip() {
+  const { t } = useTranslation('point', { keyPrefix: 'otherSky' });
+  const styles = useStyles(createStyles);
+  const store = useAppStoreApi();
+  const difference = useAppStore(selectDifference);
+  if (!difference) return null;
+
+  function showRealSky() {
+    const { visitedPlace, returnToNow, returnHome } = store.getState();
+    returnToNow({ isAnimated: !visitedPlace });
+    if (visitedPlace) returnHome();
+  }
+
+  return (
+    <SkyChipButton
+      aria-label={t('label', { status: t(difference) })}
+      onPress={showRealSky}
+      style={styles.chip}
+    >
+      <Icon name={difference === 'place' ? 'earth' : 'time-outline'} size={16} color="amber" />
+      <AppText variant="caption" color="amber" style={styles.status}>
+        {t(difference)}
+      </AppText>
+      <AppText variant="button" color="accentText" style={styles.action}>
+        {t('action')}
+      </AppText>
+    </SkyChipButton>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  chip: { alignSelf: 'center', maxWidth: '100%', borderColor: colors.amberBorder },
+  status: { flexShrink: 1 },
+  action: { marginLeft: 6, fontSize: 13 },
+});

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { StaggeredEntrance } from '../../../components/StaggeredEntrance';
+import { useStyles } from '../../../components/ThemeContext';
+
+/** A message over the sky. `leading` and `trailing` are elements. Screen readers hear `title`. */
+export function PointBanner({ title, message, leading, trailing, isWarning }) {
+  const styles = useStyles(createStyles);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <StaggeredEntrance style={[styles.banner, isWarning && styles.warning]}>
+      {leading}
+      <View accessible style={styles.text}>
+        <AppText variant="label" color={isWarning ? 'amber' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </StaggeredEntrance>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: `${colors.background}e6`,
+  },
+  warning: { borderColor: colors.amberBorder },
+  text: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { useAppStore } from '../../../store/StoreContext';
+import { FigureEight } from './FigureEight';
+import { GuideBanner } from './GuideBanner';
+import { OtherSkyChip } from './OtherSkyChip';
+import { PointBanner } from './PointBanner';
+
+/** Shows one banner at a time, the most urgent first, so that the reticle stays in view. */
+function PriorityBanner({ pointMode: { controller, isCalibrationPoor } }) {
+  const { t } = useTranslation('point');
+  const [isCalibrationDismissed, setIsCalibrationDismissed] = useState(false);
+  const selectedObjectId = useAppStore((state) => state.selectedObjectId);
+  const hasSeenDriftHint = useAppStore((state) => state.settings.hasSeenDriftHint);
+  const updateSettings = useAppStore((state) => state.updateSettings);
+
+  if (isCalibrationPoor && !isCalibrationDismissed) {
+    return (
+      <PointBanner
+        isWarning
+        leading={<FigureEight />}
+        title={t('calibration.title')}
+        message={t('calibration.message')}
+        trailing={
+          <IconButton
+            icon="close"
+            label={t('calibration.dismiss')}
+            onPress={() => setIsCalibrationDismissed(true)}
+          />
+        }
+      />
+    );
+  }
+  if (selectedObjectId) return <GuideBanner controller={controller} objectId={selectedObjectId} />;
+  if (hasSeenDriftHint) return null;
+  return (
+    <PointBanner
+      leading={<Icon name="swap-horizontal" size={24} color="accentText" />}
+      title={t('hint.title')}
+      message={t('hint.message')}
+      trailing={
+        <Button
+          variant="link"
+          label={t('hint.dismiss')}
+          onPress={() => updateSettings({ hasSeenDriftHint: true })}
+        />
+      }
+    />
+  );
+}
+
+export function PointMessages({ pointMode }) {
+  return (
+    <>
+      <OtherSkyChip />
+      <PriorityBanner pointMode={pointMode} />
+    </>
+  );
+}
