@@ -22,6 +22,7 @@ export const SEASON_LONGITUDES_DEG = {
 };
 
 const MAX_DATE_MARGIN_DAYS = 0.25;
+const MIDNIGHT_MARGIN_DAYS = 1 / SECONDS_PER_DAY;
 
 function createPositionFunction(objectId, place) {
   return (jdUt) => computeObjectState(objectId, createAstronomicalTime(jdUt), place);
@@ -49,8 +50,10 @@ function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place)
   if (jdUt !== null) {
     return { jdUt, outcome: 'found' };
   }
+  const midnightJdUt = startJdUt + MIDNIGHT_MARGIN_DAYS;
+  const isOnPreviousDate = midnightJdUt < noonJdUt - 0.5;
   return computeSkylineClearance(computePosition(startJdUt + 0.5), skyline) > 0
-    ? { jdUt: startJdUt + 1 - 1 / MINUTES_PER_DAY, outcome: 'alwaysUp' }
+    ? { jdUt: midnightJdUt + (isOnPreviousDate ? 1 : 0), outcome: 'alwaysUp' }
     : { jdUt: startJdUt + 0.5, outcome: 'alwaysDown' };
 }
 

@@ -27,17 +27,17 @@ export const events = {
   sun: {
     title: 'The Sun’s extremes',
     subtitle: 'Where it rises and sets at the solstices',
-    unavailable: 'At the solstices the Sun neither rises nor sets here',
+    unavailable: 'No sunrise here at either solstice',
   },
   moon: {
     title: 'The Moon’s extremes',
     subtitle: 'The limits of its 18.6-year cycle',
-    unavailable: 'At its extremes the Moon neither rises nor sets here',
+    unavailable: 'No moonrise here at any extreme',
   },
   today: {
     title: 'Then and now',
-    subtitle: 'Today’s markers beside those of {{year}}',
-    unavailable: 'Travel back a few centuries to see them move',
+    subtitle: 'Today’s markers beside the ancient ones',
+    unavailable: 'Go back a few centuries to compare',
     comparison: '{{then}} then, {{today}} now',
     shift: 'Moved by {{shift}}',
   },

@@ -41,23 +41,25 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
       createSeasonEventPreset(seasonEvent, { ...context, markerGroups: getMarkerGroups(markers) }),
     );
     if (seasonEvent.outcome !== 'found') {
-      showNotice(t(`notices.${seasonEvent.outcome}`));
+      showNotice(t(`notices.${seasonEvent.outcome}`), 'warning');
     }
   }
 
   function createTile(seasonEvent) {
     const { season, outcome, azimuthDeg } = seasonEvent;
     const date = formatDayMonth(seasonEvent.jdUt, place, 'short');
-    return {
-      icon: season.endsWith('Solstice') ? 'sunny' : 'contrast',
+    const tile = {
       title: formatSeasonName(season, place),
+      onPress: () => showSeasonEvent(seasonEvent),
+    };
+    if (outcome !== 'found') return { ...tile, details: [date, t(`outcomes.${outcome}`)] };
+    return {
+      ...tile,
+      icon: season.endsWith('Solstice') ? 'sunny' : 'contrast',
       details: [
         `${date} · ${formatClockTime(seasonEvent.jdUt, place)}`,
-        outcome === 'found'
-          ? `${formatCompassPoint(azimuthDeg)} ${formatDegrees(azimuthDeg, 1)}`
-          : t(`outcomes.${outcome}`),
+        `${formatCompassPoint(azimuthDeg)} ${formatDegrees(azimuthDeg, 1)}`,
       ],
-      onPress: () => showSeasonEvent(seasonEvent),
     };
   }
 

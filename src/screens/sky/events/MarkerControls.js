@@ -76,6 +76,7 @@ export function MarkerControls({ context, event, onClose }) {
     title: t(`${groupName}.title`),
     subtitle: t(`${groupName}.${availableGroups[groupName] ? 'subtitle' : 'unavailable'}`),
     value: groups[groupName],
+    disabled: !availableGroups[groupName] && !groups[groupName],
     onValueChange(isEnabled) {
       const markerIds = listMarkerIds(setMarkerGroup(groups, groupName, isEnabled));
       setMarkers(createHorizonMarkers(markerIds, context));
