@@ -1,9 +1,11 @@
 import { DEG_TO_RAD } from './angles';
 import { computeDiurnalDirection } from './diurnalCircle';
+import { computeAngularRadius } from './bodies';
 import { findRoot } from './findRoot';
 import { applyRefraction } from './refraction';
 import { interpolateSkyline } from './skyline';
-import { convertVectorToHorizontal } from './vectors';
+import { createBodyTracks } from './tracks';
+import { computeVectorLength, convertVectorToHorizontal, scaleVector } from './vectors';
 
 const TOLERANCE_DAYS = 0.1 / 86400;
 const MINIMUM_STEP_DAYS = 5 / 1440;
@@ -15,6 +17,20 @@ const MEAN_DISCS = {
   sun: { angularRadiusDeg: 0.2666, parallaxDeg: 0.0024 },
   moon: { angularRadiusDeg: 0.259, parallaxDeg: 0.9507 },
 };
+
+/** Returns a body's computePosition for the searches below, valid for 30 h from startJdUt. */
+export function createBodyPositionFunction(body, startJdUt, observer) {
+  const interval = { startJdUt, endJdUt: startJdUt + 1 + TRANSIT_STEP_DAYS };
+  const track = createBodyTracks([body], interval, observer)[body];
+  return (jdUt) => {
+    const position = track(jdUt);
+    const distanceAu = computeVectorLength(position);
+    const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
+      scaleVector(position, 1 / distanceAu),
+    );
+    return { azimuthDeg, altitudeDeg, angularRadiusDeg: computeAngularRadius(body, distanceAu) };
+  };
+}
 
 /** Returns the apparent altitude of the upper limb above the skyline, in degrees. */
 export function computeSkylineClearance(position, skyline) {

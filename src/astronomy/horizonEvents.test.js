@@ -8,15 +8,19 @@ import {
 } from '../../test/astronomyEngine';
 import { GREENWICH } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
-import { computeGleamAzimuth, findMeridianCrossing, findSkylineEvent } from './horizonEvents';
-import { computeBodyState, createAstronomicalTime, SECONDS_PER_DAY } from './index';
+import {
+  computeGleamAzimuth,
+  createBodyPositionFunction,
+  findMeridianCrossing,
+  findSkylineEvent,
+} from './horizonEvents';
+import { SECONDS_PER_DAY } from './index';
 import { FLAT_SKYLINE } from './skyline';
 
 const START_JD_UT = parseJulianDay('2024-04-20T00:00:00Z');
 const ENGINE_OBSERVER = createEngineObserver(GREENWICH);
 
-const createTrack = (body) => (jdUt) =>
-  computeBodyState(body, createAstronomicalTime(jdUt), GREENWICH);
+const createTrack = (body) => createBodyPositionFunction(body, START_JD_UT, GREENWICH);
 const computeErrorSeconds = (jdUt, engineTime) =>
   Math.abs(jdUt - convertEngineTimeToJulianDay(engineTime)) * SECONDS_PER_DAY;
 

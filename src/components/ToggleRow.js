@@ -9,7 +9,7 @@ import { useStyles } from './ThemeContext';
 const THUMB_TRAVEL = 18;
 
 /** The platform switch is not used: on iOS it draws highlights that red mode cannot recolour. */
-export function ToggleRow({ title, subtitle, icon, value, onValueChange }) {
+export function ToggleRow({ title, subtitle, icon, value, disabled, onValueChange }) {
   const styles = useStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
@@ -28,6 +28,7 @@ export function ToggleRow({ title, subtitle, icon, value, onValueChange }) {
       title={title}
       subtitle={subtitle}
       hasChevron={false}
+      disabled={disabled}
       onPress={toggleValue}
       leading={icon && <Icon name={icon} color={value ? 'accentText' : 'textSecondary'} />}
       trailing={

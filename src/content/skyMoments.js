@@ -1,4 +1,5 @@
 import {
+  BODY_NAMES,
   computeDeltaTUncertainty,
   convertToJulianDay,
   createAstronomicalTime,
@@ -7,6 +8,7 @@ import {
 } from '../astronomy';
 import {
   computeSkylineClearance,
+  createBodyPositionFunction,
   findMeridianCrossing,
   findSkylineEvent,
 } from '../astronomy/horizonEvents';
@@ -22,10 +24,13 @@ export const SEASON_LONGITUDES_DEG = {
 };
 
 const MAX_DATE_MARGIN_DAYS = 0.25;
+const YEAR_END_MARGIN_DAYS = 3;
 const MIDNIGHT_MARGIN_DAYS = 1 / SECONDS_PER_DAY;
 
-function createPositionFunction(objectId, place) {
-  return (jdUt) => computeObjectState(objectId, createAstronomicalTime(jdUt), place);
+function createPositionFunction(objectId, startJdUt, place) {
+  return BODY_NAMES.includes(objectId)
+    ? createBodyPositionFunction(objectId, startJdUt, place)
+    : (jdUt) => computeObjectState(objectId, createAstronomicalTime(jdUt), place);
 }
 
 // Events are searched in the mean solar day, so that a sunset after civil midnight keeps its date.
@@ -36,34 +41,35 @@ function computeMeanMidnight(noonJdUt, place) {
 
 function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place) {
   const startJdUt = computeMeanMidnight(noonJdUt, place);
-  const computeDiscPosition = createPositionFunction(objectId, place);
+  const computeDiscPosition = createPositionFunction(objectId, startJdUt, place);
   const computeCentrePosition = (jdUt) => ({ ...computeDiscPosition(jdUt), angularRadiusDeg: 0 });
   const [computePosition, skyline] =
     altitudeDeg === undefined
       ? [computeDiscPosition, getSkyline(place)]
       : [computeCentrePosition, [[0, altitudeDeg]]];
 
-  const jdUt =
+  const eventJdUt =
     event === 'transit'
       ? findMeridianCrossing(computePosition, startJdUt)
       : findSkylineEvent(event, computePosition, skyline, startJdUt);
-  if (jdUt !== null) {
-    return { jdUt, outcome: 'found' };
+  const createResult = (jdUt, outcome) => ({ jdUt, outcome, position: computePosition(jdUt) });
+  if (eventJdUt !== null) {
+    return createResult(eventJdUt, 'found');
   }
   const midnightJdUt = startJdUt + MIDNIGHT_MARGIN_DAYS;
   const isOnPreviousDate = midnightJdUt < noonJdUt - 0.5;
   return computeSkylineClearance(computePosition(startJdUt + 0.5), skyline) > 0
-    ? { jdUt: midnightJdUt + (isOnPreviousDate ? 1 : 0), outcome: 'alwaysUp' }
-    : { jdUt: startJdUt + 0.5, outcome: 'alwaysDown' };
+    ? createResult(midnightJdUt + (isOnPreviousDate ? 1 : 0), 'alwaysUp')
+    : createResult(startJdUt + 0.5, 'alwaysDown');
 }
 
 function resolveOnDate(moment, { year, month, day }, place) {
   const { event, hour = 12, offsetDays = 0, offsetMinutes = 0 } = moment;
   const clockJdUt = convertLocalToJulianDay({ year, month, day, hour }, place) + offsetDays;
-  const { jdUt, outcome } = event
+  const result = event
     ? findDayEvent(moment, clockJdUt, place)
     : { jdUt: clockJdUt, outcome: 'found' };
-  return { jdUt: jdUt + offsetMinutes / MINUTES_PER_DAY, outcome };
+  return { ...result, jdUt: result.jdUt + offsetMinutes / MINUTES_PER_DAY };
 }
 
 // `tropicalYear` counts from each March equinox. The result depends on nothing else, so an
@@ -82,9 +88,12 @@ function resolveInTropicalYear(moment, tropicalYear, place) {
 // The seasons drift through the Julian calendar, so a year holds zero, one or two occurrences.
 function resolveInCalendarYear(moment, referenceJdUt, place) {
   const { year } = getLocalDateTime(referenceJdUt, place);
-  const occurrences = [year - 1, year]
-    .map((tropicalYear) => resolveInTropicalYear(moment, tropicalYear, place))
-    .sort((a, b) => Math.abs(a.jdUt - referenceJdUt) - Math.abs(b.jdUt - referenceJdUt));
+  const later = resolveInTropicalYear(moment, year, place);
+  const yearEndJd = convertToJulianDay({ year: year + 1, month: 1, day: 1 });
+  if (later.jdUt < yearEndJd - YEAR_END_MARGIN_DAYS) return later;
+  const occurrences = [resolveInTropicalYear(moment, year - 1, place), later].sort(
+    (a, b) => Math.abs(a.jdUt - referenceJdUt) - Math.abs(b.jdUt - referenceJdUt),
+  );
   return (
     occurrences.find(({ jdUt }) => getLocalDateTime(jdUt, place).year === year) ?? occurrences[0]
   );
@@ -115,7 +124,7 @@ export function resolveMoment(moment, place, referenceJdUt) {
  * in the calendar year of viewedJdUt. The position is the Sun's airless centre at jdUt.
  */
 export function findSeasonSunEvent({ season, event }, place, viewedJdUt) {
-  const { jdUt, outcome } = resolveMoment({ season, event }, place, viewedJdUt);
-  const { azimuthDeg, altitudeDeg } = createPositionFunction('sun', place)(jdUt);
+  const { jdUt, outcome, position } = resolveMoment({ season, event }, place, viewedJdUt);
+  const { azimuthDeg, altitudeDeg } = position;
   return { season, event, jdUt, outcome, azimuthDeg, altitudeDeg };
 }

@@ -2,6 +2,7 @@ import { convertToSitePoint, expandLayout } from './expandLayout';
 import { createEllipse, createPartPath, createRectangle } from './paths';
 
 const ELLIPSE_POINT_COUNT = 24;
+const THIN_POST_WIDTH_M = 0.5;
 const ROUND_SHAPES = ['column', 'mound', 'ellipsoid', 'tree', 'mountain'];
 
 const findMaximum = (rows, columnIndex) => Math.max(...rows.map((row) => row[columnIndex]));
@@ -13,7 +14,10 @@ function createLocalFootprint(part) {
     const offsets = part.profile.map(([offset]) => offset);
     return { ...createPartPath(part), widthM: Math.max(...offsets) - Math.min(...offsets) };
   }
-  return { points: createOutline(part), isClosed: true, widthM: null };
+  // A palisade has over a thousand posts, each smaller than a dot on the plan.
+  const isThinPost = part.shape === 'column' && part.size[0] < THIN_POST_WIDTH_M;
+  const points = isThinPost ? createRectangle(...part.size) : createOutline(part);
+  return { points, isClosed: true, widthM: null };
 }
 
 /** Returns the local plan outline of a part that covers an area. */
