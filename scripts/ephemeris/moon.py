@@ -108,7 +108,8 @@ def compute_directions(
 ) -> FloatArray:
     """Returns geocentric J2000 ecliptic directions."""
     values: Polynomials = {
-        name: polyval(centuries, polynomial) for name, polynomial in polynomials.items()
+        name: polyval(centuries, polynomial).astype(np.float64)
+        for name, polynomial in polynomials.items()
     }
     longitude, latitude = (
         sum_series(series[coordinate], values, centuries) * ARCSEC_TO_RAD
