@@ -2,6 +2,7 @@ import { applyTimeout, NETWORK_TIMEOUT_MS } from './timeout';
 
 const PRO_PRODUCT_ID = 'thuban_pro';
 const OFFLINE_RESULT = { status: 'offline' };
+const UNVERIFIED_RESULT = { status: 'unverified' };
 
 /**
  * Billing for the Pro product: calls `storeBilling` (modules/store-billing), then the server.
@@ -13,11 +14,7 @@ const OFFLINE_RESULT = { status: 'offline' };
  */
 export function createBilling({ storeBilling, api, network }) {
   async function runOnline(operation) {
-    try {
-      return (await network.isOffline()) ? OFFLINE_RESULT : await operation();
-    } catch {
-      return { status: 'refused' };
-    }
+    return (await network.isOffline()) ? OFFLINE_RESULT : operation();
   }
 
   function loadProduct() {
@@ -27,8 +24,9 @@ export function createBilling({ storeBilling, api, network }) {
 
   async function verifyPurchase(storeResult) {
     if (storeResult.status !== 'purchased') return storeResult;
+    if (await network.isOffline()) return UNVERIFIED_RESULT;
     const entitlement = await api.verifyEntitlement(storeResult).catch(() => null);
-    if (!entitlement) return { status: 'unverified' };
+    if (!entitlement) return UNVERIFIED_RESULT;
     if (!entitlement.pro) return { status: 'rejected' };
     // The store still lists a finished purchase, so `resume` recovers one that is not saved.
     await storeBilling.finishPurchase(PRO_PRODUCT_ID);
@@ -42,15 +40,17 @@ export function createBilling({ storeBilling, api, network }) {
     return storeBilling.purchaseProduct(PRO_PRODUCT_ID);
   }
 
-  const requestEntitlement = (requestPurchase) =>
-    runOnline(async () => verifyPurchase(await requestPurchase()));
+  const restorePurchase = () => storeBilling.restorePurchase(PRO_PRODUCT_ID);
+  const handleException = () => ({ status: 'refused' });
+  const resolveEntitlement = (storeRequest) =>
+    storeRequest.then(verifyPurchase).catch(handleException);
 
   return {
-    getPrice: () => runOnline(loadProduct),
-    buy: () => requestEntitlement(purchaseProduct),
-    restore: () => requestEntitlement(() => storeBilling.restorePurchase(PRO_PRODUCT_ID)),
-    /** Verifies a purchase that the store already lists, without showing any store interface. */
-    resume: () => requestEntitlement(() => storeBilling.findPurchase(PRO_PRODUCT_ID)),
+    getPrice: () => runOnline(loadProduct).catch(handleException),
+    buy: () => resolveEntitlement(runOnline(purchaseProduct)),
+    restore: () => resolveEntitlement(runOnline(restorePurchase)),
+    /** Verifies a purchase in the store's on-device list, without showing any store interface. */
+    resume: () => resolveEntitlement(storeBilling.findPurchase(PRO_PRODUCT_ID)),
     /** Calls `listener` when the result of `resume` may have changed. Returns { remove }. */
     addUpdateListener: (listener) => storeBilling.addListener('onPurchaseUpdate', listener),
   };

@@ -41,6 +41,13 @@ test('buy does not open the store while offline', async () => {
   expect(storeBilling.purchaseProduct).not.toHaveBeenCalled();
 });
 
+test('resume reports a paid purchase as unverified while offline', async () => {
+  const { billing, storeBilling } = createNetworkServices({ network: 'offline' });
+  await storeBilling.purchaseProduct();
+
+  expect(await billing.resume()).toEqual({ status: 'unverified' });
+});
+
 test('a native exception becomes a refusal', async () => {
   const { billing, storeBilling } = createNetworkServices();
   jest.spyOn(storeBilling, 'purchaseProduct').mockRejectedValue(new Error('activity is null'));
