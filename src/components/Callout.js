@@ -5,15 +5,23 @@ import { Icon } from './Icon';
 import { useStyles } from './ThemeContext';
 
 /** An amber inline message. `action` is an element beside it; `children` go below it. */
-export function Callout({ icon = 'alert-circle-outline', message, action, style, children }) {
+export function Callout({
+  icon = 'alert-circle-outline',
+  title,
+  message,
+  action,
+  style,
+  children,
+}) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.callout, style]}>
       <View style={styles.row}>
         <Icon name={icon} color="amber" />
-        <AppText aria-live="polite" variant="caption" style={styles.message}>
-          {message}
-        </AppText>
+        <View aria-live="polite" style={styles.message}>
+          {Boolean(title) && <AppText variant="label">{title}</AppText>}
+          <AppText variant="caption">{message}</AppText>
+        </View>
         {action}
       </View>
       {children}

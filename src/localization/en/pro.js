@@ -1,6 +1,6 @@
 export const pro = {
   title: 'Thuban Pro',
-  tagline: 'Seventeen thousand years of sky, yours to keep.',
+  tagline: '17,000 years of sky, yours to keep.',
   ownedTagline: 'Everything is unlocked. Thank you.',
   owned: 'Owned',
   heroCaption: 'Pole star of {{year}}',

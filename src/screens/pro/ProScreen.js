@@ -16,7 +16,7 @@ import { ProBenefits } from './ProBenefits';
 import { PurchaseActions } from './PurchaseActions';
 import { StarTrailHero } from './StarTrailHero';
 
-const HERO_HEIGHT_FRACTION = 0.3;
+const HERO_HEIGHT_FRACTION = 0.33;
 
 /** `route.params.target`, { name, params } or { preset }, opens as soon as Pro is unlocked. */
 export function ProScreen({ navigation, route }) {
@@ -75,7 +75,7 @@ const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   backButton: { position: 'absolute', left: SCREEN_PADDING },
   content: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 16 },
-  heading: { alignItems: 'center', gap: 2, marginBottom: 6 },
+  heading: { alignItems: 'center', gap: 2, marginTop: -14, marginBottom: 6 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

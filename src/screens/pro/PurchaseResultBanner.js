@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useStyles } from '../../components/ThemeContext';
+import { Callout } from '../../components/Callout';
 
 const ICONS_BY_STATUS = {
   offline: 'cloud-offline-outline',
@@ -16,22 +14,13 @@ const ICONS_BY_STATUS = {
   rejected: 'alert-circle-outline',
 };
 
-function Banner({ icon, title, detail }) {
-  const styles = useStyles(createStyles);
-
+function AnnouncedCallout({ icon, title, message }) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
-  }, [title, detail]);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
 
-  return (
-    <View style={styles.banner}>
-      <ListRow
-        title={title}
-        subtitle={detail}
-        leading={<Icon name={icon} size={22} color="amber" />}
-      />
-    </View>
-  );
+  return <Callout icon={icon} title={title} message={message} style={styles.callout} />;
 }
 
 /** Renders nothing for a status that needs no explanation. `message` is the store's own text. */
@@ -40,17 +29,12 @@ export function PurchaseResultBanner({ status, message }) {
   const icon = ICONS_BY_STATUS[status];
   if (!icon) return null;
   return (
-    <Banner icon={icon} title={t(`${status}.title`)} detail={message || t(`${status}.detail`)} />
+    <AnnouncedCallout
+      icon={icon}
+      title={t(`${status}.title`)}
+      message={message || t(`${status}.detail`)}
+    />
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
-  banner: {
-    marginBottom: 12,
-    paddingHorizontal: 14,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: colors.amberBorder,
-    backgroundColor: colors.amberTint,
-  },
-});
+const styles = StyleSheet.create({ callout: { marginBottom: 12 } });

@@ -18,12 +18,31 @@ import { getStar } from '../../content/stars';
 import { formatYear } from '../../utils/formatTime';
 import { computeStarTrails, POLE_STAR_HIP, TRAIL_YEAR } from './starTrails';
 
-// The celestial pole is at the origin.
-const FRAME = { x: -170, y: -220, width: 390, height: 350 };
-const FAR_RIDGE_PATH =
-  'M-170 78l22-9 13 3 27-22 12 9 8-2 24 21 17-5 28 17 30 5 34-3 25-13 12 3 30-24 9 5 14-12 23 20 11-2 26 16 25-6V131H-170z';
-const NEAR_RIDGE_PATH =
-  'M-170 95l30 2 24-5 38 13 33 3 40 7 45-3 36-7 27 2 42-13 28 4 47 9V131H-170z';
+// The celestial pole is at the origin. The ground extends below the sky and the view box, so that
+// antialiasing leaves no line at the bottom edge.
+const SKY_FRAME = { x: -170, y: -220, width: 390, height: 340 };
+const VIEW_BOX = '-170 -220 390 350';
+const GROUND_BOTTOM_Y = 135;
+const RIDGE_STEP = 2;
+const RIDGE_OCTAVES = [1, 2.3, 5.1, 11.7, 24.1];
+
+/** Outlines hills from rectified sine waves, with a valley below the pole. */
+function createRidgePath({ baseY, amplitude, phaseRad }) {
+  const points = Array.from({ length: SKY_FRAME.width / RIDGE_STEP + 1 }, (_, index) => {
+    const x = SKY_FRAME.x + index * RIDGE_STEP;
+    const relief = RIDGE_OCTAVES.reduce(
+      (sum, octave) => sum + (1 - Math.abs(Math.sin(octave * (x / 46 + phaseRad)))) / octave,
+      0,
+    );
+    const valleyFactor = 1 - 0.75 * Math.exp(-((x / 90) ** 2));
+    return `${x} ${(baseY - amplitude * relief * valleyFactor).toFixed(1)}`;
+  });
+  return `M${points.join('L')}V${GROUND_BOTTOM_Y}H${SKY_FRAME.x}z`;
+}
+
+const FAR_RIDGE_PATH = createRidgePath({ baseY: 103, amplitude: 30, phaseRad: 2.6 });
+const MIDDLE_RIDGE_PATH = createRidgePath({ baseY: 110, amplitude: 22, phaseRad: 1.1 });
+const NEAR_RIDGE_PATH = createRidgePath({ baseY: 118, amplitude: 13, phaseRad: 5.3 });
 
 function StarTrailPicture({ height }) {
   const { t } = useTranslation('pro');
@@ -36,12 +55,7 @@ function StarTrailPicture({ height }) {
 
   return (
     <View accessible role="img" aria-label={t('heroLabel', captionValues)} style={{ height }}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={Object.values(FRAME).join(' ')}
-        preserveAspectRatio="xMidYMax slice"
-      >
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={convertColor('#04061a')} />
@@ -50,8 +64,8 @@ function StarTrailPicture({ height }) {
           </LinearGradient>
           <LinearGradient id={hazeId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.64" stopColor={convertColor('#3b3a7a')} stopOpacity={0} />
-            <Stop offset="0.79" stopColor={convertColor('#8a4f7d')} stopOpacity={0.6} />
-            <Stop offset="0.9" stopColor={convertColor('#f0a060')} stopOpacity={0.95} />
+            <Stop offset="0.83" stopColor={convertColor('#8a4f7d')} stopOpacity={0.6} />
+            <Stop offset="0.94" stopColor={convertColor('#f0a060')} stopOpacity={0.95} />
           </LinearGradient>
           <RadialGradient id={glowId}>
             <Stop offset="0.12" stopColor={convertColor('#ffffff')} />
@@ -59,7 +73,7 @@ function StarTrailPicture({ height }) {
             <Stop offset="1" stopColor={convertColor('#7fa2ff')} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect {...FRAME} fill={`url(#${skyId})`} />
+        <Rect {...SKY_FRAME} fill={`url(#${skyId})`} />
         {trailGroups.map(({ key, path, color, width, opacity }) => (
           <Path
             key={key}
@@ -71,8 +85,9 @@ function StarTrailPicture({ height }) {
             strokeLinecap="round"
           />
         ))}
-        <Rect {...FRAME} fill={`url(#${hazeId})`} />
-        <Path d={FAR_RIDGE_PATH} fill={convertColor('#1d1730')} />
+        <Rect {...SKY_FRAME} fill={`url(#${hazeId})`} />
+        <Path d={FAR_RIDGE_PATH} fill={convertColor('#382a4f')} />
+        <Path d={MIDDLE_RIDGE_PATH} fill={convertColor('#1a152c')} />
         <Path d={NEAR_RIDGE_PATH} fill={colors.background} />
         <Circle cx={poleStarX} cy={0} r={20} fill={`url(#${glowId})`} />
         <Rect x={poleStarX + 16} y={-20} width={146} height={41} rx={10} fill={colors.overlay} />

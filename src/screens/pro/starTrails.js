@@ -12,7 +12,7 @@ import { getBrightStars, getStar } from '../../content/stars';
 export const POLE_STAR_HIP = 91262;
 export const TRAIL_YEAR = -11999;
 
-const LIMITING_MAGNITUDE = 5;
+const LIMITING_MAGNITUDE = 5.5;
 const MAGNITUDE_STEP = 0.5;
 const COLOR_INDEX_STEP = 0.4;
 const SCALE_PER_RAD = 240;
@@ -48,15 +48,15 @@ export function computeStarTrails() {
   const groups = {};
   for (const star of getBrightStars(LIMITING_MAGNITUDE)) {
     const point = projectStar(star, poleStar.angleRad);
-    if (point.radius > MAX_RADIUS) continue;
+    if (point.radius > MAX_RADIUS || star.hip === POLE_STAR_HIP) continue;
     const brightnessLevel = Math.floor((LIMITING_MAGNITUDE - star.mag) / MAGNITUDE_STEP);
     const color = getStarColor(Math.round(star.bv / COLOR_INDEX_STEP) * COLOR_INDEX_STEP);
     const key = `${brightnessLevel}${color}`;
     groups[key] ??= {
       key,
       color,
-      width: 0.5 + 0.15 * brightnessLevel,
-      opacity: Math.min(1, 0.16 + 0.13 * brightnessLevel),
+      width: 0.45 + 0.13 * brightnessLevel,
+      opacity: Math.min(1, 0.15 + 0.12 * brightnessLevel),
       path: '',
     };
     groups[key].path += createArc(point);
