@@ -7,7 +7,6 @@ import {
 import { getRowObserver, readReferenceTable } from '../../test/referenceTables';
 import { SECONDS_PER_DAY, convertToJulianDay } from './calendar';
 import { findAltitudeCrossings, findRiseSet, findStarRiseSet, findTransit } from './riseSet';
-import { BODY_NAMES } from './solarSystem';
 
 const OBSERVER = { lat: 51.18, lon: -1.83, elevationM: 0 };
 const ENGINE_OBSERVER = createEngineObserver(OBSERVER);

@@ -86,8 +86,8 @@ export const ChartSky = memo(function ChartSky({
           <ChartPath
             d={buildLinePath(projection, lines, lineOptions)}
             stroke={colors[lineColor]}
-            strokeOpacity={0.9}
-            strokeWidth={isThumbnail ? 0.8 : 1.3}
+            strokeOpacity={horizonRadius ? 0.6 : 0.9}
+            strokeWidth={isThumbnail || horizonRadius ? 0.8 : 1.3}
           />
         )}
         <StarField chartStars={chartStars} scaleMagnitude={scaleMagnitude} />

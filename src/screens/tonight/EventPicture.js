@@ -7,8 +7,8 @@ import { PlanetPicture } from '../../components/PlanetPicture';
 import { SvgPicture } from '../../components/SvgPicture';
 import { useTheme } from '../../components/ThemeContext';
 import { useSvgId } from '../../components/useSvgId';
-import { ROW_PICTURE_SIZE as SIZE } from './Section';
 import { ShowerPicture } from './ShowerPicture';
+import { ROW_PICTURE_SIZE as SIZE } from './SightRow';
 
 const CENTER = { cx: SIZE / 2, cy: SIZE / 2 };
 const SUN_RADIUS = 12;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +14,7 @@ import { useOpenSight } from './useOpenSight';
 
 const DISC_SIZE = 44;
 
-export const MoonPhaseSection = memo(function MoonPhaseSection({ night: { startJdUt, place } }) {
+export function MoonPhaseSection({ nowJdUt, place }) {
   const { t } = useTranslation('tonight');
   const openSight = useOpenSight();
   const northAngleDeg = place.lat < 0 ? 180 : 0;
@@ -23,7 +22,7 @@ export const MoonPhaseSection = memo(function MoonPhaseSection({ night: { startJ
   return (
     <Section testID="moon-phases" title={t('moon.nextPhases')}>
       <Card style={styles.card}>
-        {listNextMoonPhases(startJdUt).map(({ phaseDeg, jdUt }) => (
+        {listNextMoonPhases(nowJdUt).map(({ phaseDeg, jdUt }) => (
           <PressFeedback
             key={phaseDeg}
             accessibilityHint={t('openHint')}
@@ -50,7 +49,7 @@ export const MoonPhaseSection = memo(function MoonPhaseSection({ night: { startJ
       </Card>
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingHorizontal: 4, paddingVertical: 14 },

@@ -4,19 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { PlanetPicture } from '../../components/PlanetPicture';
 import { getSkyObject } from '../../content/skyObjects';
 import { formatMagnitude } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
 import { formatDirection, formatPass } from './formatTonight';
 import { findNextPlanet } from './model/planets';
-import { ROW_PICTURE_SIZE, RowFigures, Section, SectionMessage } from './Section';
-import { useOpenSight } from './useOpenSight';
+import { Section, SectionMessage } from './Section';
+import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 
 function PlanetRow({ planet, place }) {
   const { t } = useTranslation('tonight');
-  const openSight = useOpenSight();
   const title = (
     <>
       {getSkyObject(planet.id).name}
@@ -27,15 +25,14 @@ function PlanetRow({ planet, place }) {
       )}
     </>
   );
-  const magnitude = t('planets.magnitude', { magnitude: formatMagnitude(planet.magnitude) });
   return (
-    <ListRow
+    <SightRow
+      sight={{ objectIds: [planet.id], view: planet.bestView }}
       title={title}
       subtitle={formatPass(planet.pass, place)}
-      leading={<PlanetPicture planet={planet.id} size={ROW_PICTURE_SIZE} style={styles.picture} />}
-      trailing={<RowFigures figure={formatDirection(planet.view)} caption={magnitude} />}
-      accessibilityHint={t('openHint')}
-      onPress={() => openSight({ objectIds: [planet.id], view: planet.bestView })}
+      picture={<PlanetPicture planet={planet.id} size={ROW_PICTURE_SIZE} />}
+      figure={formatDirection(planet.view)}
+      caption={t('planets.magnitude', { magnitude: formatMagnitude(planet.magnitude) })}
     />
   );
 }
@@ -56,7 +53,7 @@ function PlanetSection({ period, jdUt, listedPlanets, summary }) {
     <Section
       testID={`${period}-planets`}
       title={t(`planets.${period}.title`)}
-      caption={t('atTime', { time: formatClockTime(jdUt, place) })}
+      caption={t('positionsAt', { time: formatClockTime(jdUt, place) })}
     >
       <ListCard>
         {listedPlanets.map((planet) => (
@@ -99,6 +96,5 @@ export const PlanetSections = memo(function PlanetSections({ summary }) {
 });
 
 const styles = StyleSheet.create({
-  picture: { marginHorizontal: -3 },
   opticalAid: { lineHeight: 20 },
 });

@@ -1,73 +1,64 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { formatDirection } from './formatTonight';
 import { createShowerEvent } from './model/eventCircumstances';
 import { findNextShower } from './model/showers';
-import { ROW_PICTURE_SIZE, RowFigures, Section, SectionMessage } from './Section';
+import { Section, SectionMessage } from './Section';
 import { ShowerPicture } from './ShowerPicture';
-import { useOpenSight } from './useOpenSight';
+import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 
 const PEAK_KEYS = { '-1': 'showers.peakPast', 0: 'showers.peakTonight', 1: 'showers.peakAhead' };
+const NEAR_PEAK_NIGHT_COUNT = 2;
 
-function ShowerRow(props) {
-  const { t } = useTranslation('tonight');
-  const picture = <ShowerPicture size={ROW_PICTURE_SIZE} style={styles.picture} />;
-  return <ListRow leading={picture} accessibilityHint={t('openHint')} {...props} />;
+/** Returns the verdicts on tonight's conditions as { key, color }. */
+function listVerdicts({ limitations, nightsUntilPeak }) {
+  if (limitations.length > 0) {
+    return limitations.map((name) => ({ key: `showers.limitations.${name}`, color: 'amber' }));
+  }
+  return Math.abs(nightsUntilPeak) <= NEAR_PEAK_NIGHT_COUNT
+    ? [{ key: 'showers.favourable', color: 'accentText' }]
+    : [{ key: 'showers.offPeak', color: 'textSecondary' }];
 }
 
 function ActiveShowerRow({ shower, place }) {
   const { t } = useTranslation('tonight');
-  const openSight = useOpenSight();
-  const { nightsUntilPeak, limitations, bestView, zhr } = shower;
-  const isPeak = nightsUntilPeak === 0;
+  const { nightsUntilPeak, bestView, zhr } = shower;
+  const date = formatDayMonth(shower.peakJdUt, place, 'short');
   const subtitle = (
     <>
-      {t(PEAK_KEYS[Math.sign(nightsUntilPeak)], {
-        date: formatDayMonth(shower.peakJdUt, place, 'short'),
-      })}
-      {`\n${t(isPeak ? 'showers.rate' : 'showers.peakRate', { zhr })}`}
-      {limitations.map((limitation) => (
-        <AppText key={limitation} variant="caption" color="amber">
-          {`\n${t(`showers.limitations.${limitation}`)}`}
-        </AppText>
+      {t(PEAK_KEYS[Math.sign(nightsUntilPeak)], { date })}
+      {`\n${t(nightsUntilPeak === 0 ? 'showers.rate' : 'showers.peakRate', { zhr })}`}
+      {listVerdicts(shower).map(({ key, color }) => (
+        <AppText key={key} variant="caption" color={color}>{`\n${t(key)}`}</AppText>
       ))}
-      {limitations.length === 0 && (
-        <AppText variant="caption" color="accentText">{`\n${t('showers.favourable')}`}</AppText>
-      )}
     </>
   );
-  const radiant = !limitations.includes('belowHorizon') && (
-    <RowFigures
-      figure={formatDirection(bestView)}
-      caption={t('atTime', { time: formatClockTime(bestView.jdUt, place) })}
-    />
-  );
   return (
-    <ShowerRow
+    <SightRow
+      sight={{ objectIds: [shower.id], view: bestView }}
       title={shower.name}
       subtitle={subtitle}
-      trailing={radiant}
-      onPress={() => openSight({ objectIds: [shower.id], view: bestView })}
+      picture={<ShowerPicture size={ROW_PICTURE_SIZE} />}
+      figure={bestView.altitudeDeg >= 0 && formatDirection(bestView)}
+      caption={t('atTime', { time: formatClockTime(bestView.jdUt, place) })}
     />
   );
 }
 
 function NextShowerRow({ night }) {
   const { t } = useTranslation('tonight');
-  const openSight = useOpenSight();
   const { shower, peakJdUt } = findNextShower(night);
   const peak = t('showers.peakAhead', { date: formatDayMonth(peakJdUt, night.place, 'short') });
   return (
-    <ShowerRow
+    <SightRow
+      sight={createShowerEvent(shower, peakJdUt, night.place)}
       title={t('showers.next', { name: shower.name })}
       subtitle={`${peak} · ${t('showers.rate', { zhr: shower.zhr })}`}
-      onPress={() => openSight(createShowerEvent(shower, peakJdUt, night.place))}
+      picture={<ShowerPicture size={ROW_PICTURE_SIZE} />}
     />
   );
 }
@@ -76,7 +67,11 @@ export const ShowerSection = memo(function ShowerSection({ summary: { night, sho
   const { t } = useTranslation('tonight');
   const isEmpty = showers.length === 0;
   return (
-    <Section testID="meteor-showers" title={t('showers.title')}>
+    <Section
+      testID="meteor-showers"
+      title={t('showers.title')}
+      caption={!isEmpty && t('showers.caption')}
+    >
       <ListCard>
         {showers.map((shower) => (
           <ActiveShowerRow key={shower.id} shower={shower} place={night.place} />
@@ -87,5 +82,3 @@ export const ShowerSection = memo(function ShowerSection({ summary: { night, sho
     </Section>
   );
 });
-
-const styles = StyleSheet.create({ picture: { marginHorizontal: -3 } });

@@ -12,6 +12,8 @@ const HEIGHT = 380;
 const OVERSCROLL_HEIGHT = 600;
 const VIEW = { azDeg: 180, altDeg: 70, fovDeg: 80 };
 const MAGNITUDE_LIMIT = 5.2;
+// Stars dim below the title, where one could be read as a decimal point.
+const TEXT_MASK_LOCATIONS = [0.06, 0.22];
 
 /** The evening's real stars behind the top of the page, fading into its background. */
 export const SkyBackdrop = memo(function SkyBackdrop({ night, hasStars }) {
@@ -37,6 +39,11 @@ export const SkyBackdrop = memo(function SkyBackdrop({ night, hasStars }) {
           style={styles.stars}
         />
       )}
+      <LinearGradient
+        colors={[`${colors.nightSky}00`, `${colors.nightSky}c0`]}
+        locations={TEXT_MASK_LOCATIONS}
+        style={styles.fade}
+      />
       <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
     </View>
   );
@@ -52,6 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'none',
   },
-  stars: { opacity: 0.45 },
+  stars: { opacity: 0.6 },
   fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: HEIGHT },
 });

@@ -15,7 +15,6 @@ import { computeNightSummary } from './model/nightSummary';
 import { MoonPhaseSection } from './MoonPhaseSection';
 import { MoonSummary } from './MoonSummary';
 import { NightHeadline } from './NightHeadline';
-import { NightNotes } from './NightNotes';
 import { PlanetSections } from './PlanetSections';
 import { ShowerSection } from './ShowerSection';
 import { SkyBackdrop } from './SkyBackdrop';
@@ -52,7 +51,6 @@ export function TonightScreen() {
         </StaggeredEntrance>
         <StaggeredEntrance index={1}>
           <NightHeadline summary={summary} nowJdUt={nowJdUt} />
-          <NightNotes summary={summary} />
         </StaggeredEntrance>
         <StaggeredEntrance index={2}>
           <NightCard key={night.startJdUt} summary={summary} nowJdUt={nowJdUt} />
@@ -64,7 +62,7 @@ export function TonightScreen() {
         {isPainted && (
           <StaggeredEntrance index={4}>
             <ConstellationSection night={night} />
-            <MoonPhaseSection night={night} />
+            <MoonPhaseSection nowJdUt={nowJdUt} place={place} />
             <UpcomingSection night={night} nowJdUt={nowJdUt} />
             <View style={styles.footer}>
               <EphemerisCheckRow />

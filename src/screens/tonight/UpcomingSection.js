@@ -2,32 +2,28 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { formatDayMonth, formatWeekday } from '../../utils/formatTime';
 import { EventPicture } from './EventPicture';
 import { formatEvent } from './formatTonight';
+import { HOUR_DAYS } from './model/intervals';
 import { UPCOMING_DAY_COUNT } from './model/upcomingEvents';
-import { RowFigures, Section, SectionMessage } from './Section';
-import { useOpenSight } from './useOpenSight';
+import { Section, SectionMessage } from './Section';
+import { SightRow } from './SightRow';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
+// An eclipse or a pairing is still worth seeing just after its listed time.
+const EVENT_RETENTION_DAYS = HOUR_DAYS;
+
 const EventRow = memo(function EventRow({ event, place }) {
-  const { t } = useTranslation('tonight');
-  const openSight = useOpenSight();
   const { title, detail } = formatEvent(event, place);
   return (
-    <ListRow
+    <SightRow
+      sight={event}
       title={title}
       subtitle={detail}
-      leading={<EventPicture event={event} place={place} />}
-      trailing={
-        <RowFigures
-          figure={formatDayMonth(event.jdUt, place, 'short')}
-          caption={formatWeekday(event.jdUt, place)}
-        />
-      }
-      accessibilityHint={t('openHint')}
-      onPress={() => openSight(event)}
+      picture={<EventPicture event={event} place={place} />}
+      figure={formatDayMonth(event.jdUt, place, 'short')}
+      caption={formatWeekday(event.jdUt, place)}
     />
   );
 });
@@ -35,7 +31,7 @@ const EventRow = memo(function EventRow({ event, place }) {
 export function UpcomingSection({ night, nowJdUt }) {
   const { t } = useTranslation('tonight');
   const events = useUpcomingEvents(night)?.filter(
-    ({ jdUt, view }) => Math.max(jdUt, view.jdUt) >= nowJdUt,
+    ({ jdUt }) => jdUt + EVENT_RETENTION_DAYS > nowJdUt,
   );
   return (
     <Section

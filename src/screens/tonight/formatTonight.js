@@ -9,11 +9,7 @@ import {
   formatWeekday,
 } from '../../utils/formatTime';
 import { roundTime } from './model/intervals';
-import {
-  computeClockChangeMinutes,
-  hasMoonriseOnEveningDate,
-  isOnEveningDate,
-} from './model/nightClock';
+import { computeClockChangeMinutes, hasMoonriseOnEveningDate } from './model/nightClock';
 
 const t = i18n.getFixedT(null, 'tonight');
 
@@ -94,28 +90,14 @@ export function formatEvent(event, place) {
   };
 }
 
-function formatPassEvents({ isUp, events }, formatTime) {
+/** "Rises 12:59 · Sets 01:13" */
+export function formatPass({ isUp, events }, place) {
   if (events.length === 0) return t(isUp ? 'pass.alwaysUp' : 'pass.alwaysDown');
   return events
     .map(({ jdUt, isAscending }) =>
-      t(isAscending ? 'pass.rises' : 'pass.sets', { time: formatTime(jdUt) }),
+      t(isAscending ? 'pass.rises' : 'pass.sets', { time: formatClockTime(jdUt, place) }),
     )
     .join(' · ');
-}
-
-/** "Rises 12:59 · Sets 01:13" */
-export function formatPass(pass, place) {
-  return formatPassEvents(pass, (jdUt) => formatClockTime(jdUt, place));
-}
-
-/** As formatPass, with the weekday of a time that is not on the date of the evening. */
-export function formatMoonPass(pass, night) {
-  return formatPassEvents(pass, (jdUt) => {
-    const time = formatClockTime(jdUt, night.place);
-    return isOnEveningDate(jdUt, night)
-      ? time
-      : t('pass.timeOnOtherDay', { time, weekday: formatWeekday(jdUt, night.place) });
-  });
 }
 
 export function formatDarkness({ kind, darkWindow }, place) {
@@ -139,7 +121,7 @@ export function listNightNotes({ night, moon }, deviceTimeZone) {
     },
     isMoonriseSkipped && {
       icon: 'moon-outline',
-      text: t('moon.noMoonrise', { date: formatDayMonth(night.noonJdUt, place) }),
+      text: t('notes.noMoonrise', { date: formatDayMonth(night.noonJdUt, place) }),
     },
   ].filter(Boolean);
 }

@@ -12,7 +12,7 @@ import { computeLimitingMagnitude } from '../../../astronomy/visibility';
 import { MoonFigure } from '../../../components/MoonDisc';
 import { StarChart } from '../../../components/StarChart';
 import { createAllSkyProjection } from '../../../components/starChart/chartProjection';
-import { getConstellations } from '../../../content/constellations';
+import { getConstellation } from '../../../content/constellations';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatClockTime } from '../../../utils/formatTime';
 import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../model/night';
@@ -22,10 +22,10 @@ const COMPASS_MARGIN = 16;
 const MAGNITUDE_LIMIT = 3.8;
 const MOON_RADIUS = 7;
 const SUN_RADIUS = 6;
-const PLANET_RADIUS = 2.4;
-const PROMINENT_LINES = getConstellations()
-  .filter(({ rank }) => rank === 1)
-  .flatMap(({ lines }) => lines);
+const PLANET_RADIUS = 2.8;
+// Only the best-known figures stay legible at this scale.
+const FIGURE_IDS = 'Aql Aur Boo Cas CMa Cru Cyg Gem Gru Leo Ori Peg Sco Tau UMa'.split(' ');
+const FIGURE_LINES = FIGURE_IDS.flatMap((id) => getConstellation(id).lines);
 
 /** The Moon, lit from the direction that the great circle to the Sun takes on the chart. */
 function ChartMoon({ projection, direction, sunDirection, illumination }) {
@@ -77,7 +77,7 @@ export const AllSkyChart = memo(function AllSkyChart({
       projection={projection}
       markers={markers}
       magnitudeLimit={Math.min(MAGNITUDE_LIMIT, computeLimitingMagnitude(sunAltitudeDeg))}
-      lines={sunAltitudeDeg < CIVIL_DARKNESS_DEG ? PROMINENT_LINES : undefined}
+      lines={sunAltitudeDeg < CIVIL_DARKNESS_DEG ? FIGURE_LINES : undefined}
       hasConstellationLines={false}
       hasMilkyWay={sunAltitudeDeg < NAUTICAL_DARKNESS_DEG}
       zenithColor={zenithColor}

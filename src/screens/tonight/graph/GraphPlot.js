@@ -1,6 +1,6 @@
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClipPath, Defs, G, Rect } from 'react-native-svg';
+import { ClipPath, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SvgPicture } from '../../../components/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
@@ -16,13 +16,19 @@ const PLOT_RADIUS = 8;
 const VISIBLE_BAR_HEIGHT = 5;
 const UP_BAR_HEIGHT = 1.5;
 const MOONLIGHT_COLOR = '#9db4ee';
-const FULL_MOONLIGHT_OPACITY = 0.26;
+// [fraction of the plot's height, opacity at full Moon]
+const MOONLIGHT_STOPS = [
+  [0, 0.5],
+  [0.35, 0.2],
+  [1, 0.06],
+];
 
 /** The static part of the graph. A thick bar marks a body in view, and a thin one that it is up. */
 export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, layout }) {
   const { t } = useTranslation('tonight');
   const { colors, convertColor } = useTheme();
   const clipId = useSvgId('plot');
+  const moonlightId = useSvgId('moonlight');
   const { plot, lanes, convertTimeToX, convertIntervalToSpan } = layout;
 
   const renderSpans = (intervals, props) =>
@@ -44,6 +50,16 @@ export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, lay
         <ClipPath id={clipId}>
           <Rect {...plot} rx={PLOT_RADIUS} />
         </ClipPath>
+        <LinearGradient id={moonlightId} x1={0} y1={0} x2={0} y2={1}>
+          {MOONLIGHT_STOPS.map(([offset, opacity]) => (
+            <Stop
+              key={offset}
+              offset={offset}
+              stopColor={convertColor(MOONLIGHT_COLOR)}
+              stopOpacity={opacity * Math.sqrt(moon.illumination)}
+            />
+          ))}
+        </LinearGradient>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
         <Rect {...plot} fill={convertColor(getSkyLight(night, night.startJdUt).bandColor)} />
@@ -52,10 +68,7 @@ export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, lay
             {renderSpans(findDarkIntervals(night, sunAltitudeDeg))}
           </G>
         ))}
-        {renderSpans(moon.upIntervals, {
-          fill: convertColor(MOONLIGHT_COLOR),
-          fillOpacity: FULL_MOONLIGHT_OPACITY * Math.sqrt(moon.illumination),
-        })}
+        {renderSpans(moon.upIntervals, { fill: `url(#${moonlightId})` })}
       </G>
       {listHourTicks(night).map(({ jdUt, hour }) => (
         <Fragment key={jdUt}>

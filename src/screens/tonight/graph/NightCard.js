@@ -22,15 +22,18 @@ import { findEveningTime } from '../model/night';
 import { computeView } from '../model/viewing';
 import { AllSkyChart } from './AllSkyChart';
 import { NightGraph } from './NightGraph';
+import { NightNotes } from './NightNotes';
 import { getSkyLight } from './skyLight';
 
 const CARD_PADDING = 13;
 const CARD_BORDER_WIDTH = 1;
-const CHART_WIDTH_FRACTION = 0.6;
+const CHART_WIDTH_FRACTION = 0.63;
 const MAX_CHART_SIZE = 260;
 const CURSOR_STEP_MINUTES = 5;
 // Within this fraction of the night from the now marker, the cursor snaps to it and follows it.
 const NOW_SNAP_FRACTION = 0.015;
+// A line that wrapped during a drag would move the graph under the finger.
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function CursorReadout({ summary: { night, moon }, jdUt, isNow }) {
   const { t } = useTranslation('tonight');
@@ -46,16 +49,16 @@ function CursorReadout({ summary: { night, moon }, jdUt, isNow }) {
 
   return (
     <View style={styles.readout}>
-      <AppText variant="overline" color="amber">
+      <AppText variant="overline" color="amber" {...SINGLE_LINE}>
         {isNow ? t('graph.now') : formatDate(jdUt, place, 'short')}
       </AppText>
-      <AppText testID="cursor-time" variant="display">
+      <AppText testID="cursor-time" variant="display" {...SINGLE_LINE}>
         {time}
       </AppText>
-      <AppText variant="caption" numberOfLines={1}>
+      <AppText variant="caption" {...SINGLE_LINE}>
         {t(`graph.light.${getSkyLight(night, jdUt).name}`)}
       </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" color="textSecondary" {...SINGLE_LINE}>
         {isMoonUp ? t('graph.moonUp', { direction }) : t('graph.moonDown')}
       </AppText>
       <Button
@@ -78,8 +81,9 @@ export function NightCard({ summary, nowJdUt }) {
   const [selectedJdUt, setSelectedJdUt] = useState(null);
   const hasNightBegun = containsTime(night, nowJdUt);
   const cursorJdUt = selectedJdUt ?? (hasNightBegun ? nowJdUt : findEveningTime(night));
-  // The chart skips times when it cannot keep up with the cursor.
-  const chartJdUt = useDeferredValue(cursorJdUt);
+  // The chart follows the first paint, and skips times when it cannot keep up with the cursor.
+  const chartJdUt = useDeferredValue(cursorJdUt, null);
+  const chartSize = Math.min(MAX_CHART_SIZE, Math.round(width * CHART_WIDTH_FRACTION));
   useChangeHaptic(selectedJdUt === null ? undefined : Math.floor(selectedJdUt / HOUR_DAYS));
 
   function moveCursor(jdUt) {
@@ -95,11 +99,11 @@ export function NightCard({ summary, nowJdUt }) {
     <Card style={styles.card}>
       <View style={styles.chartRow}>
         <CursorReadout summary={summary} jdUt={cursorJdUt} isNow={cursorJdUt === nowJdUt} />
-        <AllSkyChart
-          summary={summary}
-          jdUt={chartJdUt}
-          size={Math.min(MAX_CHART_SIZE, Math.round(width * CHART_WIDTH_FRACTION))}
-        />
+        <View style={{ width: chartSize, height: chartSize }}>
+          {chartJdUt !== null && (
+            <AllSkyChart summary={summary} jdUt={chartJdUt} size={chartSize} />
+          )}
+        </View>
       </View>
       <NightGraph
         summary={summary}
@@ -119,6 +123,7 @@ export function NightCard({ summary, nowJdUt }) {
           {formatSunEvent(night.sunriseJdUt, 'graph.sunrise', 'graph.noSunrise')}
         </AppText>
       </View>
+      <NightNotes summary={summary} />
     </Card>
   );
 }

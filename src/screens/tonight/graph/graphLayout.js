@@ -10,16 +10,16 @@ const AXIS_HEIGHT = 20;
 // Leaves room for the cursor's handle at the end of the night.
 const RIGHT_MARGIN = 6;
 
-/** Returns a lane for the dark window, if any, for the Moon and for each planet that is seen. */
+/** Returns a lane for the Moon, for the dark window, if any, and for each planet that is seen. */
 function listLanes({ night, moon, planets, darkness, eveningPlanets, dawnPlanets }) {
   const listedIds = [...eveningPlanets, ...dawnPlanets].map(({ id }) => id);
   const planetLanes = planets
     .filter(({ id, visibleIntervals }) => visibleIntervals.length > 0 || listedIds.includes(id))
     .map((planet) => ({ ...planet, upIntervals: findUpIntervals(planet.id, planet.track, night) }));
   return [
-    darkness.darkWindow && { id: 'dark', upIntervals: [], visibleIntervals: [darkness.darkWindow] },
     night.isMidnightSun && { id: 'sun', upIntervals: [], visibleIntervals: [night] },
     { ...moon, visibleIntervals: moon.upIntervals },
+    darkness.darkWindow && { id: 'dark', upIntervals: [], visibleIntervals: [darkness.darkWindow] },
     ...planetLanes,
   ].filter(Boolean);
 }

@@ -10,7 +10,7 @@ const DAYLIGHT = {
   name: 'day',
   bandColor: '#35558f',
   zenithColor: '#2659ab',
-  horizonColor: '#8fb4dc',
+  horizonColor: '#5b8bcb',
 };
 
 /** From light to dark. Each applies while the Sun is down, and below `sunAltitudeDeg`. */
@@ -18,16 +18,16 @@ export const TWILIGHT_LEVELS = [
   {
     name: 'civil',
     sunAltitudeDeg: 0,
-    bandColor: '#96553f',
+    bandColor: '#a85c3c',
     zenithColor: '#172c5e',
-    horizonColor: '#a06f82',
+    horizonColor: '#6f5c90',
   },
   {
     name: 'nautical',
     sunAltitudeDeg: CIVIL_DARKNESS_DEG,
     bandColor: '#4b3568',
     zenithColor: '#0b1638',
-    horizonColor: '#3f3f7e',
+    horizonColor: '#2f3570',
   },
   {
     name: 'astronomical',

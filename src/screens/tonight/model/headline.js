@@ -3,6 +3,7 @@
 import { DEG_TO_RAD, computeSeparationDeg } from '../../../astronomy';
 import { HOUR_DAYS, clampTime, computeDurationDays, intersectIntervals } from './intervals';
 import { findLunarEclipse } from './localEclipses';
+import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from './night';
 import { findPairing, listPairs } from './pairings';
 import { findHighestView } from './viewing';
 
@@ -77,7 +78,7 @@ function listPlanetCandidates({ planets }, remaining) {
       if (!sight) return null;
       const waitHours = Math.max(0, sight.interval.startJdUt - remaining.startJdUt) / HOUR_DAYS;
       const score =
-        28 - 4 * planet.magnitude + Math.min(sight.view.altitudeDeg, 30) * 0.6 - waitHours;
+        28 - 4 * planet.magnitude + Math.min(sight.view.altitudeDeg, 30) * 0.6 - 2 * waitHours;
       return { ...sight, kind: getPlanetKind(planet, sight), score };
     });
 }
@@ -88,16 +89,16 @@ function listMoonCandidates({ moon }, remaining) {
   return [sight && { ...sight, kind: isFull ? 'fullMoon' : 'moon', score: isFull ? 64 : 32 }];
 }
 
-function listSkyCandidates({ night, darkness }, remaining) {
-  if (night.isMidnightSun) return [{ kind: 'midnightSun', score: 0 }];
-  const { darkWindow } = darkness;
+/** Always returns one candidate, which describes the sky itself. */
+function listSkyCandidates({ night, darkness: { kind, darkWindow } }, remaining) {
+  if (kind === 'midnightSun' || kind === 'twilight') return [{ kind, score: 0 }];
   const [remainingWindow] = darkWindow ? intersectIntervals([darkWindow], [remaining]) : [];
-  if (!remainingWindow) {
-    const hasDarknessPassed = darkness.kind !== 'twilight';
-    return [{ kind: hasDarknessPassed ? 'nightEnding' : 'twilight', score: 0 }];
+  if (remainingWindow) {
+    const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / HOUR_DAYS;
+    return [{ kind: 'darkSky', score, interval: darkWindow }];
   }
-  const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / HOUR_DAYS;
-  return [{ kind: 'darkSky', score, interval: darkWindow }];
+  const dawnStartJdUt = findDarkIntervals(night, ASTRONOMICAL_DARKNESS_DEG).at(-1).endJdUt;
+  return [{ kind: remaining.startJdUt < dawnStartJdUt ? 'moonlit' : 'nightEnding', score: 0 }];
 }
 
 const CANDIDATE_SOURCES = [

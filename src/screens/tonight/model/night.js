@@ -16,7 +16,7 @@ export const CIVIL_DARKNESS_DEG = -6;
 
 // Apparent noon is at most 17 minutes from mean noon.
 const EQUATION_OF_TIME_BOUND_DAYS = 0.02;
-// Where the Sun does not set or rise, evening and dawn are taken as 18:00 and 06:00 solar time.
+// Where the Sun does not set or rise, evening and dawn are near 18:00 and 06:00 solar time.
 const POLAR_HALF_NIGHT_DAYS = 6 * HOUR_DAYS;
 const EVENING_BEFORE_MIDNIGHT_DAYS = 3 * HOUR_DAYS;
 
@@ -53,8 +53,9 @@ export function createNight(nightIndex, place) {
     midnightJdUt,
     sunsetJdUt,
     sunriseJdUt,
-    eveningJdUt: sunsetJdUt === null ? polarInterval.startJdUt : sunsetJdUt + HOUR_DAYS,
-    dawnJdUt: sunriseJdUt === null ? polarInterval.endJdUt : sunriseJdUt - HOUR_DAYS,
+    eveningJdUt:
+      sunsetJdUt === null ? roundTime(polarInterval.startJdUt, 60) : sunsetJdUt + HOUR_DAYS,
+    dawnJdUt: sunriseJdUt === null ? roundTime(polarInterval.endJdUt, 60) : sunriseJdUt - HOUR_DAYS,
     isMidnightSun: !sunless,
     isPolarNight: Boolean(sunless) && sunsetJdUt === null && sunriseJdUt === null,
   };

@@ -31,7 +31,7 @@ export function listHourTicks(night) {
   return ticks;
 }
 
-export function isOnEveningDate(jdUt, { noonJdUt, place }) {
+function isOnEveningDate(jdUt, { noonJdUt, place }) {
   return getLocalDateTime(jdUt, place).day === getLocalDateTime(noonJdUt, place).day;
 }
 

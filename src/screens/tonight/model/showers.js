@@ -80,8 +80,12 @@ function listLimitations(radiant, night, moon) {
   ];
 }
 
+function computeRank({ zhr, nightsUntilPeak, visibleIntervals }) {
+  return visibleIntervals.length === 0 ? 0 : zhr / (1 + Math.abs(nightsUntilPeak));
+}
+
 /**
- * Returns the showers active on the night's date, nearest peak first. Each has the fields of
+ * Returns the showers active on the night's date, most promising first. Each has the fields of
  * describeRadiant, and `name`, `zhr`, `peakJdUt`, `nightsUntilPeak` and `limitations`.
  */
 export function listActiveShowers(night, moon) {
@@ -102,7 +106,7 @@ export function listActiveShowers(night, moon) {
         limitations: listLimitations(radiant, night, moon),
       };
     })
-    .sort((a, b) => Math.abs(a.nightsUntilPeak) - Math.abs(b.nightsUntilPeak) || b.zhr - a.zhr);
+    .sort((a, b) => computeRank(b) - computeRank(a));
 }
 
 /** Returns { shower, peakJdUt } for the next shower to start that can be seen from the place. */
