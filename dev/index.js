@@ -16,5 +16,10 @@ const options = readDevOptions();
 const services = createDevServices(options);
 
 registerRootComponent(function DevRoot() {
+  if (options.backdrop) {
+    // A static import would load three before the app's first paint.
+    const { SceneBackdrop } = require('./SceneBackdrop');
+    return <SceneBackdrop services={services} descriptionJson={options.backdrop} />;
+  }
   return <App services={services} onReady={(app) => applyStartOptions(options, app)} />;
 });

@@ -78,7 +78,7 @@ function updateVisibility(objects, isBuilt) {
  * Draws one site at a time: its ground, skyline and monument. Changing site replaces geometries
  * only, so the shaders are compiled and the shadow maps are allocated once.
  */
-export function createSiteRenderer(sceneUniforms) {
+export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
   const shadowMaps = createShadowMaps();
   const noiseTexture = createNoiseTexture();
   const uniforms = {
@@ -124,7 +124,7 @@ export function createSiteRenderer(sceneUniforms) {
       uGlarePosition: eyePosition,
       uReflectedEyePosition: [eastM, northM, 2 * poolHeightM - upM],
     });
-    shadowMaps.setRegion(bounds, eyePosition, layout.detailRadius ?? DEFAULT_DETAIL_RADIUS_M);
+    shadowMaps.setEye(eyePosition, layout.detailRadius ?? DEFAULT_DETAIL_RADIUS_M);
   }
 
   return {
@@ -138,10 +138,11 @@ export function createSiteRenderer(sceneUniforms) {
         replaceGeometry(objects.guides, createGeometry(buildGuideMesh(layout, state.viewpointId)));
       }
       if (hasChanged('site', 'viewpointId', 'isBuilt')) updateVisibility(objects, state.isBuilt);
+      if (hasChanged('site', 'isBuilt')) shadowMaps.setBounds(bounds);
       if (hasChanged('site', 'eyePosition', 'isBuilt')) moveEye(state.eyePosition);
       if (hasChanged('site', 'sky'))
         setUniforms(uniforms, computeSiteLighting(state.sky, state.site.skyline));
-      shadowMaps.setLightDirection(uniforms.uLightDirection.value);
+      if (shadowMaps.scheduleRendering(uniforms.uLightDirection.value)) requestFrame();
       previous = state;
     },
 

@@ -25,7 +25,7 @@ export function createMonumentLayer({ uniforms, requestFrame }) {
       return;
     }
     if (!siteRenderer) {
-      siteRenderer = createSiteRenderer(uniforms);
+      siteRenderer = createSiteRenderer({ uniforms, requestFrame });
       object.add(siteRenderer.object);
     }
     const viewpoint = getViewpoint(site, inputs.viewpointId);

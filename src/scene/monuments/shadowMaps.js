@@ -35,6 +35,12 @@ function fitLightToBox(light, direction, box) {
   light.shadow.needsUpdate = true;
 }
 
+function isSameDirection(mapDirection, direction) {
+  return (
+    mapDirection !== null && computeSeparationDeg(mapDirection, direction) < DIRECTION_TOLERANCE_DEG
+  );
+}
+
 /**
  * Creates three orthographic depth maps: the direct light near the eye, the direct light over the
  * whole site, and the view from the zenith for ambient occlusion. three renders them into 24-bit
@@ -44,41 +50,58 @@ export function createShadowMaps() {
   const lights = [2048, 1024, 1024].map(createShadowLight);
   const [nearLight, farLight, zenithLight] = lights;
   const nearBox = new Box3();
-  const farBox = new Box3();
-  let renderedDirection = null;
+  const bounds = new Box3();
+  // The light direction of each map's content, or null if the content is invalid.
+  let nearDirection = null;
+  let farDirection = null;
 
   return {
     lights,
 
-    /** Centres the sharp region on `eyePosition`. `bounds` is the Box3 of the monument. */
-    setRegion(bounds, eyePosition, detailRadiusM) {
+    /** Sets the Box3 of the shadow casters. Call setEye afterwards. */
+    setBounds(casterBounds) {
+      bounds.copy(casterBounds);
+      farDirection = null;
+    },
+
+    setEye(eyePosition, detailRadiusM) {
       const eye = new Vector3(...eyePosition);
-      farBox.copy(bounds).expandByVector(FAR_MARGIN_M);
       nearBox
         .setFromCenterAndSize(eye, new Vector3(2 * detailRadiusM, 2 * detailRadiusM, Infinity))
         .intersect(bounds.clone().expandByPoint(eye).expandByVector(NEAR_MARGIN_M));
-      fitLightToBox(zenithLight, ZENITH_DIRECTION, nearBox);
-      renderedDirection = null;
+      nearDirection = null;
     },
 
-    setLightDirection(direction) {
-      const isCurrent =
-        renderedDirection !== null &&
-        computeSeparationDeg(direction, renderedDirection) < DIRECTION_TOLERANCE_DEG;
-      if (isCurrent) return;
-      fitLightToBox(nearLight, direction, nearBox);
-      fitLightToBox(farLight, direction, farBox);
-      renderedDirection = direction;
+    /**
+     * Schedules the outdated maps, at most two per frame to bound its triangle count. Returns true
+     * if one remains for the next frame.
+     */
+    scheduleRendering(direction) {
+      const hasEyeMoved = nearDirection === null;
+      if (!isSameDirection(nearDirection, direction)) {
+        fitLightToBox(nearLight, direction, nearBox);
+        nearDirection = direction;
+      }
+      if (hasEyeMoved) {
+        fitLightToBox(zenithLight, ZENITH_DIRECTION, nearBox);
+      } else if (!isSameDirection(farDirection, direction)) {
+        fitLightToBox(farLight, direction, bounds.clone().expandByVector(FAR_MARGIN_M));
+        farDirection = direction;
+      }
+      return !isSameDirection(farDirection, direction);
     },
 
     /** The textures are null until three has rendered the first shadow pass. */
-    getUniformValues: () => ({
-      uNearShadowMap: nearLight.shadow.map?.depthTexture ?? null,
-      uFarShadowMap: farLight.shadow.map?.depthTexture ?? null,
-      uZenithMap: zenithLight.shadow.map?.depthTexture ?? null,
-      uNearShadowMatrix: nearLight.shadow.matrix,
-      uFarShadowMatrix: farLight.shadow.matrix,
-      uZenithMatrix: zenithLight.shadow.matrix,
-    }),
+    getUniformValues() {
+      const farShadow = (farDirection ? farLight : nearLight).shadow;
+      return {
+        uNearShadowMap: nearLight.shadow.map?.depthTexture ?? null,
+        uFarShadowMap: farShadow.map?.depthTexture ?? null,
+        uZenithMap: zenithLight.shadow.map?.depthTexture ?? null,
+        uNearShadowMatrix: nearLight.shadow.matrix,
+        uFarShadowMatrix: farShadow.matrix,
+        uZenithMatrix: zenithLight.shadow.matrix,
+      };
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { COURSE_UNIT_M, FINISH_CODES } from '../materials';
+import { FINISH_CODES } from '../materials';
 import { NOISE_TEXTURE_SIZE } from '../noiseTexture';
 
 /** Declares applySurfaceDetail: stains, grain, masonry and carving, without texture coordinates. */
