@@ -1,19 +1,20 @@
 const path = require('node:path');
 
 const API_PORT = 8091;
+const { THUBAN_API_URL, THUBAN_APP_URL } = process.env;
 
-/** Null when THUBAN_APP_URL names a running app: msw handlers then replace the server. */
-const apiUrl = process.env.THUBAN_APP_URL ? null : `http://127.0.0.1:${API_PORT}`;
+/** Beside a running app no server is started: msw handlers replace it unless THUBAN_API_URL is set. */
+const apiUrl = THUBAN_APP_URL ? THUBAN_API_URL : `http://127.0.0.1:${API_PORT}`;
 
-const apiServers = apiUrl
-  ? [
+const apiServers = THUBAN_APP_URL
+  ? []
+  : [
       {
         command: `.venv/bin/python -m dev --port ${API_PORT}`,
         cwd: path.resolve(__dirname, '../../server'),
         url: `${apiUrl}/health`,
         timeout: 120_000,
       },
-    ]
-  : [];
+    ];
 
 module.exports = { apiServers, apiUrl };
