@@ -12,6 +12,11 @@ export const TAB_ROUTES = [
     icon: 'telescope',
     getComponent: () => require('../screens/sky/SkyScreen').SkyScreen,
   },
+  {
+    name: 'Explore',
+    icon: 'compass',
+    getComponent: () => require('../screens/explore/ExploreScreen').ExploreScreen,
+  },
 ];
 
 export const WELCOME_ROUTE = {
@@ -24,6 +29,10 @@ export const STACK_ROUTES = [
     name: 'SkyView',
     options: { gestureEnabled: false },
     getComponent: () => require('../screens/sky/SkyScreen').SkyScreen,
+  },
+  {
+    name: 'SiteDetail',
+    getComponent: () => require('../screens/explore/SiteDetailScreen').SiteDetailScreen,
   },
   { name: 'Lesson', getComponent: () => require('../screens/learn/LessonScreen').LessonScreen },
   {

@@ -16,7 +16,7 @@ export const place = {
   },
   title: { home: 'Your place', visit: 'See the sky from' },
   sourceLabel: 'How to choose a place',
-  sources: { coordinates: 'Coordinates', city: 'City' },
+  sources: { coordinates: 'Coordinates', city: 'City', site: 'Ancient site' },
   nearCity: 'Near {{city}}',
   changePlace: 'Change place, now {{name}}',
   returnHome: 'Return to {{name}}',

@@ -9,10 +9,11 @@ import { useAppStore } from '../../store/StoreContext';
 import { CitySearch } from './CitySearch';
 import { CoordinateForm } from './CoordinateForm';
 import { LocationFailureCard } from './LocationFailureCard';
+import { SiteChooser } from './SiteChooser';
 import { isLocationFailure, useDeviceLocation } from './useDeviceLocation';
 
 // Each source calls `onSelect(place)`.
-const PLACE_SOURCES = { coordinates: CoordinateForm, city: CitySearch };
+const PLACE_SOURCES = { coordinates: CoordinateForm, city: CitySearch, site: SiteChooser };
 const HIDDEN_STYLE = { display: 'none' };
 
 /**

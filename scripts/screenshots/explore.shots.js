@@ -1,0 +1,52 @@
+import { getButton } from '../../e2e/support/app';
+import { resolveSkyPreset } from '../../src/content/skyPresets';
+import { TROMSO } from '../../test/places';
+import { defineScreenshot } from './defineScreenshot';
+
+const ANCIENT_STONEHENGE = resolveSkyPreset({
+  placeId: 'stonehenge',
+  moment: { year: -2499, month: 3, day: 1, hour: 21 },
+});
+
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
+const openEvents = (page) => getButton(page, 'Events').click();
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+defineScreenshot('explore-sites', { tab: 'Explore' }, async (page, capture) => {
+  await capture('free');
+  await scrollToTop(page.getByRole('button', { name: /^Angkor Wat/ }));
+});
+
+defineScreenshot(
+  'explore-site',
+  { route: 'SiteDetail', params: { siteId: 'stonehenge' } },
+  async (page, capture) => {
+    await capture('top');
+    await scrollToTop(page.getByText(/^The whole monument/));
+    await capture('plan');
+    await scrollToTop(page.getByText(/not affiliated/));
+  },
+);
+
+defineScreenshot('explore-picker', { route: 'PlacePicker', params: { mode: 'visit' } }, (page) =>
+  page.getByRole('radio', { name: 'Ancient site' }).click(),
+);
+
+defineScreenshot('events-ancient', { preset: ANCIENT_STONEHENGE }, async (page, capture) => {
+  await openEvents(page);
+  await capture('sheet');
+  await clickButton(page, /^Summer solstice/);
+  await capture('sunrise');
+  await openEvents(page);
+  await page.getByRole('switch', { name: 'Then and now' }).click();
+  await page.getByRole('switch', { name: 'The Moon’s extremes' }).click();
+  await page.getByRole('switch', { name: 'The Sun’s path' }).click();
+  await capture('markers');
+  await clickButton(page, /^Summer solstice.*then/);
+});
+
+defineScreenshot('events-polar', { home: TROMSO, tab: 'Sky' }, async (page, capture) => {
+  await openEvents(page);
+  await capture('sheet');
+  await clickButton(page, /^Summer solstice/);
+});

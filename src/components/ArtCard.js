@@ -1,0 +1,50 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { PressFeedback } from './PressFeedback';
+import { ProChip } from './ProChip';
+import { useStyles, useTheme } from './ThemeContext';
+import { ThemedImage } from './ThemedImage';
+
+/** A button with its title over a picture: the bitmap `image`, or an `art` element that fills it. */
+export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const label = [title, subtitle, isLocked && t('pro')].filter(Boolean).join(', ');
+
+  return (
+    <PressFeedback aria-label={label} pressedScale={0.98} onPress={onPress} style={styles.card}>
+      <View aria-hidden style={styles.art}>
+        {art ?? <ThemedImage source={image} style={StyleSheet.absoluteFill} />}
+        <LinearGradient
+          colors={[`${colors.background}00`, `${colors.background}d9`]}
+          locations={[0.42, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <AppText variant="subtitle">{title}</AppText>
+      <AppText variant="caption">{subtitle}</AppText>
+      {isLocked && <ProChip style={styles.lock} />}
+    </PressFeedback>
+  );
+}
+
+const createStyles = ({ colors, radii }) => ({
+  card: {
+    minHeight: 156,
+    paddingTop: 48,
+    paddingHorizontal: 16,
+    paddingBottom: 12,
+    justifyContent: 'flex-end',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  art: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  lock: { position: 'absolute', top: 12, right: 12 },
+});

@@ -1,0 +1,157 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { BackButton } from '../../components/BackButton';
+import { Button } from '../../components/Button';
+import { Card, ListCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeading } from '../../components/SectionHeading';
+import { SCREEN_PADDING } from '../../components/theme';
+import { useStyles, useTheme } from '../../components/ThemeContext';
+import { ThemedImage } from '../../components/ThemedImage';
+import { resolveSitePreset } from '../../content/sitePresets';
+import { getSite, getSitePlace } from '../../content/sites';
+import { getSiteThumbnail } from '../../content/siteThumbnails';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppStore } from '../../store/StoreContext';
+import { formatFullDate, formatYear } from '../../utils/formatTime';
+import { AlignmentRow } from './AlignmentRow';
+import { SitePlan } from './SitePlan';
+
+const HERO_HEIGHT = 250;
+
+/** Route params: `siteId`. */
+export function SiteDetailScreen({ route }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles(createStyles);
+  const { background } = useTheme().colors;
+  const insets = useSafeAreaInsets();
+  const { navigateToSkyView } = useAppNavigation();
+  const getNowJdUt = useAppStore((state) => state.getNowJdUt);
+  const site = getSite(route.params.siteId);
+  const suggestedPresets = useMemo(
+    () => site.suggestedDates.map((date) => resolveSitePreset(site, date, getNowJdUt())),
+    [site, getNowJdUt],
+  );
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <ScrollView showsVerticalScrollIndicator={false}>
+        <View style={{ height: HERO_HEIGHT + insets.top }}>
+          <ThemedImage source={getSiteThumbnail(site.id)} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={[`${background}00`, background]}
+            locations={[0.6, 0.99]}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <View style={styles.content}>
+          <View>
+            <AppText role="heading" variant="display">
+              {site.title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('builtCaption', { region: site.region, year: formatYear(site.builtYear) })}
+            </AppText>
+          </View>
+          {site.description.split('\n\n').map((paragraph) => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
+
+          <Section title={t('alignments')}>
+            <Card style={styles.planCard}>
+              <SitePlan site={site} />
+              {site.alignments.map((alignment, index) => (
+                <AlignmentRow
+                  key={alignment.id}
+                  alignment={alignment}
+                  number={index + 1}
+                  onPress={() => navigateToSkyView(resolveSitePreset(site, alignment))}
+                />
+              ))}
+            </Card>
+            <Footnote>{t('statusLegend')}</Footnote>
+          </Section>
+
+          <Section title={t('suggestedDates')}>
+            <ListCard>
+              {site.suggestedDates.map(({ title }, index) => (
+                <ListRow
+                  key={title}
+                  title={title}
+                  subtitle={formatFullDate(suggestedPresets[index].jd, getSitePlace(site.id))}
+                  leading={<Icon name="time-outline" color="amber" />}
+                  onPress={() => navigateToSkyView(suggestedPresets[index])}
+                />
+              ))}
+            </ListCard>
+          </Section>
+
+          <Section title={t('approximations')}>
+            <Footnote>{site.approximations}</Footnote>
+          </Section>
+          <Section title={t('sources')}>
+            {site.sources.map((source) => (
+              <Footnote key={source}>{source}</Footnote>
+            ))}
+          </Section>
+          <Footnote>{t('notAffiliated')}</Footnote>
+        </View>
+      </ScrollView>
+
+      <View style={styles.footer}>
+        <Button
+          icon="telescope"
+          label={t('viewSky')}
+          onPress={() => navigateToSkyView(suggestedPresets[0])}
+        />
+      </View>
+      <LinearGradient
+        colors={[`${background}e6`, `${background}00`]}
+        locations={[0.5, 1]}
+        style={[styles.statusBarScrim, { height: 1.3 * insets.top }]}
+      />
+      <BackButton style={[styles.backButton, { top: insets.top + 12 }]} />
+    </View>
+  );
+}
+
+function Section({ title, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View>
+      <SectionHeading>{title}</SectionHeading>
+      <View style={styles.section}>{children}</View>
+    </View>
+  );
+}
+
+function Footnote({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+      {children}
+    </AppText>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { gap: 14, marginTop: -28, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
+  section: { gap: 8 },
+  planCard: { padding: 0 },
+  footnote: { marginHorizontal: 4 },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  backButton: { position: 'absolute', left: SCREEN_PADDING },
+});

@@ -1,0 +1,39 @@
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ProChip } from '../../components/ProChip';
+import { useStyles } from '../../components/ThemeContext';
+import { ThemedImage } from '../../components/ThemedImage';
+import { getSitePlace, getSites } from '../../content/sites';
+import { getSiteThumbnail } from '../../content/siteThumbnails';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { isItemLocked } from '../../store/accessPolicy';
+import { useAppStore } from '../../store/StoreContext';
+
+export function SiteChooser({ onSelect }) {
+  const styles = useStyles(createStyles);
+  const entitlement = useAppStore((state) => state.entitlement);
+  const { navigateToPro } = useAppNavigation();
+
+  return (
+    <ListCard>
+      {getSites().map((site) => {
+        const isLocked = isItemLocked(site, entitlement);
+        return (
+          <ListRow
+            key={site.id}
+            title={site.name}
+            subtitle={site.region}
+            leading={<ThemedImage source={getSiteThumbnail(site.id)} style={styles.thumbnail} />}
+            trailing={isLocked && <ProChip />}
+            hasChevron={!isLocked}
+            onPress={() => (isLocked ? navigateToPro() : onSelect(getSitePlace(site.id)))}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const createStyles = ({ radii }) => ({
+  thumbnail: { width: 60, height: 44, borderRadius: radii.chip },
+});
