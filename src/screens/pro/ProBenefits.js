@@ -8,7 +8,9 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles, useTheme } from '../../components/ThemeContext';
+import { ThemedImage } from '../../components/ThemedImage';
 import { getSites } from '../../content/sites';
+import { getSiteThumbnail } from '../../content/siteThumbnails';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../store/accessPolicy';
 import { selectIsPro } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
@@ -81,6 +83,7 @@ function SiteStrip({ sites }) {
       contentContainerStyle={styles.stripContent}
       renderItem={({ item: site }) => (
         <View style={styles.site}>
+          <ThemedImage source={getSiteThumbnail(site.id)} style={styles.thumbnail} />
           <AppText variant="small" color="textSecondary" numberOfLines={1}>
             {site.name}
           </AppText>
