@@ -32,6 +32,7 @@ const RED_MODE_OVERRIDES = {
   card: '#110201',
   raised: '#1d0403',
   selected: '#300705',
+  hairline: '#ff241938',
   text: '#ff2419',
   textSecondary: '#f02218',
   accent: '#f02218',

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import { createAdjustableProps } from '../../../components/accessibility';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RangeSlider } from '../../../components/RangeSlider';
+import { useTheme } from '../../../components/ThemeContext';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
 import { selectIsPro, selectTargetJdUt } from '../../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
@@ -55,6 +57,7 @@ export function EraScrubber() {
           onValueChange={scrubToPosition}
           onSlidingComplete={finishScrubbing}
         />
+        {!isPro && <LockedTrack fraction={lockPosition} />}
       </View>
       <View style={styles.labels}>
         {!isPro && <Icon name="lock-closed" size={11} color="textSecondary" />}
@@ -76,7 +79,29 @@ export function EraScrubber() {
   );
 }
 
+/** Covers the locked `fraction` of the track with a dashed line, up to the edge of the thumb. */
+function LockedTrack({ fraction }) {
+  const { colors } = useTheme();
+  const lineProps = { x2: '100%', y1: '50%', y2: '50%' };
+  return (
+    <View style={[styles.lockedTrack, { right: `${100 * (1 - fraction)}%` }]}>
+      <Svg width="100%" height="100%">
+        <Line {...lineProps} stroke={colors.card} strokeWidth={8} />
+        <Line {...lineProps} stroke={colors.selected} strokeWidth={4} strokeDasharray="5 4" />
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  lockedTrack: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    marginRight: 18,
+    pointerEvents: 'none',
+  },
   labels: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: -6 },
   startLabel: { flex: 1 },
   limitLabel: { position: 'absolute', width: 80, marginLeft: -40, textAlign: 'center' },

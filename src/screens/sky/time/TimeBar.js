@@ -86,14 +86,14 @@ function PlayButton() {
   );
 }
 
-const createStyles = ({ colors, convertColor }) => ({
+const createStyles = ({ colors }) => ({
   bar: {
     paddingHorizontal: 14,
     paddingTop: 10,
     borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: convertColor('#0b0c11e6'),
+    backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   summary: { flex: 1, minHeight: TOUCH_TARGET_SIZE },

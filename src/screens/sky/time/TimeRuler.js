@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -55,6 +56,13 @@ export function TimeRuler() {
           </AppText>
         ))}
       </Animated.View>
+      <LinearGradient
+        colors={['ff', '00', '00', 'ff'].map((alpha) => colors.background + alpha)}
+        locations={[0, 0.2, 0.8, 1]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.edgeFade}
+      />
       <View style={styles.cursor} />
     </RulerControl>
   );
@@ -115,6 +123,7 @@ const createStyles = ({ colors }) => ({
     flexDirection: 'row',
   },
   label: { width: HOUR_WIDTH, fontSize: 11, lineHeight: 16, textAlign: 'center' },
+  edgeFade: { position: 'absolute', inset: 0 },
   cursor: {
     alignSelf: 'center',
     width: 3,
