@@ -1,4 +1,3 @@
-import { getMonumentLayout } from '../../content/monumentLayouts';
 import { listFootprints } from '../../content/monuments/footprints';
 import { getSites } from '../../content/sites';
 import { createSitePlan, PLAN_SIZE } from './sitePlanModel';
