@@ -20,8 +20,8 @@ export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
       <View aria-hidden style={styles.art}>
         {art ?? <ThemedImage source={image} style={StyleSheet.absoluteFill} />}
         <LinearGradient
-          colors={[`${colors.background}00`, `${colors.background}d9`]}
-          locations={[0.42, 1]}
+          colors={[`${colors.background}00`, `${colors.background}a6`, `${colors.background}e0`]}
+          locations={[0.4, 0.74, 1]}
           style={StyleSheet.absoluteFill}
         />
       </View>

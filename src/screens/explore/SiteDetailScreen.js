@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -21,6 +21,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppStore } from '../../store/StoreContext';
 import { formatFullDate, formatYear } from '../../utils/formatTime';
 import { AlignmentRow } from './AlignmentRow';
+import { SiteHeader } from './SiteHeader';
 import { SitePlan } from './SitePlan';
 
 const HERO_HEIGHT = 250;
@@ -33,6 +34,8 @@ export function SiteDetailScreen({ route }) {
   const insets = useSafeAreaInsets();
   const { navigateToSkyView } = useAppNavigation();
   const getNowJdUt = useAppStore((state) => state.getNowJdUt);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   const site = getSite(route.params.siteId);
   const suggestedPresets = useMemo(
     () => site.suggestedDates.map((date) => resolveSitePreset(site, date, getNowJdUt())),
@@ -41,7 +44,7 @@ export function SiteDetailScreen({ route }) {
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <ScrollView showsVerticalScrollIndicator={false}>
+      <Animated.ScrollView showsVerticalScrollIndicator={false} onScroll={handleScroll}>
         <View style={{ height: HERO_HEIGHT + insets.top }}>
           <ThemedImage source={getSiteThumbnail(site.id)} style={StyleSheet.absoluteFill} />
           <LinearGradient
@@ -102,7 +105,7 @@ export function SiteDetailScreen({ route }) {
           </Section>
           <Footnote>{t('notAffiliated')}</Footnote>
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
 
       <View style={styles.footer}>
         <Button
@@ -111,12 +114,7 @@ export function SiteDetailScreen({ route }) {
           onPress={() => navigateToSkyView(suggestedPresets[0])}
         />
       </View>
-      <LinearGradient
-        colors={[`${background}e6`, `${background}00`]}
-        locations={[0.5, 1]}
-        style={[styles.statusBarScrim, { height: 1.3 * insets.top }]}
-      />
-      <BackButton style={[styles.backButton, { top: insets.top + 12 }]} />
+      <SiteHeader title={site.title} scrollY={scrollY} />
     </View>
   );
 }
@@ -152,6 +150,4 @@ const createStyles = ({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  backButton: { position: 'absolute', left: SCREEN_PADDING },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
 import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getMonumentLayout } from '../../content/monumentLayouts';
@@ -14,7 +14,11 @@ const LAYER_COLORS = {
   earthwork: { fill: '#8fb0e814', outline: '#8fb0e84d', line: '#8fb0e829' },
   structure: { fill: '#e8dfcc4d', outline: '#e8dfcc', line: '#c4bdaf' },
 };
+const BACKGROUND_COLOR = '#0b1024';
 const MARGIN = 14;
+const LEGEND_HEIGHT = 26;
+const TOTAL_HEIGHT = PLAN_SIZE.height + LEGEND_HEIGHT;
+const BASELINE_Y = TOTAL_HEIGHT - 10;
 
 /** The monument from above, with a numbered ray from each alignment's viewpoint. */
 export function SitePlan({ site }) {
@@ -26,11 +30,10 @@ export function SitePlan({ site }) {
     [site],
   );
   const textProps = { fontFamily: fonts.medium, fontSize: 11, fill: colors.textSecondary };
-  const baselineY = PLAN_SIZE.height - MARGIN;
 
   return (
     <View accessible role="img" aria-label={t('label', { name: site.name })} style={styles.plan}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${PLAN_SIZE.width} ${PLAN_SIZE.height}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${PLAN_SIZE.width} ${TOTAL_HEIGHT}`}>
         {layers.map(({ key, kind, path, strokeWidth }) => (
           <Path
             key={key}
@@ -59,18 +62,27 @@ export function SitePlan({ site }) {
             </Text>
           </G>
         ))}
-        <Path d={`M${MARGIN + 5} ${MARGIN}l5 14l-5 -3l-5 3Z`} fill={colors.textSecondary} />
-        <Text {...textProps} x={MARGIN + 5} y={MARGIN + 27} textAnchor="middle">
-          {formatCompassPoint(0)}
-        </Text>
+        <Rect
+          y={PLAN_SIZE.height}
+          width={PLAN_SIZE.width}
+          height={LEGEND_HEIGHT}
+          fill={convertColor(BACKGROUND_COLOR)}
+        />
         <Path
-          d={`M${MARGIN} ${baselineY - 4}v4h${scaleBar.width}v-4`}
+          d={`M${MARGIN} ${BASELINE_Y - 6}v5h${scaleBar.width}v-5`}
           fill="none"
           stroke={colors.textSecondary}
         />
-        <Text {...textProps} x={MARGIN} y={baselineY - 8}>
+        <Text {...textProps} x={MARGIN + scaleBar.width + 6} y={BASELINE_Y}>
           {t('scale', { length: scaleBar.lengthM })}
         </Text>
+        <Text {...textProps} x={PLAN_SIZE.width - MARGIN - 15} y={BASELINE_Y} textAnchor="end">
+          {formatCompassPoint(0)}
+        </Text>
+        <Path
+          d={`M${PLAN_SIZE.width - MARGIN} ${BASELINE_Y + 1}l-5 -3l-5 3l5 -13Z`}
+          fill={colors.textSecondary}
+        />
       </Svg>
     </View>
   );
@@ -78,7 +90,7 @@ export function SitePlan({ site }) {
 
 const createStyles = ({ convertColor }) => ({
   plan: {
-    aspectRatio: PLAN_SIZE.width / PLAN_SIZE.height,
-    backgroundColor: convertColor('#0b1024'),
+    aspectRatio: PLAN_SIZE.width / TOTAL_HEIGHT,
+    backgroundColor: convertColor(BACKGROUND_COLOR),
   },
 });

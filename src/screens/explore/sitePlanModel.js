@@ -1,4 +1,5 @@
 import { computeArcPoint } from '../../content/monuments/paths';
+import { getViewpoint } from '../../content/siteViews';
 
 /** The plan's SVG units. North is up. */
 export const PLAN_SIZE = { width: 320, height: 280 };
@@ -48,7 +49,7 @@ function traceFootprint({ points, topPoints, isClosed, widthM }, { projectPoint,
   }
   if (Math.max(right - left, bottom - top) < MIN_OUTLINE_SIZE) {
     const [x, y] = [(left + right) / 2, (top + bottom) / 2];
-    return { path: `${formatPath([[x - 0.4, y - 0.4]])}h.8v.8h-.8Z`, strokeWidth: null };
+    return { path: `${formatPath([[x - 0.6, y - 0.6]])}h1.2v1.2h-1.2Z`, strokeWidth: null };
   }
   const ridges = (topPoints ?? [])
     .map(projectPoint)
@@ -89,12 +90,10 @@ function computeExitDistance(start, direction) {
   return Math.min(...distances);
 }
 
-function createRays({ alignments, viewpoints }, { projectPoint }) {
+function createRays(site, { projectPoint }) {
   const rays = [];
-  alignments.forEach(({ id, azimuthDeg, viewpointId }) => {
-    const start = projectPoint(
-      viewpoints.find((viewpoint) => viewpoint.id === viewpointId).position,
-    );
+  site.alignments.forEach(({ id, azimuthDeg, viewpointId, planOrigin }) => {
+    const start = projectPoint(planOrigin ?? getViewpoint(site, viewpointId).position);
     const direction = computeArcPoint([1, -1], azimuthDeg);
     const getPointAt = (distance) => start.map((value, axis) => value + distance * direction[axis]);
     const isOccupied = ([x, y]) =>
