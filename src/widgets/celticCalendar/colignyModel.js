@@ -1,0 +1,54 @@
+import { TROPICAL_YEAR_DAYS } from '../../astronomy';
+
+const ORDINARY_MONTHS = [
+  ['Samonios', 30],
+  ['Dumannios', 29],
+  ['Rivros', 30],
+  ['Anagantios', 29],
+  ['Ogronios', 30],
+  ['Cutios', 30],
+  ['Giamonios', 29],
+  ['Simivisonnios', 30],
+  ['Equos', 29],
+  ['Elembivios', 29],
+  ['Edrinios', 30],
+  ['Cantlos', 29],
+];
+
+const ORDINARY_MONTH_COUNT = 60;
+const INTERCALATION_INTERVAL = 30;
+// The length of Equos is disputed. This reconstruction gives it 30 days in these years.
+const LONG_EQUOS_YEARS = [1, 5];
+
+/**
+ * Lists the 62 months in the plaque's order as { name, yearNumber, dayCount, isIntercalary,
+ * slotIndex, slotCount }. The plaque has 16 columns of 4 slots; an intercalary month fills two.
+ */
+export function listColignyMonths() {
+  const months = [];
+  let slotIndex = 0;
+  function addMonth(month) {
+    const slotCount = month.isIntercalary ? 2 : 1;
+    months.push({ ...month, slotIndex, slotCount });
+    slotIndex += slotCount;
+  }
+
+  for (let index = 0; index < ORDINARY_MONTH_COUNT; index += 1) {
+    const yearNumber = Math.floor(index / 12) + 1;
+    if (index % INTERCALATION_INTERVAL === 0) {
+      addMonth({ name: null, yearNumber, dayCount: 30, isIntercalary: true });
+    }
+    const [name, dayCount] = ORDINARY_MONTHS[index % 12];
+    const isLongEquos = name === 'Equos' && LONG_EQUOS_YEARS.includes(yearNumber);
+    addMonth({ name, yearNumber, dayCount: isLongEquos ? 30 : dayCount, isIntercalary: false });
+  }
+  return months;
+}
+
+/** Returns how many days after its share of the solar year the last of `months` ends. */
+export function computeSolarDriftDays(months, hasIntercalation) {
+  return months.reduce((driftDays, { dayCount, isIntercalary }) => {
+    if (isIntercalary) return hasIntercalation ? driftDays + dayCount : driftDays;
+    return driftDays + dayCount - TROPICAL_YEAR_DAYS / 12;
+  }, 0);
+}
