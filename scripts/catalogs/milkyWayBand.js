@@ -9,11 +9,7 @@ const WIDTH = 360 * PIXELS_PER_DEGREE;
 const HEIGHT = 80 * PIXELS_PER_DEGREE;
 
 // The galactic x, y and z axes in the J2000 equatorial frame.
-const GALACTIC_AXES = [
-  [-0.0548756, -0.8734371, -0.483835],
-  [0.4941094, -0.4448296, 0.7469822],
-  [-0.8676661, -0.1980764, 0.4559838],
-];
+const GALACTIC_AXES = require('../../src/widgets/milkyWay/galacticAxes.json');
 
 function computeSourceOffset(column, row, { width, height, channels }) {
   const [longitudeRad, latitudeRad] = [WIDTH / 2 - column, HEIGHT / 2 - row].map(

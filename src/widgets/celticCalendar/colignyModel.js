@@ -24,7 +24,7 @@ const LONG_EQUOS_YEARS = [1, 5];
  * Lists the 62 months in the plaque's order as { name, yearNumber, dayCount, isIntercalary,
  * slotIndex, slotCount }. The plaque has 16 columns of 4 slots; an intercalary month fills two.
  */
-export function listColignyMonths() {
+function listColignyMonths() {
   const months = [];
   let slotIndex = 0;
   function addMonth(month) {
@@ -45,8 +45,11 @@ export function listColignyMonths() {
   return months;
 }
 
-/** Returns how many days after its share of the solar year the last of `months` ends. */
-export function computeSolarDriftDays(months, hasIntercalation) {
+export const COLIGNY_MONTHS = listColignyMonths();
+
+/** Returns how many days late month `monthIndex` ends, if 12 named months should fill a year. */
+export function computeSolarDriftDays(monthIndex, hasIntercalation) {
+  const months = COLIGNY_MONTHS.slice(0, monthIndex + 1);
   return months.reduce((driftDays, { dayCount, isIntercalary }) => {
     if (isIntercalary) return hasIntercalation ? driftDays + dayCount : driftDays;
     return driftDays + dayCount - TROPICAL_YEAR_DAYS / 12;

@@ -38,7 +38,8 @@ export function computeNewYear(yearIndex) {
   const { longitudeDeg } = computeEclipticPosition('sun', createAstronomicalTime(dayNumber).jdTt);
   const naturalYearFraction = normalizeDegrees(longitudeDeg - FLOOD_START_LONGITUDE_DEG) / 360;
   return {
-    date: convertToCalendarDate(dayNumber),
+    dayNumber,
+    year: convertToCalendarDate(dayNumber).year,
     daysUntilSirius: (yearIndex % SOTHIC_CYCLE_YEARS) * (DAYS_PER_JULIAN_YEAR - CIVIL_YEAR_DAYS),
     naturalYearFraction,
     seasonIndex: Math.floor(3 * naturalYearFraction),

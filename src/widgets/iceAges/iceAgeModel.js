@@ -1,32 +1,34 @@
+import { clampValue } from '../../astronomy';
+import { interpolateTable } from '../../astronomy/interpolation';
 import { computeOrbitalElements, computeSolsticeInsolation } from '../../astronomy/orbitalCycles';
 
-export const PRESENT_YEAR = 2000;
-export const OLDEST_KYR = -140;
-
 const LATITUDE_DEG = 65;
-// The initial ice volume has decayed to under 1% of itself after this long.
-const SPIN_UP_KYR = 100;
-// The form is that of Imbrie and Imbrie (1980): ice relaxes toward the level that the insolation
-// sets, and melts four times as fast as it grows.
-const GROWTH_TIME_CONSTANT_KYR = 42.5;
-const MELT_TIME_CONSTANT_KYR = 10.6;
+const SAMPLE_INTERVAL_KYR = 2;
 
-/**
- * Returns [timeKyr, insolationWM2, iceFraction] for each millennium from OLDEST_KYR to 0 (the
- * present). `iceFraction` is scaled to run from 0 to 1 over that period.
- */
-export function simulateIceHistory() {
-  const rows = [];
-  let iceIndex;
-  for (let timeKyr = OLDEST_KYR - SPIN_UP_KYR; timeKyr <= 0; timeKyr += 1) {
-    const elements = computeOrbitalElements(PRESENT_YEAR + 1000 * timeKyr);
-    const insolationWM2 = computeSolsticeInsolation(elements, LATITUDE_DEG);
-    iceIndex ??= -insolationWM2;
-    const imbalance = -insolationWM2 - iceIndex;
-    iceIndex += imbalance / (imbalance > 0 ? GROWTH_TIME_CONSTANT_KYR : MELT_TIME_CONSTANT_KYR);
-    if (timeKyr >= OLDEST_KYR) rows.push([timeKyr, insolationWM2, iceIndex]);
-  }
-  const minimum = Math.min(...rows.map((row) => row[2]));
-  const maximum = Math.max(...rows.map((row) => row[2]));
-  return rows.map((row) => [row[0], row[1], (row[2] - minimum) / (maximum - minimum)]);
+// The median of the sea level stack of Spratt and Lisiecki (2016), Climate of the Past 12, 1079,
+// from the present backward. Its standard deviation is 4 to 16 m.
+const SEA_LEVELS_M = [
+  3, 1, -1, -6, -14, -30, -53, -78, -100, -114, -123, -129, -130, -126, -117, -110, -103, -101, -99, -95,
+  -87, -81, -78, -78, -76, -73, -70, -74, -80, -86, -88, -88, -86, -82, -77, -64, -52, -41, -34, -32,
+  -34, -34, -35, -41, -47, -46, -45, -40, -32, -24, -23, -28, -35, -42, -47, -48, -45, -36, -24, -12,
+  -4, -1, -6, -19, -43, -71, -102, -120, -125, -125, -120,
+];
+
+const SEA_LEVEL_ROWS = SEA_LEVELS_M.map((levelM, index) => [
+  -index * SAMPLE_INTERVAL_KYR,
+  levelM,
+]).reverse();
+const LOWEST_SEA_LEVEL_M = Math.min(...SEA_LEVELS_M);
+
+export const OLDEST_KYR = SEA_LEVEL_ROWS[0][0];
+
+/** `timeKyr` is thousands of years from AD 2000. `iceFraction` is 1 at the lowest sea level. */
+export function computeClimate(timeKyr) {
+  const elements = computeOrbitalElements(2000 + 1000 * timeKyr);
+  const seaLevelM = interpolateTable(SEA_LEVEL_ROWS, timeKyr);
+  return {
+    insolationWM2: computeSolsticeInsolation(elements, LATITUDE_DEG),
+    seaLevelM,
+    iceFraction: clampValue(seaLevelM / LOWEST_SEA_LEVEL_M, 0, 1),
+  };
 }

@@ -44,12 +44,12 @@ export function convertToEcliptic(direction) {
   return { longitudeDeg: raDeg, latitudeDeg: decDeg };
 }
 
-/** Returns the March equinox of `year` among the stars: J2000 direction, longitude and sector. */
+/** Returns the March equinox of `year` among the stars: its J2000 longitude and its sector. */
 export function computeEquinoxPosition(year) {
   const direction = computePrecessionMatrix(convertEpochYearToJulianDay(year)).slice(0, 3);
   const { longitudeDeg } = convertToEcliptic(direction);
   const sector = ECLIPTIC_SECTORS.find(
     ({ startDeg, spanDeg }) => normalizeDegrees(longitudeDeg - startDeg) <= spanDeg,
   );
-  return { direction, longitudeDeg, sector };
+  return { longitudeDeg, sector };
 }

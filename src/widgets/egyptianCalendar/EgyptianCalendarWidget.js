@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatYear } from '../../utils/formatTime';
+import { formatCalendarDay } from '../parts/formatCalendarDay';
+import { GoalList } from '../parts/GoalList';
+import { PlayButton } from '../parts/PlayButton';
+import { Headline } from '../parts/Readouts';
+import { Scrubber } from '../parts/Scrubber';
+import { useGoals } from '../parts/useGoals';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { CalendarStrips } from './CalendarStrips';
+import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS, computeNewYear } from './egyptianModel';
+import { NileScene } from './NileScene';
+
+const YEAR_RANGE = { minimum: 0, maximum: 2 * SOTHIC_CYCLE_YEARS };
+const DETENTS = [{ value: SOTHIC_CYCLE_YEARS }];
+const REUNION_TOLERANCE_YEARS = 16;
+
+export function EgyptianCalendarWidget() {
+  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'egyptian' });
+  const time = useWidgetValue({ ...YEAR_RANGE, initialValue: 0, unitsPerSecond: 110 });
+  const yearIndex = Math.round(time.value);
+  const newYear = computeNewYear(yearIndex);
+  const { naturalYearFraction, seasonIndex } = newYear;
+  const leadDays = Math.round(newYear.daysUntilSirius) % CIVIL_YEAR_DAYS;
+  const caption = t(leadDays === 0 ? 'together' : 'lead', { count: leadDays });
+  const valueText = `${formatYear(newYear.year)}, ${caption}`;
+  const goals = useGoals(t, {
+    harvest: seasonIndex === 2 && leadDays > 45,
+    growing: seasonIndex === 1,
+    reunion: Math.abs(yearIndex - SOTHIC_CYCLE_YEARS) < REUNION_TOLERANCE_YEARS,
+  });
+
+  return (
+    <WidgetCard>
+      <NileScene
+        naturalYearFraction={naturalYearFraction}
+        title={t('sceneTitle', { date: formatCalendarDay(newYear.dayNumber) })}
+        label={t('picture', { season: t(`naturalSeasons.${seasonIndex}`) })}
+      />
+      <CalendarStrips newYear={newYear} valueText={valueText} setYearIndex={time.setValue} />
+      <WidgetPanel>
+        <Headline value={formatYear(newYear.year)} caption={caption}>
+          <PlayButton isPlaying={time.isPlaying} onPress={time.togglePlayback} />
+        </Headline>
+        <Scrubber
+          {...YEAR_RANGE}
+          label={t('year')}
+          valueText={valueText}
+          value={yearIndex}
+          detents={DETENTS}
+          onValueChange={time.setValue}
+        />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
+import { sampleRange } from '../parts/geometry';
+import { GoalList } from '../parts/GoalList';
+import { PlayButton } from '../parts/PlayButton';
+import { Headline, Readouts } from '../parts/Readouts';
+import { useGoals } from '../parts/useGoals';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { OLDEST_KYR, computeClimate } from './iceAgeModel';
+import { IceLandscape } from './IceLandscape';
+
+const TIME_OPTIONS = { initialValue: -60, minimum: OLDEST_KYR, maximum: 0, unitsPerSecond: 7 };
+
+const sampleClimate = (name) =>
+  sampleRange(OLDEST_KYR, 0, 140, (x) => ({ x, y: computeClimate(x)[name] }));
+
+const STRIPS = createTimelineStrips(OLDEST_KYR, [
+  { id: 'sunlight', color: 'amber', yDomain: [430, 550], points: sampleClimate('insolationWM2') },
+  { id: 'seaLevel', color: 'constellation', yDomain: [-140, 5], points: sampleClimate('seaLevelM') },
+]);
+
+export function IceAgesWidget() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'ice' });
+  const time = useWidgetValue(TIME_OPTIONS);
+  const climate = computeClimate(time.value);
+  const { insolationWM2, seaLevelM } = climate;
+  const seaDropM = 10 * Math.round(-seaLevelM / 10);
+  const goals = useGoals(t, {
+    glacialMaximum: time.value > -40 && seaLevelM < -122,
+    strongestSummer: insolationWM2 > 540,
+    interglacial: time.value < -100 && seaLevelM > -10,
+  });
+
+  return (
+    <WidgetCard>
+      <IceLandscape {...climate} />
+      <ClimateTimeline
+        strips={STRIPS}
+        timeKyr={time.value}
+        values={[insolationWM2, seaLevelM]}
+        onTimeChange={time.setValue}
+      />
+      <WidgetPanel>
+        <Headline value={formatAge(time.value)}>
+          <PlayButton isPlaying={time.isPlaying} onPress={time.togglePlayback} />
+        </Headline>
+        <Readouts
+          items={[
+            { label: t('sunlight'), value: t('watts', { watts: Math.round(insolationWM2) }) },
+            { label: t('seaLevel'), value: t(seaDropM > 0 ? 'seaDrop' : 'seaAsToday', { seaDropM }) },
+          ]}
+        />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}

@@ -1,0 +1,122 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Path } from 'react-native-svg';
+
+import { interpolateTable } from '../../astronomy/interpolation';
+import { createCirclePath, createLinePath } from '../parts/geometry';
+import { Glow } from '../parts/Glow';
+import { GradientPath } from '../parts/GradientPath';
+import { createRectanglePath } from '../parts/shapes';
+import { SunFigure } from '../parts/SunFigure';
+import { SvgLabel } from '../parts/SvgLabel';
+import { usePalette } from '../parts/usePalette';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { DAY_INDEXES, RIDGE_SKYLINE, computeSunsetAzimuth } from './incaModel';
+
+const HEIGHT = 200;
+const CENTER_AZIMUTH_DEG = 271.5;
+const COLORS = {
+  zenith: '#171a4a',
+  midSky: '#7c3f74',
+  horizon: '#f2884b',
+  sunlight: '#ffd27a',
+  ridge: '#35203f',
+  valley: '#120f20',
+  terrace: '#27402f',
+  terraceWall: '#0c1414',
+  terraceEdge: '#7fa35f',
+};
+
+function projectRidgePoint(azimuthDeg) {
+  return {
+    x: 160 + 5 * (azimuthDeg - CENTER_AZIMUTH_DEG),
+    y: 158 - 9 * interpolateTable(RIDGE_SKYLINE, azimuthDeg),
+  };
+}
+
+function createTowerPath(azimuthDeg) {
+  const { x, y } = projectRidgePoint(azimuthDeg);
+  return `M${x - 2.6} ${y + 2}l0.9-15h3.4l0.9 15Z`;
+}
+
+const RIDGE_PATH = `${createLinePath(RIDGE_SKYLINE.map(([azimuthDeg]) => projectRidgePoint(azimuthDeg)))}V${HEIGHT}H-20Z`;
+
+const STATIONS = Object.entries(DAY_INDEXES).map(([eventId, dayIndex]) => {
+  const azimuthDeg = computeSunsetAzimuth(dayIndex);
+  const isPlanting = eventId === 'planting';
+  const offsetsDeg = isPlanting ? [-3.4, -1.6, 1.6, 3.4] : [-1.6, 1.6];
+  const { x, y } = projectRidgePoint(azimuthDeg);
+  return {
+    eventId,
+    labelPoint: { x, y: y - (isPlanting ? 36 : 27) },
+    path: offsetsDeg.map((offsetDeg) => createTowerPath(azimuthDeg + offsetDeg)).join(''),
+  };
+});
+
+const WEEKLY_SUNSETS_PATH = Array.from({ length: 27 }, (_, weekIndex) => {
+  const { x, y } = projectRidgePoint(computeSunsetAzimuth(DAY_INDEXES.juneSolstice + 7 * weekIndex));
+  return createCirclePath({ x, y: y + 8 }, 1.4);
+}).join('');
+
+const TERRACE_PATHS = [0, 1, 2, 3, 4].flatMap((level) => [
+  `M-2 ${148 + 11 * level}q${26 + 12 * level}-5 ${44 + 22 * level} 7l3 12V210H-2Z`,
+  `M322 ${154 + 10 * level}q${-22 - 12 * level}-5 ${-38 - 22 * level} 7l-3 12V210H322Z`,
+]);
+
+const DuskSky = memo(function DuskSky() {
+  const { zenith, midSky, horizon } = usePalette(COLORS);
+  return <GradientPath d={createRectanglePath(0, 0, 320, 124)} colors={[zenith, midSky, horizon]} />;
+});
+
+const Mountainside = memo(function Mountainside() {
+  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'inca' });
+  const palette = usePalette(COLORS);
+  return (
+    <>
+      <GradientPath d={RIDGE_PATH} colors={[palette.ridge, palette.valley]} />
+      <Path
+        d="M212 96l-30 44l-40 30l58-22ZM52 108l14 30l34 26l-18-36ZM248 96l8 36l26 22l-14-44Z"
+        fill={palette.valley}
+        fillOpacity={0.3}
+      />
+      {TERRACE_PATHS.map((path) => (
+        <GradientPath
+          key={path}
+          d={path}
+          colors={[palette.terrace, palette.terraceWall, palette.terraceWall]}
+          stroke={palette.terraceEdge}
+          strokeOpacity={0.4}
+          strokeWidth={0.7}
+        />
+      ))}
+      {STATIONS.map(({ eventId, labelPoint, path }) => (
+        <G key={eventId}>
+          <Path d={path} fill={palette.ridge} />
+          <SvgLabel {...labelPoint} color="text">
+            {t(`stations.${eventId}`)}
+          </SvgLabel>
+        </G>
+      ))}
+      <Path d={WEEKLY_SUNSETS_PATH} fill={palette.amber} />
+      <SvgLabel x={160} y={146} size={10}>
+        {t('weeklyDots')}
+      </SvgLabel>
+      <SvgLabel x={12} y={17} anchor="start" color="text">
+        {t('sunsetTitle')}
+      </SvgLabel>
+    </>
+  );
+});
+
+export function SunsetRidge({ azimuthDeg }) {
+  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'inca' });
+  const palette = usePalette(COLORS);
+  const { x, y } = projectRidgePoint(azimuthDeg);
+  return (
+    <WidgetCanvas height={HEIGHT} label={t('picture')} background={<DuskSky />}>
+      <Glow x={x} y={y} radius={95} fill={palette.sunlight} opacity={0.8} />
+      <SunFigure x={x} y={y - 3} radius={6} />
+      <Mountainside />
+    </WidgetCanvas>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { convertToCalendarDate } from '../../astronomy';
+import { Chip } from '../../components/Chip';
+import { formatDegrees } from '../../utils/formatSky';
+import { formatYear } from '../../utils/formatTime';
+import { ChoiceTabs } from '../parts/ChoiceTabs';
+import { GoalList } from '../parts/GoalList';
+import { Headline } from '../parts/Readouts';
+import { Scrubber } from '../parts/Scrubber';
+import { useChangeHaptic } from '../parts/useChangeHaptic';
+import { useGoals } from '../parts/useGoals';
+import { useOpeningJdUt } from '../parts/useOpeningJdUt';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { SIGHTINGS, computeCulmination } from './lostStarsModel';
+import { SouthernHorizon } from './SouthernHorizon';
+
+const SIGHTING_IDS = Object.keys(SIGHTINGS);
+const YEAR_RANGE = { minimum: -12000, maximum: 15000 };
+
+export function LostStarsWidget() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
+  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const time = useWidgetValue({ ...YEAR_RANGE, initialValue: -5999, unitsPerSecond: 1200 });
+  const [sightingId, setSightingId] = useState('cruxBritain');
+  const year = Math.round(time.value);
+  const sighting = SIGHTINGS[sightingId];
+  const culmination = computeCulmination(sighting, year);
+  const isAboveHorizon = culmination.altitudeDeg > 0;
+  const isOnHorizon = Math.abs(culmination.altitudeDeg) < 1.5 && year < currentYear;
+  const status = t(isAboveHorizon ? 'above' : 'below', {
+    angle: formatDegrees(Math.abs(culmination.altitudeDeg)),
+  });
+  const detents = useMemo(() => [{ value: currentYear, label: t('today') }], [currentYear, t]);
+  const goals = useGoals(t, {
+    britain: sightingId === 'cruxBritain' && isOnHorizon,
+    athens: sightingId === 'cruxAthens' && isOnHorizon,
+    orion: sightingId === 'orionBritain' && !isAboveHorizon,
+  });
+  useChangeHaptic(isAboveHorizon);
+
+  return (
+    <WidgetCard>
+      <SouthernHorizon sighting={sighting} culmination={culmination} />
+      <WidgetPanel>
+        <Headline value={formatYear(year)}>
+          <Chip tone={isAboveHorizon ? 'accent' : 'neutral'} label={status} />
+        </Headline>
+        <Scrubber
+          {...YEAR_RANGE}
+          label={t('year')}
+          valueText={`${formatYear(year)}, ${status}`}
+          value={year}
+          step={10}
+          detents={detents}
+          isPlaying={time.isPlaying}
+          onTogglePlayback={time.togglePlayback}
+          onValueChange={time.setValue}
+        />
+        <ChoiceTabs t={t} ids={SIGHTING_IDS} value={sightingId} onValueChange={setSightingId} />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}

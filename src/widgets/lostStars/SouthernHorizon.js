@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { G, Path } from 'react-native-svg';
+
+import { StarChartFigure } from '../../components/StarChart';
+import { createEquatorialProjection } from '../../components/starChart/chartProjection';
+import { getConstellation } from '../../content/constellations';
+import { CANVAS_WIDTH, createLinePath, sampleRange } from '../parts/geometry';
+import { Glow } from '../parts/Glow';
+import { GradientPath } from '../parts/GradientPath';
+import { createRectanglePath } from '../parts/shapes';
+import { GREEK_TEMPLE_PATH, STONEHENGE_PATH } from '../parts/silhouettes';
+import { SvgLabel } from '../parts/SvgLabel';
+import { usePalette } from '../parts/usePalette';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+
+const HEIGHT = 276;
+const HORIZON_Y = 172;
+const MONUMENT_PATHS = { stonehenge: STONEHENGE_PATH, parthenon: GREEK_TEMPLE_PATH };
+const COLORS = {
+  zenith: '#060a1c',
+  midSky: '#111c4a',
+  lowSky: '#33407e',
+  airglow: '#c98d8a',
+  turf: '#0a1712',
+  stone: '#05070b',
+};
+
+/** The southern sky at the moment when the sighting's star culminates, with translucent ground. */
+export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg } }) {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
+  const palette = usePalette(COLORS);
+  const { constellationId, monumentId, latitudeDeg, topAltitudeDeg } = sighting;
+  // The chart is centred on the south point, so the horizon projects to a straight line.
+  const projection = createEquatorialProjection({
+    width: CANVAS_WIDTH,
+    height: 2 * HORIZON_Y,
+    raDeg,
+    decDeg: latitudeDeg - 90,
+    fovDeg: 2 * topAltitudeDeg,
+    jdTt,
+  });
+  const diurnalArc = sampleRange(-90, 90, 36, (hourAngleDeg) =>
+    projection.projectEquatorial(raDeg + hourAngleDeg, decDeg),
+  );
+  const starPoint = projection.projectEquatorial(raDeg, decDeg);
+
+  return (
+    <WidgetCanvas height={HEIGHT} label={t('picture')}>
+      <GradientPath
+        d={createRectanglePath(0, 0, CANVAS_WIDTH, HORIZON_Y)}
+        colors={[palette.zenith, palette.midSky, palette.lowSky]}
+      />
+      <G transform={`translate(60 ${HORIZON_Y}) scale(2.6 1)`}>
+        <Glow x={0} y={0} radius={70} fill={palette.airglow} opacity={0.7} />
+      </G>
+      <Path d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)} fill={palette.stone} />
+      <StarChartFigure
+        projection={projection}
+        magnitudeLimit={5}
+        lines={getConstellation(constellationId).lines}
+        lineColor="amber"
+        hasBackground={false}
+        hasConstellationLines={false}
+      />
+      <Path
+        d={createLinePath(diurnalArc)}
+        fill="none"
+        stroke={palette.amber}
+        strokeOpacity={0.55}
+        strokeDasharray="1 4"
+        strokeLinecap="round"
+      />
+      <Path
+        d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)}
+        fill={palette.turf}
+        fillOpacity={0.6}
+      />
+      <Path d={MONUMENT_PATHS[monumentId]} transform={`translate(10 ${HORIZON_Y + 0.5})`} fill={palette.stone} />
+      <SvgLabel
+        x={starPoint.x + 26}
+        y={Math.min(starPoint.y - 10, HEIGHT - 30)}
+        size={12}
+        anchor="start"
+        color="amber"
+        hasHalo
+      >
+        {t(`figures.${constellationId}`)}
+      </SvgLabel>
+      <SvgLabel x={10} y={HORIZON_Y + 12} size={10} anchor="start">
+        {t(`places.${monumentId}`)}
+      </SvgLabel>
+      <SvgLabel x={10} y={HEIGHT - 12} size={10} anchor="start">
+        {t('hiddenSky')}
+      </SvgLabel>
+    </WidgetCanvas>
+  );
+}

@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, Path } from 'react-native-svg';
+
+import { MoonFigure } from '../../components/MoonDisc';
+import { DragHandle } from '../parts/DragHandle';
+import { DragSurface } from '../parts/DragSurface';
+import { computePolarAngleDeg, computePolarPoint, createLinePath } from '../parts/geometry';
+import { Globe } from '../parts/Globe';
+import { Glow } from '../parts/Glow';
+import { StarBackdrop } from '../parts/StarBackdrop';
+import { SunFigure } from '../parts/SunFigure';
+import { SvgLabel } from '../parts/SvgLabel';
+import { usePalette } from '../parts/usePalette';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { computeIlluminatedFraction, isLitOnRight } from './metonicModel';
+
+const HEIGHT = 184;
+const EARTH = { x: 112, y: 84 };
+const ORBIT_RADIUS = 60;
+const CLOSE_UP = { x: 256, y: 84, radius: 50 };
+const ADJUST_STEP_DEG = 15;
+const COLORS = { moonlight: '#c9d6ff', daySide: '#eceef5', nightSide: '#2a2f45' };
+
+const Backdrop = memo(function Backdrop() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
+  const palette = usePalette(COLORS);
+  return (
+    <>
+      <StarBackdrop height={HEIGHT} />
+      <SunFigure x={-12} y={EARTH.y} radius={30} />
+      <Circle cx={EARTH.x} cy={EARTH.y} r={ORBIT_RADIUS} fill="none" stroke={palette.constellation} strokeOpacity={0.45} />
+      <Globe {...EARTH} radius={19} axis={[0, 0.4, 0.9165]} sunDirection={[-1, 0, 0]} axisRatio={1} />
+      <SvgLabel x={EARTH.x} y={HEIGHT - 12} size={10}>
+        {t('fromSpace')}
+      </SvgLabel>
+      <SvgLabel x={CLOSE_UP.x} y={HEIGHT - 12} size={10}>
+        {t('fromGround')}
+      </SvgLabel>
+    </>
+  );
+});
+
+/** The Moon's orbit from the north with the Sun at the left, beside the phase that it gives. */
+export function PhaseOrbit({ phaseDeg, phaseName, isSouthern, onPhaseChange }) {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
+  const palette = usePalette(COLORS);
+  const illuminatedFraction = computeIlluminatedFraction(phaseDeg);
+  const [sightStart, sightEnd, moon] = [24, ORBIT_RADIUS - 17, ORBIT_RADIUS].map((radius) =>
+    computePolarPoint(EARTH, radius, 180 - phaseDeg),
+  );
+  const moveMoon = (point) => onPhaseChange(180 - computePolarAngleDeg(EARTH, point));
+
+  return (
+    <DragSurface
+      testID="phase-orbit"
+      label={t('orbit')}
+      valueText={phaseName}
+      onDragStart={moveMoon}
+      onDrag={moveMoon}
+      onAdjust={(direction) => onPhaseChange(phaseDeg + direction * ADJUST_STEP_DEG)}
+    >
+      <WidgetCanvas height={HEIGHT} background={<Backdrop />}>
+        <Path d={createLinePath([sightStart, sightEnd])} stroke={palette.accentText} strokeDasharray="2 3" />
+        <DragHandle {...moon} radius={16} />
+        <Circle cx={moon.x} cy={moon.y} r={9} fill={palette.nightSide} />
+        <Path d={`M${moon.x} ${moon.y - 9}a9 9 0 0 0 0 18Z`} fill={palette.daySide} />
+        <Glow {...CLOSE_UP} radius={92} fill={palette.moonlight} opacity={0.2 + 0.8 * illuminatedFraction} />
+        <MoonFigure
+          {...CLOSE_UP}
+          illuminatedFraction={illuminatedFraction}
+          brightLimbAngleDeg={isLitOnRight(phaseDeg, isSouthern) ? 90 : 270}
+          northAngleDeg={isSouthern ? 180 : 0}
+        />
+      </WidgetCanvas>
+    </DragSurface>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { computeOrbitalElements } from '../../astronomy/orbitalCycles';
+import { formatDegrees } from '../../utils/formatSky';
+import { ChoiceTabs } from '../parts/ChoiceTabs';
+import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
+import { sampleRange } from '../parts/geometry';
+import { GoalList } from '../parts/GoalList';
+import { PlayButton } from '../parts/PlayButton';
+import { Headline } from '../parts/Readouts';
+import { useGoals } from '../parts/useGoals';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { TiltAndOrbit } from './TiltAndOrbit';
+
+const TIME_OPTIONS = { initialValue: 0, minimum: -300, maximum: 0, unitsPerSecond: 16 };
+const EXAGGERATIONS = { exaggerated: 8, trueScale: 1 };
+const SCALE_IDS = Object.keys(EXAGGERATIONS);
+
+const computeElements = (timeKyr) => computeOrbitalElements(2000 + 1000 * timeKyr);
+const sampleElement = (name) =>
+  sampleRange(TIME_OPTIONS.minimum, 0, 150, (x) => ({ x, y: computeElements(x)[name] }));
+
+const STRIPS = createTimelineStrips(TIME_OPTIONS.minimum, [
+  { id: 'tilt', color: 'constellation', yDomain: [21.9, 24.6], points: sampleElement('obliquityDeg') },
+  { id: 'stretch', color: 'amber', yDomain: [0, 0.052], points: sampleElement('eccentricity') },
+]);
+
+export function OrbitCyclesWidget() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'orbit' });
+  const time = useWidgetValue(TIME_OPTIONS);
+  const [scaleId, setScaleId] = useState('exaggerated');
+  const { obliquityDeg, eccentricity } = computeElements(time.value);
+  const sunlightGainPercent = 100 * (((1 + eccentricity) / (1 - eccentricity)) ** 2 - 1);
+  const goals = useGoals(t, {
+    upright: obliquityDeg < 22.35,
+    stretched: eccentricity > 0.049,
+    trueScale: eccentricity > 0.04 && scaleId === 'trueScale',
+  });
+
+  return (
+    <WidgetCard>
+      <TiltAndOrbit {...{ obliquityDeg, eccentricity }} exaggeration={EXAGGERATIONS[scaleId]} />
+      <ClimateTimeline
+        strips={STRIPS}
+        timeKyr={time.value}
+        values={[obliquityDeg, eccentricity]}
+        onTimeChange={time.setValue}
+      />
+      <WidgetPanel>
+        <Headline
+          value={formatAge(time.value)}
+          caption={t('caption', {
+            tilt: formatDegrees(obliquityDeg, 1),
+            percent: Math.round(sunlightGainPercent),
+          })}
+        >
+          <PlayButton isPlaying={time.isPlaying} onPress={time.togglePlayback} />
+        </Headline>
+        <ChoiceTabs t={t} ids={SCALE_IDS} value={scaleId} onValueChange={setScaleId} />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}

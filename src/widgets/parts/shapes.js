@@ -1,0 +1,36 @@
+import { computePolarPoint, formatPoint } from './geometry';
+
+/** Returns an annular sector that runs clockwise from `startDeg` through `spanDeg`, under 180°. */
+export function createSectorPath(center, { innerRadius, outerRadius, startDeg, spanDeg }) {
+  const formatCorner = (radius, angleDeg) => formatPoint(computePolarPoint(center, radius, angleDeg));
+  const endDeg = startDeg + spanDeg;
+  return (
+    `M${formatCorner(outerRadius, startDeg)}` +
+    `A${outerRadius} ${outerRadius} 0 0 1 ${formatCorner(outerRadius, endDeg)}` +
+    `L${formatCorner(innerRadius, endDeg)}` +
+    `A${innerRadius} ${innerRadius} 0 0 0 ${formatCorner(innerRadius, startDeg)}Z`
+  );
+}
+
+export function createRectanglePath(x, y, width, height) {
+  return `M${formatPoint({ x, y })}h${width}v${height}h${-width}Z`;
+}
+
+/** Rounds the corners of a polygon that is given in the syntax of SVG `points`: 'x,y x,y …'. */
+export function createRoundedPath(pointList) {
+  const points = pointList
+    .trim()
+    .split(/\s+/)
+    .map((pair) => pair.split(',').map(Number));
+  const midpoints = points.map(([x, y], index) => {
+    const [nextX, nextY] = points[(index + 1) % points.length];
+    return formatPoint({ x: (x + nextX) / 2, y: (y + nextY) / 2 });
+  });
+  const curves = points.map(([x, y], index) => `Q${x} ${y} ${midpoints[index]}`);
+  return `M${midpoints.at(-1)}${curves.join('')}Z`;
+}
+
+/** Returns a repeatable pseudo-random fraction in [0, 1) for scattering details of a drawing. */
+export function computeJitter(seed) {
+  return Math.abs(Math.sin(seed * 12.9898 + 1) * 43758.5453) % 1;
+}

@@ -1,0 +1,130 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, G, Path } from 'react-native-svg';
+
+import { clampValue } from '../../astronomy';
+import { createEquatorialProjection } from '../../components/starChart/chartProjection';
+import { DragHandle } from '../parts/DragHandle';
+import { CANVAS_WIDTH, computeDistance } from '../parts/geometry';
+import { Glow } from '../parts/Glow';
+import { GradientPath } from '../parts/GradientPath';
+import { computeJitter, createRectanglePath } from '../parts/shapes';
+import { GREEK_TEMPLE_PATH } from '../parts/silhouettes';
+import { SvgLabel } from '../parts/SvgLabel';
+import { usePalette } from '../parts/usePalette';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { CLUSTER_STARS, NAMED_STARS, computeHazeLimit } from './pleiadesModel';
+
+const HEIGHT = 280;
+const COLORS = { zenith: '#050819', midSky: '#0c1642', lowSky: '#27306b', dawn: '#f09a6a', nebula: '#4f86ff', starlight: '#cfe0ff', cloud: '#aab4d6', land: '#05060c' };
+const { projectStar } = createEquatorialProjection({ width: CANVAS_WIDTH, height: 240, raDeg: 56.7, decDeg: 24.13, fovDeg: 1.62 });
+
+const LEFT_LABEL = { offsetX: -13, offsetY: 0, anchor: 'end' };
+const RIGHT_LABEL = { offsetX: 13, offsetY: 0, anchor: 'start' };
+const LOWER_LABEL = { offsetX: 0, offsetY: 21, anchor: 'middle' };
+const LABEL_PLACEMENTS = {
+  alcyone: { offsetX: 0, offsetY: -22, anchor: 'middle' },
+  atlas: LOWER_LABEL,
+  electra: { ...LOWER_LABEL, offsetX: 14 },
+  maia: LEFT_LABEL,
+  merope: LOWER_LABEL,
+  taygeta: RIGHT_LABEL,
+  pleione: { offsetX: -6, offsetY: -17, anchor: 'middle' },
+  celaeno: RIGHT_LABEL,
+  asterope: LEFT_LABEL,
+};
+
+const LAND_PATHS = {
+  greek: 'M0 280V268Q60 258 120 268T200 264L214 254H296L320 264V280Z',
+  maori:
+    'M0 280V256L22 248L44 228h7L76 252L120 269H320V280Z' +
+    'M196 258q8 7 22 7h54q14-2 20-26q2 24-12 31H210q-10-2-14-12Z' +
+    'M222 265v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6',
+  andean: 'M0 280V236l18-14l16 18l14-8l30 28l28-8l30 14l34-20l16 8l30-34l14 14l10-6l22 24l24-30l34 30V280Z',
+};
+
+export function findNearestStarIndex(point) {
+  const distances = NAMED_STARS.map((star) => computeDistance(point, projectStar(star)));
+  return distances.indexOf(Math.min(...distances));
+}
+
+const ClusterStar = memo(function ClusterStar({ star }) {
+  const palette = usePalette(COLORS);
+  const { x, y } = projectStar(star);
+  const radius = 0.9 * (7.2 - star.mag);
+  const spike = radius * radius * 1.3;
+  return (
+    <>
+      <Glow x={x} y={y} radius={radius * 15} fill={palette.nebula} opacity={0.5} />
+      <Glow x={x} y={y} radius={radius * 4.2} fill={palette.starlight} />
+      <Path
+        d={`M${x - spike} ${y}L${x} ${y - 0.7}L${x + spike} ${y}L${x} ${y + 0.7}ZM${x} ${y - spike}L${x + 0.7} ${y}L${x} ${y + spike}L${x - 0.7} ${y}Z`}
+        fill={palette.starlight}
+      />
+      <Circle cx={x} cy={y} r={radius} fill={palette.text} />
+    </>
+  );
+});
+
+const Cirrus = memo(function Cirrus() {
+  const { cloud } = usePalette(COLORS);
+  return Array.from({ length: 12 }, (_, index) => (
+    <G key={index} transform={`translate(${320 * computeJitter(index)} ${14 + 19 * index}) rotate(-12) scale(9 1)`}>
+      <Glow x={0} y={0} radius={12 + 14 * computeJitter(index + 20)} fill={cloud} opacity={0.45} />
+    </G>
+  ));
+});
+
+const DawnSky = memo(function DawnSky() {
+  const { zenith, midSky, lowSky, dawn } = usePalette(COLORS);
+  return (
+    <>
+      <GradientPath d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)} colors={[zenith, midSky, lowSky]} />
+      <G transform={`translate(220 ${HEIGHT}) scale(4 1)`}>
+        <Glow x={0} y={0} radius={76} fill={dawn} />
+      </G>
+    </>
+  );
+});
+
+/** The cluster, greatly magnified, over a landscape. A null `selectedId` hides the names. */
+export function ClusterView({ cultureId, hazeFraction, selectedId }) {
+  const { t } = useTranslation('loreWidgets', { keyPrefix: 'pleiades' });
+  const palette = usePalette(COLORS);
+  const limitingMagnitude = computeHazeLimit(hazeFraction);
+  const computeOpacity = ({ mag }) =>
+    mag < limitingMagnitude ? clampValue(0.45 + 0.3 * (limitingMagnitude - mag), 0, 1) : 0;
+
+  function renderName(star) {
+    const { x, y } = projectStar(star);
+    const { offsetX, offsetY, anchor } = LABEL_PLACEMENTS[star.id];
+    const isSelected = star.id === selectedId;
+    return (
+      <G key={star.id}>
+        {isSelected && <DragHandle x={x} y={y} radius={10} />}
+        <SvgLabel x={x + offsetX} y={y + offsetY} anchor={anchor} size={10} color={isSelected ? 'accentText' : 'text'} opacity={isSelected || computeOpacity(star) > 0 ? 1 : 0.35}>
+          {t(`${cultureId}.${star.id}.0`)}
+        </SvgLabel>
+      </G>
+    );
+  }
+
+  return (
+    <WidgetCanvas height={HEIGHT} label={selectedId ? undefined : t('picture')} background={<DawnSky />}>
+      {CLUSTER_STARS.map((star) => (
+        <G key={star.hip} opacity={computeOpacity(star)}>
+          <ClusterStar star={star} />
+        </G>
+      ))}
+      <G opacity={hazeFraction}>
+        <Cirrus />
+      </G>
+      <Path d={LAND_PATHS[cultureId]} fill={palette.land} />
+      {cultureId === 'greek' && <Path d={GREEK_TEMPLE_PATH} transform="translate(224 255) scale(0.72)" fill={palette.land} />}
+      {selectedId && NAMED_STARS.map(renderName)}
+      <SvgLabel x={14} y={22} size={17} font="display" anchor="start" color="text">
+        {t(`clusterNames.${cultureId}`)}
+      </SvgLabel>
+    </WidgetCanvas>
+  );
+}

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { convertToCalendarDate } from '../../astronomy';
+import { Chip } from '../../components/Chip';
+import { getConstellation } from '../../content/constellations';
+import { formatYear } from '../../utils/formatTime';
+import { DragSurface } from '../parts/DragSurface';
+import { computeRotationDeg } from '../parts/geometry';
+import { GoalList } from '../parts/GoalList';
+import { Headline } from '../parts/Readouts';
+import { Scrubber } from '../parts/Scrubber';
+import { useChangeHaptic } from '../parts/useChangeHaptic';
+import { useGoals } from '../parts/useGoals';
+import { useOpeningJdUt } from '../parts/useOpeningJdUt';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { DIAL_CENTER, ZodiacDial } from './ZodiacDial';
+import { computeEquinoxPosition } from './zodiacModel';
+
+const PYRAMID_YEAR = -2559;
+const YEARS_PER_DEGREE = 71.6;
+const ADJUST_STEP_YEARS = 500;
+const YEAR_RANGE = { minimum: -13000, maximum: 13000 };
+
+export function ZodiacAgesWidget() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
+  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const time = useWidgetValue({ ...YEAR_RANGE, initialValue: PYRAMID_YEAR, unitsPerSecond: 1200 });
+  const year = Math.round(time.value);
+  const { longitudeDeg, sector } = computeEquinoxPosition(year);
+  const { constellationId } = sector;
+  const ageName = t('age', { name: getConstellation(constellationId).name });
+  const valueText = `${formatYear(year)}, ${ageName}`;
+  const detents = useMemo(
+    () => [
+      { value: PYRAMID_YEAR, label: t('pyramids') },
+      { value: currentYear, label: t('today') },
+    ],
+    [currentYear, t],
+  );
+  const goals = useGoals(t, {
+    aquarius: constellationId === 'Aqr',
+    leo: constellationId === 'Leo',
+    ophiuchus: constellationId === 'Oph',
+  });
+  useChangeHaptic(constellationId);
+
+  function rotateDial(point, previousPoint) {
+    const rotationDeg = computeRotationDeg(DIAL_CENTER, previousPoint, point);
+    time.setValue((value) => value + rotationDeg * YEARS_PER_DEGREE);
+  }
+
+  return (
+    <WidgetCard>
+      <DragSurface
+        testID="zodiac-dial"
+        label={t('dial')}
+        valueText={valueText}
+        onDrag={rotateDial}
+        onAdjust={(direction) => time.setValue(year + direction * ADJUST_STEP_YEARS)}
+      >
+        <ZodiacDial equinoxLongitudeDeg={longitudeDeg} constellationId={constellationId} />
+      </DragSurface>
+      <WidgetPanel>
+        <Headline value={formatYear(year)}>
+          <Chip tone="accent" label={ageName} />
+        </Headline>
+        <Scrubber
+          {...YEAR_RANGE}
+          label={t('year')}
+          valueText={valueText}
+          value={year}
+          step={10}
+          detents={detents}
+          isPlaying={time.isPlaying}
+          onTogglePlayback={time.togglePlayback}
+          onValueChange={time.setValue}
+        />
+      </WidgetPanel>
+      <GoalList goals={goals} />
+    </WidgetCard>
+  );
+}

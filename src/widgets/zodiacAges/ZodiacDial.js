@@ -1,0 +1,153 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle, G, Path } from 'react-native-svg';
+
+import { convertEquatorialToVector, normalizeDegrees } from '../../astronomy';
+import { listLineStars } from '../../components/starChart/chartStars';
+import { StarField } from '../../components/starChart/StarField';
+import { getConstellation } from '../../content/constellations';
+import { getStar } from '../../content/stars';
+import { DragHandle } from '../parts/DragHandle';
+import { computePolarPoint, createLinePath } from '../parts/geometry';
+import { Globe } from '../parts/Globe';
+import { createSectorPath } from '../parts/shapes';
+import { SunFigure } from '../parts/SunFigure';
+import { SvgLabel } from '../parts/SvgLabel';
+import { usePalette } from '../parts/usePalette';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { ECLIPTIC_SECTORS, convertToEcliptic } from './zodiacModel';
+
+const HEIGHT = 316;
+export const DIAL_CENTER = { x: 160, y: HEIGHT / 2 };
+
+const SKY_BAND = { innerRadius: 76, outerRadius: 139 };
+const SIGN_BAND = { innerRadius: 53, outerRadius: 73 };
+const ECLIPTIC_RADIUS = 109;
+const NAME_RADIUS = 147;
+const UNITS_PER_LATITUDE_DEGREE = 1.5;
+const MAX_LATITUDE_DEG = 20;
+const TOP_LONGITUDE_DEG = 40;
+const MIN_FULL_NAME_SPAN_DEG = 10;
+const EARTH_AXIS = [0, 0.92, 0.39];
+const COLORS = { evenSky: '#121c45', oddSky: '#0d1535', gold: '#d9a93f', darkGold: '#b9882a' };
+
+// North is outward and longitude runs anticlockwise, so the figures are not mirrored.
+const convertToDialAngle = (longitudeDeg) => TOP_LONGITUDE_DEG - 90 - longitudeDeg;
+const formatRotation = (angleDeg) => `rotate(${angleDeg} ${DIAL_CENTER.x} ${DIAL_CENTER.y})`;
+
+function projectStar(star) {
+  const { longitudeDeg, latitudeDeg } = convertToEcliptic(
+    convertEquatorialToVector(star.raJ2000, star.decJ2000),
+  );
+  const radius = ECLIPTIC_RADIUS + latitudeDeg * UNITS_PER_LATITUDE_DEGREE;
+  const point = computePolarPoint(DIAL_CENTER, radius, convertToDialAngle(longitudeDeg));
+  return { star, ...point, isInBand: Math.abs(latitudeDeg) < MAX_LATITUDE_DEG };
+}
+
+const SECTORS = ECLIPTIC_SECTORS.map(({ constellationId, startDeg, spanDeg }) => {
+  const { name, lines } = getConstellation(constellationId);
+  const dialStartDeg = convertToDialAngle(startDeg + spanDeg);
+  return {
+    constellationId,
+    name: spanDeg < MIN_FULL_NAME_SPAN_DEG ? constellationId : name,
+    middleDeg: dialStartDeg + spanDeg / 2,
+    outlinePath: createSectorPath(DIAL_CENTER, { ...SKY_BAND, startDeg: dialStartDeg, spanDeg }),
+    stars: listLineStars(lines).map(projectStar),
+    figurePath: lines
+      .map(({ hipA, hipB }) => [hipA, hipB].map(getStar).map(projectStar))
+      .filter((ends) => ends.every(({ isInBand }) => isInBand))
+      .map(createLinePath)
+      .join(''),
+  };
+});
+
+const DIAL_STARS = SECTORS.flatMap(({ stars }) => stars)
+  .filter(({ isInBand }) => isInBand)
+  .sort((first, second) => first.star.mag - second.star.mag);
+
+function SectorName({ sector: { name, middleDeg }, color }) {
+  const side = normalizeDegrees(middleDeg) < 180 ? 1 : -1;
+  return (
+    <G transform={formatRotation(middleDeg - side * 90)}>
+      <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={9} color={color}>
+        {name}
+      </SvgLabel>
+    </G>
+  );
+}
+
+const ConstellationBand = memo(function ConstellationBand({ constellationId }) {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
+  const palette = usePalette(COLORS);
+  return (
+    <>
+      {SECTORS.map(({ outlinePath }, index) => (
+        <Path
+          key={index}
+          d={outlinePath}
+          fill={index % 2 ? palette.oddSky : palette.evenSky}
+          stroke={palette.hairline}
+        />
+      ))}
+      {SECTORS.map((sector) => {
+        const isActive = sector.constellationId === constellationId;
+        const color = isActive ? 'accentText' : 'constellation';
+        return (
+          <G key={sector.constellationId}>
+            {isActive && (
+              <Path d={sector.outlinePath} fill={palette.accentTint} stroke={palette.accentBorder} />
+            )}
+            <Path d={sector.figurePath} stroke={palette[color]} strokeOpacity={0.7} strokeWidth={0.7} />
+            <SectorName sector={sector} color={color} />
+          </G>
+        );
+      })}
+      <StarField chartStars={DIAL_STARS} scaleMagnitude={4.9} />
+      <SvgLabel x={10} y={HEIGHT - 26} size={10} anchor="start" color="constellation">
+        {t('stars')}
+      </SvgLabel>
+      <SvgLabel x={10} y={HEIGHT - 12} size={10} anchor="start" color="amber">
+        {t('signs')}
+      </SvgLabel>
+    </>
+  );
+});
+
+/** Drawn with the equinox on the +x axis. */
+const SignRing = memo(function SignRing() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
+  const palette = usePalette(COLORS);
+  const { x, y } = DIAL_CENTER;
+  const labelRadius = (SIGN_BAND.innerRadius + SIGN_BAND.outerRadius) / 2;
+  return (
+    <>
+      <Circle cx={x} cy={y} r={SIGN_BAND.innerRadius - 4} fill="none" stroke={palette.amberBorder} />
+      {t('signNames', { returnObjects: true }).map((name, index) => (
+        <G key={name} transform={formatRotation(75 - 30 * index)}>
+          <Path
+            d={createSectorPath(DIAL_CENTER, { ...SIGN_BAND, startDeg: -105, spanDeg: 30 })}
+            fill={index % 2 ? palette.darkGold : palette.gold}
+          />
+          <SvgLabel x={x} y={y - labelRadius} size={9} font="semibold" color="onAccent">
+            {name}
+          </SvgLabel>
+        </G>
+      ))}
+      <Path d={`M${x} ${y - 2.5}l${ECLIPTIC_RADIUS} 2.5L${x} ${y + 2.5}Z`} fill={palette.text} />
+      <DragHandle x={x + ECLIPTIC_RADIUS} y={y} radius={14} />
+      <SunFigure x={x + ECLIPTIC_RADIUS} y={y} radius={7} />
+    </>
+  );
+});
+
+export function ZodiacDial({ equinoxLongitudeDeg, constellationId }) {
+  const angleDeg = convertToDialAngle(equinoxLongitudeDeg);
+  return (
+    <WidgetCanvas height={HEIGHT} background={<ConstellationBand constellationId={constellationId} />}>
+      <G transform={formatRotation(angleDeg)}>
+        <SignRing />
+        <Globe {...DIAL_CENTER} radius={27} axis={EARTH_AXIS} sunDirection={[1, 0, 0]} />
+      </G>
+    </WidgetCanvas>
+  );
+}
