@@ -1,6 +1,7 @@
 // The trigonometric series of Berger (1978). Over the last 400,000 years it is within 0.006 in
 // eccentricity and 0.16° in obliquity of Laskar (2004): enough for a lesson, not for the sky.
-import { DEG_TO_RAD, RAD_TO_DEG, clampValue, normalizeDegrees } from './angles';
+import { DEG_TO_RAD, RAD_TO_DEG, normalizeDegrees } from './angles';
+import { computeSettingHourAngle } from './diurnalCircle';
 
 const SERIES_EPOCH_YEAR = 1950;
 const SOLAR_CONSTANT_W_M2 = 1361;
@@ -97,7 +98,7 @@ export function computeSolsticeInsolation(elements, latitudeDeg) {
   const distanceAu = (1 - eccentricity ** 2) / (1 + eccentricity * Math.cos(trueAnomalyRad));
   const sineProduct = Math.sin(latitudeDeg * DEG_TO_RAD) * Math.sin(obliquityDeg * DEG_TO_RAD);
   const cosineProduct = Math.cos(latitudeDeg * DEG_TO_RAD) * Math.cos(obliquityDeg * DEG_TO_RAD);
-  const sunsetHourAngleRad = Math.acos(clampValue(-sineProduct / cosineProduct, -1, 1));
+  const sunsetHourAngleRad = computeSettingHourAngle(obliquityDeg, latitudeDeg, 0) * DEG_TO_RAD;
   const dailyIntegral =
     sunsetHourAngleRad * sineProduct + cosineProduct * Math.sin(sunsetHourAngleRad);
   return (SOLAR_CONSTANT_W_M2 * dailyIntegral) / (Math.PI * distanceAu ** 2);

@@ -1,11 +1,23 @@
 import topics from './lessonTopics.json';
 
-// prettier-ignore
 const LESSON_RECORDS = [
   require('./lessons/seasons.json'),
+  require('./lessons/orbit-cycles.json'),
+  require('./lessons/ice-ages.json'),
   require('./lessons/pole-drift.json'),
+  require('./lessons/zodiac-ages.json'),
+  require('./lessons/lost-stars.json'),
   require('./lessons/maya-calendar.json'),
+  require('./lessons/egyptian-calendar.json'),
+  require('./lessons/chinese-calendar.json'),
+  require('./lessons/inca-calendar.json'),
+  require('./lessons/celtic-calendar.json'),
   require('./lessons/lunar-standstill.json'),
+  require('./lessons/metonic-cycle.json'),
+  require('./lessons/saros.json'),
+  require('./lessons/pleiades.json'),
+  require('./lessons/orion.json'),
+  require('./lessons/milky-way.json'),
 ];
 
 // A record lists one Markdown block per string, because JSON has no multi-line strings.

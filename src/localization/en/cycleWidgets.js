@@ -76,7 +76,7 @@ export const cycleWidgets = {
     sameDate: 'The Moon on the same date, year after year',
     comparison_one: 'After 1 year: {{days}} days out of step',
     comparison_other: 'After {{count}} years: {{days}} days out of step',
-    phases: ['New Moon', 'Waxing crescent', 'First quarter', 'Waxing gibbous', 'Full Moon', 'Waning gibbous', 'Last quarter', 'Waning crescent'],
+    
     goals: {
       full: 'Drag the Moon until it is full',
       waningCrescent: 'Make a crescent that is shrinking',

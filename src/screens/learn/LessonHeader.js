@@ -9,7 +9,7 @@ import { useAppStore } from '../../store/StoreContext';
 import { countAnswers } from './courseProgress';
 import { ProgressSegments } from './ProgressSegments';
 
-const SEGMENT_PITCH = 36;
+
 
 export function LessonHeader({ lesson }) {
   const { t } = useTranslation('learn');
@@ -24,10 +24,10 @@ export function LessonHeader({ lesson }) {
           {getTopic(lesson.topicId).name}
         </AppText>
         <ProgressSegments
-          label={t('lesson.progress', { answeredCount, predictionCount })}
+          label={t('status.started', { answeredCount, predictionCount })}
           filledCount={answeredCount}
           segmentCount={predictionCount}
-          style={{ width: predictionCount * SEGMENT_PITCH }}
+          
         />
       </View>
     </View>

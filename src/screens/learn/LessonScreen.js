@@ -1,26 +1,38 @@
 import { createElement, Fragment } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { getLesson, listLessonSections } from '../../content/lessons';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { isItemLocked } from '../../store/accessPolicy';
+import { useAppStore } from '../../store/StoreContext';
 import { getWidget } from '../../widgets';
+import { LessonCompletion } from './LessonCompletion';
 import { LessonHeader } from './LessonHeader';
 import { LessonMarkdown } from './LessonMarkdown';
 import { PredictionCard } from './PredictionCard';
+import { SkyLinkButton } from './SkyLinkButton';
+import { SourceList } from './SourceList';
 
-/** Subscribes to no state: a widget drag or an answer renders only the part that it changes. */
-export function LessonScreen({ route }) {
+// On a shorter screen a fixed button would cover the widget's controls, so it scrolls instead.
+const MIN_FIXED_BUTTON_WINDOW_HEIGHT = 800;
+
+/** Subscribes to no store state: a widget drag or an answer renders only the part that it changes. */
+function LessonContent({ lesson }) {
+  const { t } = useTranslation('learn');
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
-  const lesson = getLesson(route.params.lessonId);
+  const isButtonFixed = useWindowDimensions().height >= MIN_FIXED_BUTTON_WINDOW_HEIGHT;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <LessonHeader lesson={lesson} />
+    <>
       <ScrollView
         testID="lesson-scroll"
         keyboardShouldPersistTaps="handled"
@@ -39,7 +51,42 @@ export function LessonScreen({ route }) {
             <LessonMarkdown markdown={markdown} />
           </Fragment>
         ))}
+        <Card style={styles.skyCard}>
+          <AppText role="heading" variant="overline" color="amber">
+            {t('lesson.skyHeading')}
+          </AppText>
+          <AppText>{lesson.skyLink.caption}</AppText>
+          {!isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} style={styles.inlineButton} />}
+        </Card>
+        <LessonCompletion lesson={lesson} />
+        <SourceList sources={lesson.sources} />
       </ScrollView>
+      {isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} style={styles.fixedButton} />}
+    </>
+  );
+}
+
+/** Covers a lesson whose entitlement ended while it was open. */
+function LockedLesson({ lesson }) {
+  const { t } = useTranslation('learn');
+  const { navigateToPro } = useAppNavigation();
+  return (
+    <EmptyState icon="lock-closed" title={lesson.title} message={t('lesson.lockedMessage')}>
+      <Button label={t('lesson.unlock')} onPress={() => navigateToPro()} />
+    </EmptyState>
+  );
+}
+
+export function LessonScreen({ route }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const lesson = getLesson(route.params.lessonId);
+  const isLocked = useAppStore((state) => isItemLocked(lesson, state.entitlement));
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <LessonHeader lesson={lesson} />
+      {isLocked ? <LockedLesson lesson={lesson} /> : <LessonContent lesson={lesson} />}
     </View>
   );
 }
@@ -47,5 +94,8 @@ export function LessonScreen({ route }) {
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: 16, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
-  title: { fontSize: 28, lineHeight: 34, marginBottom: -4 },
+  title: { fontSize: 28, lineHeight: 34, marginBottom: -6 },
+  skyCard: { gap: 6, padding: 14, backgroundColor: colors.nightSky },
+  inlineButton: { marginTop: 6 },
+  fixedButton: { marginHorizontal: SCREEN_PADDING, marginVertical: 8 },
 });

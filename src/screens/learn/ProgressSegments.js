@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../components/ThemeContext';
 
-export function ProgressSegments({ label, filledCount, segmentCount, style }) {
+export function ProgressSegments({ label, filledCount, segmentCount }) {
   const styles = useStyles(createStyles);
   return (
     <View
@@ -12,7 +12,7 @@ export function ProgressSegments({ label, filledCount, segmentCount, style }) {
       aria-valuemin={0}
       aria-valuemax={segmentCount}
       aria-valuenow={filledCount}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       {Array.from({ length: segmentCount }, (_, index) => (
         <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
@@ -23,6 +23,6 @@ export function ProgressSegments({ label, filledCount, segmentCount, style }) {
 
 const createStyles = ({ colors }) => ({
   row: { flexDirection: 'row', gap: 4 },
-  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.selected },
+  segment: { width: 30, height: 4, borderRadius: 2, backgroundColor: colors.selected },
   filled: { backgroundColor: colors.accentText },
 });

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SYNODIC_MONTH_DAYS, findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
+import {  findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
 import { useAppStore } from '../../store/StoreContext';
+import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
@@ -17,15 +18,7 @@ import { PhaseOrbit } from './PhaseOrbit';
 
 const PHASE_OPTIONS = { initialValue: 62, minimum: 0, maximum: 360, unitsPerSecond: 30, isCyclic: true };
 const YEAR_OPTIONS = { initialValue: 1, minimum: 1, maximum: METONIC_YEAR_COUNT };
-// A principal phase keeps its name for about a day on each side.
-const PRINCIPAL_PHASE_RADIUS_DEG = 360 / SYNODIC_MONTH_DAYS;
 
-/** 0 is new Moon, 2 first quarter, 4 full Moon and 6 last quarter. */
-function getPhaseIndex(phaseDeg) {
-  const quarterIndex = Math.round(phaseDeg / 90);
-  const isPrincipal = Math.abs(phaseDeg - 90 * quarterIndex) < PRINCIPAL_PHASE_RADIUS_DEG;
-  return isPrincipal ? (2 * quarterIndex) % 8 : 2 * Math.floor(phaseDeg / 90) + 1;
-}
 
 export function MetonicCycleWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
@@ -38,18 +31,17 @@ export function MetonicCycleWidget() {
     () => listAnniversaryPhases(findMoonPhase(phase.value, newMoonJdUt)),
     [phase.value, newMoonJdUt],
   );
-  const phaseIndex = getPhaseIndex(phase.value);
-  const phaseName = t(`phases.${phaseIndex}`);
+  const phaseName = formatMoonPhase(phase.value);
   const comparison = t('comparison', {
     count: yearIndex.value,
     days: Math.abs(anniversaries[yearIndex.value].offsetDays).toFixed(1),
   });
   const goals = useGoals(t, {
-    full: phaseIndex === 4,
-    waningCrescent: phaseIndex === 7,
+    full: phaseName === formatMoonPhase(180),
+    waningCrescent: phaseName === formatMoonPhase(315),
     match: yearIndex.value === METONIC_YEAR_COUNT,
   });
-  useChangeHaptic(`${phaseIndex} ${yearIndex.value}`);
+  useChangeHaptic(`${phaseName} ${yearIndex.value}`);
 
   return (
     <WidgetCard>

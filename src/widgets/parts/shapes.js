@@ -1,3 +1,4 @@
+import { computeHash } from '../../content/monuments/hash';
 import { computePolarPoint, formatPoint } from './geometry';
 
 /** Returns an annular sector that runs clockwise from `startDeg` through `spanDeg`, under 180°. */
@@ -31,6 +32,4 @@ export function createRoundedPath(pointList) {
 }
 
 /** Returns a repeatable pseudo-random fraction in [0, 1) for scattering details of a drawing. */
-export function computeJitter(seed) {
-  return Math.abs(Math.sin(seed * 12.9898 + 1) * 43758.5453) % 1;
-}
+export const computeJitter = (index) => computeHash(0, index);
