@@ -25,7 +25,9 @@ function createTransform({ position = [0, 0], scale = [100, 100], rotation = 0, 
 }
 
 function createPaint(hexColor, strokeWidth) {
-  const channels = hexColor.match(/\w\w/g).map((digits) => +(parseInt(digits, 16) / 255).toFixed(3));
+  const channels = hexColor
+    .match(/\w\w/g)
+    .map((digits) => +(parseInt(digits, 16) / 255).toFixed(3));
   const paint = { c: createConstant([...channels, 1]), o: createConstant(100) };
   return strokeWidth
     ? { ty: 'st', ...paint, w: createConstant(strokeWidth), lc: 2, lj: 2 }
@@ -39,14 +41,21 @@ function createGroup(items, transform = {}) {
 
 /** Filled, or outlined if `strokeWidth` is given. */
 function createCircle({ radius, color, strokeWidth, ...transform }) {
-  const shape = { ty: 'el', p: createConstant([0, 0]), s: createConstant([2 * radius, 2 * radius]) };
+  const shape = {
+    ty: 'el',
+    p: createConstant([0, 0]),
+    s: createConstant([2 * radius, 2 * radius]),
+  };
   return createGroup([createPaint(color, strokeWidth), shape], transform);
 }
 
 /** A filled polygon, or an open line if `strokeWidth` is given. */
 function createPath({ points, color, strokeWidth, ...transform }) {
   const tangents = points.map(() => [0, 0]);
-  const shape = { ty: 'sh', ks: createConstant({ c: !strokeWidth, v: points, i: tangents, o: tangents }) };
+  const shape = {
+    ty: 'sh',
+    ks: createConstant({ c: !strokeWidth, v: points, i: tangents, o: tangents }),
+  };
   return createGroup([createPaint(color, strokeWidth), shape], transform);
 }
 
@@ -55,7 +64,8 @@ function listRadialPoints(radii, repeatCount) {
   const pointCount = radii.length * repeatCount;
   return Array.from({ length: pointCount }, (_, index) =>
     [Math.cos, Math.sin].map(
-      (component) => +(radii[index % radii.length] * component((2 * Math.PI * index) / pointCount)).toFixed(1),
+      (component) =>
+        +(radii[index % radii.length] * component((2 * Math.PI * index) / pointCount)).toFixed(1),
     ),
   );
 }
@@ -70,7 +80,23 @@ function createAnimation(frameCount, items) {
     ks: createTransform({ position: [SIZE / 2, SIZE / 2] }),
     shapes: [createGroup(items)],
   };
-  return { v: '5.7.0', fr: FRAME_RATE, w: SIZE, h: SIZE, ...frameRange, assets: [], layers: [layer] };
+  return {
+    v: '5.7.0',
+    fr: FRAME_RATE,
+    w: SIZE,
+    h: SIZE,
+    ...frameRange,
+    assets: [],
+    layers: [layer],
+  };
 }
 
-module.exports = { LINEAR, createAnimation, createCircle, createGroup, createKeyframes, createPath, listRadialPoints };
+module.exports = {
+  LINEAR,
+  createAnimation,
+  createCircle,
+  createGroup,
+  createKeyframes,
+  createPath,
+  listRadialPoints,
+};

@@ -91,6 +91,9 @@ export function computeLunarShadow(newMoonJdUt) {
     ...cone,
     kind: classifyEclipse(cone, missDistance),
     gamma: Math.sign(closestOffset[2]) * missDistance,
-    track: Array.from({ length: missDistance < 1 ? TRACK_SEGMENT_COUNT + 1 : 0 }, computeTrackPoint),
+    track: Array.from(
+      { length: missDistance < 1 ? TRACK_SEGMENT_COUNT + 1 : 0 },
+      computeTrackPoint,
+    ),
   };
 }

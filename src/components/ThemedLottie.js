@@ -10,7 +10,11 @@ const PAINT_TYPES = ['fl', 'st'];
 
 /** `channels` is a Lottie colour: red, green, blue and alpha from 0 to 1. */
 function convertChannels(channels, convertColor) {
-  const digits = channels.map((value) => Math.round(255 * value).toString(16).padStart(2, '0'));
+  const digits = channels.map((value) =>
+    Math.round(255 * value)
+      .toString(16)
+      .padStart(2, '0'),
+  );
   return convertColor(`#${digits.join('')}`)
     .match(/\w\w/g)
     .map((pair) => parseInt(pair, 16) / 255);
@@ -37,7 +41,14 @@ export function ThemedLottie({ animation, size, isLooping = true }) {
 
   return (
     <View aria-hidden style={style}>
-      <LottieView key={String(isPlaying)} source={source} autoPlay={isPlaying} loop={isLooping} style={style} webStyle={style} />
+      <LottieView
+        key={String(isPlaying)}
+        source={source}
+        autoPlay={isPlaying}
+        loop={isLooping}
+        style={style}
+        webStyle={style}
+      />
     </View>
   );
 }

@@ -17,6 +17,11 @@ export const TAB_ROUTES = [
     icon: 'compass',
     getComponent: () => require('../screens/explore/ExploreScreen').ExploreScreen,
   },
+  {
+    name: 'Learn',
+    icon: 'school',
+    getComponent: () => require('../screens/learn/LearnScreen').LearnScreen,
+  },
 ];
 
 export const WELCOME_ROUTE = {

@@ -44,7 +44,7 @@ export const calendarWidgets = {
     },
   },
   inca: {
-    picture: 'The Sun setting among stone towers on a ridge west of Cusco',
+    ridge: 'The Sun setting among stone towers on a ridge west of Cusco',
     day: 'Day of the year',
     sunsetTitle: 'Sunset from Cusco',
     weeklyDots: 'One dot for each week',
@@ -60,7 +60,7 @@ export const calendarWidgets = {
       southbound: 'The sunset is moving south',
     },
     goals: {
-      juneSolstice: 'Slide the sunset as far right as it goes',
+      juneSolstice: 'Drag the Sun as far right as it goes',
       planting: 'Catch it in the four towers on its way back',
       zenith: 'Make the noon shadow vanish',
     },

@@ -42,8 +42,8 @@ export const cycleWidgets = {
     age: 'Age of {{name}}',
     pyramids: 'Pyramids',
     today: 'Today',
-    stars: 'Stars',
-    signs: 'Signs',
+    stars: 'Blue: stars',
+    signs: 'Gold: signs',
     signNames: 'ARI TAU GEM CAN LEO VIR LIB SCO SAG CAP AQU PIS'.split(' '),
     goals: {
       aquarius: 'Turn the Sun into the Age of Aquarius',
@@ -63,8 +63,8 @@ export const cycleWidgets = {
     tabsLabel: 'Stars and place',
     tabs: { cruxBritain: 'Cross: Britain', cruxAthens: 'Cross: Athens', orionBritain: 'Orion' },
     goals: {
-      britain: 'Sink the Cross onto Britain’s horizon',
-      athens: 'Find when it touched the ground in Athens',
+      athens: 'Go back until the Cross rises in Athens',
+      britain: 'Find when it stood on Britain’s horizon',
       orion: 'Make Orion’s belt disappear',
     },
   },
@@ -76,7 +76,7 @@ export const cycleWidgets = {
     sameDate: 'The Moon on the same date, year after year',
     comparison_one: 'After 1 year: {{days}} days out of step',
     comparison_other: 'After {{count}} years: {{days}} days out of step',
-    
+
     goals: {
       full: 'Drag the Moon until it is full',
       waningCrescent: 'Make a crescent that is shrinking',

@@ -24,7 +24,10 @@ export const learn = {
     correctChoice: '{{choice}}, the right answer',
   },
   completion: {
-    lesson: { title: 'Lesson complete', message: '{{correctCount}} of your {{predictionCount}} predictions came true.' },
+    lesson: {
+      title: 'Lesson complete',
+      message: '{{correctCount}} of your {{predictionCount}} predictions came true.',
+    },
     free: { title: 'Free lessons complete', message: 'Pro opens the rest of every topic.' },
     course: { title: 'Course complete', message: 'Every exhibit is still here to play with.' },
     next: 'Next: {{title}}',
@@ -35,7 +38,14 @@ export const learn = {
     action: 'Reset progress',
     confirm: 'Reset',
     done: 'Your answers have been cleared.',
-    course: { title: 'Reset all lessons?', message: 'This clears your answers in every lesson, so that you or someone else can start afresh.' },
-    lesson: { title: 'Reset this lesson?', message: 'This clears your answers in this lesson only.' },
+    course: {
+      title: 'Reset all lessons?',
+      message:
+        'This clears your answers in every lesson, so that you or someone else can start afresh.',
+    },
+    lesson: {
+      title: 'Reset this lesson?',
+      message: 'This clears your answers in this lesson only.',
+    },
   },
 };

@@ -24,7 +24,10 @@ function CourseCompletion() {
   const isPro = useAppStore(selectIsPro);
   const scope = isPro ? 'course' : 'free';
   return (
-    <CompletionCard title={t(`completion.${scope}.title`)} message={t(`completion.${scope}.message`)}>
+    <CompletionCard
+      title={t(`completion.${scope}.title`)}
+      message={t(`completion.${scope}.message`)}
+    >
       {!isPro && <Button label={t('completion.unlock')} onPress={() => navigateToPro()} />}
     </CompletionCard>
   );
@@ -49,7 +52,11 @@ export function ContinueCard() {
       <Card style={styles.card}>
         <View>
           <ThemedImage source={getLessonThumbnail(lesson.id)} style={styles.picture} />
-          <LinearGradient colors={[`${colors.card}00`, colors.card]} locations={[0.7, 1]} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={[`${colors.card}00`, colors.card]}
+            locations={[0.7, 1]}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
         <View style={styles.footer}>
           <View style={styles.text}>

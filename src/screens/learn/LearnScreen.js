@@ -16,10 +16,15 @@ export function LearnScreen() {
   const { t } = useTranslation('learn');
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const lessons = getLessons();
-  const completedCount = useAppStore((state) => countCompletedLessons(lessons, state.lessonProgress));
+  const completedCount = useAppStore((state) =>
+    countCompletedLessons(lessons, state.lessonProgress),
+  );
   const hasProgress = useAppStore(selectHasProgress);
   const progressChip = (
-    <Chip tone={completedCount > 0 ? 'accent' : 'neutral'} label={t('progress', { completedCount, lessonCount: lessons.length })} />
+    <Chip
+      tone={completedCount > 0 ? 'accent' : 'neutral'}
+      label={t('progress', { completedCount, lessonCount: lessons.length })}
+    />
   );
 
   return (
@@ -32,8 +37,18 @@ export function LearnScreen() {
           <TopicSection topic={topic} />
         </StaggeredEntrance>
       ))}
-      {hasProgress && <Button variant="link" icon="refresh" label={t('reset.action')} onPress={() => setIsConfirmingReset(true)} />}
-      <ResetProgressDialog isVisible={isConfirmingReset} onClose={() => setIsConfirmingReset(false)} />
+      {hasProgress && (
+        <Button
+          variant="link"
+          icon="refresh"
+          label={t('reset.action')}
+          onPress={() => setIsConfirmingReset(true)}
+        />
+      )}
+      <ResetProgressDialog
+        isVisible={isConfirmingReset}
+        onClose={() => setIsConfirmingReset(false)}
+      />
     </Screen>
   );
 }

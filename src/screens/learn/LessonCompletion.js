@@ -19,22 +19,37 @@ export function LessonCompletion({ lesson }) {
   if (!isLessonComplete(lesson, lessonProgress)) return null;
 
   const { answers } = lessonProgress[lesson.id];
-  const correctCount = lesson.predictions.filter(({ id, correctIndex }) => answers[id] === correctIndex).length;
+  const correctCount = lesson.predictions.filter(
+    ({ id, correctIndex }) => answers[id] === correctIndex,
+  ).length;
 
   return (
     <CompletionCard
       title={t('completion.lesson.title')}
-      message={t('completion.lesson.message', { correctCount, predictionCount: lesson.predictions.length })}
+      message={t('completion.lesson.message', {
+        correctCount,
+        predictionCount: lesson.predictions.length,
+      })}
     >
       {nextLesson && (
         <Button
           variant="secondary"
           label={t('completion.next', { title: nextLesson.title })}
-          onPress={() => navigation.dispatch(StackActions.replace('Lesson', { lessonId: nextLesson.id }))}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace('Lesson', { lessonId: nextLesson.id }))
+          }
         />
       )}
-      <Button variant="link" label={t('completion.retry')} onPress={() => setIsConfirmingReset(true)} />
-      <ResetProgressDialog isVisible={isConfirmingReset} lesson={lesson} onClose={() => setIsConfirmingReset(false)} />
+      <Button
+        variant="link"
+        label={t('completion.retry')}
+        onPress={() => setIsConfirmingReset(true)}
+      />
+      <ResetProgressDialog
+        isVisible={isConfirmingReset}
+        lesson={lesson}
+        onClose={() => setIsConfirmingReset(false)}
+      />
     </CompletionCard>
   );
 }

@@ -9,8 +9,6 @@ import { useAppStore } from '../../store/StoreContext';
 import { countAnswers } from './courseProgress';
 import { ProgressSegments } from './ProgressSegments';
 
-
-
 export function LessonHeader({ lesson }) {
   const { t } = useTranslation('learn');
   const answeredCount = useAppStore((state) => countAnswers(lesson, state.lessonProgress));
@@ -27,7 +25,6 @@ export function LessonHeader({ lesson }) {
           label={t('status.started', { answeredCount, predictionCount })}
           filledCount={answeredCount}
           segmentCount={predictionCount}
-          
         />
       </View>
     </View>

@@ -51,6 +51,12 @@ export function LessonRow({ lesson }) {
 }
 
 const createStyles = ({ colors }) => ({
-  thumbnail: { width: 108, height: 76, borderRadius: 12, borderWidth: 1, borderColor: colors.hairline },
+  thumbnail: {
+    width: 108,
+    height: 76,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
   lock: { position: 'absolute', left: 3, bottom: 3, paddingHorizontal: 6, paddingVertical: 1 },
 });

@@ -12,8 +12,12 @@ export function SkyLinkButton({ skyLink, style }) {
 
   function openSkyLink() {
     const { settings, getNowJdUt } = store.getState();
-    navigateToSkyView(resolveSkyPreset(skyLink, { homePlace: settings.place, nowJdUt: getNowJdUt() }));
+    navigateToSkyView(
+      resolveSkyPreset(skyLink, { homePlace: settings.place, nowJdUt: getNowJdUt() }),
+    );
   }
 
-  return <Button icon="telescope" label={t('lesson.skyLink')} onPress={openSkyLink} style={style} />;
+  return (
+    <Button icon="telescope" label={t('lesson.skyLink')} onPress={openSkyLink} style={style} />
+  );
 }

@@ -21,7 +21,9 @@ const TOPIC_ANIMATIONS = {
 export function TopicSection({ topic }) {
   const { t } = useTranslation('learn');
   const lessons = getTopicLessons(topic.id);
-  const completedCount = useAppStore((state) => countCompletedLessons(lessons, state.lessonProgress));
+  const completedCount = useAppStore((state) =>
+    countCompletedLessons(lessons, state.lessonProgress),
+  );
 
   return (
     <>

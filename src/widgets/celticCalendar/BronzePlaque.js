@@ -5,7 +5,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { clampValue } from '../../astronomy';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
-import { Glow } from '../parts/Glow';
+import { createCirclePath } from '../parts/geometry';
 import { GradientPath } from '../parts/GradientPath';
 import { computeJitter } from '../parts/shapes';
 import { SvgLabel } from '../parts/SvgLabel';
@@ -16,13 +16,30 @@ import { COLIGNY_MONTHS } from './colignyModel';
 const HEIGHT = 212;
 const GRID = { x: 16, y: 18, columnWidth: 18, slotHeight: 44, columnCount: 16, rowCount: 4 };
 const LINE_PITCH = 4;
-const COLORS = { highlight: '#b98a45', bronze: '#7d5a2c', tarnish: '#4a4426', patina: '#3f9c82', engraving: '#1e1408', polished: '#ffd98a', bone: '#fff6e0' };
+const COLORS = {
+  highlight: '#b98a45',
+  bronze: '#946b34',
+  tarnish: '#6b5a2e',
+  patina: '#3f9c82',
+  engraving: '#1e1408',
+  polished: '#ffd98a',
+  bone: '#fff6e0',
+};
 
-const PLAQUE_PATH = 'M10 11L96 10l4 3l5-3L309 11l1 70l-3 5l3 6V201L214 202l-6-3l-4 3L11 201L10 140l3-6l-3-4Z';
+const PLAQUE_PATH =
+  'M10 11L96 10l4 3l5-3L309 11l1 70l-3 5l3 6V201L214 202l-6-3l-4 3L11 201L10 140l3-6l-3-4Z';
 const CRACKS_PATH =
   'M100 13l-7 30l12 24l-9 33l14 29l-6 34l9 38M13 134l34-9l22 11l27-36M307 86l-38 9l-21-15l-33 18l-7 40l8 26l-8 35' +
   'M215 98l-28-26l6-31l-9-30M105 67l38 9l44-4M110 129l44 14l54-5M248 80l8-36l-7-33M47 125l-6-48l14-30l-5-36';
-const PATINA_SPOTS = [[52, 160, 42], [128, 52, 40], [262, 152, 46], [190, 168, 32], [276, 48, 32]];
+// Each layer scatters flecks around the same few centres, which builds up uneven stains.
+const PATINA_PATHS = [0, 1, 2, 3].map((layerIndex) =>
+  Array.from({ length: 120 }, (_, index) => {
+    const seed = 3 * (120 * layerIndex + index);
+    const x = 20 + 220 * computeJitter(index % 8) + 60 * computeJitter(seed + 100);
+    const y = 20 + 122 * computeJitter((index % 8) + 8) + 50 * computeJitter(seed + 101);
+    return createCirclePath({ x, y }, 1 + (7 - 1.5 * layerIndex) * computeJitter(seed + 102));
+  }).join(''),
+);
 
 const CELLS = COLIGNY_MONTHS.map(({ slotIndex, slotCount }) => ({
   x: GRID.x + Math.floor(slotIndex / GRID.rowCount) * GRID.columnWidth,
@@ -40,19 +57,29 @@ function createDayLinesPath({ x, y, height }, monthIndex) {
 }
 
 function findMonthIndex({ x, y }) {
-  const columnIndex = clampValue(Math.floor((x - GRID.x) / GRID.columnWidth), 0, GRID.columnCount - 1);
+  const columnIndex = clampValue(
+    Math.floor((x - GRID.x) / GRID.columnWidth),
+    0,
+    GRID.columnCount - 1,
+  );
   const rowIndex = clampValue(Math.floor((y - GRID.y) / GRID.slotHeight), 0, GRID.rowCount - 1);
   const touchedSlot = columnIndex * GRID.rowCount + rowIndex;
-  return COLIGNY_MONTHS.findIndex(({ slotIndex, slotCount }) => touchedSlot < slotIndex + slotCount);
+  return COLIGNY_MONTHS.findIndex(
+    ({ slotIndex, slotCount }) => touchedSlot < slotIndex + slotCount,
+  );
 }
 
 const Engraving = memo(function Engraving({ hasIntercalation }) {
   const palette = usePalette(COLORS);
   return (
     <>
-      <GradientPath d={PLAQUE_PATH} colors={[palette.highlight, palette.bronze, palette.tarnish]} stroke={palette.highlight} />
-      {PATINA_SPOTS.map(([x, y, radius]) => (
-        <Glow key={x} {...{ x, y, radius }} fill={palette.patina} opacity={0.8} />
+      <GradientPath
+        d={PLAQUE_PATH}
+        colors={[palette.highlight, palette.bronze, palette.tarnish]}
+        stroke={palette.highlight}
+      />
+      {PATINA_PATHS.map((path, index) => (
+        <Path key={index} d={path} fill={palette.patina} fillOpacity={0.2} />
       ))}
       {COLIGNY_MONTHS.map(({ name, isIntercalary }, index) => (
         <G key={index}>
@@ -64,14 +91,32 @@ const Engraving = memo(function Engraving({ hasIntercalation }) {
             strokeOpacity={0.45}
             strokeWidth={0.6}
           />
-          <SvgLabel x={CELLS[index].x + 9} y={CELLS[index].y + 6} size={6.4} font="display" fill={palette.engraving}>
+          <SvgLabel
+            x={CELLS[index].x + 9}
+            y={CELLS[index].y + 6}
+            size={6.4}
+            font="display"
+            fill={palette.engraving}
+          >
             {(name ?? 'Mid').slice(0, 3).toUpperCase()}
           </SvgLabel>
         </G>
       ))}
-      <Path d={CELLS.map(createDayLinesPath).join('')} stroke={palette.engraving} strokeOpacity={0.55} strokeWidth={1.1} strokeLinecap="round" />
+      <Path
+        d={CELLS.map(createDayLinesPath).join('')}
+        stroke={palette.engraving}
+        strokeOpacity={0.55}
+        strokeWidth={1.1}
+        strokeLinecap="round"
+      />
       <G fill="none" strokeLinejoin="round">
-        <Path d={CRACKS_PATH} transform="translate(0.8 0.8)" stroke={palette.polished} strokeOpacity={0.35} strokeWidth={0.7} />
+        <Path
+          d={CRACKS_PATH}
+          transform="translate(0.8 0.8)"
+          stroke={palette.polished}
+          strokeOpacity={0.35}
+          strokeWidth={0.7}
+        />
         <Path d={CRACKS_PATH} stroke={palette.engraving} strokeWidth={1.1} />
       </G>
     </>

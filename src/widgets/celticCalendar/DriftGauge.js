@@ -11,7 +11,12 @@ import { WidgetCanvas } from '../parts/WidgetCanvas';
 const HEIGHT = 64;
 const SUN = { x: 160, y: 22 };
 const UNITS_PER_DAY = 2.4;
-const TICKS_PATH = sampleRange(-60, 60, 12, (days) => `M${SUN.x + days * UNITS_PER_DAY} ${SUN.y - 3}v6`).join('');
+const TICKS_PATH = sampleRange(
+  -60,
+  60,
+  12,
+  (days) => `M${SUN.x + days * UNITS_PER_DAY} ${SUN.y - 3}v6`,
+).join('');
 
 /** Shows how far the count of Moons has moved from the Sun's year. */
 export function DriftGauge({ driftDays }) {

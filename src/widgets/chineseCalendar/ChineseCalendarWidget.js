@@ -41,7 +41,10 @@ export function ChineseCalendarWidget() {
 
   return (
     <WidgetCard>
-      <LanternYear months={months} sealText={t(`stems.${stemIndex}`) + t(`branches.${branchIndex}`)} />
+      <LanternYear
+        months={months}
+        sealText={t(`stems.${stemIndex}`) + t(`branches.${branchIndex}`)}
+      />
       <WidgetPanel>
         <Headline value={String(year)} caption={yearName}>
           <StepButtons previousLabel={t('previous')} nextLabel={t('next')} setValue={setYear} />
@@ -50,7 +53,10 @@ export function ChineseCalendarWidget() {
           items={[
             { label: t('newYear'), value: formatCalendarDay(months[0].startDay) },
             { label: t('length'), value: t('days', { dayCount }) },
-            { label: t('leapMonth'), value: leapMonth ? t('after', { number: leapMonth.number }) : t('none') },
+            {
+              label: t('leapMonth'),
+              value: leapMonth ? t('after', { number: leapMonth.number }) : t('none'),
+            },
           ]}
         />
         <Scrubber

@@ -48,7 +48,12 @@ const Lantern = memo(function Lantern({ number, isLit, isLeap }) {
         strokeWidth={1.4}
       />
       {isLit && <Glow x={0} y={2} radius={21} fill={palette.flame} opacity={0.75} />}
-      <G fill="none" stroke={isLit ? palette.rib : palette.cord} strokeOpacity={0.35} strokeWidth={0.7}>
+      <G
+        fill="none"
+        stroke={isLit ? palette.rib : palette.cord}
+        strokeOpacity={0.35}
+        strokeWidth={0.7}
+      >
         <Ellipse rx={17} ry={17.5} />
         <Ellipse rx={10} ry={17.5} />
       </G>
@@ -82,7 +87,11 @@ const MonthSpan = memo(function MonthSpan({ monthIndex, ...lanternProps }) {
   return (
     <G transform={`translate(${x} ${y})`}>
       <Lantern {...lanternProps} />
-      <Path d={`M0 0Q${MONTH_WIDTH / 2} ${2 * CORD_SAG} ${MONTH_WIDTH} 0`} fill="none" stroke={palette.cord} />
+      <Path
+        d={`M0 0Q${MONTH_WIDTH / 2} ${2 * CORD_SAG} ${MONTH_WIDTH} 0`}
+        fill="none"
+        stroke={palette.cord}
+      />
       <NewMoonMark x={0} y={0} />
       <NewMoonMark x={MONTH_WIDTH} y={0} />
     </G>
@@ -103,7 +112,10 @@ const NightBackdrop = memo(function NightBackdrop() {
   const palette = usePalette(COLORS);
   return (
     <>
-      <GradientPath d={createRectanglePath(0, 0, 320, HEIGHT)} colors={[palette.zenith, palette.horizon]} />
+      <GradientPath
+        d={createRectanglePath(0, 0, 320, HEIGHT)}
+        colors={[palette.zenith, palette.horizon]}
+      />
       <StarBackdrop height={HEIGHT - 30} />
       <NewMoonMark x={16} y={LEGEND_Y} />
       <SvgLabel x={25} y={LEGEND_Y} size={10} anchor="start">
@@ -122,9 +134,17 @@ export function LanternYear({ months, sealText }) {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
   const palette = usePalette(COLORS);
   return (
-    <WidgetCanvas height={HEIGHT} label={t('picture', { monthCount: months.length })} background={<NightBackdrop />}>
+    <WidgetCanvas
+      height={HEIGHT}
+      label={t('picture', { monthCount: months.length })}
+      background={<NightBackdrop />}
+    >
       {months.map(({ number, isLeap, principalTermDays }, monthIndex) => (
-        <MonthSpan key={monthIndex} {...{ monthIndex, number, isLeap }} isLit={principalTermDays.length > 0} />
+        <MonthSpan
+          key={monthIndex}
+          {...{ monthIndex, number, isLeap }}
+          isLit={principalTermDays.length > 0}
+        />
       ))}
       {months.flatMap(listTermPoints).map((point, termIndex) => (
         <SunFigure key={termIndex} {...point} radius={3.4} />

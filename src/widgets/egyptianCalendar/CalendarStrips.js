@@ -20,7 +20,13 @@ const FLOOD_START_X = CANVAS_WIDTH / 3;
 const MONTH_WIDTH = (30 * CANVAS_WIDTH) / CIVIL_YEAR_DAYS;
 const ADJUST_STEP_YEARS = 60;
 const SEASON_COLOR_NAMES = ['flood', 'growth', 'harvest'];
-const COLORS = { flood: '#1d5c96', growth: '#2a6b3c', harvest: '#8a5f14', festival: '#b5432e', star: '#dbe8ff' };
+const COLORS = {
+  flood: '#1d5c96',
+  growth: '#2a6b3c',
+  harvest: '#8a5f14',
+  festival: '#b5432e',
+  star: '#dbe8ff',
+};
 const STAR_PATH = 'M0-8L1.6-2.2L7.6-2.5L2.6 0.8L4.7 6.5L0 2.7L-4.7 6.5L-2.6 0.8L-7.6-2.5L-1.6-2.2Z';
 
 const convertToX = (yearFraction) => (FLOOD_START_X + yearFraction * CANVAS_WIDTH) % CANVAS_WIDTH;
@@ -29,7 +35,13 @@ function SeasonBlock({ x, y, width, seasonIndex, name }) {
   const palette = usePalette(COLORS);
   return (
     <>
-      <Rect x={x} y={y} width={width} height={STRIP_HEIGHT} fill={palette[SEASON_COLOR_NAMES[seasonIndex]]} />
+      <Rect
+        x={x}
+        y={y}
+        width={width}
+        height={STRIP_HEIGHT}
+        fill={palette[SEASON_COLOR_NAMES[seasonIndex]]}
+      />
       <SvgLabel x={x + width / 2} y={y + STRIP_HEIGHT / 2} color="text">
         {name}
       </SvgLabel>
@@ -63,7 +75,10 @@ const NaturalYear = memo(function NaturalYear() {
 const CivilYear = memo(function CivilYear({ x }) {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'egyptian' });
   const palette = usePalette(COLORS);
-  const ticks = Array.from({ length: 13 }, (_, index) => `M${x + index * MONTH_WIDTH} ${CIVIL_Y}v5m0 16v5`);
+  const ticks = Array.from(
+    { length: 13 },
+    (_, index) => `M${x + index * MONTH_WIDTH} ${CIVIL_Y}v5m0 16v5`,
+  );
   return (
     <>
       <Rect x={x} y={CIVIL_Y} width={CANVAS_WIDTH} height={STRIP_HEIGHT} fill={palette.festival} />
@@ -111,7 +126,10 @@ export function CalendarStrips({ newYear, valueText, setYearIndex }) {
           <CivilYear x={-CANVAS_WIDTH} />
           <CivilYear x={0} />
           <DragHandle x={0} y={CIVIL_Y + STRIP_HEIGHT / 2} radius={16} />
-          <Path d={`M0 ${NATURAL_Y}l5 9h-4V${CIVIL_Y + STRIP_HEIGHT}h-2V${NATURAL_Y + 9}h-4Z`} fill={palette.amber} />
+          <Path
+            d={`M0 ${NATURAL_Y}l5 9h-4V${CIVIL_Y + STRIP_HEIGHT}h-2V${NATURAL_Y + 9}h-4Z`}
+            fill={palette.amber}
+          />
         </G>
       </WidgetCanvas>
     </DragSurface>

@@ -13,8 +13,7 @@ import { CalendarStrips } from './CalendarStrips';
 import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS, computeNewYear } from './egyptianModel';
 import { NileScene } from './NileScene';
 
-const YEAR_RANGE = { minimum: 0, maximum: 2 * SOTHIC_CYCLE_YEARS };
-const DETENTS = [{ value: SOTHIC_CYCLE_YEARS }];
+const YEAR_RANGE = { minimum: 0, maximum: SOTHIC_CYCLE_YEARS };
 const REUNION_TOLERANCE_YEARS = 16;
 
 export function EgyptianCalendarWidget() {
@@ -27,9 +26,9 @@ export function EgyptianCalendarWidget() {
   const caption = t(leadDays === 0 ? 'together' : 'lead', { count: leadDays });
   const valueText = `${formatYear(newYear.year)}, ${caption}`;
   const goals = useGoals(t, {
-    harvest: seasonIndex === 2 && leadDays > 45,
+    harvest: seasonIndex === 2,
     growing: seasonIndex === 1,
-    reunion: Math.abs(yearIndex - SOTHIC_CYCLE_YEARS) < REUNION_TOLERANCE_YEARS,
+    reunion: SOTHIC_CYCLE_YEARS - yearIndex < REUNION_TOLERANCE_YEARS,
   });
 
   return (
@@ -49,7 +48,7 @@ export function EgyptianCalendarWidget() {
           label={t('year')}
           valueText={valueText}
           value={yearIndex}
-          detents={DETENTS}
+
           onValueChange={time.setValue}
         />
       </WidgetPanel>

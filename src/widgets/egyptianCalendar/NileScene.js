@@ -40,7 +40,11 @@ const RIPPLE_PATH = Array.from({ length: 26 }, (_, index) => {
 const PALM_PATH =
   'M-1.5 0Q-1-16 1-30Q-8-31-14-22Q-12-33-1-33Q-7-38-14-35Q-6-42 1-35Q1-42 7-44Q4-39 4-35' +
   'Q12-39 18-32Q11-34 5-32Q14-30 15-20Q10-28 3-30Q1.5-16 2 0Z';
-const PALMS = ['translate(22 106)', 'translate(44 105) scale(-0.75 0.75)', 'translate(298 105) scale(0.7)'];
+const PALMS = [
+  'translate(22 106)',
+  'translate(44 105) scale(-0.75 0.75)',
+  'translate(298 105) scale(0.7)',
+];
 
 const Desert = memo(function Desert() {
   const palette = usePalette(COLORS);
@@ -51,8 +55,14 @@ const Desert = memo(function Desert() {
         colors={[palette.zenith, palette.midSky, palette.horizon]}
       />
       <Glow x={84} y={96} radius={70} fill={palette.sail} opacity={0.7} />
-      <Path d="M128 96l44-52l44 52ZM196 96l38-45l38 45ZM258 96l17-21l17 21Z" fill={palette.shadedStone} />
-      <Path d="M128 96l44-52l-6 52ZM196 96l38-45l-5 45ZM258 96l17-21l-2 21Z" fill={palette.sunlitStone} />
+      <Path
+        d="M128 96l44-52l44 52ZM196 96l38-45l38 45ZM258 96l17-21l17 21Z"
+        fill={palette.shadedStone}
+      />
+      <Path
+        d="M128 96l44-52l-6 52ZM196 96l38-45l-5 45ZM258 96l17-21l-2 21Z"
+        fill={palette.sunlitStone}
+      />
       <Path d="M0 106V94Q40 88 90 95T200 94T320 93V106Z" fill={palette.sand} />
       <GradientPath
         d={createRectanglePath(0, FIELD_TOP_Y, 320, HEIGHT - FIELD_TOP_Y)}
@@ -93,10 +103,19 @@ export function NileScene({ naturalYearFraction, title, label }) {
         d={createRectanglePath(0, waterY, 320, HEIGHT - waterY)}
         colors={[palette.shallows, palette.river]}
       />
-      <Path d={RIPPLE_PATH} transform={`translate(0 ${waterY})`} stroke={palette.sail} strokeOpacity={0.3} strokeWidth={0.7} />
+      <Path
+        d={RIPPLE_PATH}
+        transform={`translate(0 ${waterY})`}
+        stroke={palette.sail}
+        strokeOpacity={0.3}
+        strokeWidth={0.7}
+      />
       <G transform={`translate(92 ${(waterY + HEIGHT) / 2 + 3})`}>
         <Path d="M-12-31H12Q15-20 12-9H-12Q-9-20-12-31Z" fill={palette.sail} />
-        <Path d="M-27-11Q-20-4-0.7-4V-34h1.4V-4Q20-4 28-13Q24 2 0 2T-27-11Z" fill={palette.darkMud} />
+        <Path
+          d="M-27-11Q-20-4-0.7-4V-34h1.4V-4Q20-4 28-13Q24 2 0 2T-27-11Z"
+          fill={palette.darkMud}
+        />
       </G>
       <SvgLabel x={12} y={17} anchor="start" color="text">
         {title}

@@ -10,8 +10,8 @@ import { interpolateTable } from '../../astronomy/interpolation';
 export const CIVIL_YEAR_DAYS = 365;
 export const SOTHIC_CYCLE_YEARS = 1461;
 
-// 1 Thoth fell on 20 July AD 139 (Censorinus). Year index 0 is two Sothic cycles earlier.
-const FIRST_NEW_YEAR_DAY = 1772028 - 2 * SOTHIC_CYCLE_YEARS * CIVIL_YEAR_DAYS;
+// 1 Thoth fell on 20 July AD 139 (Censorinus). Year index 0 is one Sothic cycle earlier.
+const FIRST_NEW_YEAR_DAY = 1772028 - SOTHIC_CYCLE_YEARS * CIVIL_YEAR_DAYS;
 // The Nile began to rise at about the June solstice.
 const FLOOD_START_LONGITUDE_DEG = 90;
 
@@ -29,7 +29,7 @@ const NILE_STATES = [
 ];
 
 /**
- * Describes the civil New Year `yearIndex` years after that of 2782 BC. `naturalYearFraction` is
+ * Describes the civil New Year `yearIndex` years after that of 1322 BC. `naturalYearFraction` is
  * the part of the solar year since the flood began. `daysUntilSirius` assumes a heliacal rising
  * every 365.25 days.
  */

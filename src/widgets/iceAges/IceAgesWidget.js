@@ -18,7 +18,12 @@ const sampleClimate = (name) =>
 
 const STRIPS = createTimelineStrips(OLDEST_KYR, [
   { id: 'sunlight', color: 'amber', yDomain: [430, 550], points: sampleClimate('insolationWM2') },
-  { id: 'seaLevel', color: 'constellation', yDomain: [-140, 5], points: sampleClimate('seaLevelM') },
+  {
+    id: 'seaLevel',
+    color: 'constellation',
+    yDomain: [-140, 5],
+    points: sampleClimate('seaLevelM'),
+  },
 ]);
 
 export function IceAgesWidget() {
@@ -49,7 +54,10 @@ export function IceAgesWidget() {
         <Readouts
           items={[
             { label: t('sunlight'), value: t('watts', { watts: Math.round(insolationWM2) }) },
-            { label: t('seaLevel'), value: t(seaDropM > 0 ? 'seaDrop' : 'seaAsToday', { seaDropM }) },
+            {
+              label: t('seaLevel'),
+              value: t(seaDropM > 0 ? 'seaDrop' : 'seaAsToday', { seaDropM }),
+            },
           ]}
         />
       </WidgetPanel>

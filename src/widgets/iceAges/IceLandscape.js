@@ -39,7 +39,8 @@ const COLORS = {
 const SURFACE_PATH = `M0 ${GROUND_Y}H206C222 133 228 146 248 152S284 160 294 168S310 180 320 182`;
 // The ice sheet is drawn 100 units long and high, and scaled to its size.
 const ICE_PATH = 'M0 0V-100C30-99 58-88 76-66L83-55L86-53L91-38L94-35L97-19L99-16L100 0Z';
-const ICE_LAYERS_PATH = 'M0-78C30-77 62-66 86-42M0-56C34-55 66-46 93-26M0-35C36-34 70-28 97-13M0-16C40-16 70-12 98-5';
+const ICE_LAYERS_PATH =
+  'M0-78C30-77 62-66 86-42M0-56C34-55 66-46 93-26M0-35C36-34 70-28 97-13M0-16C40-16 70-12 98-5';
 const CREVASSE_PATH = 'M76-66l-2 15l4-12M86-53l-3 20l5-15M94-35l-3 21l4-15M64-78l-1 10l3-8';
 const MAMMOTH_PATH = createRoundedPath(`0,-6 0,-13 6,-16 13,-19 15,-17 18,-21 22,-18 23,-11 23,-4
   25,-2 22,-1 20,-9 17,-9 16,-6 16.5,0 16.5,0 12.5,0 12.5,0 12,-5 6,-5 5.5,0 5.5,0 1,0 1,0`);
@@ -90,18 +91,35 @@ export function IceLandscape({ insolationWM2, seaLevelM, iceFraction }) {
         colors={[palette.sea, palette.deepSea]}
       />
       <GradientPath d={`${SURFACE_PATH}V${HEIGHT}H0Z`} colors={[palette.soil, palette.bedrock]} />
-      <Path d={`M0 ${GROUND_Y + 1}H208`} stroke={palette.turf} strokeWidth={2.5} strokeLinecap="round" />
+      <Path
+        d={`M0 ${GROUND_Y + 1}H208`}
+        stroke={palette.turf}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
       <Path d={forestPath} fill={palette.conifer} />
       <G
         transform={`translate(${iceLength + 7} ${GROUND_Y})`}
         opacity={clampValue(10 * (iceFraction - 0.4), 0, 1)}
       >
         <Path d={MAMMOTH_PATH} fill={palette.mammoth} />
-        <Path d="M20-10q5 6 9-3" fill="none" stroke={palette.snow} strokeWidth={1.2} strokeLinecap="round" />
+        <Path
+          d="M20-10q5 6 9-3"
+          fill="none"
+          stroke={palette.snow}
+          strokeWidth={1.2}
+          strokeLinecap="round"
+        />
       </G>
       <G transform={`translate(0 ${GROUND_Y + 2.5}) scale(${iceLength / 100} ${iceHeight / 100})`}>
         <GradientPath d={ICE_PATH} colors={[palette.snow, palette.ice, palette.deepIce]} />
-        <Path d={ICE_LAYERS_PATH} fill="none" stroke={palette.snow} strokeOpacity={0.45} strokeWidth={0.8} />
+        <Path
+          d={ICE_LAYERS_PATH}
+          fill="none"
+          stroke={palette.snow}
+          strokeOpacity={0.45}
+          strokeWidth={0.8}
+        />
         <Path d={CREVASSE_PATH} fill={palette.deepIce} fillOpacity={0.8} />
       </G>
       <Path d={`M214 ${PRESENT_SEA_Y}H320`} stroke={palette.text} strokeDasharray="3 3" />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DragSurface } from '../parts/DragSurface';
 import { formatCalendarDay } from '../parts/formatCalendarDay';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
@@ -9,12 +10,19 @@ import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
-import { DAY_INDEXES, FIRST_DAY_NUMBER, computeNoonZenithOffset, computeSunsetAzimuth } from './incaModel';
+import {
+  DAY_INDEXES,
+  EVENT_TOLERANCE_DAYS,
+  FIRST_DAY_NUMBER,
+  computeNoonZenithOffset,
+  computeSunsetAzimuth,
+  findSunsetDay,
+  isSouthbound,
+} from './incaModel';
 import { NoonPillar } from './NoonPillar';
-import { SunsetRidge } from './SunsetRidge';
+import { SunsetRidge, convertXToAzimuth } from './SunsetRidge';
 
 const DAY_RANGE = { minimum: 0, maximum: 364 };
-const EVENT_TOLERANCE_DAYS = 4;
 const ZENITH_TOLERANCE_DEG = 1;
 
 function findEventId(dayIndex, zenithOffsetDeg) {
@@ -30,9 +38,11 @@ export function IncaCalendarWidget() {
   const dayIndex = Math.round(day.value);
   const zenithOffsetDeg = computeNoonZenithOffset(dayIndex);
   const eventId = findEventId(dayIndex, zenithOffsetDeg);
-  const isSouthbound = dayIndex > DAY_INDEXES.juneSolstice && dayIndex < DAY_INDEXES.decemberSolstice;
   const date = formatCalendarDay(FIRST_DAY_NUMBER + dayIndex);
-  const caption = t(`captions.${eventId ?? (isSouthbound ? 'southbound' : 'northbound')}`);
+  const caption = t(
+    `captions.${eventId ?? (isSouthbound(dayIndex) ? 'southbound' : 'northbound')}`,
+  );
+  const valueText = `${date}, ${caption}`;
   const goals = useGoals(t, {
     juneSolstice: eventId === 'juneSolstice',
     planting: eventId === 'planting',
@@ -40,9 +50,20 @@ export function IncaCalendarWidget() {
   });
   useChangeHaptic(eventId);
 
+  const moveSun = ({ x }) => day.setValue((value) => findSunsetDay(convertXToAzimuth(x), value));
+
   return (
     <WidgetCard>
-      <SunsetRidge azimuthDeg={computeSunsetAzimuth(dayIndex)} />
+      <DragSurface
+        testID="inca-ridge"
+        label={t('ridge')}
+        valueText={valueText}
+        onDragStart={moveSun}
+        onDrag={moveSun}
+        onAdjust={(direction) => day.setValue(dayIndex + 7 * direction)}
+      >
+        <SunsetRidge azimuthDeg={computeSunsetAzimuth(dayIndex)} />
+      </DragSurface>
       <NoonPillar zenithOffsetDeg={zenithOffsetDeg} />
       <WidgetPanel>
         <Headline value={date} caption={caption}>
@@ -51,7 +72,7 @@ export function IncaCalendarWidget() {
         <Scrubber
           {...DAY_RANGE}
           label={t('day')}
-          valueText={`${date}, ${caption}`}
+          valueText={valueText}
           value={dayIndex}
           onValueChange={day.setValue}
         />

@@ -16,14 +16,25 @@ const HEIGHT = 96;
 const PILLAR_TOP = { x: 232, y: 42 };
 const PILLAR_HEIGHT = 42;
 const BASE_Y = PILLAR_TOP.y + PILLAR_HEIGHT;
-const COLORS = { zenith: '#123a78', horizon: '#4d8bc9', wall: '#6d6a68', joint: '#33302f', plaza: '#c2a578', pillar: '#efe3cb', shadow: '#2a2018' };
+const COLORS = {
+  zenith: '#101f4a',
+  horizon: '#2c5694',
+  wall: '#47444d',
+  joint: '#1d1b22',
+  plaza: '#8c7455',
+  pillar: '#efe3cb',
+  shadow: '#120d0c',
+};
 
 const Plaza = memo(function Plaza() {
   const palette = usePalette(COLORS);
   const computeJointX = (row, column) => 22 * (column - 1 + 0.6 * computeJitter(17 * row + column));
   return (
     <>
-      <GradientPath d={createRectanglePath(0, 0, 320, 60)} colors={[palette.zenith, palette.horizon]} />
+      <GradientPath
+        d={createRectanglePath(0, 0, 320, 60)}
+        colors={[palette.zenith, palette.horizon]}
+      />
       <Rect y={54} width={320} height={20} fill={palette.joint} />
       {[0, 1].flatMap((row) =>
         Array.from({ length: 16 }, (_, column) => (
@@ -48,14 +59,25 @@ export function NoonPillar({ zenithOffsetDeg }) {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'inca' });
   const palette = usePalette(COLORS);
   const sun = computePolarPoint(PILLAR_TOP, 28, zenithOffsetDeg - 90);
-  const shadowTip = { x: PILLAR_TOP.x - PILLAR_HEIGHT * Math.tan(zenithOffsetDeg * DEG_TO_RAD), y: BASE_Y };
+  const shadowTip = {
+    x: PILLAR_TOP.x - PILLAR_HEIGHT * Math.tan(zenithOffsetDeg * DEG_TO_RAD),
+    y: BASE_Y,
+  };
   const description = t('noonOffset', { angle: formatDegrees(Math.abs(zenithOffsetDeg)) });
 
   return (
     <WidgetCanvas height={HEIGHT} label={description} background={<Plaza />}>
-      <Path d={createLinePath([{ x: PILLAR_TOP.x, y: BASE_Y }, shadowTip])} stroke={palette.shadow} strokeWidth={7} strokeLinecap="round" />
+      <Path
+        d={createLinePath([{ x: PILLAR_TOP.x, y: BASE_Y }, shadowTip])}
+        stroke={palette.shadow}
+        strokeWidth={6}
+        strokeLinecap="square"
+      />
       <Path d={createLinePath([sun, shadowTip])} stroke={palette.amber} strokeDasharray="2 3" />
-      <Path d={`M${PILLAR_TOP.x - 3.5} ${PILLAR_TOP.y}h7l1.5 ${PILLAR_HEIGHT + 2}q-5 4-10 0Z`} fill={palette.pillar} />
+      <Path
+        d={`M${PILLAR_TOP.x - 3.5} ${PILLAR_TOP.y}h7l1.5 ${PILLAR_HEIGHT + 2}q-5 4-10 0Z`}
+        fill={palette.pillar}
+      />
       <SunFigure {...sun} radius={6} />
       <SvgLabel x={12} y={17} anchor="start" color="text">
         {t('noonTitle')}

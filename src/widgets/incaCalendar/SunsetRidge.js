@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
+import { DragHandle } from '../parts/DragHandle';
 import { createCirclePath, createLinePath } from '../parts/geometry';
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
@@ -11,10 +12,11 @@ import { SunFigure } from '../parts/SunFigure';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { DAY_INDEXES, RIDGE_SKYLINE, computeSunsetAzimuth } from './incaModel';
+import { DAY_INDEXES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
 
 const HEIGHT = 200;
 const CENTER_AZIMUTH_DEG = 271.5;
+const UNITS_PER_DEGREE = 5;
 const COLORS = {
   zenith: '#171a4a',
   midSky: '#7c3f74',
@@ -27,9 +29,11 @@ const COLORS = {
   terraceEdge: '#7fa35f',
 };
 
+export const convertXToAzimuth = (x) => CENTER_AZIMUTH_DEG + (x - 160) / UNITS_PER_DEGREE;
+
 function projectRidgePoint(azimuthDeg) {
   return {
-    x: 160 + 5 * (azimuthDeg - CENTER_AZIMUTH_DEG),
+    x: 160 + UNITS_PER_DEGREE * (azimuthDeg - CENTER_AZIMUTH_DEG),
     y: 158 - 9 * interpolateTable(RIDGE_SKYLINE, azimuthDeg),
   };
 }
@@ -53,8 +57,8 @@ const STATIONS = Object.entries(DAY_INDEXES).map(([eventId, dayIndex]) => {
   };
 });
 
-const WEEKLY_SUNSETS_PATH = Array.from({ length: 27 }, (_, weekIndex) => {
-  const { x, y } = projectRidgePoint(computeSunsetAzimuth(DAY_INDEXES.juneSolstice + 7 * weekIndex));
+const WEEKLY_SUNSETS_PATH = SOUTHBOUND_ROWS.map(([azimuthDeg]) => {
+  const { x, y } = projectRidgePoint(azimuthDeg);
   return createCirclePath({ x, y: y + 8 }, 1.4);
 }).join('');
 
@@ -65,7 +69,9 @@ const TERRACE_PATHS = [0, 1, 2, 3, 4].flatMap((level) => [
 
 const DuskSky = memo(function DuskSky() {
   const { zenith, midSky, horizon } = usePalette(COLORS);
-  return <GradientPath d={createRectanglePath(0, 0, 320, 124)} colors={[zenith, midSky, horizon]} />;
+  return (
+    <GradientPath d={createRectanglePath(0, 0, 320, 124)} colors={[zenith, midSky, horizon]} />
+  );
 });
 
 const Mountainside = memo(function Mountainside() {
@@ -109,14 +115,14 @@ const Mountainside = memo(function Mountainside() {
 });
 
 export function SunsetRidge({ azimuthDeg }) {
-  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'inca' });
   const palette = usePalette(COLORS);
   const { x, y } = projectRidgePoint(azimuthDeg);
   return (
-    <WidgetCanvas height={HEIGHT} label={t('picture')} background={<DuskSky />}>
+    <WidgetCanvas height={HEIGHT} background={<DuskSky />}>
       <Glow x={x} y={y} radius={95} fill={palette.sunlight} opacity={0.8} />
       <SunFigure x={x} y={y - 3} radius={6} />
       <Mountainside />
+      <DragHandle x={x} y={y - 3} radius={15} />
     </WidgetCanvas>
   );
 }

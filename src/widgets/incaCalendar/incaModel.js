@@ -1,5 +1,11 @@
-import { computeEclipticPosition, convertToJulianDay, createAstronomicalTime } from '../../astronomy';
+import {
+  computeEclipticPosition,
+  computeModulo,
+  convertToJulianDay,
+  createAstronomicalTime,
+} from '../../astronomy';
 import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
+import { interpolateTable } from '../../astronomy/interpolation';
 
 const CUSCO = { latitudeDeg: -13.52, longitudeDeg: -71.98 };
 // A modern common year, so that dates read as they do on today's calendar.
@@ -10,8 +16,22 @@ export const DAY_INDEXES = { juneSolstice: 171, planting: 229, decemberSolstice:
 
 /** An invented western ridge as [azimuthDeg, altitudeDeg]. It is not a survey. */
 export const RIDGE_SKYLINE = [
-  [236, 7.4], [240, 6.3], [244, 5.6], [250, 5.6], [254, 4.6], [258, 5.1], [262, 4.3], [267, 4.9],
-  [272, 5.2], [277, 6.4], [282, 7], [289, 7], [293, 6], [299, 6], [303, 4.8], [308, 5.6],
+  [236, 7.4],
+  [240, 6.3],
+  [244, 5.6],
+  [250, 5.6],
+  [254, 4.6],
+  [258, 5.1],
+  [262, 4.3],
+  [267, 4.9],
+  [272, 5.2],
+  [277, 6.4],
+  [282, 7],
+  [289, 7],
+  [293, 6],
+  [299, 6],
+  [303, 4.8],
+  [308, 5.6],
 ];
 
 function computeSunDeclination(dayIndex, hoursAfterNoon) {
@@ -27,6 +47,32 @@ export function computeSunsetAzimuth(dayIndex) {
     latitudeDeg: CUSCO.latitudeDeg,
     skyline: RIDGE_SKYLINE,
   });
+}
+
+const WEEKS_PER_SWING = 26;
+export const EVENT_TOLERANCE_DAYS = 4;
+
+/** Lists weekly [azimuthDeg, dayIndex] rows from December to June, which is ascending azimuth. */
+function listSwingRows(stepDays) {
+  return Array.from({ length: WEEKS_PER_SWING + 1 }, (_, index) => {
+    const dayIndex = DAY_INDEXES.juneSolstice + (index - WEEKS_PER_SWING) * stepDays;
+    return [computeSunsetAzimuth(dayIndex), dayIndex];
+  });
+}
+
+const NORTHBOUND_ROWS = listSwingRows(7);
+export const SOUTHBOUND_ROWS = listSwingRows(-7);
+
+export const isSouthbound = (dayIndex) =>
+  dayIndex > DAY_INDEXES.juneSolstice && dayIndex < DAY_INDEXES.decemberSolstice;
+
+/**
+ * Returns the day whose sunset is at `azimuthDeg`, in the same half of the year as `dayIndex`.
+ * At a solstice it takes the half that follows, so a drag there and back moves forward in time.
+ */
+export function findSunsetDay(azimuthDeg, dayIndex) {
+  const rows = isSouthbound(dayIndex + EVENT_TOLERANCE_DAYS) ? SOUTHBOUND_ROWS : NORTHBOUND_ROWS;
+  return computeModulo(Math.round(interpolateTable(rows, azimuthDeg)), 365);
 }
 
 /** Returns the noon Sun's distance from the zenith in degrees, positive to the north. */

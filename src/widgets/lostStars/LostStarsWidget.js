@@ -23,8 +23,8 @@ const YEAR_RANGE = { minimum: -12000, maximum: 15000 };
 export function LostStarsWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
   const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
-  const time = useWidgetValue({ ...YEAR_RANGE, initialValue: -5999, unitsPerSecond: 1200 });
-  const [sightingId, setSightingId] = useState('cruxBritain');
+  const time = useWidgetValue({ ...YEAR_RANGE, initialValue: currentYear, unitsPerSecond: 1200 });
+  const [sightingId, setSightingId] = useState('cruxAthens');
   const year = Math.round(time.value);
   const sighting = SIGHTINGS[sightingId];
   const culmination = computeCulmination(sighting, year);
@@ -35,8 +35,8 @@ export function LostStarsWidget() {
   });
   const detents = useMemo(() => [{ value: currentYear, label: t('today') }], [currentYear, t]);
   const goals = useGoals(t, {
+    athens: sightingId === 'cruxAthens' && isAboveHorizon,
     britain: sightingId === 'cruxBritain' && isOnHorizon,
-    athens: sightingId === 'cruxAthens' && isOnHorizon,
     orion: sightingId === 'orionBritain' && !isAboveHorizon,
   });
   useChangeHaptic(isAboveHorizon);

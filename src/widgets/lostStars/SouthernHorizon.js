@@ -3,7 +3,10 @@ import { G, Path } from 'react-native-svg';
 
 import { StarChartFigure } from '../../components/StarChart';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
+import { listLineStars } from '../../components/starChart/chartStars';
+import { StarField } from '../../components/starChart/StarField';
 import { getConstellation } from '../../content/constellations';
+import { getStar } from '../../content/stars';
 import { CANVAS_WIDTH, createLinePath, sampleRange } from '../parts/geometry';
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
@@ -14,7 +17,7 @@ import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 276;
-const HORIZON_Y = 172;
+const HORIZON_Y = 160;
 const MONUMENT_PATHS = { stonehenge: STONEHENGE_PATH, parthenon: GREEK_TEMPLE_PATH };
 const COLORS = {
   zenith: '#060a1c',
@@ -42,6 +45,13 @@ export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg }
   const diurnalArc = sampleRange(-90, 90, 36, (hourAngleDeg) =>
     projection.projectEquatorial(raDeg + hourAngleDeg, decDeg),
   );
+  const { lines } = getConstellation(constellationId);
+  const figureStars = listLineStars(lines)
+    .filter((star) => star.mag < 3)
+    .map((star) => ({ star, ...projection.projectStar(star) }));
+  const figurePath = lines
+    .map(({ hipA, hipB }) => createLinePath([hipA, hipB].map(getStar).map(projection.projectStar)))
+    .join('');
   const starPoint = projection.projectEquatorial(raDeg, decDeg);
 
   return (
@@ -57,8 +67,7 @@ export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg }
       <StarChartFigure
         projection={projection}
         magnitudeLimit={5}
-        lines={getConstellation(constellationId).lines}
-        lineColor="amber"
+
         hasBackground={false}
         hasConstellationLines={false}
       />
@@ -75,7 +84,13 @@ export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg }
         fill={palette.turf}
         fillOpacity={0.6}
       />
-      <Path d={MONUMENT_PATHS[monumentId]} transform={`translate(10 ${HORIZON_Y + 0.5})`} fill={palette.stone} />
+      <Path d={figurePath} stroke={palette.amber} strokeOpacity={0.9} />
+      <StarField chartStars={figureStars} scaleMagnitude={5.6} />
+      <Path
+        d={MONUMENT_PATHS[monumentId]}
+        transform={`translate(10 ${HORIZON_Y + 0.5})`}
+        fill={palette.stone}
+      />
       <SvgLabel
         x={starPoint.x + 26}
         y={Math.min(starPoint.y - 10, HEIGHT - 30)}

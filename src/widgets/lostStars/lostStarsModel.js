@@ -7,9 +7,10 @@ const ATHENS = { monumentId: 'parthenon', latitudeDeg: 37.97 };
 const CRUX = { constellationId: 'Cru', hip: 60718 };
 const ORION = { constellationId: 'Ori', hip: 26311 };
 
+/** `topAltitudeDeg` is the altitude at the top edge of the picture. */
 export const SIGHTINGS = {
-  cruxBritain: { ...CRUX, ...STONEHENGE, topAltitudeDeg: 30 },
-  cruxAthens: { ...CRUX, ...ATHENS, topAltitudeDeg: 34 },
+  cruxAthens: { ...CRUX, ...ATHENS, topAltitudeDeg: 32 },
+  cruxBritain: { ...CRUX, ...STONEHENGE, topAltitudeDeg: 36 },
   orionBritain: { ...ORION, ...STONEHENGE, topAltitudeDeg: 54 },
 };
 

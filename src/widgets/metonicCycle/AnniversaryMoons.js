@@ -41,8 +41,17 @@ const YearGrid = memo(function YearGrid({ firstYear }) {
       <SvgLabel x={12} y={13} size={10} anchor="start">
         {t('sameDate')}
       </SvgLabel>
-      <Circle cx={CENTERS[0].x} cy={CENTERS[0].y} r={RADIUS + 3} fill="none" stroke={palette.amber} />
-      <Path d={CENTERS.map((center) => createCirclePath(center, RADIUS)).join('')} fill={palette.nightSide} />
+      <Circle
+        cx={CENTERS[0].x}
+        cy={CENTERS[0].y}
+        r={RADIUS + 3}
+        fill="none"
+        stroke={palette.amber}
+      />
+      <Path
+        d={CENTERS.map((center) => createCirclePath(center, RADIUS)).join('')}
+        fill={palette.nightSide}
+      />
       {CENTERS.map(({ x, y }, index) => (
         <SvgLabel key={index} x={x} y={y + 22} size={10} color={index === 0 ? 'amber' : undefined}>
           {index === 0 ? firstYear : `+${index}`}
@@ -52,7 +61,13 @@ const YearGrid = memo(function YearGrid({ firstYear }) {
   );
 });
 
-export function AnniversaryMoons({ anniversaries, selectedIndex, valueText, isSouthern, onSelect }) {
+export function AnniversaryMoons({
+  anniversaries,
+  selectedIndex,
+  valueText,
+  isSouthern,
+  onSelect,
+}) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
   const palette = usePalette(COLORS);
   const daySidesPath = anniversaries

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {  findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
+import { findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
 import { useAppStore } from '../../store/StoreContext';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { GoalList } from '../parts/GoalList';
@@ -16,9 +16,14 @@ import { AnniversaryMoons } from './AnniversaryMoons';
 import { METONIC_YEAR_COUNT, listAnniversaryPhases } from './metonicModel';
 import { PhaseOrbit } from './PhaseOrbit';
 
-const PHASE_OPTIONS = { initialValue: 62, minimum: 0, maximum: 360, unitsPerSecond: 30, isCyclic: true };
+const PHASE_OPTIONS = {
+  initialValue: 62,
+  minimum: 0,
+  maximum: 360,
+  unitsPerSecond: 30,
+  isCyclic: true,
+};
 const YEAR_OPTIONS = { initialValue: 1, minimum: 1, maximum: METONIC_YEAR_COUNT };
-
 
 export function MetonicCycleWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });

@@ -29,8 +29,21 @@ const Backdrop = memo(function Backdrop() {
     <>
       <StarBackdrop height={HEIGHT} />
       <SunFigure x={-12} y={EARTH.y} radius={30} />
-      <Circle cx={EARTH.x} cy={EARTH.y} r={ORBIT_RADIUS} fill="none" stroke={palette.constellation} strokeOpacity={0.45} />
-      <Globe {...EARTH} radius={19} axis={[0, 0.4, 0.9165]} sunDirection={[-1, 0, 0]} axisRatio={1} />
+      <Circle
+        cx={EARTH.x}
+        cy={EARTH.y}
+        r={ORBIT_RADIUS}
+        fill="none"
+        stroke={palette.constellation}
+        strokeOpacity={0.45}
+      />
+      <Globe
+        {...EARTH}
+        radius={19}
+        axis={[0, 0.4, 0.9165]}
+        sunDirection={[-1, 0, 0]}
+        axisRatio={1}
+      />
       <SvgLabel x={EARTH.x} y={HEIGHT - 12} size={10}>
         {t('fromSpace')}
       </SvgLabel>
@@ -61,11 +74,20 @@ export function PhaseOrbit({ phaseDeg, phaseName, isSouthern, onPhaseChange }) {
       onAdjust={(direction) => onPhaseChange(phaseDeg + direction * ADJUST_STEP_DEG)}
     >
       <WidgetCanvas height={HEIGHT} background={<Backdrop />}>
-        <Path d={createLinePath([sightStart, sightEnd])} stroke={palette.accentText} strokeDasharray="2 3" />
+        <Path
+          d={createLinePath([sightStart, sightEnd])}
+          stroke={palette.accentText}
+          strokeDasharray="2 3"
+        />
         <DragHandle {...moon} radius={16} />
         <Circle cx={moon.x} cy={moon.y} r={9} fill={palette.nightSide} />
         <Path d={`M${moon.x} ${moon.y - 9}a9 9 0 0 0 0 18Z`} fill={palette.daySide} />
-        <Glow {...CLOSE_UP} radius={92} fill={palette.moonlight} opacity={0.2 + 0.8 * illuminatedFraction} />
+        <Glow
+          {...CLOSE_UP}
+          radius={92}
+          fill={palette.moonlight}
+          opacity={0.2 + 0.8 * illuminatedFraction}
+        />
         <MoonFigure
           {...CLOSE_UP}
           illuminatedFraction={illuminatedFraction}

@@ -1,4 +1,11 @@
-import { DEG_TO_RAD, SYNODIC_MONTH_DAYS, TROPICAL_YEAR_DAYS, computeMoonPhase, convertToCalendarDate, normalizeSignedDegrees } from '../../astronomy';
+import {
+  DEG_TO_RAD,
+  SYNODIC_MONTH_DAYS,
+  TROPICAL_YEAR_DAYS,
+  computeMoonPhase,
+  convertToCalendarDate,
+  normalizeSignedDegrees,
+} from '../../astronomy';
 
 export const METONIC_YEAR_COUNT = 19;
 
@@ -13,7 +20,8 @@ export function listAnniversaryPhases(jdUt) {
   const firstYear = convertToCalendarDate(jdUt).year;
   return Array.from({ length: METONIC_YEAR_COUNT + 1 }, (_, yearIndex) => {
     const phaseDeg = computeMoonPhase(jdUt + yearIndex * TROPICAL_YEAR_DAYS);
-    const offsetDays = (normalizeSignedDegrees(phaseDeg - firstPhaseDeg) / 360) * SYNODIC_MONTH_DAYS;
+    const offsetDays =
+      (normalizeSignedDegrees(phaseDeg - firstPhaseDeg) / 360) * SYNODIC_MONTH_DAYS;
     return { year: firstYear + yearIndex, phaseDeg, offsetDays };
   });
 }

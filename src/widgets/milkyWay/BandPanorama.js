@@ -31,7 +31,13 @@ const BAND_STARS = getBrightStars(4.8)
 const Band = memo(function Band() {
   return (
     <>
-      <ThemedSvgImage href={BAND_IMAGE} x={-BAND_WIDTH / 2} y={-BAND_HEIGHT / 2} width={BAND_WIDTH} height={BAND_HEIGHT} />
+      <ThemedSvgImage
+        href={BAND_IMAGE}
+        x={-BAND_WIDTH / 2}
+        y={-BAND_HEIGHT / 2}
+        width={BAND_WIDTH}
+        height={BAND_HEIGHT}
+      />
       <StarField chartStars={BAND_STARS} scaleMagnitude={4.4} />
     </>
   );
@@ -58,7 +64,14 @@ export function BandPanorama({ longitudeDeg, figure }) {
           </G>
         )}
         {figure?.labels.map(({ id, x, y }) => (
-          <SvgLabel key={id} x={x * UNITS_PER_DEGREE} y={y * UNITS_PER_DEGREE} size={10} color="text" hasHalo>
+          <SvgLabel
+            key={id}
+            x={x * UNITS_PER_DEGREE}
+            y={y * UNITS_PER_DEGREE}
+            size={10}
+            color="text"
+            hasHalo
+          >
             {t(`labels.${id}`)}
           </SvgLabel>
         ))}

@@ -2,7 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { CANVAS_WIDTH, computePolarPoint, createCirclePath, createLinePath, sampleRange } from '../parts/geometry';
+import {
+  CANVAS_WIDTH,
+  computePolarPoint,
+  createCirclePath,
+  createLinePath,
+  sampleRange,
+} from '../parts/geometry';
 import { Glow } from '../parts/Glow';
 import { computeJitter, createSectorPath } from '../parts/shapes';
 import { SvgLabel } from '../parts/SvgLabel';
@@ -25,7 +31,10 @@ const ARMS = [0, 90, 180, 270].map((startDeg) =>
 );
 const ARM_STARS_PATH = ARMS.flat()
   .map(({ x, y }, index) => {
-    const point = { x: x + 7 * computeJitter(index) - 3.5, y: y + 7 * computeJitter(index + 500) - 3.5 };
+    const point = {
+      x: x + 7 * computeJitter(index) - 3.5,
+      y: y + 7 * computeJitter(index + 500) - 3.5,
+    };
     return createCirclePath(point, 0.25 + 0.4 * computeJitter(index + 900));
   })
   .join('');
@@ -66,7 +75,12 @@ export function GalaxyMap({ longitudeDeg, headingText }) {
   });
   return (
     <WidgetCanvas height={HEIGHT} label={t('mapTitle')} background={<Spiral />}>
-      <Path d={fieldPath} fill={palette.accentTint} stroke={palette.accentText} strokeLinejoin="round" />
+      <Path
+        d={fieldPath}
+        fill={palette.accentTint}
+        stroke={palette.accentText}
+        strokeLinejoin="round"
+      />
       <Circle cx={SUN.x} cy={SUN.y} r={3} fill={palette.amber} stroke={palette.background} />
       <SvgLabel x={144} y={76} size={10} anchor="start" color="accentText">
         {headingText}

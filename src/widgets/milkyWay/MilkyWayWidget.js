@@ -32,7 +32,8 @@ export function MilkyWayWidget() {
   function selectView(id) {
     setViewId(id);
     const figure = MILKY_WAY_FIGURES[id];
-    if (figure) heading.animateTo(heading.value + normalizeSignedDegrees(figure.longitudeDeg - longitudeDeg));
+    if (figure)
+      heading.animateTo(heading.value + normalizeSignedDegrees(figure.longitudeDeg - longitudeDeg));
   }
 
   const turnBy = (angleDeg) => heading.setValue((value) => value + angleDeg);

@@ -1,4 +1,9 @@
-import { convertEquatorialToVector, convertVectorToEquatorial, normalizeSignedDegrees, transformVector } from '../../astronomy';
+import {
+  convertEquatorialToVector,
+  convertVectorToEquatorial,
+  normalizeSignedDegrees,
+  transformVector,
+} from '../../astronomy';
 import galacticAxes from './galacticAxes.json';
 
 const GALACTIC_MATRIX = galacticAxes.flat();

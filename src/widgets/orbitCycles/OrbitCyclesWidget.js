@@ -23,7 +23,12 @@ const sampleElement = (name) =>
   sampleRange(TIME_OPTIONS.minimum, 0, 150, (x) => ({ x, y: computeElements(x)[name] }));
 
 const STRIPS = createTimelineStrips(TIME_OPTIONS.minimum, [
-  { id: 'tilt', color: 'constellation', yDomain: [21.9, 24.6], points: sampleElement('obliquityDeg') },
+  {
+    id: 'tilt',
+    color: 'constellation',
+    yDomain: [21.9, 24.6],
+    points: sampleElement('obliquityDeg'),
+  },
   { id: 'stretch', color: 'amber', yDomain: [0, 0.052], points: sampleElement('eccentricity') },
 ]);
 

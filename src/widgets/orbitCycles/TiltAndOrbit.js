@@ -43,7 +43,11 @@ function TiltedEarth({ obliquityDeg, exaggeration }) {
       />
       {/* Rotating the drawing leaves `axis` constant, so the continents are projected only once. */}
       <G transform={`rotate(${drawnTiltDeg} ${GLOBE.x} ${GLOBE.y})`}>
-        <Path d={`M${GLOBE.x} ${GLOBE.y}v${-GAUGE_RADIUS}`} stroke={palette.text} strokeWidth={1.5} />
+        <Path
+          d={`M${GLOBE.x} ${GLOBE.y}v${-GAUGE_RADIUS}`}
+          stroke={palette.text}
+          strokeWidth={1.5}
+        />
         <Globe
           {...GLOBE}
           axis={UPRIGHT_AXIS}
@@ -88,7 +92,13 @@ function OrbitPlan({ eccentricity, exaggeration }) {
       <SunFigure x={x - radius * drawnEccentricity} y={y} radius={9} />
       {[-1, 1].map((side) => (
         <G key={side}>
-          <Circle cx={x + side * radius} cy={y} r={5} fill={palette.earth} stroke={palette.background} />
+          <Circle
+            cx={x + side * radius}
+            cy={y}
+            r={5}
+            fill={palette.earth}
+            stroke={palette.background}
+          />
           <SvgLabel x={x + side * (radius - 18)} y={y - 11} size={10}>
             {t(side < 0 ? 'near' : 'far')}
           </SvgLabel>
@@ -107,7 +117,11 @@ function OrbitPlan({ eccentricity, exaggeration }) {
 export function TiltAndOrbit({ obliquityDeg, eccentricity, exaggeration }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'orbit' });
   return (
-    <WidgetCanvas height={HEIGHT} label={t('picture')} background={<StarBackdrop height={HEIGHT} />}>
+    <WidgetCanvas
+      height={HEIGHT}
+      label={t('picture')}
+      background={<StarBackdrop height={HEIGHT} />}
+    >
       <TiltedEarth obliquityDeg={obliquityDeg} exaggeration={exaggeration} />
       <OrbitPlan eccentricity={eccentricity} exaggeration={exaggeration} />
     </WidgetCanvas>

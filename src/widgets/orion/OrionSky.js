@@ -13,7 +13,14 @@ import { createRectanglePath } from '../parts/shapes';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { CANVAS_CENTER, EARTH_X, MAIN_LINES, MAIN_STARS, UNITS_PER_LIGHT_YEAR, projectStar } from './orionModel';
+import {
+  CANVAS_CENTER,
+  EARTH_X,
+  MAIN_LINES,
+  MAIN_STARS,
+  UNITS_PER_LIGHT_YEAR,
+  projectStar,
+} from './orionModel';
 
 const HEIGHT = 2 * CANVAS_CENTER.y;
 const EARTH = { x: EARTH_X, y: CANVAS_CENTER.y };
@@ -25,7 +32,10 @@ const COLORS = { zenith: '#060a1e', horizon: '#141d4a', nebula: '#ff7fb0', earth
 const ALWAYS_NAMED_COUNT = 2;
 
 const FIELD_STARS = getBrightStars(5.6).filter(
-  (star) => Math.abs(star.raJ2000 - 83) < 21 && Math.abs(star.decJ2000 - 4) < 19 && !MAIN_STARS.includes(star),
+  (star) =>
+    Math.abs(star.raJ2000 - 83) < 21 &&
+    Math.abs(star.decJ2000 - 4) < 19 &&
+    !MAIN_STARS.includes(star),
 );
 
 const FieldStars = memo(function FieldStars(view) {
@@ -43,10 +53,16 @@ const DistanceAxis = memo(function DistanceAxis() {
   const { t } = useTranslation('loreWidgets', { keyPrefix: 'orion' });
   const palette = usePalette(COLORS);
   const computeX = (distanceLy) => EARTH_X + distanceLy * UNITS_PER_LIGHT_YEAR;
-  const ticks = [0, ...AXIS_DISTANCES_LY].map((distanceLy) => `M${computeX(distanceLy)} ${AXIS_Y}v4`);
+  const ticks = [0, ...AXIS_DISTANCES_LY].map(
+    (distanceLy) => `M${computeX(distanceLy)} ${AXIS_Y}v4`,
+  );
   return (
     <>
-      <Path d={`M${EARTH_X} ${AXIS_Y}H304${ticks.join('')}`} stroke={palette.textSecondary} strokeOpacity={0.6} />
+      <Path
+        d={`M${EARTH_X} ${AXIS_Y}H304${ticks.join('')}`}
+        stroke={palette.textSecondary}
+        strokeOpacity={0.6}
+      />
       {AXIS_DISTANCES_LY.map((distanceLy) => (
         <SvgLabel key={distanceLy} x={computeX(distanceLy)} y={AXIS_Y + 13} size={10}>
           {distanceLy}
@@ -68,7 +84,9 @@ export function OrionSky({ figure, view, sideFraction, label }) {
   const mainStars = MAIN_STARS.map((star) => ({ star, ...projectStar(star, view, sideFraction) }));
   const skyOpacity = clampValue(1 - 5 * sideFraction, 0, 1);
   const sideOpacity = clampValue(3 * sideFraction - 2, 0, 1);
-  const linesPath = MAIN_LINES.map((ends) => createLinePath(ends.map((index) => mainStars[index]))).join('');
+  const linesPath = MAIN_LINES.map((ends) =>
+    createLinePath(ends.map((index) => mainStars[index])),
+  ).join('');
   const sightLinesPath = mainStars.map((point) => createLinePath([EARTH, point])).join('');
   const figureTransform =
     `translate(${CANVAS_CENTER.x} ${CANVAS_CENTER.y}) rotate(${view.rotationDeg}) ` +
@@ -76,7 +94,10 @@ export function OrionSky({ figure, view, sideFraction, label }) {
 
   return (
     <WidgetCanvas height={HEIGHT} label={label}>
-      <GradientPath d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)} colors={[palette.zenith, palette.horizon]} />
+      <GradientPath
+        d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)}
+        colors={[palette.zenith, palette.horizon]}
+      />
       <G opacity={skyOpacity}>
         <G transform={figureTransform}>
           <LoreFigure figure={figure} strokeWidth={1.1 / figure.view.zoom} />
@@ -85,7 +106,12 @@ export function OrionSky({ figure, view, sideFraction, label }) {
       </G>
       <Path d={linesPath} stroke={palette.amber} strokeOpacity={0.55 * (1 - skyOpacity)} />
       <G opacity={sideOpacity}>
-        <Path d={sightLinesPath} stroke={palette.constellation} strokeOpacity={0.35} strokeDasharray="1 3" />
+        <Path
+          d={sightLinesPath}
+          stroke={palette.constellation}
+          strokeOpacity={0.35}
+          strokeDasharray="1 3"
+        />
         <DistanceAxis />
       </G>
       <StarField chartStars={mainStars} scaleMagnitude={7.2} />

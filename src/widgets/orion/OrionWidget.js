@@ -27,7 +27,11 @@ export function OrionWidget() {
   const { t } = useTranslation('loreWidgets', { keyPrefix: 'orion' });
   const [figureId, setFigureId] = useState('hunter');
   const { value: figurePosition, animateTo: animateFigure } = useWidgetValue({ initialValue: 0 });
-  const { value: sideFraction, setValue: setSideFraction, animateTo: animateSide } = useWidgetValue({ initialValue: 0 });
+  const {
+    value: sideFraction,
+    setValue: setSideFraction,
+    animateTo: animateSide,
+  } = useWidgetValue({ initialValue: 0 });
   const captionId = sideFraction > 0.5 ? 'side' : figureId;
   const title = t(`titles.${captionId}`);
   const goals = useGoals(t, {
@@ -47,7 +51,12 @@ export function OrionWidget() {
 
   return (
     <WidgetCard>
-      <OrionSky figure={ORION_FIGURES[figureId]} view={interpolateView(figurePosition)} sideFraction={sideFraction} label={title} />
+      <OrionSky
+        figure={ORION_FIGURES[figureId]}
+        view={interpolateView(figurePosition)}
+        sideFraction={sideFraction}
+        label={title}
+      />
       <WidgetPanel>
         <Headline value={title} caption={t(`captions.${captionId}`)} />
         <ChoiceTabs t={t} ids={FIGURE_IDS} value={figureId} onValueChange={selectFigure} />

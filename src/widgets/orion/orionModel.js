@@ -13,7 +13,17 @@ const SIDE_VIEW_HEIGHT_SCALE = 4.6;
 export const MAIN_STARS = [24436, 27989, 25336, 26311, 26727, 27366, 25930, 26207].map(getStar);
 
 /** Pairs of indexes into MAIN_STARS. */
-export const MAIN_LINES = [[1, 7], [7, 2], [1, 4], [2, 6], [4, 3], [3, 6], [4, 5], [6, 0], [5, 0]];
+export const MAIN_LINES = [
+  [1, 7],
+  [7, 2],
+  [1, 4],
+  [2, 6],
+  [4, 3],
+  [3, 6],
+  [4, 5],
+  [6, 0],
+  [5, 0],
+];
 
 export const computeDistanceLy = (star) => LIGHT_YEARS_PER_INVERSE_MAS / star.parallaxMas;
 
@@ -26,7 +36,10 @@ export function projectStar(star, view, sideFraction) {
   const y = (-star.decJ2000 - view.y) * view.zoom;
   const cosine = Math.cos(view.rotationDeg * DEG_TO_RAD);
   const sine = Math.sin(view.rotationDeg * DEG_TO_RAD);
-  const skyPoint = { x: CANVAS_CENTER.x + x * cosine - y * sine, y: CANVAS_CENTER.y + x * sine + y * cosine };
+  const skyPoint = {
+    x: CANVAS_CENTER.x + x * cosine - y * sine,
+    y: CANVAS_CENTER.y + x * sine + y * cosine,
+  };
   if (sideFraction === 0) return skyPoint;
 
   const depth = computeDistanceLy(star) * UNITS_PER_LIGHT_YEAR;

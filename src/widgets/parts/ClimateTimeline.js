@@ -73,7 +73,10 @@ export function ClimateTimeline({ strips, timeKyr, values, onTimeChange }) {
       <WidgetCanvas height={HEIGHT} background={<StripPlots strips={strips} />}>
         {strips.map(({ id, axes, color }, index) => (
           <G key={id}>
-            <DragHandle {...createPlotProjection(axes)({ x: timeKyr, y: values[index] })} radius={9} />
+            <DragHandle
+              {...createPlotProjection(axes)({ x: timeKyr, y: values[index] })}
+              radius={9}
+            />
             <PlotCursor axes={axes} x={timeKyr} yValues={[values[index]]} color={color} />
           </G>
         ))}

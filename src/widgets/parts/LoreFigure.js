@@ -11,7 +11,12 @@ export const LoreFigure = memo(function LoreFigure({ figure, strokeWidth }) {
   const color = useTheme().convertColor(figure.color);
   return (
     <G stroke={color} strokeWidth={strokeWidth} strokeLinejoin="round" strokeLinecap="round">
-      <Path d={figure.outlines.join('')} fill="none" strokeOpacity={0.1} strokeWidth={5 * strokeWidth} />
+      <Path
+        d={figure.outlines.join('')}
+        fill="none"
+        strokeOpacity={0.1}
+        strokeWidth={5 * strokeWidth}
+      />
       {figure.outlines.map((path) => (
         <Path key={path} d={path} fill={color} fillOpacity={0.13} strokeOpacity={0.85} />
       ))}

@@ -3,7 +3,8 @@ import { computePolarPoint, formatPoint } from './geometry';
 
 /** Returns an annular sector that runs clockwise from `startDeg` through `spanDeg`, under 180°. */
 export function createSectorPath(center, { innerRadius, outerRadius, startDeg, spanDeg }) {
-  const formatCorner = (radius, angleDeg) => formatPoint(computePolarPoint(center, radius, angleDeg));
+  const formatCorner = (radius, angleDeg) =>
+    formatPoint(computePolarPoint(center, radius, angleDeg));
   const endDeg = startDeg + spanDeg;
   return (
     `M${formatCorner(outerRadius, startDeg)}` +

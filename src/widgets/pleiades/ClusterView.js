@@ -16,8 +16,25 @@ import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CLUSTER_STARS, NAMED_STARS, computeHazeLimit } from './pleiadesModel';
 
 const HEIGHT = 280;
-const COLORS = { zenith: '#050819', midSky: '#0c1642', lowSky: '#27306b', dawn: '#f09a6a', nebula: '#4f86ff', starlight: '#cfe0ff', cloud: '#aab4d6', land: '#05060c' };
-const { projectStar } = createEquatorialProjection({ width: CANVAS_WIDTH, height: 240, raDeg: 56.7, decDeg: 24.13, fovDeg: 1.62 });
+// Only the brightest stars light the dust around them.
+const NEBULA_MAGNITUDE_LIMIT = 4.2;
+const COLORS = {
+  zenith: '#050819',
+  midSky: '#0c1642',
+  lowSky: '#27306b',
+  dawn: '#f09a6a',
+  nebula: '#4f86ff',
+  starlight: '#cfe0ff',
+  cloud: '#aab4d6',
+  land: '#05060c',
+};
+const { projectStar } = createEquatorialProjection({
+  width: CANVAS_WIDTH,
+  height: 240,
+  raDeg: 56.7,
+  decDeg: 24.13,
+  fovDeg: 1.62,
+});
 
 const LEFT_LABEL = { offsetX: -13, offsetY: 0, anchor: 'end' };
 const RIGHT_LABEL = { offsetX: 13, offsetY: 0, anchor: 'start' };
@@ -40,7 +57,8 @@ const LAND_PATHS = {
     'M0 280V256L22 248L44 228h7L76 252L120 269H320V280Z' +
     'M196 258q8 7 22 7h54q14-2 20-26q2 24-12 31H210q-10-2-14-12Z' +
     'M222 265v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6m8 0v-6a2 2 0 1 1 3 0v6',
-  andean: 'M0 280V236l18-14l16 18l14-8l30 28l28-8l30 14l34-20l16 8l30-34l14 14l10-6l22 24l24-30l34 30V280Z',
+  andean:
+    'M0 280V236l18-14l16 18l14-8l30 28l28-8l30 14l34-20l16 8l30-34l14 14l10-6l22 24l24-30l34 30V280Z',
 };
 
 export function findNearestStarIndex(point) {
@@ -55,7 +73,16 @@ const ClusterStar = memo(function ClusterStar({ star }) {
   const spike = radius * radius * 1.3;
   return (
     <>
-      <Glow x={x} y={y} radius={radius * 15} fill={palette.nebula} opacity={0.5} />
+      <Glow x={x} y={y} radius={radius * 19} fill={palette.nebula} opacity={0.55} />
+      {star.mag < NEBULA_MAGNITUDE_LIMIT &&
+        [-14, -6, 5, 13].map((offset) => (
+          <G
+            key={offset}
+            transform={`translate(${x + 16 * computeJitter(star.hip + offset) - 8} ${y + offset}) rotate(28) scale(6 1)`}
+          >
+            <Glow x={0} y={0} radius={radius * 2.3} fill={palette.starlight} opacity={0.2} />
+          </G>
+        ))}
       <Glow x={x} y={y} radius={radius * 4.2} fill={palette.starlight} />
       <Path
         d={`M${x - spike} ${y}L${x} ${y - 0.7}L${x + spike} ${y}L${x} ${y + 0.7}ZM${x} ${y - spike}L${x + 0.7} ${y}L${x} ${y + spike}L${x - 0.7} ${y}Z`}
@@ -69,7 +96,10 @@ const ClusterStar = memo(function ClusterStar({ star }) {
 const Cirrus = memo(function Cirrus() {
   const { cloud } = usePalette(COLORS);
   return Array.from({ length: 12 }, (_, index) => (
-    <G key={index} transform={`translate(${320 * computeJitter(index)} ${14 + 19 * index}) rotate(-12) scale(9 1)`}>
+    <G
+      key={index}
+      transform={`translate(${320 * computeJitter(index)} ${14 + 19 * index}) rotate(-12) scale(9 1)`}
+    >
       <Glow x={0} y={0} radius={12 + 14 * computeJitter(index + 20)} fill={cloud} opacity={0.45} />
     </G>
   ));
@@ -79,7 +109,10 @@ const DawnSky = memo(function DawnSky() {
   const { zenith, midSky, lowSky, dawn } = usePalette(COLORS);
   return (
     <>
-      <GradientPath d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)} colors={[zenith, midSky, lowSky]} />
+      <GradientPath
+        d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)}
+        colors={[zenith, midSky, lowSky]}
+      />
       <G transform={`translate(220 ${HEIGHT}) scale(4 1)`}>
         <Glow x={0} y={0} radius={76} fill={dawn} />
       </G>
@@ -102,7 +135,14 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
     return (
       <G key={star.id}>
         {isSelected && <DragHandle x={x} y={y} radius={10} />}
-        <SvgLabel x={x + offsetX} y={y + offsetY} anchor={anchor} size={10} color={isSelected ? 'accentText' : 'text'} opacity={isSelected || computeOpacity(star) > 0 ? 1 : 0.35}>
+        <SvgLabel
+          x={x + offsetX}
+          y={y + offsetY}
+          anchor={anchor}
+          size={10}
+          color={isSelected ? 'accentText' : 'text'}
+          opacity={isSelected || computeOpacity(star) > 0 ? 1 : 0.35}
+        >
           {t(`${cultureId}.${star.id}.0`)}
         </SvgLabel>
       </G>
@@ -110,7 +150,11 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
   }
 
   return (
-    <WidgetCanvas height={HEIGHT} label={selectedId ? undefined : t('picture')} background={<DawnSky />}>
+    <WidgetCanvas
+      height={HEIGHT}
+      label={selectedId ? undefined : t('picture')}
+      background={<DawnSky />}
+    >
       {CLUSTER_STARS.map((star) => (
         <G key={star.hip} opacity={computeOpacity(star)}>
           <ClusterStar star={star} />
@@ -119,8 +163,14 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
       <G opacity={hazeFraction}>
         <Cirrus />
       </G>
-      <Path d={LAND_PATHS[cultureId]} fill={palette.land} />
-      {cultureId === 'greek' && <Path d={GREEK_TEMPLE_PATH} transform="translate(224 255) scale(0.72)" fill={palette.land} />}
+      <Path d={LAND_PATHS[cultureId]} fill={palette.land} stroke={palette.land} />
+      {cultureId === 'greek' && (
+        <Path
+          d={GREEK_TEMPLE_PATH}
+          transform="translate(224 255) scale(0.72)"
+          fill={palette.land}
+        />
+      )}
       {selectedId && NAMED_STARS.map(renderName)}
       <SvgLabel x={14} y={22} size={17} font="display" anchor="start" color="text">
         {t(`clusterNames.${cultureId}`)}

@@ -26,7 +26,9 @@ export function PleiadesWidget() {
   const visibleCount = countVisibleStars(hazeFraction);
   const isForecast = cultureId === 'andean';
   const forecastId = visibleCount > DRY_YEAR_STAR_COUNT ? 'wet' : 'dry';
-  const [title, caption] = t(`${cultureId}.${isForecast ? forecastId : starId}`, { returnObjects: true });
+  const [title, caption] = t(`${cultureId}.${isForecast ? forecastId : starId}`, {
+    returnObjects: true,
+  });
   const goals = useGoals(t, {
     seven: visibleCount === 7,
     rain: cultureId === 'maori' && starId === 'electra',
@@ -35,7 +37,9 @@ export function PleiadesWidget() {
   useChangeHaptic(starId);
 
   const selectNearestStar = (point) => setStarIndex(findNearestStarIndex(point));
-  const cluster = <ClusterView {...{ cultureId, hazeFraction }} selectedId={isForecast ? null : starId} />;
+  const cluster = (
+    <ClusterView {...{ cultureId, hazeFraction }} selectedId={isForecast ? null : starId} />
+  );
 
   return (
     <WidgetCard>
@@ -48,7 +52,9 @@ export function PleiadesWidget() {
           valueText={`${title}, ${caption}`}
           onDragStart={selectNearestStar}
           onDrag={selectNearestStar}
-          onAdjust={(direction) => setStarIndex(computeModulo(starIndex + direction, NAMED_STARS.length))}
+          onAdjust={(direction) =>
+            setStarIndex(computeModulo(starIndex + direction, NAMED_STARS.length))
+          }
         >
           {cluster}
         </DragSurface>

@@ -12,12 +12,11 @@ import { SAROS_MONTH_COUNT, computeNewMoon } from './sarosModel';
 
 const EARTH_MAP = require('../../../assets/textures/earth.jpg');
 
-const HEIGHT = CANVAS_WIDTH / 2;
-const UNITS_PER_DEGREE = CANVAS_WIDTH / 360;
+const HEIGHT = 146;
 
 const projectLocation = ({ lat, lon }) => ({
-  x: (lon + 180) * UNITS_PER_DEGREE,
-  y: (90 - lat) * UNITS_PER_DEGREE,
+  x: ((lon + 180) / 360) * CANVAS_WIDTH,
+  y: ((90 - lat) / 180) * HEIGHT,
 });
 
 const projectMidpoint = (track) => projectLocation(track[(track.length - 1) / 2]);
@@ -36,8 +35,13 @@ const SeriesMap = memo(function SeriesMap() {
   const { colors } = useTheme();
   return (
     <>
-      <ThemedSvgImage href={EARTH_MAP} width={CANVAS_WIDTH} height={HEIGHT} />
-      <Rect width={CANVAS_WIDTH} height={HEIGHT} fill={colors.nightSky} fillOpacity={0.35} />
+      <ThemedSvgImage
+        href={EARTH_MAP}
+        width={CANVAS_WIDTH}
+        height={HEIGHT}
+        preserveAspectRatio="none"
+      />
+      <Rect width={CANVAS_WIDTH} height={HEIGHT} fill={colors.nightSky} fillOpacity={0.5} />
       {[0, 1, 2, 3].map((sarosCount) => {
         const { jdUt, track } = computeNewMoon(sarosCount * SAROS_MONTH_COUNT);
         const { x, y } = projectMidpoint(track);
@@ -45,7 +49,13 @@ const SeriesMap = memo(function SeriesMap() {
         const labelPoint = sarosCount === 0 ? { x: x - 22, y: y + 11 } : { x: x + 14, y: y - 12 };
         return (
           <G key={sarosCount}>
-            <Path d={createTrackPath(track)} fill="none" stroke={colors.text} strokeOpacity={0.8} strokeDasharray="2 2" />
+            <Path
+              d={createTrackPath(track)}
+              fill="none"
+              stroke={colors.text}
+              strokeOpacity={0.8}
+              strokeDasharray="2 2"
+            />
             <SvgLabel {...labelPoint} size={10} color="text" hasHalo>
               {convertToCalendarDate(jdUt).year}
             </SvgLabel>
@@ -68,7 +78,13 @@ export function EclipseMap({ track }) {
         <G fill="none" stroke={colors.amber} strokeLinecap="round" strokeLinejoin="round">
           <Path d={path} strokeWidth={8} strokeOpacity={0.25} />
           <Path d={path} strokeWidth={2.4} />
-          <Circle cx={midpoint.x} cy={midpoint.y} r={4} fill={colors.background} strokeWidth={1.5} />
+          <Circle
+            cx={midpoint.x}
+            cy={midpoint.y}
+            r={4}
+            fill={colors.background}
+            strokeWidth={1.5}
+          />
         </G>
       )}
     </WidgetCanvas>

@@ -25,7 +25,11 @@ export function SarosWidget() {
   const date = formatFullDate(newMoon.jdUt, PRIME_MERIDIAN, 'short');
   const caption = t('caption', { kind: t(`kinds.${newMoon.kind}`), monthIndex });
   const detents = useMemo(
-    () => [1, 2, 3].map((count) => ({ value: count * SAROS_MONTH_COUNT, label: t('saros', { count }) })),
+    () =>
+      [1, 2, 3].map((count) => ({
+        value: count * SAROS_MONTH_COUNT,
+        label: t('saros', { count }),
+      })),
     [t],
   );
   const goals = useGoals(t, {
@@ -40,7 +44,11 @@ export function SarosWidget() {
       <EclipseMap track={newMoon.track} />
       <WidgetPanel>
         <Headline value={date} caption={caption}>
-          <StepButtons previousLabel={t('previous')} nextLabel={t('next')} setValue={month.setValue} />
+          <StepButtons
+            previousLabel={t('previous')}
+            nextLabel={t('next')}
+            setValue={month.setValue}
+          />
         </Headline>
         <Scrubber
           {...MONTH_RANGE}

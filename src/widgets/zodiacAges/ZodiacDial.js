@@ -69,7 +69,7 @@ function SectorName({ sector: { name, middleDeg }, color }) {
   const side = normalizeDegrees(middleDeg) < 180 ? 1 : -1;
   return (
     <G transform={formatRotation(middleDeg - side * 90)}>
-      <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={9} color={color}>
+      <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={8.5} color={color}>
         {name}
       </SvgLabel>
     </G>
@@ -95,9 +95,18 @@ const ConstellationBand = memo(function ConstellationBand({ constellationId }) {
         return (
           <G key={sector.constellationId}>
             {isActive && (
-              <Path d={sector.outlinePath} fill={palette.accentTint} stroke={palette.accentBorder} />
+              <Path
+                d={sector.outlinePath}
+                fill={palette.accentTint}
+                stroke={palette.accentBorder}
+              />
             )}
-            <Path d={sector.figurePath} stroke={palette[color]} strokeOpacity={0.7} strokeWidth={0.7} />
+            <Path
+              d={sector.figurePath}
+              stroke={palette[color]}
+              strokeOpacity={0.7}
+              strokeWidth={0.7}
+            />
             <SectorName sector={sector} color={color} />
           </G>
         );
@@ -121,7 +130,13 @@ const SignRing = memo(function SignRing() {
   const labelRadius = (SIGN_BAND.innerRadius + SIGN_BAND.outerRadius) / 2;
   return (
     <>
-      <Circle cx={x} cy={y} r={SIGN_BAND.innerRadius - 4} fill="none" stroke={palette.amberBorder} />
+      <Circle
+        cx={x}
+        cy={y}
+        r={SIGN_BAND.innerRadius - 4}
+        fill="none"
+        stroke={palette.amberBorder}
+      />
       {t('signNames', { returnObjects: true }).map((name, index) => (
         <G key={name} transform={formatRotation(75 - 30 * index)}>
           <Path
@@ -143,7 +158,10 @@ const SignRing = memo(function SignRing() {
 export function ZodiacDial({ equinoxLongitudeDeg, constellationId }) {
   const angleDeg = convertToDialAngle(equinoxLongitudeDeg);
   return (
-    <WidgetCanvas height={HEIGHT} background={<ConstellationBand constellationId={constellationId} />}>
+    <WidgetCanvas
+      height={HEIGHT}
+      background={<ConstellationBand constellationId={constellationId} />}
+    >
       <G transform={formatRotation(angleDeg)}>
         <SignRing />
         <Globe {...DIAL_CENTER} radius={27} axis={EARTH_AXIS} sunDirection={[1, 0, 0]} />

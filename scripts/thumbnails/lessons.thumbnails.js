@@ -1,0 +1,62 @@
+import path from 'node:path';
+import sharp from 'sharp';
+
+import { getButton, openApp, test } from '../../e2e/support/app';
+import {
+  convertToPagePoint,
+  openLesson,
+  runActions,
+  selectTab,
+  setSlider,
+  tapCanvas,
+} from '../../e2e/support/lessons';
+import { getLessons } from '../../src/content/lessons';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/thumbnails/lessons');
+const OUTPUT_SIZE = { width: 880, height: 440 };
+const SETTLE_DURATION_MS = 400;
+const SQUARE_CORNERS_CSS = '* { border-radius: 0 !important }';
+const HIDDEN_TEXT_CSS = 'svg text { display: none }';
+
+/** The part of each widget to keep, in canvas units, after `actions`. The default is its top. */
+const CROPS = {
+  seasons: { y: 4 },
+  'orbit-cycles': { y: 10 },
+  'ice-ages': { y: 20, actions: [tapCanvas(255, 244)] },
+  'pole-drift': { y: 20 },
+  'zodiac-ages': { y: 14, hasText: true },
+  'lost-stars': { y: 40, width: 256, actions: [selectTab('Cross: Britain'), setSlider(0.2)] },
+  'maya-calendar': { y: 20, hasText: true },
+  'egyptian-calendar': { y: 15, actions: [setSlider(0.48)] },
+  'chinese-calendar': { y: 5, hasText: true },
+  'inca-calendar': { y: 36 },
+  'celtic-calendar': { x: 20, y: 16, width: 240, hasText: true },
+  'metonic-cycle': { x: 30, y: 12, width: 290 },
+  saros: { y: 0, width: 200 },
+  pleiades: { x: 20, y: 42, width: 270 },
+  orion: { y: 78 },
+  'milky-way': { y: 10 },
+};
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('lessons', async ({ page }) => {
+  await openApp(page, { pro: true, tab: 'Learn' });
+  for (const { id } of getLessons()) {
+    const { x = 0, y = 0, width = 320, hasText, actions } = CROPS[id] ?? {};
+    await openLesson(page, id);
+    await runActions(page, actions);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    const start = await convertToPagePoint(page, x, y);
+    const end = await convertToPagePoint(page, x + width, y + width / 2);
+    const pngBuffer = await page.screenshot({
+      clip: { ...start, width: end.x - start.x, height: end.y - start.y },
+      style: SQUARE_CORNERS_CSS + (hasText ? '' : HIDDEN_TEXT_CSS),
+    });
+    await sharp(pngBuffer)
+      .resize(OUTPUT_SIZE)
+      .jpeg({ quality: 82, mozjpeg: true })
+      .toFile(path.join(OUTPUT_DIRECTORY, `${id}.jpg`));
+    await getButton(page, 'Back').click();
+  }
+});
