@@ -62,8 +62,10 @@ const PRIMARY_BY_COMPANION = {
   104217: 104214, // 61 Cygni
 };
 
-/** The IAU gives "Zubenelgenubi" to HIP 72622 alone. */
-const NAME_OVERRIDES = { 72603: '' };
+const NAME_OVERRIDES = {
+  20535: { bayer: 'υ3' }, // The source has "undefined3".
+  72603: { name: '' }, // The IAU gives "Zubenelgenubi" to HIP 72622 alone.
+};
 
 module.exports = {
   MOTION_OVERRIDES,

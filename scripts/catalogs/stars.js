@@ -67,9 +67,10 @@ function buildStars() {
       ...parseGeoJsonPosition(geometry.coordinates),
       mag: properties.mag,
       bv: Number(properties.bv),
-      name: NAME_OVERRIDES[id] ?? names[id]?.name,
+      name: names[id]?.name,
       bayer: names[id]?.bayer,
       flamsteed: names[id]?.flam,
+      ...NAME_OVERRIDES[id],
     }))
     .sort((first, second) => first.mag - second.mag || first.hip - second.hip);
   const starsByHip = new Map(stars.map((star) => [star.hip, star]));

@@ -1,15 +1,14 @@
 import { getButton } from '../../e2e/support/app';
 import {
   applyRefraction,
-  convertUnixMsToJulianDay,
   createAstronomicalTime,
   findAltitudeCrossings,
 } from '../../src/astronomy';
 import { computeObjectState } from '../../src/content/skyObjects';
 import { AMESBURY, BABYLON, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
+import { parseJulianDay } from '../../test/time';
 import { defineScreenshot } from './defineScreenshot';
 
-const parseJulianDay = (isoText) => convertUnixMsToJulianDay(Date.parse(isoText));
 const WINTER_NOON_JD = parseJulianDay('2026-12-14T12:00Z');
 const WINTER_NIGHT_JD = parseJulianDay('2026-12-14T23:30Z');
 

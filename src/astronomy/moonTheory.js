@@ -102,6 +102,13 @@ export function computeLunarNodeLongitude(jdTt) {
   return evaluateLongitudeDeg(polynomials.nodeLongitudeOfDate, jdTt);
 }
 
+/** Returns the Moon's mean longitude in degrees, from the equinox of date. */
+export function computeLunarMeanLongitude(jdTt) {
+  return normalizeDegrees(
+    computeLunarNodeLongitude(jdTt) + evaluateLongitudeDeg(polynomials.latitudeArgument, jdTt),
+  );
+}
+
 /** Returns the Sun's mean longitude in degrees, from the equinox of date. */
 export function computeSolarMeanLongitude(jdTt) {
   return evaluateLongitudeDeg(polynomials.sunLongitudeOfDate, jdTt);

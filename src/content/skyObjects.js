@@ -1,11 +1,15 @@
 // One interface to everything in the sky that has an id: 'venus', 'star:32349', 'constellation:Ori',
 // 'asterism:big-dipper', 'deepSky:M45', 'shower:GEM', 'supernova:1054' and 'pole:north'.
 import {
+  DAYS_PER_JULIAN_YEAR,
+  J2000_JD,
+  addScaledVector,
   addVectors,
   computeBodyState,
   computePrecessionMatrix,
   computeSkyMatrix,
   computeStarDirection,
+  computeVectorLength,
   convertVectorToEquatorial,
   convertVectorToHorizontal,
   createAstronomicalTime,
@@ -15,16 +19,21 @@ import {
   scaleVector,
   transformVector,
 } from '../astronomy';
+import { computeAngularRadius } from '../astronomy/bodies';
+import { findSkylineEvent } from '../astronomy/horizonEvents';
+import { createBodyTracks, createStarTrack } from '../astronomy/tracks';
 import { getAsterisms } from './asterisms';
 import { getConstellation, getConstellations } from './constellations';
 import { getDeepSkyObjects } from './deepSkyObjects';
 import { getMeteorShowers } from './meteorShowers';
 import objectNames from './objectNames.json';
+import { getSkyline } from './sites';
 import { getNamedStars, getStar } from './stars';
 import { computeSupernovaMagnitude, getSupernovae } from './supernovae';
 
 const BODY_KINDS = ['sun', 'moon', 'planet'];
 
+const motionSumsByLines = new WeakMap();
 let namedObjects = null;
 let objectsById = null;
 
@@ -81,12 +90,21 @@ export function getSkyObject(id) {
   return star ? createStarObject(star) : undefined;
 }
 
+function sumStarMotions(lines) {
+  const hips = new Set(lines.flatMap(({ hipA, hipB }) => [hipA, hipB]));
+  const motions = [...hips].map((hip) => computeStarMotion(getStar(hip)));
+  return {
+    position: motions.map(({ position }) => position).reduce(addVectors),
+    velocityPerYear: motions.map(({ velocityPerYear }) => velocityPerYear).reduce(addVectors),
+  };
+}
+
 /** Returns the J2000 unit vector to the centroid of the stars that `lines` join. */
 export function computeFigureCenter(lines, jdTt) {
-  const hips = new Set(lines.flatMap(({ hipA, hipB }) => [hipA, hipB]));
-  return normalizeVector(
-    [...hips].map((hip) => computeStarDirection(getStar(hip), jdTt)).reduce(addVectors),
-  );
+  if (!motionSumsByLines.has(lines)) motionSumsByLines.set(lines, sumStarMotions(lines));
+  const { position, velocityPerYear } = motionSumsByLines.get(lines);
+  const elapsedYears = (jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR;
+  return normalizeVector(addScaledVector(position, velocityPerYear, elapsedYears));
 }
 
 /** Returns the J2000 unit vector of any sky object except the Sun, the Moon and the planets. */
@@ -128,11 +146,39 @@ export function computeObjectState(id, time, observer) {
   return { ...convertVectorToHorizontal(direction), direction, magnitude };
 }
 
-/** Returns { riseJdUt, setJdUt } in the 24 hours after `startJdUt`; null for an absent event. */
+function findSkylineRiseSet(track, discName, startJdUt, place) {
+  function computePosition(jdUt) {
+    const position = track(jdUt);
+    const angularRadiusDeg = discName
+      ? computeAngularRadius(discName, computeVectorLength(position))
+      : 0;
+    return { ...convertVectorToHorizontal(position), angularRadiusDeg };
+  }
+  const findEvent = (event) =>
+    findSkylineEvent(event, computePosition, getSkyline(place), startJdUt);
+  return { riseJdUt: findEvent('rise'), setJdUt: findEvent('set') };
+}
+
+/**
+ * Returns { riseJdUt, setJdUt } in the 24 hours after `startJdUt`; null for an absent event. At a
+ * site they are the first and last gleam over its skyline, as the scene draws them.
+ */
 export function findObjectRiseSet(id, startJdUt, observer) {
   const object = getSkyObject(id);
-  if (BODY_KINDS.includes(object.kind)) return findRiseSet(id, startJdUt, observer);
+  const hasSkyline = observer.source === 'site';
+  if (BODY_KINDS.includes(object.kind)) {
+    if (!hasSkyline) return findRiseSet(id, startJdUt, observer);
+    const tracks = createBodyTracks([id], { startJdUt, endJdUt: startJdUt + 1 }, observer);
+    return findSkylineRiseSet(
+      tracks[id],
+      object.kind === 'planet' ? null : id,
+      startJdUt,
+      observer,
+    );
+  }
   const { jdTt } = createAstronomicalTime(startJdUt);
   const { raDeg, decDeg } = convertVectorToEquatorial(computeCatalogDirection(object, jdTt));
-  return findStarRiseSet({ raJ2000: raDeg, decJ2000: decDeg }, startJdUt, observer);
+  const star = { raJ2000: raDeg, decJ2000: decDeg };
+  if (!hasSkyline) return findStarRiseSet(star, startJdUt, observer);
+  return findSkylineRiseSet(createStarTrack(star, startJdUt, observer), null, startJdUt, observer);
 }

@@ -1,10 +1,11 @@
 // Rules for what is drawn and how large, shared by the layers, the labels and picking.
-import { convertVectorToHorizontal } from '../astronomy';
+import { RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
 import { getDeepSkyObjects } from '../content/deepSkyObjects';
 import { getSkylineAltitude } from '../content/sites';
 import { isObjectPresent } from '../content/skyObjects';
 import { convertAngleToPoints } from './camera/projection';
 import { computeRamp } from './lighting';
+import { memoizeLastCall } from './memoizeLastCall';
 
 // At true scale in a wide view the Moon is 4 points across, too small to show its phase.
 const MINIMUM_DISC_RADIUS_PT = { sun: 10, moon: 13 };
@@ -12,6 +13,7 @@ const MINIMUM_DISC_RADIUS_PT = { sun: 10, moon: 13 };
 /** Returns the apparent angle in degrees by which an ENU direction clears the drawn skyline. */
 export function computeSkylineClearanceDeg({ inputs }, direction) {
   if (!inputs.layers.ground) return Infinity;
+  if (inputs.place.source !== 'site') return Math.asin(direction[2]) * RAD_TO_DEG;
   const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(direction);
   return altitudeDeg - getSkylineAltitude(inputs.place, azimuthDeg);
 }
@@ -40,12 +42,16 @@ export function computeStarMagnitudeLimit({ inputs, sky }) {
   return Math.min(inputs.magLimit, sky.lighting.limitingMagnitude);
 }
 
-/** Returns the opacity of constellation figures and names, which fade out in twilight. */
-export function computeFigureOpacity({ sky }) {
-  return computeRamp(sky.lighting.limitingMagnitude, 2.4, 4.6);
+/** Returns the opacity of constellation figures and names, which fade in twilight and close up. */
+export function computeFigureOpacity({ sky, view }) {
+  return computeRamp(sky.lighting.limitingMagnitude, 2.4, 4.6) * computeRamp(view.fovDeg, 3, 8);
 }
+
+const listPresentDeepSkyObjects = memoizeLastCall((jdUt) =>
+  getDeepSkyObjects().filter(({ id }) => isObjectPresent(`deepSky:${id}`, jdUt)),
+);
 
 export function listVisibleDeepSkyObjects({ inputs, sky }) {
   if (!inputs.layers.deepSky || sky.lighting.faintLightVisibility === 0) return [];
-  return getDeepSkyObjects().filter(({ id }) => isObjectPresent(`deepSky:${id}`, inputs.jdUt));
+  return listPresentDeepSkyObjects(Math.round(inputs.jdUt));
 }

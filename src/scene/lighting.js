@@ -6,7 +6,7 @@ import { parseHexColor } from './colors';
 const NIGHT_SUN_ALTITUDE_DEG = -18;
 const TOTALITY_SUN_ALTITUDE_DEG = -6.5;
 const MOONLIT_SKY_COLOR = parseHexColor('#060c1a');
-const MOON_GLOW_COLOR = parseHexColor('#2c3446');
+const MOON_GLOW_COLOR = parseHexColor('#5c6580');
 
 // The band lies about 10° above the horizon. Opposite the Sun it is the Belt of Venus.
 const COLOR_NAMES = [
@@ -27,7 +27,7 @@ const PALETTE = [
   [-12, '#050918', '#0d193f', '#24336b', '#16204e', '#675f8a', '#2c3467', '#000000', '#222946'],
   [-9, '#070e26', '#142556', '#45478a', '#1e295e', '#c47c6c', '#333a70', '#0a0402', '#2c3254'],
   [-6, '#0c183a', '#203873', '#7c5f9b', '#343c78', '#f79455', '#3d447c', '#341404', '#41446a'],
-  [-3, '#142856', '#33528f', '#bd80a0', '#76659a', '#ffa856', '#4b5588', '#7a3a0c', '#67617f'],
+  [-3, '#142856', '#33528f', '#bd80a0', '#8d6d9f', '#ffa856', '#4b5588', '#7a3a0c', '#67617f'],
   [-0.5, '#1d3a72', '#476eab', '#e59d94', '#c08fa8', '#ffbb5e', '#6b76a3', '#ff9a38', '#927f88'],
   [3, '#224a8e', '#5487c4', '#e0b8a0', '#b4aec4', '#ffd288', '#d3b2ae', '#ffd488', '#bfa799'],
   [9, '#2056a8', '#5394d8', '#a9c6e0', '#92b9e2', '#f3e5c8', '#cbd8e4', '#fff0cc', '#e2dbd0'],

@@ -11,6 +11,7 @@ import {
   computeStarDirection,
   createAstronomicalTime,
   transformVector,
+  transposeMatrix,
 } from '../astronomy';
 import { computeLunarEclipse, computeSolarObscuration } from '../astronomy/eclipses';
 import { computeMeanAxes } from '../astronomy/precession';
@@ -66,6 +67,7 @@ export function computeSkyState(jdUt, place, hasDaylight) {
     time,
     elapsedYears: (time.jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR,
     skyMatrix,
+    inverseSkyMatrix: transposeMatrix(skyMatrix),
     equatorPole: transformVector(skyMatrix, equatorPole),
     eclipticPole: transformVector(skyMatrix, eclipticPole),
     equinox: transformVector(skyMatrix, equinox),

@@ -1,4 +1,4 @@
-import { computeStarMotion, transformVector, transposeMatrix } from '../astronomy';
+import { computeStarMotion, transformVector } from '../astronomy';
 import { getStars } from '../content/stars';
 import { convertCatalogToApparent } from './skyState';
 
@@ -35,7 +35,7 @@ export function findRecordsInCone(
   sky,
   { axis, radiusRad, magnitudeLimit = Infinity },
 ) {
-  const [axisX, axisY, axisZ] = transformVector(transposeMatrix(sky.skyMatrix), axis);
+  const [axisX, axisY, axisZ] = transformVector(sky.inverseSkyMatrix, axis);
   const minimumCosine = Math.cos(radiusRad + CONE_MARGIN_RAD);
   const years = sky.elapsedYears;
   const matches = [];

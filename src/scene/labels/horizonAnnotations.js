@@ -7,7 +7,9 @@ import { createRectangle, hasOverlap } from './labelLayout';
 import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
 
-const COMPASS_OFFSET_PT = 15;
+const COMPASS_OFFSET_PT = 18;
+const COMPASS_CHIP_HEIGHT_PT = 21;
+const COMPASS_CHIP_COLOR = [0, 0, 0];
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
 const MARKER_LINE_LENGTH_PT = 78;
@@ -23,13 +25,28 @@ function addCenteredLabel(overlay, run, x, y, rectangle) {
   overlay.reservedRectangles.push(rectangle);
 }
 
-export function addCompassPoints({ inputs, view }, overlay) {
+/** Adds the compass points. By day each has a dark chip, for contrast against the lit ground. */
+export function addCompassPoints({ inputs, sky, view }, overlay) {
+  const chipOpacity = 0.8 * (1 - sky.lighting.nightFraction);
   for (const { text, direction, style } of COMPASS_POINTS) {
     const point = projectDirection(view, direction);
     if (!isPointInView(view, point, COMPASS_OFFSET_PT)) continue;
     const run = getTextRun(text, style, inputs.fontScale);
     const y = point.y + COMPASS_OFFSET_PT;
-    addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, run.width, run.height));
+    const height = COMPASS_CHIP_HEIGHT_PT * inputs.fontScale;
+    const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
+    if (chipOpacity > 0) {
+      overlay.shapes.push({
+        type: SHAPE_TYPES.chip,
+        x: point.x,
+        y,
+        width,
+        height,
+        color: COMPASS_CHIP_COLOR,
+        opacity: chipOpacity,
+      });
+    }
+    addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, width, height));
   }
 }
 

@@ -1,3 +1,9 @@
+import {
+  J2000_JD,
+  addVectors,
+  convertEquatorialToVector,
+  convertVectorToEquatorial,
+} from '../../astronomy';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { getConstellations } from '../../content/constellations';
 import { getDeepSkyObjects } from '../../content/deepSkyObjects';
@@ -12,7 +18,7 @@ import {
   listVisibleDeepSkyObjects,
 } from '../appearance';
 import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
-import { convertCatalogToApparent } from '../skyState';
+import { memoizeLastCall } from '../memoizeLastCall';
 import { createStarField, findRecordsInCone } from '../starField';
 import { LABEL_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
@@ -30,8 +36,30 @@ const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 const namedStarField = createStarField(getNamedStars());
 const deepSkyField = createStarField(getDeepSkyObjects());
 const constellationField = createStarField(
-  [...getConstellations()].sort((first, second) => first.rank - second.rank),
+  getConstellations()
+    .map(centerLabelAnchor)
+    .sort((first, second) => first.rank - second.rank),
 );
+
+const getUserConstellationField = memoizeLastCall((figures) =>
+  createStarField(
+    figures.map((figure) => setLabelAnchor(figure, computeFigureCenter(figure.lines, J2000_JD))),
+  ),
+);
+
+function setLabelAnchor(figure, direction) {
+  const { raDeg, decDeg } = convertVectorToEquatorial(direction);
+  return { ...figure, raJ2000: raDeg, decJ2000: decDeg };
+}
+
+/** The catalogue's anchors suit a chart with boundaries. Without them, a name needs its figure. */
+function centerLabelAnchor(constellation) {
+  const anchor = convertEquatorialToVector(constellation.raJ2000, constellation.decJ2000);
+  return setLabelAnchor(
+    constellation,
+    addVectors(anchor, computeFigureCenter(constellation.lines, J2000_JD)),
+  );
+}
 
 function findRecordsInView({ sky, view }, field, magnitudeLimit) {
   const radiusRad = Math.atan(Math.hypot(view.width, view.height) / 2 / view.focalLengthPt);
@@ -72,10 +100,10 @@ function addBodyCandidates(frame, addCandidate) {
   }
 }
 
-function addUserConstellationCandidates({ inputs, sky }, addCandidate) {
-  for (const { id, name, lines } of inputs.userConstellations) {
-    const direction = convertCatalogToApparent(sky, computeFigureCenter(lines, sky.time.jdTt));
-    addCandidate(`user:${id}`, name, LABEL_STYLES.userConstellation, direction, 0);
+function addUserConstellationCandidates(frame, addCandidate) {
+  const field = getUserConstellationField(frame.inputs.userConstellations);
+  for (const { record, direction } of findRecordsInView(frame, field)) {
+    addCandidate(`user:${record.id}`, record.name, LABEL_STYLES.userConstellation, direction, 0);
   }
 }
 
@@ -96,8 +124,11 @@ function addStarCandidates(frame, addCandidate) {
 }
 
 function addConstellationCandidates(frame, addCandidate) {
-  if (computeFigureOpacity(frame) < 0.4) return;
-  const maximumRank = frame.view.fovDeg > FAINT_CONSTELLATION_MAXIMUM_FOV_DEG ? 2 : 3;
+  const figureOpacity = computeFigureOpacity(frame);
+  if (figureOpacity < 0.4) return;
+  const hasFaintFigures =
+    figureOpacity === 1 && frame.view.fovDeg <= FAINT_CONSTELLATION_MAXIMUM_FOV_DEG;
+  const maximumRank = hasFaintFigures ? 3 : 2;
   for (const { record, direction } of findRecordsInView(frame, constellationField)) {
     if (record.rank > maximumRank) break;
     addCandidate(
@@ -135,6 +166,7 @@ export function listLabelCandidates(frame) {
       x: point.x,
       y: point.y,
       gapPt,
+      isExtended: style === LABEL_STYLES.deepSky,
     });
   }
 

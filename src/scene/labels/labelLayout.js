@@ -10,11 +10,13 @@ const SIDE_OFFSETS = [
   [0, 1],
   [0, -1],
 ];
-// On the anchor, then one line below and above it.
+// On the anchor, then one line below and above it, then shifted to either side.
 const CENTERED_OFFSETS = [
   [0, 0],
   [0, 2.4],
   [0, -2.4],
+  [0.7, 0],
+  [-0.7, 0],
 ];
 
 export function createRectangle(centerX, centerY, width, height) {
@@ -61,14 +63,16 @@ function findPlacement({ run, x, y, gapPt }, firstOffsetIndex, bounds, occupiedR
  * remembers each label's side, so that labels do not jump during a pan, and fades new ones in.
  *
  * A candidate is { id, run, x, y, gapPt }: beside its anchor by `gapPt`, or centred on it for 0.
+ * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
  */
 export function createLabelLayout() {
   let previousLabels = new Map();
 
   return function layoutLabels(candidates, { bounds, reservedRectangles, deltaMs }) {
     const occupiedRectangles = [...reservedRectangles];
-    for (const { x, y, gapPt } of candidates) {
-      if (gapPt > 0) occupiedRectangles.push(createRectangle(x, y, gapPt * 1.4, gapPt * 1.4));
+    for (const { x, y, gapPt, isExtended } of candidates) {
+      if (gapPt === 0 || isExtended) continue;
+      occupiedRectangles.push(createRectangle(x, y, gapPt * 1.4, gapPt * 1.4));
     }
     const labels = new Map();
     let isFading = false;

@@ -13,7 +13,7 @@ export const LABEL_STYLES = {
   userConstellation: { fontSizePt: 13, color: COLORS.userConstellation },
   deepSky: { fontSizePt: 11, color: COLORS.deepSky },
   reference: { fontSizePt: 11.5, color: COLORS.reference },
-  cardinalPoint: { fontSizePt: 14, color: COLORS.sun },
+  cardinalPoint: { fontSizePt: 13, color: COLORS.sun },
   intercardinalPoint: { fontSizePt: 11, color: COLORS.compass, letterSpacingPt: 0.6 },
 };
 

@@ -56,6 +56,7 @@ export function addObjectRings(frame, overlay) {
       ...point,
       gapPt: radiusPt && radiusPt + 3,
       isOverlay: true,
+      isExtended: object.kind === 'deepSky',
     });
     if (radiusPt === 0) continue;
     overlay.shapes.push({

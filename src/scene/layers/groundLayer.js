@@ -23,6 +23,7 @@ varying float vDepthDeg;
 varying float vMistDepthDeg;
 varying float vHaze;
 varying vec3 vHazeColor;
+varying vec3 vCanopy;
 `;
 
 // position is (azimuth in radians, 0 at the crest or 1 at the foot, altitude of the foot).
@@ -31,6 +32,7 @@ ${PROJECTION_GLSL}
 ${SKY_COLOR_GLSL}
 ${VALUE_NOISE_GLSL}
 ${VARYINGS_GLSL}
+uniform vec3 ambientColor;
 attribute vec3 ridge;
 const float ANTIALIAS_MARGIN_DEG = 0.3;
 
@@ -43,8 +45,11 @@ void main() {
   vDepthDeg = crestDeg - altitudeDeg;
   vMistDepthDeg = 0.8 + 0.7 * reliefDeg;
   vHaze = ridge.z;
+  // The noise coordinates and the height of the treetops, which grow with nearness.
+  vCanopy = vec3(bearing * 620.0 / sqrt(1.0 + reliefDeg), 0.075 * sqrt(reliefDeg));
   vec3 horizonColor = computeSkyColor(normalize(vec3(bearing, 0.2 - 0.27 * vHaze)));
-  vHazeColor = horizonColor * mix(vec3(0.62, 0.72, 1.0), vec3(1.1, 0.96, 1.05), vHaze / 0.62);
+  vec3 distantTint = mix(vec3(1.1, 0.96, 1.05), vec3(0.92, 1.04, 1.22), ambientColor.g * ambientColor.g);
+  vHazeColor = horizonColor * mix(vec3(0.62, 0.78, 1.0), distantTint, vHaze / 0.62);
   float altitudeRad = radians(altitudeDeg);
   gl_Position = projectDirection(vec3(bearing * cos(altitudeRad), sin(altitudeRad)));
 }
@@ -53,12 +58,15 @@ void main() {
 const fragmentShader = /* glsl */ `
 ${OUTPUT_COLOR_GLSL}
 ${DITHER_GLSL}
+${VALUE_NOISE_GLSL}
 ${VARYINGS_GLSL}
 uniform vec3 ambientColor;
-const vec3 GROUND_ALBEDO = vec3(0.09, 0.18, 0.09);
+const vec3 GROUND_ALBEDO = vec3(0.1, 0.21, 0.11);
 
 void main() {
-  float coverage = clamp(vDepthDeg / max(fwidth(vDepthDeg), 1e-6) + 0.5, 0.0, 1.0);
+  float depthDeg = vDepthDeg;
+  if (depthDeg < 2.0 * vCanopy.z) depthDeg -= vCanopy.z * computeFractalNoise(vCanopy.xy);
+  float coverage = clamp(depthDeg / max(fwidth(vDepthDeg), 1e-6) + 0.5, 0.0, 1.0);
   float mist = vHaze * (1.0 + 0.3 * smoothstep(0.0, vMistDepthDeg, vDepthDeg));
   vec3 color = mix(GROUND_ALBEDO * ambientColor * ambientColor, vHazeColor, mist);
   gl_FragColor = vec4(convertOutputColor(color + computeDither()), 1.0) * coverage;

@@ -11,7 +11,12 @@ import { createGroundLayer } from './groundLayer';
 import { createMilkyWayLayer } from './milkyWayLayer';
 import { createMoonLayer } from './moonLayer';
 import { createPlanetLayer } from './planetLayer';
-import { createEclipticLayer, createGridLayer, createSunPathLayer } from './referenceLayers';
+import {
+  createEclipticLayer,
+  createGridLayer,
+  createHorizonLineLayer,
+  createSunPathLayer,
+} from './referenceLayers';
 import { createStarLayer } from './starLayer';
 import { createSunLayer } from './sunLayer';
 
@@ -26,6 +31,7 @@ export const LAYER_FACTORIES = [
   createGridLayer,
   createEclipticLayer,
   createSunPathLayer,
+  createHorizonLineLayer,
   createConstellationLayer,
   createUserConstellationLayer,
   createHighlightedFigureLayer,

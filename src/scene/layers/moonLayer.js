@@ -1,4 +1,7 @@
 import moonImage from '../../../assets/textures/moon.jpg';
+import { transformVector, transposeMatrix } from '../../astronomy';
+import { computeLunarAxes } from '../../astronomy/lunarOrientation';
+import { createFrameMatrix } from '../../astronomy/precession';
 import { computeMoonOpacity } from '../appearance';
 import { computeRamp } from '../lighting';
 import { loadTexture } from '../loadTexture';
@@ -16,7 +19,7 @@ ${SKY_COLOR_GLSL}
 uniform sampler2D surfaceMap;
 uniform vec3 discDirection;
 uniform vec3 lightDirection;
-uniform vec3 northPole;
+uniform mat3 bodyAxes;
 // The offset of the Moon from the axis of the Earth's shadow, then the umbral and penumbral radii.
 uniform vec4 earthShadow;
 uniform float umbraExposure;
@@ -40,9 +43,9 @@ void main() {
   float radius = length(vDiscPoint);
   float coverage = clamp((1.0 - radius) / length(dFdx(vDiscPoint)) + 0.5, 0.0, 1.0);
   vec3 normal = normalize(vec3(vDiscPoint, sqrt(max(1.0 - radius * radius, 1e-4))));
-  vec2 north = normalize(northPole.xy);
-  float longitude = atan(dot(normal.xy, vec2(north.y, -north.x)), normal.z);
-  float latitude = asin(dot(normal.xy, north));
+  vec3 surfacePoint = normal * bodyAxes;
+  float longitude = atan(surfacePoint.y, surfacePoint.x);
+  float latitude = atan(surfacePoint.z, length(surfacePoint.xy));
   float albedo = texture2D(surfaceMap, 0.5 + vec2(longitude / (2.0 * PI), latitude / PI)).g;
 
   // Lommel-Seeliger reflectance keeps a full Moon bright to its limb. Albedo stands in for relief.
@@ -64,12 +67,19 @@ function packEarthShadow({ axisOffset, umbraRadius, penumbraRadius }, discAxes) 
   return [offsetX, offsetY, umbraRadius, penumbraRadius];
 }
 
+function computeBodyAxes({ time, equinox, eclipticPole }, discAxes) {
+  const eclipticToEnu = transposeMatrix(createFrameMatrix(equinox, eclipticPole));
+  return computeLunarAxes(time.jdTt).flatMap((axis) =>
+    convertToDiscFrame(discAxes, transformVector(eclipticToEnu, axis)),
+  );
+}
+
 export function createMoonLayer({ uniforms, requestFrame }) {
   const surfaceMap = loadTexture(moonImage, requestFrame, { hasMipmaps: true });
   const ownUniforms = createUniforms({
     surfaceMap,
     lightDirection: null,
-    northPole: null,
+    bodyAxes: null,
     earthShadow: NO_SHADOW,
     umbraExposure: 0,
     earthshine: 0,
@@ -85,12 +95,12 @@ export function createMoonLayer({ uniforms, requestFrame }) {
   });
 
   function update(frame) {
-    const { bodies, eclipticPole, lunarEclipse, lighting } = frame.sky;
+    const { bodies, lunarEclipse, lighting } = frame.sky;
     const axes = placeDisc(frame);
+    if (!object.visible) return;
     setUniforms(ownUniforms, {
       lightDirection: convertToDiscFrame(axes, bodies.sun.direction),
-      // The lunar pole is within 1.6° of the ecliptic pole. Libration is not drawn.
-      northPole: convertToDiscFrame(axes, eclipticPole),
+      bodyAxes: computeBodyAxes(frame.sky, axes),
       earthShadow: lunarEclipse ? packEarthShadow(lunarEclipse, axes) : NO_SHADOW,
       umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1),
       earthshine: 0.2 * (1 - bodies.moon.illuminatedFraction) ** 2 * lighting.nightFraction,

@@ -1,7 +1,7 @@
 import { Group, Points } from 'three';
-import { PLANET_NAMES, computeSeparationDeg } from '../../astronomy';
+import { DEG_TO_RAD, PLANET_NAMES, computeDotProduct } from '../../astronomy';
 import { getSupernovae } from '../../content/supernovae';
-import { convertAngleToPoints } from '../camera/projection';
+import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { PLANET_COLORS } from '../colors';
 import { computeRamp } from '../lighting';
 import { createPlanetDiscBatch } from '../meshes/planetDiscBatch';
@@ -13,6 +13,7 @@ const SUPERNOVA_COLOR = [0.86, 0.92, 1];
 // A planet's glare gives way to its disc, at true scale, between these radii.
 const DISC_FADE_START_PT = 0.7;
 const DISC_FADE_END_PT = 1.5;
+const GLARE_RADIUS_PT = 50;
 
 const vertexShader = /* glsl */ `
 ${POINT_SOURCE_VERTEX_GLSL}
@@ -26,7 +27,7 @@ void main() {
 `;
 
 function isOcculted(direction, { apparentDirection, angularRadiusDeg }) {
-  return computeSeparationDeg(direction, apparentDirection) < angularRadiusDeg;
+  return computeDotProduct(direction, apparentDirection) > Math.cos(angularRadiusDeg * DEG_TO_RAD);
 }
 
 /** Draws the planets and any active supernova as points, and magnified planets as discs. */
@@ -52,7 +53,10 @@ export function createPlanetLayer({ uniforms }) {
   function update({ sky, view }) {
     const { position, pointColor, magnitude, pointOpacity } = geometry.attributes;
     const sources = sky.pointSources.filter(
-      ({ direction }) => !isOcculted(direction, sky.bodies.moon),
+      ({ direction }) =>
+        isPointInView(view, projectDirection(view, direction), GLARE_RADIUS_PT) &&
+        !isOcculted(direction, sky.bodies.moon) &&
+        !isOcculted(direction, sky.bodies.sun),
     );
     const resolvedPlanets = [];
     sources.forEach((source, index) => {
@@ -66,6 +70,7 @@ export function createPlanetLayer({ uniforms }) {
     });
     for (const name in geometry.attributes) geometry.attributes[name].needsUpdate = true;
     geometry.setDrawRange(0, sources.length);
+    points.visible = sources.length > 0;
     discs.drawPlanets(resolvedPlanets, sky);
   }
 

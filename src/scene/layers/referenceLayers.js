@@ -5,6 +5,7 @@ import {
   computeDotProduct,
   convertEquatorialToVector,
   computeCrossProduct,
+  removeRefraction,
   scaleVector,
 } from '../../astronomy';
 import { createFrameMatrix } from '../../astronomy/precession';
@@ -39,16 +40,13 @@ function listMeridianSegments(longitudeDeg) {
 }
 
 /** `computeAxes(sky)` returns the frame's x, y and z axes in ENU, as nine numbers. */
-function createReferenceLayer(
-  uniforms,
-  { layerName, opacity, listSegments, computeAxes, ...style },
-) {
+function createReferenceLayer(uniforms, { isShown, opacity, listSegments, computeAxes, ...style }) {
   const skyMatrix = { value: new Matrix3() };
   const lines = createLineBatch({ uniforms: { ...uniforms, skyMatrix }, ...style });
   let hasSegments = false;
 
   function update({ inputs, sky }) {
-    const isVisible = inputs.layers[layerName];
+    const isVisible = isShown(inputs.layers);
     if (isVisible) {
       if (!hasSegments) lines.setSegments(listSegments());
       hasSegments = true;
@@ -63,7 +61,7 @@ function createReferenceLayer(
 /** The equatorial grid of date, every 15°. */
 export function createGridLayer({ uniforms }) {
   return createReferenceLayer(uniforms, {
-    layerName: 'grid',
+    isShown: (layers) => layers.grid,
     color: ANNOTATION_COLORS.reference,
     widthPt: 0.7,
     opacity: 0.22,
@@ -77,7 +75,7 @@ export function createGridLayer({ uniforms }) {
 
 export function createEclipticLayer({ uniforms }) {
   return createReferenceLayer(uniforms, {
-    layerName: 'ecliptic',
+    isShown: (layers) => layers.ecliptic,
     color: ANNOTATION_COLORS.planet,
     widthPt: 1,
     opacity: 0.55,
@@ -86,10 +84,22 @@ export function createEclipticLayer({ uniforms }) {
   });
 }
 
+/** Marks the horizon while the ground is hidden. */
+export function createHorizonLineLayer({ uniforms }) {
+  return createReferenceLayer(uniforms, {
+    isShown: (layers) => !layers.ground,
+    color: ANNOTATION_COLORS.compass,
+    widthPt: 1,
+    opacity: 0.4,
+    listSegments: () => listParallelSegments(removeRefraction(0), 10),
+    computeAxes: () => createFrameMatrix([1, 0, 0], [0, 0, 1]),
+  });
+}
+
 /** The Sun's diurnal circle: the 45° parallel, scaled along each axis to the Sun's declination. */
 export function createSunPathLayer({ uniforms }) {
   return createReferenceLayer(uniforms, {
-    layerName: 'sunPath',
+    isShown: (layers) => layers.sunPath,
     color: ANNOTATION_COLORS.sun,
     widthPt: 1.3,
     opacity: 0.75,

@@ -38,7 +38,8 @@ void main() {
   vec3 centerColor = mix(vec3(1.0), vec3(1.0, 0.99, 0.88), horizonReddening);
 
   float edgeFade = 1.0 - smoothstep(0.0, quadRadius, radius);
-  float glare = glareStrength * edgeFade * edgeFade / (1.0 + 1.1 * max(radius - 1.0, 0.0));
+  float glareFalloff = 0.45 + 0.6 * computeValueNoise(5.0 * vDiscPoint / max(radius, 1e-4) + 9.0);
+  float glare = glareStrength * edgeFade * edgeFade / (1.0 + glareFalloff * max(radius - 1.0, 0.0));
   vec3 glareColor = mix(vec3(1.0, 0.98, 0.9), vec3(1.0, 0.88, 0.56), horizonReddening);
   vec4 color = vec4(glareColor, 1.0) * glare;
   if (coronaStrength > 0.0) {
@@ -65,9 +66,11 @@ export function createSunLayer({ uniforms }) {
   });
 
   function update(frame) {
+    const axes = placeDisc(frame);
+    if (!object.visible) return;
     const { bodies, solarObscuration } = frame.sky;
     const { sun, moon } = bodies;
-    const [moonX, moonY] = convertToDiscFrame(placeDisc(frame), moon.direction);
+    const [moonX, moonY] = convertToDiscFrame(axes, moon.direction);
     const occluderRad = [moonX, moonY, moon.angularRadiusDeg * DEG_TO_RAD];
     const sunRadiusRad = sun.angularRadiusDeg * DEG_TO_RAD;
     const clearanceDeg = computeSkylineClearanceDeg(frame, sun.apparentDirection);

@@ -27,6 +27,6 @@ vec3 computeSkyColor(vec3 direction) {
   float sunDistance = distance(direction, skySunDirection);
   color += (1.0 - color) * skySunGlow / (1.0 + sunDistance * (7.0 + 42.0 * sunDistance));
   float moonDistance = distance(direction, skyMoonDirection);
-  return color + skyMoonGlow / (1.0 + moonDistance * (12.0 + 30.0 * moonDistance));
+  return color + skyMoonGlow / (1.0 + moonDistance * (14.0 + 260.0 * moonDistance));
 }
 `;

@@ -1,0 +1,41 @@
+import { PerspectiveCamera, Scene, Texture, TextureLoader } from 'three';
+import { createSkyController } from '../src/scene/camera/createSkyController';
+import { createSkyScene } from '../src/scene/createSkyScene';
+import { createSceneInputSelector } from '../src/scene/sceneInputs';
+import { createTestStore } from './createTestStore';
+
+export const TEST_VIEWPORT = { width: 390, height: 780 };
+
+// Node has no image decoder.
+TextureLoader.prototype.load = () => new Texture();
+
+/**
+ * Resolves to the real store, controller and scene, without React or GL. `options` are `preset`,
+ * `isMotionReduced` and those of createTestStore. `drawFrame(deltaMs)` returns the frame.
+ */
+export async function createTestScene({ preset, isMotionReduced, ...storeOptions } = {}) {
+  const { store } = await createTestStore({ pro: true, ...storeOptions });
+  if (preset) store.getState().applySkyPreset(preset);
+  const controller = createSkyController(store, { isMotionReduced });
+  const disconnectStore = controller.connectStore();
+  const { root, updateScene } = createSkyScene({ controller, requestFrame: () => {} });
+  const selectInputs = createSceneInputSelector({
+    hasLabels: true,
+    labelInsets: { top: 0, bottom: 0 },
+    fontScale: 1,
+  });
+  const camera = new PerspectiveCamera();
+
+  function drawFrame(deltaMs = 16) {
+    updateScene({
+      inputs: selectInputs(store.getState()),
+      camera,
+      viewport: TEST_VIEWPORT,
+      pixelRatio: 3,
+      deltaMs,
+    });
+    return controller.getFrame();
+  }
+
+  return { store, controller, disconnectStore, drawFrame, camera, scene: new Scene().add(root) };
+}
