@@ -1,8 +1,11 @@
 import { PerspectiveCamera, Scene, Texture, TextureLoader } from 'three';
+import { DEV_PRO_ENTITLEMENT } from '../dev/applyStartOptions';
 import { createSkyController } from '../src/scene/camera/createSkyController';
 import { createSkyScene } from '../src/scene/createSkyScene';
 import { createSceneInputSelector } from '../src/scene/sceneInputs';
-import { createTestStore } from './createTestStore';
+import { createAppStore } from '../src/store/createAppStore';
+import { createMemoryStorage, createTestClock } from './createTestServices';
+import { AMESBURY } from './places';
 
 export const TEST_VIEWPORT = { width: 390, height: 780 };
 
@@ -10,11 +13,14 @@ export const TEST_VIEWPORT = { width: 390, height: 780 };
 TextureLoader.prototype.load = () => new Texture();
 
 /**
- * Resolves to the real store, controller and scene, without React or GL. `options` are `preset`,
- * `isMotionReduced` and those of createTestStore. `drawFrame(deltaMs)` returns the frame.
+ * Resolves to the real store, controller and scene, without React or GL.
+ * `drawFrame(deltaMs)` returns the frame.
  */
-export async function createTestScene({ preset, isMotionReduced, ...storeOptions } = {}) {
-  const { store } = await createTestStore({ pro: true, ...storeOptions });
+export async function createTestScene({ preset, isMotionReduced } = {}) {
+  // The network services are left out: Node's fetch cannot load in the benchmark's --jitless mode.
+  const store = await createAppStore({ storage: createMemoryStorage(), clock: createTestClock() });
+  store.setState({ entitlement: DEV_PRO_ENTITLEMENT });
+  store.getState().setHomePlace(AMESBURY);
   if (preset) store.getState().applySkyPreset(preset);
   const controller = createSkyController(store, { isMotionReduced });
   const disconnectStore = controller.connectStore();

@@ -20,7 +20,7 @@ export function createMemoryStorage(entries = []) {
   };
 }
 
-function createTestClock() {
+export function createTestClock() {
   return { getNowMs: () => Date.parse(TEST_NOW_ISO), getTimeZone: () => 'Europe/London' };
 }
 

@@ -9,6 +9,7 @@ import {
   computePrecessionMatrix,
   computeSkyMatrix,
   computeStarDirection,
+  computeStarMotion,
   computeVectorLength,
   convertVectorToEquatorial,
   convertVectorToHorizontal,

@@ -22,12 +22,15 @@ const TURN_ACTIONS = {
 function createGesture(controller, store, isEnabled) {
   const pan = Gesture.Pan()
     .minDistance(DRAG_THRESHOLD_PT)
-    .averageTouches(true)
+    // A pinch must not count as a drag, which would stop following or shift the compass.
+    .maxPointers(1)
     .runOnJS(true)
     .onBegin(() => controller.stopInertia())
     .onStart(() => controller.startDrag())
     .onChange(({ changeX, changeY }) => controller.dragBy(changeX, changeY))
-    .onEnd(({ velocityX, velocityY }) => controller.endDrag(velocityX, velocityY));
+    .onEnd(({ velocityX, velocityY }, isCompleted) =>
+      isCompleted ? controller.endDrag(velocityX, velocityY) : controller.endDrag(0, 0),
+    );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>

@@ -18,6 +18,7 @@ export function createSkyScene({ controller, requestFrame }) {
   const uniforms = createSharedUniforms();
   const layers = LAYER_FACTORIES.map((createLayer) => createLayer({ uniforms, requestFrame }));
   const root = new Group().add(...layers.map(({ object }) => object));
+  root.matrixAutoUpdate = false;
   const getSkyState = memoizeLastCall(computeSkyState);
 
   /** Prepares one frame: moves three's `camera`, and updates the uniforms and every layer. */

@@ -45,9 +45,11 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     requestFrame?.();
   }
 
-  function applyCameraRequest({ cameraRequest }, previousState) {
+  function applyCameraRequest({ cameraRequest, isFollowing, setFollowing }, previousState) {
     if (!cameraRequest || cameraRequest === previousState.cameraRequest) return;
     const { isAnimated, ...pose } = cameraRequest;
+    const { azDeg, altDeg } = previousState.camera;
+    if (isFollowing && (pose.azDeg !== azDeg || pose.altDeg !== altDeg)) setFollowing(false);
     const changes = isExternallyOriented ? { fovDeg: pose.fovDeg } : pose;
     moveCamera(changes, isAnimated ? FLIGHT_DURATION_MS : 0);
   }

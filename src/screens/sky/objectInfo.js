@@ -1,5 +1,7 @@
 import { applyRefraction, createAstronomicalTime } from '../../astronomy';
+import { computeSkylineClearance } from '../../astronomy/horizonEvents';
 import { getConstellation } from '../../content/constellations';
+import { getSkyline } from '../../content/sites';
 import {
   computeObjectState,
   findObjectRiseSet,
@@ -57,7 +59,12 @@ export function buildObjectInfo(objectId, jdUt, place) {
       label: t('azimuth'),
       value: `${formatDegrees(state.azimuthDeg, 1)} ${formatCompassPoint(state.azimuthDeg)}`,
     },
-    ...listRiseSetFigures(object, jdUt, place, altitudeDeg > -0.3),
+    ...listRiseSetFigures(
+      object,
+      jdUt,
+      place,
+      computeSkylineClearance(state, getSkyline(place)) > 0,
+    ),
   ];
   if (state.magnitude !== null)
     figures.unshift({ label: t('magnitude'), value: formatMagnitude(state.magnitude) });

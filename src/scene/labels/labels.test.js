@@ -1,0 +1,117 @@
+import { createTestScene } from '../../../test/createTestScene';
+import { DALLAS, KAIFENG } from '../../../test/places';
+import { parseJulianDay } from '../../../test/time';
+import { getSkyObject, listSkyObjects } from '../../content/skyObjects';
+import { getStars } from '../../content/stars';
+import { describeView } from '../describeView';
+import { addMarkers } from './horizonAnnotations';
+import { canShapeText } from './textRuns';
+
+const NIGHT_PRESET = {
+  jd: parseJulianDay('2026-12-14T23:30Z'),
+  azDeg: 163,
+  altDeg: 27,
+  fovDeg: 90,
+};
+
+function countOverlaps(rectangles) {
+  const areDisjoint = (a, b) =>
+    Math.min(a.right, b.right) <= Math.max(a.left, b.left) ||
+    Math.min(a.bottom, b.bottom) <= Math.max(a.top, b.top);
+  return rectangles.flatMap((a, index) =>
+    rectangles.slice(index + 1).filter((b) => !areDisjoint(a, b)),
+  ).length;
+}
+
+async function listLabelTexts(presetChanges) {
+  const { drawFrame } = await createTestScene({ preset: { ...NIGHT_PRESET, ...presetChanges } });
+  return drawFrame().labels.map(({ candidate }) => candidate.text);
+}
+
+test.each([100, 50, 15])('no labels overlap during a full turn at a %d° field', async (fovDeg) => {
+  const { store, drawFrame } = await createTestScene({ preset: NIGHT_PRESET });
+  let labelCount = 0;
+  for (let azDeg = 0; azDeg < 360; azDeg += 3) {
+    store.getState().requestCamera({ azDeg, altDeg: 38, fovDeg }, { isAnimated: false });
+    const rectangles = drawFrame().labels.map(({ rectangle }) => rectangle);
+    expect(countOverlaps(rectangles)).toBe(0);
+    labelCount += rectangles.length;
+  }
+  expect(labelCount).toBeGreaterThan(50);
+});
+
+test('a wide view names the bright stars and omits the faint ones', async () => {
+  const texts = await listLabelTexts();
+  expect(texts).toEqual(expect.arrayContaining(['Sirius', 'Betelgeuse', 'Rigel', 'Orion']));
+  expect(texts).not.toContain('Meissa');
+});
+
+test('a narrow view names the stars inside a cluster', async () => {
+  const { store, drawFrame } = await createTestScene({
+    preset: { ...NIGHT_PRESET, fovDeg: 5, selectedObjectId: 'deepSky:M45' },
+  });
+  store.getState().setFollowing(true);
+  expect(describeView(drawFrame(1000))).toContain('Alcyone');
+});
+
+test('stars are named by day only when daylight is off', async () => {
+  const jd = parseJulianDay('2026-07-01T11:00Z');
+  expect(await listLabelTexts({ jd })).not.toContain('Sirius');
+  expect(await listLabelTexts({ jd, layers: { daylight: false } })).toContain('Sirius');
+});
+
+test('the supernova of 1054 is visible by day at its peak, but not two months later', async () => {
+  const morning = { place: KAIFENG, jd: 2106215.5, azDeg: 100, altDeg: 70, fovDeg: 100 };
+  expect(await listLabelTexts(morning)).toContain('Supernova of 1054');
+  expect(await listLabelTexts({ ...morning, jd: 2106275.45 })).not.toContain('Supernova of 1054');
+});
+
+test('Jupiter appears during the totality of 8 April 2024', async () => {
+  const view = { place: DALLAS, azDeg: 110, altDeg: 60 };
+  expect(await listLabelTexts({ ...view, jd: parseJulianDay('2024-04-08T18:10Z') })).not.toContain(
+    'Jupiter',
+  );
+  expect(await listLabelTexts({ ...view, jd: parseJulianDay('2024-04-08T18:42:40Z') })).toContain(
+    'Jupiter',
+  );
+});
+
+test('the glyph atlas can spell every sky object', () => {
+  const objects = [
+    ...listSkyObjects(),
+    ...getStars().map(({ hip }) => getSkyObject(`star:${hip}`)),
+  ];
+  const names = objects.map(({ kind, name }) =>
+    kind === 'constellation' ? name + name.toUpperCase() : name,
+  );
+  expect(names.filter((name) => !canShapeText(name))).toEqual([]);
+});
+
+test.each([
+  ['Kettle', false],
+  ['{{azimuth}} $t(close)', false],
+  ['الجبار', true],
+  ['Kettle 🫖', true],
+])('the drawing name %s stays intact (platform text: %s)', async (name, isNative) => {
+  const { store, drawFrame } = await createTestScene({ preset: NIGHT_PRESET });
+  store.setState({
+    userConstellations: [{ id: '1', name, lines: [{ hipA: 27989, hipB: 32349 }] }],
+  });
+  const frame = drawFrame();
+  expect(describeView(frame)).toContain(name);
+  expect(frame.labels.some(({ run }) => run.isNative)).toBe(isNative);
+});
+
+test('chips of neighbouring horizon markers are stacked', async () => {
+  const markers = [160, 162, 165].map((azimuthDeg) => ({
+    kind: 'sun',
+    label: 'Sunrise',
+    azimuthDeg,
+    altitudeDeg: 0,
+  }));
+  const frame = (await createTestScene({ preset: NIGHT_PRESET })).drawFrame();
+  const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+  addMarkers({ ...frame, inputs: { ...frame.inputs, markers } }, overlay);
+  expect(overlay.reservedRectangles).toHaveLength(3);
+  expect(countOverlaps(overlay.reservedRectangles)).toBe(0);
+});

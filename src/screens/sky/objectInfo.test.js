@@ -1,0 +1,40 @@
+import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
+import { AMESBURY, TROMSO } from '../../../test/places';
+import { parseJulianDay } from '../../../test/time';
+import { buildObjectInfo } from './objectInfo';
+
+const ISO_TIME = '2026-12-14T11:00Z';
+
+function getFigures(objectId, place = AMESBURY) {
+  const { figures } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), place);
+  return Object.fromEntries(figures.map(({ label, value }) => [label, value]));
+}
+
+test.each([
+  ['star:32349', 'Star · α Canis Majoris'],
+  ['mars', 'Planet'],
+  ['constellation:UMa', 'Constellation · The Great Bear'],
+  ['deepSky:M31', 'Galaxy in Andromeda'],
+  ['shower:GEM', 'Meteor shower radiant'],
+])('%s is described as "%s"', (objectId, expectedType) => {
+  expect(buildObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY).type).toBe(expectedType);
+});
+
+test.each([
+  ['star:11767', 'Never sets', AMESBURY],
+  ['star:30438', 'Never rises', AMESBURY],
+  ['sun', 'Down all day', TROMSO],
+])('%s without a rise or set reads "%s"', (objectId, expectedText, place) => {
+  expect(getFigures(objectId, place)['Rise and set']).toBe(expectedText);
+});
+
+test('a constellation has no magnitude', () => {
+  expect(getFigures('constellation:Ori')).not.toHaveProperty('Magnitude');
+});
+
+test('the next sunset agrees with astronomy-engine to a minute', () => {
+  const observer = new Observer(AMESBURY.lat, AMESBURY.lon, 0);
+  const expected = SearchRiseSet(Body.Sun, observer, -1, new Date(ISO_TIME), 1).date;
+  const actual = new Date(`2026-12-14T${getFigures('sun').Sets}Z`);
+  expect(Math.abs(actual - expected)).toBeLessThan(60_000);
+});
