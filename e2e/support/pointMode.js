@@ -32,3 +32,13 @@ export async function chooseSearchResult(page, query, name) {
   await typeSearchQuery(page, query);
   await getObjectRow(page, name).click();
 }
+
+/** Waits until the sky's accessible description gives this direction, within `toleranceDeg`. */
+export async function expectSkyDirection(page, { azimuthDeg, altitudeDeg }, toleranceDeg = 1) {
+  await expect(async () => {
+    const description = await page.getByTestId('sky-canvas').getAttribute('aria-label');
+    const [, azimuth, altitude] = description.replace('−', '-').match(/(\d+)°, altitude (-?\d+)°/);
+    expect(Math.abs(azimuth - azimuthDeg), description).toBeLessThanOrEqual(toleranceDeg);
+    expect(Math.abs(altitude - altitudeDeg), description).toBeLessThanOrEqual(toleranceDeg);
+  }).toPass({ timeout: 45_000 });
+}

@@ -1,5 +1,4 @@
 // Derives the flat charts' Moon face and Milky Way from the bundled textures.
-// Usage: node scripts/catalogs/chartArt.js
 const sharp = require('sharp');
 const { resolveProjectPath, writeJson } = require('./files');
 
@@ -66,5 +65,9 @@ async function writeMilkyWayClouds() {
   writeJson('src/content/generated/milkyWayClouds.json', layers);
 }
 
-writeMoonDisc();
-writeMilkyWayClouds();
+async function writeChartArt() {
+  await writeMoonDisc();
+  await writeMilkyWayClouds();
+}
+
+module.exports = { writeChartArt };

@@ -1,4 +1,5 @@
 // Regenerates the sky catalogues, textures and glyph atlas. Run download-sources.sh first.
+const { writeChartArt } = require('./chartArt');
 const { buildCities } = require('./cities');
 const { buildCoastlines } = require('./coastlines');
 const { buildConstellations } = require('./constellations');
@@ -14,5 +15,5 @@ writeJson('src/content/generated/constellations.json', buildConstellations(stars
 writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
 writeJson('src/content/generated/coastlines.json', buildCoastlines());
-writeTextures();
+writeTextures().then(writeChartArt);
 buildGlyphAtlas().then((atlas) => writeJson('src/scene/labels/generated/glyphAtlas.json', atlas));

@@ -87,7 +87,8 @@ function listCandidateBoxes({ kind, text, caption = '', point, clearance }) {
     createBox(-distanceX, 0, 'end'),
     createBox(0, distanceY, 'middle'),
     createBox(0, -distanceY, 'middle'),
-    ...[distanceY, -distanceY].flatMap((y) => [
+    // A star name at a corner could be read as that of a neighbouring star.
+    ...(kind === 'star' ? [] : [distanceY, -distanceY]).flatMap((y) => [
       createBox(width / 2, y, 'start'),
       createBox(-width / 2, y, 'end'),
     ]),

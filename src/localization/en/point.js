@@ -5,7 +5,7 @@ export const point = {
   showDetails: '{{name}}, show details',
   hint: {
     title: 'Hold your phone up to the sky',
-    message: 'Stars not lined up? Drag sideways until they match.',
+    message: 'Drag sideways to line the map up with the real stars.',
     dismiss: 'Got it',
   },
   calibration: {
@@ -44,6 +44,6 @@ export const point = {
     confirm: 'Tap to align',
     tooLow: 'It is higher in the sky than that. Aim higher and try again.',
     tooHigh: 'It is lower in the sky than that. Aim lower and try again.',
-    done: 'Aligned. The compass correction is now {{offset}}.',
+    done: 'Aligned. Compass correction: {{offset}}',
   },
 };

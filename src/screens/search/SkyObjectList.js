@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { Keyboard, SectionList, View } from 'react-native';
 
 import { SectionHeading } from '../../components/SectionHeading';
@@ -10,15 +9,9 @@ import { SkyObjectRow } from './SkyObjectRow';
 /** A virtualized list of `sections`, [{ key, title, data: object ids }], each drawn as one card. */
 export function SkyObjectList({ sections, query, time, place, onSelect, header, emptyState }) {
   const styles = useStyles(createStyles);
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
-  }, [query]);
-
   return (
     <SectionList
-      ref={listRef}
+      key={query}
       sections={sections}
       keyExtractor={(objectId) => objectId}
       initialNumToRender={14}

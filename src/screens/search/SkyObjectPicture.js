@@ -52,7 +52,8 @@ function FinderChart({ object, jdTt }) {
   );
 }
 
-function ObjectArt({ object, time, place }) {
+export function SkyObjectArt({ objectId, time, place }) {
+  const object = getSkyObject(objectId);
   const { id, kind, record } = object;
   if (kind === 'sun') return <GlowingDisc marker={SUN_MARKER} />;
   if (kind === 'moon') return <MoonDisc size={32} time={time} observer={place} />;
@@ -67,7 +68,7 @@ export function SkyObjectPicture({ objectId, time, place }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.tile}>
-      <ObjectArt object={getSkyObject(objectId)} time={time} place={place} />
+      <SkyObjectArt objectId={objectId} time={time} place={place} />
     </View>
   );
 }

@@ -5,15 +5,23 @@ import {
   clampValue,
   computeSeparationDeg,
   computeStarDirection,
+  createAstronomicalTime,
 } from '../../astronomy';
 import { listLineStars } from '../../components/starChart/chartStars';
-import { computeFigureCenter, computeObjectState, getSkyObject } from '../../content/skyObjects';
+import {
+  computeFigureCenter,
+  computeObjectState,
+  findObjectRiseSet,
+  getSkyObject,
+} from '../../content/skyObjects';
+import { isAboveHorizon } from './objectStatus';
 
 // Wide enough to show the neighbouring stars by which the object is found in the real sky.
 const DEFAULT_FOV_DEG = 65;
 const DEEP_SKY_FOV_DEG = 40;
 const MAX_FOV_DEG = 100;
 const FIGURE_MARGIN_RATIO = 1.1;
+const HORIZON_VIEW_ALTITUDE_DEG = 5;
 
 function computeFieldOfView({ kind, record }, jdTt, { width, height }) {
   if (!record?.lines) return kind === 'deepSky' ? DEEP_SKY_FOV_DEG : DEFAULT_FOV_DEG;
@@ -27,9 +35,18 @@ function computeFieldOfView({ kind, record }, jdTt, { width, height }) {
   return clampValue(2 * Math.atan(halfHeight) * RAD_TO_DEG, DEFAULT_FOV_DEG, MAX_FOV_DEG);
 }
 
-/** Returns the { azDeg, altDeg, fovDeg } that centres the object and fits it in `viewport`. */
+/**
+ * Returns the { azDeg, altDeg, fovDeg } that centres the object and fits it in `viewport`. The ground
+ * hides an object below the horizon, so the camera then faces the point at which it will rise.
+ */
 export function computeObjectCamera(objectId, time, observer, viewport) {
-  const { azimuthDeg, altitudeDeg } = computeObjectState(objectId, time, observer);
-  const fovDeg = computeFieldOfView(getSkyObject(objectId), time.jdTt, viewport);
-  return { azDeg: azimuthDeg, altDeg: applyRefraction(altitudeDeg), fovDeg };
+  const state = computeObjectState(objectId, time, observer);
+  if (isAboveHorizon(state)) {
+    const fovDeg = computeFieldOfView(getSkyObject(objectId), time.jdTt, viewport);
+    return { azDeg: state.azimuthDeg, altDeg: applyRefraction(state.altitudeDeg), fovDeg };
+  }
+  const { riseJdUt } = findObjectRiseSet(objectId, time.jdUt, observer);
+  const riseTime = createAstronomicalTime(riseJdUt ?? time.jdUt);
+  const azDeg = computeObjectState(objectId, riseTime, observer).azimuthDeg;
+  return { azDeg, altDeg: HORIZON_VIEW_ALTITUDE_DEG, fovDeg: DEFAULT_FOV_DEG };
 }

@@ -1,8 +1,8 @@
 import { applyRefraction } from '../../astronomy';
 import { findObjectRiseSet, getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
-import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
+import { formatDirection } from '../tonight/formatTonight';
 
 const t = i18n.getFixedT(null, 'search');
 
@@ -16,13 +16,19 @@ export function isAboveHorizon({ altitudeDeg, angularRadiusDeg = 0 }) {
 
 /** "SE 33°", from a result of computeObjectState. */
 export function formatPosition({ azimuthDeg, altitudeDeg }) {
-  return `${formatCompassPoint(azimuthDeg)} ${formatDegrees(applyRefraction(altitudeDeg))}`;
+  return formatDirection({ azimuthDeg, altitudeDeg: applyRefraction(altitudeDeg) });
 }
 
-/** "Rises 03:52", or why there is no such time, for an object that is below the horizon. */
-export function formatNextRise(objectId, jdUt, place) {
+/** `outcome` is 'rises' (at `clockTime`), 'neverRises' or 'downAllDay'. */
+export function findNextRise(objectId, jdUt, place) {
   const { riseJdUt } = findObjectRiseSet(objectId, jdUt, place);
-  if (riseJdUt !== null) return t('rises', { time: formatClockTime(riseJdUt, place) });
+  if (riseJdUt !== null) return { outcome: 'rises', clockTime: formatClockTime(riseJdUt, place) };
   // The Sun, Moon and planets have no record. Their declination changes, so "never" would be wrong.
-  return t(getSkyObject(objectId).record ? 'neverRises' : 'downAllDay');
+  return { outcome: getSkyObject(objectId).record ? 'neverRises' : 'downAllDay' };
+}
+
+/** "Rises 03:52", or why there is no such time. */
+export function formatNextRise(objectId, jdUt, place) {
+  const { outcome, clockTime } = findNextRise(objectId, jdUt, place);
+  return t(outcome, { clockTime });
 }

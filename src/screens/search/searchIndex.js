@@ -19,6 +19,7 @@ const KIND_PROMINENCES = {
   pole: 3,
 };
 
+const keywordTermsByType = new Map();
 let entries = null;
 
 /** Also spells out Greek letters, separates "M45" into "m 45" and removes the word "the". */
@@ -35,18 +36,23 @@ export function normalizeObjectName(text) {
     .trim();
 }
 
-function listSecondaryNames({ kind, record }) {
-  const keywords = i18n.t(`search:keywords.${kind === 'deepSky' ? record.type : kind}`, '');
-  return [
-    ...(keywords ? keywords.split(', ') : []),
-    ...(kind === 'star' ? [formatStarDesignation(record)] : []),
-    ...(kind === 'constellation' ? [record.id] : []),
-  ];
-}
-
 function createTerm(name, isSecondary) {
   const text = normalizeObjectName(name);
   return { spacedText: ` ${text}`, compactText: text.replaceAll(' ', ''), isSecondary };
+}
+
+function getKeywordTerm(type) {
+  if (!keywordTermsByType.has(type)) {
+    keywordTermsByType.set(type, createTerm(i18n.t(`search:keywords.${type}`), true));
+  }
+  return keywordTermsByType.get(type);
+}
+
+function listSecondaryTerms({ kind, record }) {
+  const terms = [getKeywordTerm(kind === 'deepSky' ? record.type : kind)];
+  if (record?.bayer) terms.push(createTerm(formatStarDesignation(record), true));
+  if (kind === 'constellation') terms.push(createTerm(record.id, true));
+  return terms;
 }
 
 /**
@@ -58,7 +64,7 @@ export function getSearchEntries() {
     .map((object) => {
       const terms = [
         ...[object.name, ...object.aliases].map((name) => createTerm(name, false)),
-        ...listSecondaryNames(object).map((name) => createTerm(name, true)),
+        ...listSecondaryTerms(object),
       ];
       return {
         id: object.id,

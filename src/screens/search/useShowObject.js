@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectTargetJdUt } from '../../store/selectors';
 import { useAppStoreApi } from '../../store/StoreContext';
 import { computeObjectCamera } from './objectCamera';
-import { formatNextRise, isAboveHorizon } from './objectStatus';
+import { findNextRise, isAboveHorizon } from './objectStatus';
 
 /** Returns the function that leaves Search and shows the chosen object in the sky over `place`. */
 export function useShowObject(origin, place) {
@@ -42,10 +42,10 @@ export function useShowObject(origin, place) {
 
       const { name } = getSkyObject(objectId);
       if (!isObjectPresent(objectId, jdUt)) {
-        state.showNotice(t('absentNotice', { name }), 'warning');
+        state.showNotice(t('notices.absent', { name }), 'warning');
       } else if (origin !== 'point' && !isAboveHorizon(computeObjectState(objectId, time, place))) {
-        const riseText = formatNextRise(objectId, jdUt, place);
-        state.showNotice(t('belowHorizonNotice', { name, riseText }), 'warning');
+        const { outcome, clockTime } = findNextRise(objectId, jdUt, place);
+        state.showNotice(t(`notices.${outcome}`, { name, clockTime }), 'warning');
       }
     },
     [origin, place, store, navigation, navigateToSkyView, t],

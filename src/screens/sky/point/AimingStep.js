@@ -1,19 +1,45 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { createAstronomicalTime } from '../../../astronomy';
 import { AppText } from '../../../components/AppText';
 import { Callout } from '../../../components/Callout';
+import { Chip } from '../../../components/Chip';
 import { triggerSelectionHaptic } from '../../../components/haptics';
 import { PressFeedback } from '../../../components/PressFeedback';
+import { StarChart } from '../../../components/StarChart';
+import { createHorizonProjection } from '../../../components/starChart/chartProjection';
 import { useStyles } from '../../../components/ThemeContext';
 import { computeObjectState } from '../../../content/skyObjects';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { formatCompassPoint, formatDegrees } from '../../../utils/formatSky';
-import { SkyObjectPicture } from '../../search/SkyObjectPicture';
+import { SkyObjectArt } from '../../search/SkyObjectPicture';
 import { computeAlignment } from './alignment';
 import { formatOffset } from './formatOffset';
 import { ReticleRing } from './ReticleRing';
+
+const CHART_HEIGHT = 340;
+const CHART_FOV_DEG = 62;
+
+/** The stars around the target, by which the user can tell that it is the right one. */
+function SurroundingStars({ target, time, place, style }) {
+  const { width } = useWindowDimensions();
+  const projection = useMemo(
+    () =>
+      createHorizonProjection({
+        width,
+        height: CHART_HEIGHT,
+        time,
+        observer: place,
+        azDeg: target.azimuthDeg,
+        altDeg: target.altitudeDeg,
+        fovDeg: CHART_FOV_DEG,
+      }),
+    [width, time, place, target],
+  );
+  return <StarChart projection={projection} hasCompass={false} style={style} />;
+}
 
 /** A reticle of its own, away from the map, whose copy of the object is the wrong thing to aim at. */
 export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
@@ -46,16 +72,18 @@ export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
         onPress={alignCompass}
         style={styles.target}
       >
-        <AppText variant="captionFigure" color="textSecondary">
-          {t('position', {
+        <SurroundingStars target={target} time={time} place={place} style={styles.chart} />
+        <Chip
+          style={styles.position}
+          label={t('position', {
             compassPoint: formatCompassPoint(target.azimuthDeg),
             altitude: formatDegrees(target.altitudeDeg),
           })}
-        </AppText>
+        />
         <ReticleRing isHighlighted>
-          <SkyObjectPicture objectId={target.id} time={time} place={place} />
+          <SkyObjectArt objectId={target.id} time={time} place={place} />
         </ReticleRing>
-        <AppText variant="button" color="accentText">
+        <AppText variant="button" color="onAccent" style={styles.action}>
           {t('confirm')}
         </AppText>
       </PressFeedback>
@@ -65,13 +93,23 @@ export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
 
 const createStyles = ({ colors, radii }) => ({
   target: {
-    height: 340,
+    height: CHART_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 24,
+    overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.accentBorder,
-    backgroundColor: colors.nightSky,
+    borderColor: colors.hairline,
+  },
+  chart: { position: 'absolute' },
+  position: { position: 'absolute', top: 14 },
+  action: {
+    position: 'absolute',
+    bottom: 16,
+    paddingHorizontal: 28,
+    paddingVertical: 13,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+    backgroundColor: colors.accent,
   },
 });

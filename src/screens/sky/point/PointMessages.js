@@ -4,16 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useFrameValue } from '../../../scene/useFrameValue';
 import { useAppStore } from '../../../store/StoreContext';
 import { FigureEight } from './FigureEight';
 import { GuideBanner } from './GuideBanner';
 import { OtherSkyChip } from './OtherSkyChip';
 import { PointBanner } from './PointBanner';
 
+const GROUND_CHECK_INTERVAL_MS = 300;
+// With the horizon this fraction of the field of view above the centre, the toolbar hides the sky.
+const GROUND_VIEW_FOV_FRACTION = 0.35;
+
+function selectIsFacingGround({ view, inputs }) {
+  return inputs.layers.ground && view.altDeg < -GROUND_VIEW_FOV_FRACTION * view.fovDeg;
+}
+
 /** Shows one banner at a time, the most urgent first, so that the reticle stays in view. */
 function PriorityBanner({ pointMode: { controller, isCalibrationPoor } }) {
   const { t } = useTranslation('point');
   const [isCalibrationDismissed, setIsCalibrationDismissed] = useState(false);
+  const isFacingGround = useFrameValue(controller, selectIsFacingGround, GROUND_CHECK_INTERVAL_MS);
   const selectedObjectId = useAppStore((state) => state.selectedObjectId);
   const hasSeenDriftHint = useAppStore((state) => state.settings.hasSeenDriftHint);
   const updateSettings = useAppStore((state) => state.updateSettings);
@@ -36,7 +46,10 @@ function PriorityBanner({ pointMode: { controller, isCalibrationPoor } }) {
     );
   }
   if (selectedObjectId) return <GuideBanner controller={controller} objectId={selectedObjectId} />;
-  if (hasSeenDriftHint) return null;
+  if (hasSeenDriftHint) {
+    const icon = <Icon name="arrow-up-circle" size={24} color="accentText" />;
+    return isFacingGround && <PointBanner leading={icon} title={t('hint.title')} />;
+  }
   return (
     <PointBanner
       leading={<Icon name="swap-horizontal" size={24} color="accentText" />}

@@ -5,7 +5,7 @@ import { getBrightStars } from '../../../content/stars';
 import { isNearSun } from './sunSafety';
 
 const FAINTEST_TARGET_MAGNITUDE = 1.5;
-const MAX_TARGET_COUNT = 5;
+const MAX_TARGET_COUNT = 6;
 // Lower objects are often behind buildings; near the zenith, azimuth is poorly defined.
 const MIN_ALTITUDE_DEG = 5;
 const MAX_ALTITUDE_DEG = 70;
@@ -14,7 +14,7 @@ const MIN_MOON_ELONGATION_DEG = 20;
 // Tilt comes from gravity and does not drift, so a larger difference means a different object.
 const MAX_ALTITUDE_ERROR_DEG = 12;
 
-/** Returns [{ id, ...state }] for objects that are easy and safe to aim at, brightest first. */
+/** Returns [{ id, ...state }] for objects that are easy and safe to aim at: Moon, planets, stars. */
 export function listAlignmentTargets(time, observer) {
   const sun = computeObjectState('sun', time, observer);
   const magnitudeLimit = Math.min(
@@ -30,7 +30,6 @@ export function listAlignmentTargets(time, observer) {
     .filter(({ altitudeDeg }) => altitudeDeg >= MIN_ALTITUDE_DEG && altitudeDeg <= MAX_ALTITUDE_DEG)
     .filter(({ magnitude, direction }) => magnitude <= magnitudeLimit && !isNearSun(direction, sun))
     .filter(({ id, elongationDeg }) => id !== 'moon' || elongationDeg >= MIN_MOON_ELONGATION_DEG)
-    .sort((first, second) => first.magnitude - second.magnitude)
     .slice(0, MAX_TARGET_COUNT);
 }
 

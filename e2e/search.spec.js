@@ -1,0 +1,32 @@
+import { expect, getButton, openApp, test } from './support/app';
+import {
+  chooseSearchResult,
+  expectSkyDirection,
+  openSearch,
+  typeSearchQuery,
+} from './support/pointMode';
+
+// Expected positions and times are those of astronomy-engine for the default home and time.
+test('from the sky, a nickname flies the view to its object', async ({ page }) => {
+  await openApp(page, { tab: 'Sky' });
+  await chooseSearchResult(page, 'SEVEN sisters', 'Pleiades');
+  await expect(page.getByTestId('info-card')).toContainText('Pleiades');
+  await expectSkyDirection(page, { azimuthDeg: 146, altitudeDeg: 60 });
+});
+
+test('from Tonight, Enter opens the best match in the sky, and Back returns', async ({ page }) => {
+  await openApp(page);
+  await openSearch(page);
+  await typeSearchQuery(page, 'Bételgeuse');
+  await page.keyboard.press('Enter');
+  await expectSkyDirection(page, { azimuthDeg: 119, altitudeDeg: 30 });
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Tonight', exact: true })).toBeVisible();
+});
+
+test('an object below the horizon shows when and where it rises', async ({ page }) => {
+  await openApp(page, { tab: 'Sky' });
+  await chooseSearchResult(page, 'venus', 'Venus');
+  await expect(page.getByRole('alert')).toContainText('It rises in this direction at 03:52');
+  await expectSkyDirection(page, { azimuthDeg: 108, altitudeDeg: 5 });
+});

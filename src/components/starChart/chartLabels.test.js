@@ -1,0 +1,26 @@
+import { layoutLabels, listMarkerLabels } from './chartLabels';
+
+function layoutMarkers(markers, obstacles = []) {
+  return layoutLabels(listMarkerLabels(markers), { width: 200, height: 200 }, obstacles).map(
+    ({ box }) => box,
+  );
+}
+
+const CENTER = { x: 100, y: 100 };
+
+test('a label at the right edge moves to the left of its marker', () => {
+  expect(layoutMarkers([{ point: { x: 190, y: 100 }, label: 'Vega' }])[0].right).toBeLessThan(190);
+});
+
+test('two labels of one point take opposite sides', () => {
+  const [first, second] = layoutMarkers(
+    ['Mars', 'Venus'].map((label) => ({ point: CENTER, label })),
+  );
+  expect(second.right).toBeLessThan(first.left);
+});
+
+test('a label avoids a star', () => {
+  expect(
+    layoutMarkers([{ point: CENTER, label: 'Vega' }], [{ x: 115, y: 100 }])[0].right,
+  ).toBeLessThan(100);
+});
