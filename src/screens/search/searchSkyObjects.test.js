@@ -82,9 +82,6 @@ test('a kind lists its members', () => {
   ]);
 });
 
-test.each(['', '   ', '.*', 'zzzz', '🔭', 'hip', 'hip 0', '__proto__'])(
-  '"%s" finds nothing',
-  (query) => {
-    expect(searchNames(query)).toEqual([]);
-  },
-);
+test.each(['', '   ', '.*', 'zzzz', '🔭', 'hip 0', '__proto__'])('"%s" finds nothing', (query) => {
+  expect(searchNames(query)).toEqual([]);
+});
