@@ -11,6 +11,7 @@ const FULL_MOON_ILLUMINATION = 0.995;
 const ECLIPSE_MIN_ILLUMINATION = 0.99;
 // The Moon moves up to 8° between midnight and either end of a night.
 const PAIRING_SEARCH_SEPARATION_DEG = 15;
+const MAX_DELAY_PENALTY = 20;
 const MIN_METEORS_PER_HOUR = 8;
 const MOONLIT_RATE_FACTOR = 0.25;
 const RATE_FACTOR_PER_NIGHT_FROM_PEAK = 0.3;
@@ -22,6 +23,11 @@ function findRemainingView(object, remaining) {
   const view = findHighestView(object.track, intervals);
   const interval = object.visibleIntervals.findLast(({ startJdUt }) => startJdUt <= view.jdUt);
   return { objectIds: [object.id], interval, view };
+}
+
+/** A sight that comes sooner ranks above an equal one later in the night. */
+function computeDelayPenalty(jdUt, remaining) {
+  return Math.min(MAX_DELAY_PENALTY, (2 * Math.max(0, jdUt - remaining.startJdUt)) / HOUR_DAYS);
 }
 
 function listEclipseCandidates({ night, moon }, remaining) {
@@ -58,7 +64,8 @@ function listPairingCandidates({ night, moon, planets }, remaining) {
       const pairing = findPairing(pair, remaining);
       if (!pairing) return null;
       const isLunar = pair[0] === moon;
-      const score = (isLunar ? 80 : 90) - 3 * pairing.separationDeg - 3 * pair[1].magnitude;
+      const sightScore = (isLunar ? 80 : 88) - 3 * pairing.separationDeg - 3 * pair[1].magnitude;
+      const score = sightScore - computeDelayPenalty(pairing.view.jdUt, remaining);
       return { ...pairing, kind: isLunar ? 'moonPairing' : 'planetPairing', score };
     });
 }
@@ -76,9 +83,12 @@ function listPlanetCandidates({ planets }, remaining) {
     .map((planet) => {
       const sight = findRemainingView(planet, remaining);
       if (!sight) return null;
-      const waitHours = Math.max(0, sight.interval.startJdUt - remaining.startJdUt) / HOUR_DAYS;
+      const altitudeScore = 0.6 * Math.min(sight.view.altitudeDeg, 30);
       const score =
-        28 - 4 * planet.magnitude + Math.min(sight.view.altitudeDeg, 30) * 0.6 - 2 * waitHours;
+        28 -
+        4 * planet.magnitude +
+        altitudeScore -
+        computeDelayPenalty(sight.interval.startJdUt, remaining);
       return { ...sight, kind: getPlanetKind(planet, sight), score };
     });
 }
