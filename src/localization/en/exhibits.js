@@ -1,7 +1,6 @@
 export const exhibits = {
   play: 'Play',
   pause: 'Pause',
-  notToScale: 'Sizes not to scale',
   goals: {
     pending: 'Try this · {{reachedCount}} of {{goalCount}} done',
     reached: 'Got it · {{reachedCount}} of {{goalCount}} done',
@@ -10,7 +9,9 @@ export const exhibits = {
   seasons: {
     orbitLabel: 'Earth’s place in its orbit',
     dragHint: 'Drag Earth',
-    globeTitle: 'Day and night',
+    notToScale: 'Not to scale',
+    orbitShape: 'A near circle, seen aslant',
+    globeTitle: 'With the Sun on the left',
     domeTitle: 'The Sun’s path at {{latitude}}',
     sunlightDescription: 'Earth half in sunlight, beside the Sun’s path across the sky on this day',
     dayLength: 'Daylight',
@@ -63,6 +64,11 @@ export const exhibits = {
   },
   maya: {
     gearsLabel: 'Calendar wheels',
+    wheels: {
+      numbers: '{{toothCount}} numbers',
+      names: '{{toothCount}} names',
+      days: '{{toothCount}} days',
+    },
     longCount: 'Long Count {{digits}}',
     today: 'Today',
     // prettier-ignore
@@ -114,7 +120,6 @@ export const exhibits = {
     moonOrbit: 'Moon’s orbit',
     sunPath: 'Sun’s path',
     equator: 'Equator',
-    node: 'Node',
     swing: 'This month, moonrise swings across {{angle}}',
     juneSun: 'June sunrise',
     decemberSun: 'December sunrise',

@@ -24,7 +24,7 @@ const HEIGHT = 156;
 // From the equinox direction both tilts are seen at their full angle.
 const VIEW = createOrthographicView({
   center: { x: 146, y: HEIGHT / 2 },
-  radius: 128,
+  radius: 124,
   viewerDirection: normalizeVector([1, 0, 0.3]),
   up: [0, 0, 1],
 });
@@ -36,7 +36,6 @@ const LEGEND = [
 export const findEclipticLongitudeAtPoint = (point) => findCircleAngleDeg(VIEW, ECLIPTIC, point);
 
 export function LunarOrbitView({ state, cycleDeg }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
   const { colors } = useTheme();
   const { orbit, nodeDeg, limitDeg, northernmostDeg } = state;
   const projectOrbit = (angleDeg) => VIEW.projectVector(computeCircleVector(orbit, angleDeg));
@@ -64,18 +63,8 @@ export function LunarOrbitView({ state, cycleDeg }) {
           <Circle cx={point.x} cy={point.y} r={3} fill={colors.accentText} />
         </Fragment>
       ))}
-      <SvgLabel
-        x={nodePoints[1].x + 12}
-        y={nodePoints[1].y + 9}
-        size={10}
-        anchor="start"
-        color="accentText"
-        hasHalo
-      >
-        {t('node')}
-      </SvgLabel>
       <MoonMarker {...projectOrbit(northernmostDeg + cycleDeg)} radius={6.5} />
-      <SvgLabel x={278} y={48} size={12} font="semibold" color="text" anchor="start">
+      <SvgLabel x={274} y={48} size={12} font="semibold" color="text" anchor="start">
         {formatDegrees(limitDeg, 1)}
       </SvgLabel>
     </WidgetCanvas>
@@ -115,7 +104,7 @@ const ReferencePlanes = memo(function ReferencePlanes() {
         strokeWidth={1.2}
         strokeDasharray="4 2.5"
       />
-      <SvgLabel x={276} y={HEIGHT / 2 + 12} size={10} anchor="start" color="constellation">
+      <SvgLabel x={273} y={HEIGHT / 2 + 12} size={10} anchor="start" color="constellation">
         {t('equator')}
       </SvgLabel>
       {LEGEND.map(({ id, color, y }) => (

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { G } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 
 import { MoonFigure } from '../../components/MoonDisc';
 import { useTheme } from '../../components/ThemeContext';
@@ -19,6 +19,7 @@ const GlowingMoon = memo(function GlowingMoon({ radius }) {
     <>
       <Glow x={0} y={0} radius={3 * radius} fill={colors.text} opacity={0.7} />
       <MoonFigure x={0} y={0} radius={radius} illuminatedFraction={1} />
+      <Circle r={radius} fill={colors.text} fillOpacity={0.4} />
     </>
   );
 });

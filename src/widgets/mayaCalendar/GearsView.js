@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { computeTzolkinDate } from '../../astronomy/mayaCalendar';
@@ -19,6 +20,11 @@ import {
 import { NameWheel, NumberWheel } from './TzolkinWheels';
 
 const WINDOW_RADIUS = 15;
+const WHEEL_TAGS = [
+  { id: 'numbers', gear: NUMBER_GEAR, x: 44, y: 72, width: 70 },
+  { id: 'names', gear: NAME_GEAR, x: 44, y: 17, width: 62 },
+  { id: 'days', gear: HAAB_GEAR, x: 279, y: 17, width: 60 },
+];
 
 const createRotation = ({ center }, angleDeg) => `rotate(${angleDeg} ${center.x} ${center.y})`;
 
@@ -37,6 +43,7 @@ export function GearsView({ dayCount }) {
         <NumberWheel />
       </G>
       <ReadingWindow />
+      <WheelTags />
       <SvgLabel {...NUMBER_GEAR.center} size={15} font="semibold" color="text">
         {String(computeTzolkinDate(wholeDayCount).number)}
       </SvgLabel>
@@ -76,4 +83,25 @@ const ReadingWindow = memo(function ReadingWindow() {
       />
     </>
   );
+});
+
+const WheelTags = memo(function WheelTags() {
+  const { t } = useTranslation('exhibits');
+  const { colors } = useTheme();
+  return WHEEL_TAGS.map(({ id, gear, x, y, width }) => (
+    <Fragment key={id}>
+      <Rect
+        x={x - width / 2}
+        y={y - 9}
+        width={width}
+        height={18}
+        rx={9}
+        fill={colors.background}
+        stroke={colors.selected}
+      />
+      <SvgLabel x={x} y={y} size={10} color="text">
+        {t(`maya.wheels.${id}`, { toothCount: gear.toothCount })}
+      </SvgLabel>
+    </Fragment>
+  ));
 });

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createAdjustableProps } from '../../components/accessibility';
@@ -21,21 +21,37 @@ export function DragSurface({
   onAdjust,
   children,
 }) {
+  const handlersRef = useRef(null);
+  useLayoutEffect(() => {
+    handlersRef.current = { onDragStart, onDrag, onDragEnd };
+  });
+  const getHandlers = useCallback(() => handlersRef.current, []);
+
+  return (
+    <View {...createAdjustableProps({ label, valueText, onAdjust })} testID={testID}>
+      {children}
+      <PanLayer gestureTestId={testID} getHandlers={getHandlers} />
+    </View>
+  );
+}
+
+// A GestureDetector reconfigures its native handler whenever it renders, so it has its own layer.
+const PanLayer = memo(function PanLayer({ gestureTestId, getHandlers }) {
   const [unitsPerPoint, setUnitsPerPoint] = useState(1);
   const convertToCanvas = (x, y) => ({ x: x * unitsPerPoint, y: y * unitsPerPoint });
 
   // With no minimum distance the pan activates before a parent scroll view passes its touch slop.
   const panGesture = Gesture.Pan()
-    .withTestId(testID)
+    .withTestId(gestureTestId)
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(({ x, y }) => onDragStart?.(convertToCanvas(x, y)))
+    .onBegin(({ x, y }) => getHandlers().onDragStart?.(convertToCanvas(x, y)))
     .onChange(({ x, y, changeX, changeY }) =>
-      onDrag(convertToCanvas(x, y), convertToCanvas(x - changeX, y - changeY)),
+      getHandlers().onDrag(convertToCanvas(x, y), convertToCanvas(x - changeX, y - changeY)),
     )
     .onFinalize(({ x, y, velocityX, velocityY }) =>
-      onDragEnd?.(convertToCanvas(x, y), convertToCanvas(velocityX, velocityY)),
+      getHandlers().onDragEnd?.(convertToCanvas(x, y), convertToCanvas(velocityX, velocityY)),
     );
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -44,14 +60,9 @@ export function DragSurface({
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View
-        {...createAdjustableProps({ label, valueText, onAdjust })}
-        collapsable={false}
-        onLayout={handleLayout}
-        testID={testID}
-      >
-        {children}
-      </View>
+      <View collapsable={false} onLayout={handleLayout} style={styles.layer} />
     </GestureDetector>
   );
-}
+});
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0 } });

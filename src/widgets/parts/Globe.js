@@ -48,7 +48,7 @@ export function Globe({
     <G transform={`translate(${x} ${y})`}>
       {renderAxisEnd(-nearPoleOffset)}
       <GlobeSurface {...{ radius, axisX, axisY, axisZ, facingLongitudeDeg }} />
-      <G transform={`rotate(${sunAngleDeg})`} fill={palette.night} fillOpacity={0.3}>
+      <G transform={`rotate(${sunAngleDeg})`} fill={palette.night} fillOpacity={0.27}>
         {TWILIGHT_OFFSETS.map((offset) => (
           <Path key={offset} d={createNightPath(radius + 0.4, sunDirection[2] + offset)} />
         ))}

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RangeSlider } from '../../components/RangeSlider';
 import { useStyles } from '../../components/ThemeContext';
-import { findDetent } from './detents';
+import { computeLabelShifts, findDetent } from './detents';
+import { CANVAS_WIDTH } from './geometry';
 import { PlayButton } from './PlayButton';
 import { useChangeHaptic } from './useChangeHaptic';
 
@@ -14,6 +15,7 @@ const DETENT_RADIUS = 4;
 const MAX_NATIVE_STEP_COUNT = 400;
 const THUMB_RADIUS = 12;
 const DETENT_LABEL_WIDTH = 96;
+const MIN_LABEL_SPACING = 48;
 
 /**
  * A slider over [minimum, maximum] in multiples of `step`. It snaps to `detents`, a stable array
@@ -36,7 +38,7 @@ export const Scrubber = memo(function Scrubber({
   style,
 }) {
   const styles = useStyles(createStyles);
-  const [trackWidth, setTrackWidth] = useState(Infinity);
+  const [trackWidth, setTrackWidth] = useState(CANVAS_WIDTH);
   const stepCount = Math.round((maximum - minimum) / step);
   const activeDetent = findDetent(detents, value, 0);
   useChangeHaptic(activeDetent?.value);
@@ -67,7 +69,7 @@ export const Scrubber = memo(function Scrubber({
           </View>
         )}
         <View style={detents.some((detent) => detent.label) && styles.labelledTrack}>
-          <DetentMarks {...{ detents, activeDetent, minimum, maximum }} />
+          <DetentMarks {...{ detents, activeDetent, minimum, maximum, trackWidth }} />
           <RangeSlider
             label={label}
             valueText={valueText}
@@ -83,8 +85,20 @@ export const Scrubber = memo(function Scrubber({
   );
 });
 
-const DetentMarks = memo(function DetentMarks({ detents, activeDetent, minimum, maximum }) {
+const DetentMarks = memo(function DetentMarks({
+  detents,
+  activeDetent,
+  minimum,
+  maximum,
+  trackWidth,
+}) {
   const styles = useStyles(createStyles);
+  const labelledDetents = detents.filter(({ label }) => label).sort((a, b) => a.value - b.value);
+  const pointsPerUnit = (trackWidth - 2 * THUMB_RADIUS) / (maximum - minimum);
+  const labelShifts = computeLabelShifts(
+    labelledDetents.map(({ value }) => value * pointsPerUnit),
+    MIN_LABEL_SPACING,
+  );
   return (
     <View aria-hidden style={styles.detents}>
       {detents.map((detent) => {
@@ -98,6 +112,7 @@ const DetentMarks = memo(function DetentMarks({ detents, activeDetent, minimum, 
               maxFontSizeMultiplier={1}
               style={[
                 styles.detentLabel,
+                { transform: [{ translateX: labelShifts[labelledDetents.indexOf(detent)] ?? 0 }] },
                 fraction === 0 && styles.firstLabel,
                 fraction === 1 && styles.lastLabel,
               ]}

@@ -6,29 +6,21 @@ import { J2000_JD, convertEpochYearToJulianDay, convertVectorToEquatorial } from
 import { StarChartFigure } from '../../components/StarChart';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
 import { useTheme } from '../../components/ThemeContext';
+import { getConstellation } from '../../content/constellations';
 import { formatYear } from '../../utils/formatTime';
 import { DragHandle } from '../parts/DragHandle';
-import {
-  CANVAS_WIDTH,
-  computeDistance,
-  computePolarAngleDeg,
-  computePolarPoint,
-  createLinePath,
-  sampleRange,
-} from '../parts/geometry';
+import { CANVAS_WIDTH, createLinePath, sampleRange } from '../parts/geometry';
 import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
+import { CHART_HEIGHT, layoutStarLabel, layoutYearLabel } from './chartLayout';
+import { FIRST_YEAR, LAST_YEAR, computePoleDirection, getStarName } from './poleDriftModel';
 
-const HEIGHT = 262;
-const FOV_DEG = { north: 68, south: 68 };
+const FOV_DEG = 68;
 const PATH_SEGMENT_COUNT = 100;
 const TRAIL_YEARS = 3000;
 // No charted star's proper motion is visible over this interval.
 const STAR_EPOCH_STEP_YEARS = 500;
 const STAR_REDRAW_DELAY_MS = 120;
-
-export const CHART_CENTER = { x: CANVAS_WIDTH / 2, y: HEIGHT / 2 };
 
 function useDebouncedValue(value, delayMs) {
   const [debouncedValue, setDebouncedValue] = useState(value);
@@ -43,8 +35,8 @@ function createChartProjection(sky, starEpochYear) {
   return createEquatorialProjection({
     ...convertVectorToEquatorial(sky.center),
     width: CANVAS_WIDTH,
-    height: HEIGHT,
-    fovDeg: FOV_DEG[sky.hemisphere],
+    height: CHART_HEIGHT,
+    fovDeg: FOV_DEG,
     rotationDeg: sky.hemisphere === 'north' ? 0 : 180,
     jdTt: convertEpochYearToJulianDay(starEpochYear),
     equinoxJdTt: J2000_JD,
@@ -77,7 +69,10 @@ export function PoleChart({ sky, year, state, starName }) {
     ]);
 
   return (
-    <WidgetCanvas height={HEIGHT} background={<ChartStars {...{ sky, projection, pathPoints }} />}>
+    <WidgetCanvas
+      height={CHART_HEIGHT}
+      background={<ChartStars {...{ sky, projection, pathPoints }} />}
+    >
       <G fill="none" stroke={colors.amber} strokeWidth={2} strokeOpacity={0.4}>
         {[1, 2, 3].map((third) => (
           <Path key={third} d={createTrailPath((TRAIL_YEARS * third) / 3)} />
@@ -91,28 +86,12 @@ export function PoleChart({ sky, year, state, starName }) {
         <PoleMarker />
       </G>
       {!isLandmark && (
-        <SvgLabel {...computeLabelPosition(starPoint, polePoint, -1)} color="text" hasHalo>
+        <SvgLabel {...layoutStarLabel(starPoint, polePoint, starName)} color="text" hasHalo>
           {starName}
         </SvgLabel>
       )}
     </WidgetCanvas>
   );
-}
-
-/** Returns a label position clear of the star and of the pole's path: `side` 1 is outside it. */
-function computeLabelPosition(starPoint, pathPoint, side) {
-  const [starRadius, pathRadius] = [starPoint, pathPoint].map(
-    (point) => side * computeDistance(point, CHART_CENTER),
-  );
-  const radius = side * Math.max(starRadius + 10, pathRadius + 18);
-  const point = computePolarPoint(
-    CHART_CENTER,
-    radius,
-    computePolarAngleDeg(CHART_CENTER, starPoint),
-  );
-  const cosine = (side * (point.x - CHART_CENTER.x)) / radius;
-  if (Math.abs(cosine) < 0.4) return { ...point, anchor: 'middle' };
-  return { ...point, anchor: cosine > 0 ? 'start' : 'end' };
 }
 
 const PoleMarker = memo(function PoleMarker() {
@@ -133,9 +112,10 @@ const PoleMarker = memo(function PoleMarker() {
 const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
   const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
   const { colors } = useTheme();
+  const lines = sky.landmarks.flatMap(({ star }) => getConstellation(star.constellationId).lines);
   return (
     <>
-      <StarChartFigure projection={projection} />
+      <StarChartFigure projection={projection} lines={lines} />
       <Path
         d={createLinePath(pathPoints)}
         fill="none"
@@ -148,26 +128,18 @@ const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
       {sky.landmarks.map(({ star, year }) => {
         const starPoint = projection.projectStar(star);
         const pathPoint = projection.projectDirection(computePoleDirection(year, sky.hemisphere));
-        const isInside =
-          computeDistance(starPoint, CHART_CENTER) < computeDistance(pathPoint, CHART_CENTER) - 20;
-        const side = isInside ? -1 : 1;
         return (
           <G key={star.hip}>
-            <Circle cx={pathPoint.x} cy={pathPoint.y} r={3.5} fill="none" stroke={colors.amber} />
+            <Circle cx={pathPoint.x} cy={pathPoint.y} r={5} fill="none" stroke={colors.amber} />
             <SvgLabel
-              {...computeLabelPosition(starPoint, pathPoint, side)}
+              {...layoutStarLabel(starPoint, pathPoint, getStarName(star))}
               size={12}
               color="text"
               hasHalo
             >
-              {star.name}
+              {getStarName(star)}
             </SvgLabel>
-            <SvgLabel
-              {...computeLabelPosition(pathPoint, pathPoint, -side)}
-              size={10}
-              color="amber"
-              hasHalo
-            >
+            <SvgLabel {...layoutYearLabel(starPoint, pathPoint)} size={10} color="amber" hasHalo>
               {formatYear(year)}
             </SvgLabel>
           </G>

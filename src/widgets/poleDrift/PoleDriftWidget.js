@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { convertToCalendarDate } from '../../astronomy';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useStyles } from '../../components/ThemeContext';
-import { formatStarDesignation } from '../../content/skyObjects';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { DragSurface } from '../parts/DragSurface';
@@ -19,13 +18,15 @@ import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { CANVAS_COLOR } from '../parts/WidgetCanvas';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
-import { CHART_CENTER, PoleChart } from './PoleChart';
+import { CHART_CENTER } from './chartLayout';
+import { PoleChart } from './PoleChart';
 import {
   FIRST_YEAR,
   LAST_YEAR,
   computePoleState,
   createPolarSky,
   evaluatePoleGoals,
+  getStarName,
   roundEraYear,
 } from './poleDriftModel';
 import { PrecessingEarth } from './PrecessingEarth';
@@ -44,7 +45,7 @@ export function PoleDriftWidget() {
   const [hemisphere, setHemisphere] = useState('north');
   const sky = useMemo(() => createPolarSky(hemisphere), [hemisphere]);
   const detents = useMemo(
-    () => sky.landmarks.map(({ star, year }) => ({ value: year, label: star.name })),
+    () => sky.landmarks.map(({ star, year }) => ({ value: year, label: getStarName(star) })),
     [sky],
   );
   const year = useWidgetValue({
@@ -66,7 +67,7 @@ export function PoleDriftWidget() {
   const goals = useGoals(t, evaluatePoleGoals(state, hemisphere));
   const yearText =
     year.value === currentYear ? t('today') : formatYear(roundEraYear(year.value, 10));
-  const starName = state.nearestStar.name ?? formatStarDesignation(state.nearestStar);
+  const starName = getStarName(state.nearestStar);
   const starText = `${starName} · ${formatDegrees(state.distanceDeg, 1)}`;
 
   return (

@@ -1,6 +1,6 @@
 import { Fragment, memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { addScaledVector, normalizeVector } from '../../astronomy';
 import { useTheme } from '../../components/ThemeContext';
@@ -9,13 +9,13 @@ import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
 import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { computePoleDirection } from './poleDriftModel';
+import { computePoleDirection, getStarName } from './poleDriftModel';
 
 const WIDTH = 160;
 const HEIGHT = 136;
-const CENTER = { x: 78, y: 98 };
+const CENTER = { x: 83, y: 96 };
 const GLOBE_RADIUS = 29;
-const AXIS_LENGTH = 80;
+const AXIS_LENGTH = 76;
 const SUN_DIRECTION = normalizeVector([-0.7, 0.1, 0.7]);
 // One turn of the axis.
 const CONE_YEARS = [-12900, 12900];
@@ -57,6 +57,7 @@ export function PrecessingEarth({ sky, year, pole }) {
   );
 }
 
+/** The plane of Earth's orbit, and the cone that the axis sweeps above it. */
 const AxisCone = memo(function AxisCone({ sky, view }) {
   const { colors } = useTheme();
   const projectYear = (year) => view.projectVector(computePoleDirection(year, sky.hemisphere));
@@ -64,25 +65,36 @@ const AxisCone = memo(function AxisCone({ sky, view }) {
   const rimByX = rim.slice().sort((a, b) => a.x - b.x);
   return (
     <>
+      <Ellipse
+        cx={CENTER.x}
+        cy={CENTER.y}
+        rx={62}
+        ry={19}
+        fill={colors.constellation}
+        fillOpacity={0.08}
+        stroke={colors.constellation}
+        strokeOpacity={0.25}
+      />
       <Path
         d={createPolygonPath([rimByX[0], CENTER, rimByX.at(-1)])}
         fill={colors.amber}
         fillOpacity={0.1}
       />
       <Path d={createPolygonPath(rim)} fill={colors.nightSky} stroke={colors.amberBorder} />
-      {sky.landmarks.slice(0, 3).map(({ star, year }) => {
+      {sky.landmarks.map(({ star, year }) => {
         const { x, y } = projectYear(year);
         const side = Math.abs(x - CENTER.x) < 22 ? 0 : Math.sign(x - CENTER.x);
         return (
           <Fragment key={star.hip}>
             <Circle cx={x} cy={y} r={1.8} fill={colors.amber} />
             <SvgLabel
-              x={x + 7 * side}
-              y={side === 0 ? y - 9 : y}
+              x={x + 5 * side}
+              y={side === 0 ? y + (y < rimByX[0].y ? -9 : 9) : y}
               size={9.5}
+              hasHalo
               anchor={['end', 'middle', 'start'][side + 1]}
             >
-              {star.name}
+              {getStarName(star)}
             </SvgLabel>
           </Fragment>
         );

@@ -11,6 +11,7 @@ import {
   scaleVector,
 } from '../../astronomy';
 import { computeMeanAxes } from '../../astronomy/precession';
+import { formatStarDesignation } from '../../content/skyObjects';
 import { getBrightStars, getStar } from '../../content/stars';
 
 export const FIRST_YEAR = -14999;
@@ -24,21 +25,26 @@ const APPROACH_SEARCH_RADIUS_YEARS = 2500;
 
 const VEGA_HIP = 91262;
 const THUBAN_HIP = 68756;
+const POLARIS_HIP = 11767;
+const NU_PUPPIS_HIP = 31685;
+const ALPHA_HYDRI_HIP = 9236;
+const ALSEPHINA_HIP = 42913;
 
 // The labelled stars. `nearYear` only starts the search for the closest approach.
 const LANDMARK_STARS = {
   north: [
     { hip: VEGA_HIP, nearYear: -12000 },
     { hip: THUBAN_HIP, nearYear: -3000 },
-    { hip: 11767, nearYear: 2000 },
-    { hip: 105199, nearYear: 8000 },
+    { hip: POLARIS_HIP, nearYear: 2000 },
   ],
   south: [
-    { hip: 30438, nearYear: -12000 },
-    { hip: 7588, nearYear: -3000 },
-    { hip: 42913, nearYear: 9000 },
+    { hip: NU_PUPPIS_HIP, nearYear: -12000 },
+    { hip: ALPHA_HYDRI_HIP, nearYear: -3000 },
+    { hip: ALSEPHINA_HIP, nearYear: 9000 },
   ],
 };
+
+export const getStarName = (star) => star.name ?? formatStarDesignation(star);
 
 function computePoles(year, hemisphere) {
   const { equatorPole, eclipticPole } = computeMeanAxes(convertEpochYearToJulianDay(year));

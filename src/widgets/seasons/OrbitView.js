@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
@@ -6,7 +6,7 @@ import { normalizeVector, scaleVector } from '../../astronomy';
 import { useTheme } from '../../components/ThemeContext';
 import { formatMonth } from '../../utils/formatTime';
 import { DragHandle } from '../parts/DragHandle';
-import { createLinePath, createPolygonPath } from '../parts/geometry';
+import { computeDistance, createLinePath, createPolygonPath } from '../parts/geometry';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView, findCircleAngleDeg } from '../parts/orthographicView';
 import { StarBackdrop } from '../parts/StarBackdrop';
@@ -17,6 +17,7 @@ import { computeEarthAxis, computeEarthPosition, listOrbitPositions } from './se
 
 const HEIGHT = 172;
 const EARTH_RADIUS = 17;
+const HANDLE_RADIUS = 23;
 const ORBIT_SEGMENT_COUNT = 72;
 // Seen from the equinox direction, the axis leans to the right by its full angle.
 const VIEW = createOrthographicView({
@@ -40,8 +41,9 @@ export function OrbitView({ orbitYear, state, tiltDeg, longitudeDeg }) {
   return (
     <WidgetCanvas height={HEIGHT} background={<OrbitBackground orbitYear={orbitYear} />}>
       <Path d={createLinePath([VIEW.center, point])} stroke={colors.amber} strokeOpacity={0.3} />
+      <MonthLabels orbitYear={orbitYear} earthPoint={point} />
       <SunFigure {...VIEW.center} radius={15} />
-      <DragHandle {...point} radius={EARTH_RADIUS + 6} />
+      <DragHandle {...point} radius={HANDLE_RADIUS} />
       <Globe
         {...point}
         radius={EARTH_RADIUS}
@@ -54,12 +56,31 @@ export function OrbitView({ orbitYear, state, tiltDeg, longitudeDeg }) {
   );
 }
 
+/** Omits the labels that Earth covers. */
+function MonthLabels({ orbitYear, earthPoint }) {
+  const labels = useMemo(
+    () =>
+      orbitYear.monthLongitudesDeg.map((longitudeDeg, index) => ({
+        point: projectOrbitPoint(longitudeDeg + 15, 0.72),
+        text: formatMonth(index + 1, 'short'),
+      })),
+    [orbitYear],
+  );
+  return labels
+    .filter(({ point }) => computeDistance(point, earthPoint) > HANDLE_RADIUS + 7)
+    .map(({ point, text }) => (
+      <SvgLabel key={text} {...point} size={10}>
+        {text}
+      </SvgLabel>
+    ));
+}
+
 const OrbitBackground = memo(function OrbitBackground({ orbitYear }) {
   const { t } = useTranslation('exhibits');
   const { colors } = useTheme();
   const orbitPoints = listOrbitPositions(orbitYear, ORBIT_SEGMENT_COUNT).map(VIEW.projectVector);
   const monthBoundaries = orbitYear.monthLongitudesDeg.map((longitudeDeg) =>
-    createLinePath([0.6, 0.985].map((distanceAu) => projectOrbitPoint(longitudeDeg, distanceAu))),
+    createLinePath([0.56, 0.985].map((distanceAu) => projectOrbitPoint(longitudeDeg, distanceAu))),
   );
   return (
     <>
@@ -73,16 +94,14 @@ const OrbitBackground = memo(function OrbitBackground({ orbitYear }) {
         strokeWidth={1.2}
       />
       <Path d={monthBoundaries.join('')} stroke={colors.constellation} strokeOpacity={0.2} />
-      {orbitYear.monthLongitudesDeg.map((longitudeDeg, index) => (
-        <SvgLabel key={index} {...projectOrbitPoint(longitudeDeg + 15, 0.76)} size={10}>
-          {formatMonth(index + 1, 'short')}
-        </SvgLabel>
-      ))}
       <SvgLabel x={12} y={16} size={10} anchor="start" color="accentText">
         {t('seasons.dragHint')}
       </SvgLabel>
-      <SvgLabel x={308} y={16} size={10} anchor="end">
-        {t('notToScale')}
+      <SvgLabel x={310} y={16} size={9.5} anchor="end">
+        {t('seasons.notToScale')}
+      </SvgLabel>
+      <SvgLabel x={310} y={HEIGHT - 10} size={9.5} anchor="end">
+        {t('seasons.orbitShape')}
       </SvgLabel>
     </>
   );

@@ -20,7 +20,7 @@ import { interpolateTable } from '../../astronomy/interpolation';
 import { sampleRange } from '../parts/geometry';
 
 const SEASON_NAMES = ['spring', 'summer', 'autumn', 'winter'];
-const LONGITUDE_SEGMENT_COUNT = 24;
+const LONGITUDE_SEGMENT_COUNT = 36;
 // The solar longitude at a computed solstice or equinox can fall just short of its exact value.
 const LONGITUDE_TOLERANCE_DEG = 1e-3;
 
