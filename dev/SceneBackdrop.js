@@ -7,14 +7,19 @@ import { SkyCanvas } from '../src/scene/SkyCanvas';
 import { createAppStore } from '../src/store/createAppStore';
 import { DEV_PRO_ENTITLEMENT } from './applyStartOptions';
 
-/** The GL scene alone, without controls or labels, for the sky description in `descriptionJson`. */
+/**
+ * The GL scene alone, without controls or labels, for the sky description in `descriptionJson`.
+ * A script changes the sky, in the same GL context, with `applySkyDescription(description)`.
+ */
 export function SceneBackdrop({ services, descriptionJson }) {
   const [store, setStore] = useState(null);
 
   useEffect(() => {
     createAppStore(services).then((createdStore) => {
       createdStore.setState({ entitlement: DEV_PRO_ENTITLEMENT });
-      createdStore.getState().applySkyPreset(resolveSkyPreset(JSON.parse(descriptionJson)));
+      globalThis.applySkyDescription = (description) =>
+        createdStore.getState().applySkyPreset(resolveSkyPreset(description));
+      globalThis.applySkyDescription(JSON.parse(descriptionJson));
       setStore(createdStore);
     });
   }, [services, descriptionJson]);

@@ -5,6 +5,7 @@ import { createUniforms, setUniforms } from '../uniforms';
 import { buildGuideMesh, buildSiteMeshes } from './buildSiteMeshes';
 import { computeSiteLighting } from './lighting';
 import { resolveMaterial } from './materials';
+import { computeBounds } from './meshMath';
 import { createNoiseTexture } from './noiseTexture';
 import { createShadowMaps } from './shadowMaps';
 import { createGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
@@ -108,7 +109,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     layout = getMonumentLayout(site.id);
     const meshes = buildSiteMeshes(layout);
     assignGeometries(objects, meshes, buildSkylineMesh(layout, site.skyline));
-    bounds.set(new Vector3(...meshes.monument.minimum), new Vector3(...meshes.monument.maximum));
+    const { minimum, maximum } = computeBounds(meshes.monument.positions);
+    bounds.set(new Vector3(...minimum), new Vector3(...maximum));
     const groundColor = resolveMaterial(layout, layout.ground.material).color;
     setUniforms(uniforms, {
       uGroundAlbedo: groundColor.map((byte) => (byte / 255) ** 2.2),

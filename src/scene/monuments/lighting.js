@@ -9,7 +9,7 @@ import { addScaledVector, convertHorizontalToVector, scaleVector } from '../../a
 const SUNLIGHT = [
   [-1, 1.5, 0.52, 0.14],
   [3, 1.9, 0.92, 0.36],
-  [10, 1.95, 1.35, 0.78],
+  [12, 2.35, 1.6, 0.88],
   [25, 1.8, 1.58, 1.24],
   [60, 1.6, 1.52, 1.36],
 ];

@@ -1,48 +1,11 @@
 import { computeSignedHash } from '../../content/monuments/hash';
+import { computeLoftNormals } from './meshMath';
 
 const NEUTRAL_SHADE_BYTE = 128;
 const PART_SHADE_VARIATION = 0.1;
 
 const packBytes = (bytes, lastByte) =>
   (bytes[0] | (bytes[1] << 8) | (bytes[2] << 16) | (lastByte << 24)) >>> 0;
-
-/** Adds the area-weighted normals of the triangles in indices[start, end) to their vertices. */
-function accumulateNormals(positions, indices, normals, { start, end }) {
-  for (let index = start; index < end; index += 3) {
-    const a = indices[index] * 3;
-    const b = indices[index + 1] * 3;
-    const c = indices[index + 2] * 3;
-    const abX = positions[b] - positions[a];
-    const abY = positions[b + 1] - positions[a + 1];
-    const abZ = positions[b + 2] - positions[a + 2];
-    const acX = positions[c] - positions[a];
-    const acY = positions[c + 1] - positions[a + 1];
-    const acZ = positions[c + 2] - positions[a + 2];
-    const x = abY * acZ - abZ * acY;
-    const y = abZ * acX - abX * acZ;
-    const z = abX * acY - abY * acX;
-    for (let corner = 0; corner < 3; corner += 1) {
-      const offset = indices[index + corner] * 3;
-      normals[offset] += x;
-      normals[offset + 1] += y;
-      normals[offset + 2] += z;
-    }
-  }
-}
-
-/** Returns the corners of the box that holds `positions` and the origin. */
-function computeBounds(positions) {
-  const minimum = [0, 0, 0];
-  const maximum = [0, 0, 0];
-  for (let axis = 0; axis < 3; axis += 1) {
-    for (let index = axis; index < positions.length; index += 3) {
-      const value = positions[index];
-      if (value < minimum[axis]) minimum[axis] = value;
-      else if (value > maximum[axis]) maximum[axis] = value;
-    }
-  }
-  return { minimum, maximum };
-}
 
 /**
  * Merges parts into one indexed mesh. Flat-shaded vertices keep a zero normal, for which the
@@ -52,7 +15,7 @@ export function createMeshBuilder() {
   const positions = [];
   const indices = [];
   const edgeIndices = [];
-  const smoothRanges = [];
+  const smoothLofts = [];
   const materialRuns = [];
   let part = null;
 
@@ -98,7 +61,7 @@ export function createMeshBuilder() {
      */
     addLoft(rings, { isSmooth = false, isClosed = true, hasCaps = isClosed } = {}) {
       const firstVertex = positions.length / 3;
-      const start = indices.length;
+      const { isMirrored } = part;
       const pointCount = rings[0].length;
       const segmentCount = isClosed ? pointCount : pointCount - 1;
       rings.forEach(addVertices);
@@ -108,13 +71,23 @@ export function createMeshBuilder() {
           const current = ringStart + index;
           const next = ringStart + ((index + 1) % pointCount);
           const above = current + pointCount;
-          addTriangle(current, above, next);
-          addTriangle(next, above, next + pointCount);
-          if (!isSmooth) edgeIndices.push(current, above, above, next + pointCount);
+          const diagonal = next + pointCount;
+          if (isMirrored) indices.push(current, next, above, next, diagonal, above);
+          else indices.push(current, above, next, next, above, diagonal);
+          if (!isSmooth) edgeIndices.push(current, above, above, diagonal);
         }
       }
       if (hasCaps) addCaps(firstVertex, positions.length / 3 - pointCount, pointCount);
-      if (isSmooth) smoothRanges.push({ start, end: indices.length });
+      if (isSmooth) {
+        smoothLofts.push({
+          firstVertex,
+          ringCount: rings.length,
+          pointCount,
+          isClosed,
+          hasCaps,
+          isMirrored,
+        });
+      }
     },
 
     /** Adds flat `triangles`, each three indices into `points`, anticlockwise from outside. */
@@ -130,7 +103,7 @@ export function createMeshBuilder() {
     buildArrays() {
       const vertexCount = positions.length / 3;
       const normals = new Float32Array(positions.length);
-      smoothRanges.forEach((range) => accumulateNormals(positions, indices, normals, range));
+      smoothLofts.forEach((loft) => computeLoftNormals(positions, normals, loft));
       const createByteAttribute = (packRun) => {
         const words = new Uint32Array(vertexCount);
         materialRuns.forEach((run, index) =>
@@ -139,7 +112,6 @@ export function createMeshBuilder() {
         return new Uint8Array(words.buffer);
       };
       return {
-        ...computeBounds(positions),
         positions: new Float32Array(positions),
         normals,
         colors: createByteAttribute(({ material, shade }) => packBytes(material.color, shade)),

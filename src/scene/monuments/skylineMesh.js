@@ -70,7 +70,8 @@ export function buildSkylineMesh(layout, skyline) {
       return Math.min(altitudeDeg, crestDeg) + coastDropDeg;
     }),
   );
-  const getCrestAltitudeDeg = ({ crestDeg, coastDropDeg }) => crestDeg + coastDropDeg;
+  const getCrestAltitudeDeg = ({ crestDeg, coastDropDeg }) =>
+    crestDeg + (crestDeg > 0 ? 0 : coastDropDeg);
   addRows(horizonMaterial, [
     createRow(columns, CREST_DISTANCE_M, getCrestAltitudeDeg),
     ...foothills,

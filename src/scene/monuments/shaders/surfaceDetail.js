@@ -68,6 +68,10 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     float stain = smoothstep(-0.35, 0.6, 0.7 * broad.x + 0.7 * coarse.w + 0.5 * medium.w + 0.25 * fine.w);
     vec3 albedo = mix(vColor, vStain, stain * vSurface.x);
     albedo *= 1.0 + vSurface.x * (0.2 * broad.y + 0.3 * medium.x + 0.4 * fine.x);
+    // Pits and cracks keep rough stone from looking flat under frontal light.
+    float pits = smoothstep(0.15, 0.5, fine.y + 0.7 * medium.y);
+    float cracks = smoothstep(0.0, 0.3, coarse.y) * (1.0 - smoothstep(0.0, 0.03, abs(coarse.x + 0.2 * medium.z)));
+    albedo *= 1.0 - vSurface.y * (0.35 * pits + (isLevel ? 0.0 : 0.5 * cracks));
     if (vSurface.z > 0.0 && !isLevel) {
       albedo *= hasFinish(${FINISH_CODES.carved})
         ? computeCarving(point + 0.08 * medium.yz, pixelM, vSurface.z)

@@ -38,7 +38,8 @@ export function addColumn(builder, { size, style = 'post', sides = 8 }) {
 }
 
 /** Adds a flight that climbs from y = footY to y = headY, turned to face `bearingDeg`. */
-function addFlight(builder, { width, height, footY, headY, steps, balustrade, bearingDeg }) {
+function addFlight(builder, flight) {
+  const { width, height, footY, headY, steps, balustrade, bearingDeg, landing = 0 } = flight;
   const addExtrusion = (profile, leftX, rightX, options) =>
     builder.addLoft(
       [rightX, leftX].map((x) => profile.map(([y, z]) => rotatePoint([x, y, z], bearingDeg))),
@@ -51,11 +52,12 @@ function addFlight(builder, { width, height, footY, headY, steps, balustrade, be
     treads.push([treads[treads.length - 1][0], index * riseM]);
     treads.push([interpolateLinear(footY, headY, index / stepCount), index * riseM]);
   }
+  if (landing) treads.push([headY - landing, height]);
   const sideWidth = balustrade ?? 0.08 * width;
   const innerX = width / 2 - sideWidth;
   addExtrusion(treads, -innerX, innerX, { isClosed: false });
   // prettier-ignore
-  const side = [[footY, 0], [footY, 1.5 * riseM], [headY, height + 1.5 * riseM], [headY, 0]];
+  const side = [[footY, 0], [footY, 1.5 * riseM], [headY, height + 1.5 * riseM], [headY - landing, height + 1.5 * riseM], [headY - landing, 0]];
   addExtrusion(side, innerX, width / 2);
   addExtrusion(side, -width / 2, -innerX);
 }
@@ -91,7 +93,13 @@ export function addSteppedPyramid(builder, { size, top, tiers, batter = 0.45, co
     const bearingDeg = SIDE_BEARINGS_DEG[sideName];
     const axis = bearingDeg % 180 === 0 ? 1 : 0;
     const footY = size[axis] / 2 + (stairs.projection ?? height / tiers);
-    addFlight(builder, { ...stairs, height, footY, headY: top[axis] / 2, bearingDeg });
+    addFlight(builder, {
+      ...stairs,
+      height,
+      footY,
+      headY: top[axis] / 2 + (stairs.landing ?? 0),
+      bearingDeg,
+    });
   });
 }
 

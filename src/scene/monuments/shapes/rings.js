@@ -1,5 +1,5 @@
 import { computeHash } from '../../../content/monuments/hash';
-import { computeNoise } from '../noise';
+import { computeNoiseVector } from '../noise';
 
 const unitRingCache = new Map();
 
@@ -59,9 +59,10 @@ export function displaceRings(rings, seed, amplitude, wavelength) {
     ring.forEach((point) => {
       const u = phase + (point[0] + 0.8 * point[1]) / wavelength;
       const v = (point[2] - 0.6 * point[1]) / wavelength;
-      point[0] += amplitude * computeNoise(u, v);
-      point[1] += amplitude * computeNoise(u + 13, v + 21);
-      point[2] += 0.6 * amplitude * computeNoise(u + 37, v + 43);
+      const noise = computeNoiseVector(u, v);
+      point[0] += amplitude * noise[0];
+      point[1] += amplitude * noise[1];
+      point[2] += 0.6 * amplitude * noise[2];
     }),
   );
   return rings;

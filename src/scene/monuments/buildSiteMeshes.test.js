@@ -1,0 +1,103 @@
+import { computeHitDistanceM } from '../../../test/monumentRays';
+import { computeDotProduct, convertHorizontalToVector } from '../../astronomy';
+import { getMonumentLayout } from '../../content/monumentLayouts';
+import { getSitePlace, getSites, getSkylineAltitude } from '../../content/sites';
+import { buildSiteMeshes } from './buildSiteMeshes';
+import { buildSkylineMesh } from './skylineMesh';
+
+const SOUTH = [0, -1, 0];
+const DOWN = [0, 0, -1];
+const WEST_TO_EAST = [
+  [-5, 0],
+  [5, 0],
+];
+
+function buildPart(part) {
+  const parts = [{ ...part, natural: false }];
+  return buildSiteMeshes({ ground: { material: 'grass' }, material: 'sarsen', parts }).monument;
+}
+
+// Every shape is 4 m high. A face with reversed winding would let the ray pass.
+describe.each([
+  { shape: 'box', size: [4, 4, 4] },
+  { shape: 'stone', size: [4, 4, 4], roughness: 0 },
+  { shape: 'column', size: [4, 4, 4] },
+  { shape: 'mound', size: [4, 4, 4], top: [1, 1] },
+  { shape: 'mountain', size: [4, 4, 4], roughness: 0 },
+  { shape: 'lotusTower', size: [4, 4, 4] },
+  { shape: 'ellipsoid', at: [0, 0, 2], size: [4, 4, 4] },
+  { shape: 'steppedPyramid', size: [4, 4, 4], top: [1, 1], tiers: 3 },
+  { shape: 'prism', size: [4, 4], height: 4 },
+  { shape: 'wall', path: WEST_TO_EAST, thickness: 4, height: 4 },
+  { shape: 'bank', path: WEST_TO_EAST, width: 4, height: 4 },
+])('$shape', (part) => {
+  test('has its top at the stated height', () => {
+    expect(10 - computeHitDistanceM(buildPart(part), [0.004, 0.003, 10], DOWN)).toBeCloseTo(4, 1);
+  });
+
+  test('has a front that faces outward', () => {
+    const frontY = 10 - computeHitDistanceM(buildPart(part), [0.01, 10, 1], SOUTH);
+    expect(frontY).toBeGreaterThan(1);
+    expect(frontY).toBeLessThan(2.001);
+  });
+});
+
+test('the faces of a mirrored part point outward', () => {
+  const mesh = buildPart({ shape: 'box', at: [5, 0], size: [2, 2, 2], mirror: true });
+  expect(computeHitDistanceM(mesh, [-5, 10, 1], SOUTH)).toBeCloseTo(9);
+});
+
+test('the smooth normals of a part and of its mirror image point outward', () => {
+  const { positions, normals } = buildPart({ shape: 'ellipsoid', size: [2, 2, 2], mirror: true });
+  const outwardComponents = Array.from({ length: positions.length / 3 }, (_, index) =>
+    computeDotProduct(positions.subarray(3 * index), normals.subarray(3 * index)),
+  );
+  expect(Math.min(...outwardComponents)).toBeGreaterThan(0);
+});
+
+test.each([
+  ['through the window', 61, 1.5, false],
+  ['below its sill', 61, 0.9, true],
+  ['above its head', 61, 2.1, true],
+  ['beside it', 70, 1.5, true],
+])('a ray %s of a curved wall', (_, azimuthDeg, heightM, isBlocked) => {
+  const openings = [{ at: 61, width: 1, sill: 1, height: 1 }];
+  const mesh = buildPart({
+    shape: 'wall',
+    arc: { radius: 5 },
+    height: 3,
+    thickness: 0.5,
+    openings,
+  });
+  const direction = convertHorizontalToVector(azimuthDeg, 0);
+  expect(computeHitDistanceM(mesh, [0, 0, heightM], direction) < Infinity).toBe(isBlocked);
+});
+
+test.each([
+  [{ shape: 'dome' }, 'shape must name a known shape, got "dome"'],
+  [{ shape: 'box', material: 'jade' }, 'material must be built in or have a base, got "jade"'],
+])('%j is refused', (part, message) => {
+  expect(() => buildPart(part)).toThrow(message);
+});
+
+describe.each(getSites())('$name', (site) => {
+  const layout = getMonumentLayout(site.id);
+
+  test('has only finite vertices', () => {
+    const meshes = Object.values(buildSiteMeshes(layout));
+    expect(meshes.every(({ positions }) => positions.every(Number.isFinite))).toBe(true);
+  });
+
+  test('draws its skyline within 0.02° of the one that times its sunrises', () => {
+    const mesh = buildSkylineMesh(layout, site.skyline);
+    const isCovered = (azimuthDeg, offsetDeg) => {
+      const altitudeDeg = getSkylineAltitude(getSitePlace(site.id), azimuthDeg) + offsetDeg;
+      const direction = convertHorizontalToVector(azimuthDeg, altitudeDeg);
+      return computeHitDistanceM(mesh, [0, 0, 0], direction) < Infinity;
+    };
+    const azimuths = Array.from({ length: 49 }, (_, index) => 0.37 + 7.3 * index);
+    expect(
+      azimuths.filter((azimuthDeg) => isCovered(azimuthDeg, 0.02) || !isCovered(azimuthDeg, -0.02)),
+    ).toEqual([]);
+  });
+});

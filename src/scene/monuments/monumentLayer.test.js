@@ -1,0 +1,126 @@
+import { AMESBURY } from '../../../test/places';
+import { computeSeparationDeg, convertToJulianDay } from '../../astronomy';
+import { getSite, getSitePlace } from '../../content/sites';
+import { getViewpoint } from '../../content/siteViews';
+import { computeSkyState } from '../skyState';
+import { EYE_TRANSITION_DURATION_MS } from './eyeTransition';
+import { createMonumentLayer } from './monumentLayer';
+
+const STONEHENGE_FIRST_GLEAM_JD = 808492.6556;
+const FULL_MOON_JD = convertToJulianDay({ year: 2024, month: 12, day: 15, hour: 0 });
+const NEW_MOON_JD = convertToJulianDay({ year: 2024, month: 12, day: 1, hour: 0 });
+const MINUTE_DAYS = 1 / 1440;
+
+const getPosition = (viewpointId) => getViewpoint(getSite('stonehenge'), viewpointId).position;
+
+function createTestLayer() {
+  const requestFrame = jest.fn();
+  const layer = createMonumentLayer({ uniforms: {}, requestFrame });
+  const getObject = (name) => layer.object.getObjectByName(name);
+  return {
+    requestFrame,
+    getObject,
+    getUniform: (name) => getObject('monument').material.uniforms[name].value,
+    updateLayer({ deltaMs = 16, isMotionReduced = false, ...overrides } = {}) {
+      const inputs = {
+        place: getSitePlace('stonehenge'),
+        viewpointId: 'overview',
+        jdUt: FULL_MOON_JD,
+        layers: { ground: true },
+        ...overrides,
+      };
+      const sky = computeSkyState(inputs.jdUt, inputs.place, true);
+      layer.update({ inputs, sky, deltaMs, isMotionReduced });
+    },
+  };
+}
+
+test.each([
+  [-2500, 'outlineFaces', 'monument'],
+  [-2499, 'monument', 'outlineFaces'],
+])('in the year %i Stonehenge is drawn as %s', (year, visibleName, hiddenName) => {
+  const { updateLayer, getObject } = createTestLayer();
+  updateLayer({ jdUt: convertToJulianDay({ year, month: 7, day: 1, hour: 12 }) });
+  expect([getObject(visibleName).visible, getObject(hiddenName).visible]).toEqual([true, false]);
+});
+
+test.each([
+  ['leaving for a place that is no site', { place: AMESBURY }],
+  ['hiding the ground', { layers: { ground: false } }],
+  ['changing site', { place: getSitePlace('giza') }],
+])('%s disposes of the geometry', (_, inputs) => {
+  const { updateLayer, getObject } = createTestLayer();
+  const onDispose = jest.fn();
+  updateLayer();
+  getObject('monument').geometry.addEventListener('dispose', onDispose);
+  updateLayer(inputs);
+  expect(onDispose).toHaveBeenCalled();
+});
+
+test.each([
+  ['north-shaft', true],
+  ['overview', false],
+])('a shaft line at Giza from %s: %s', (viewpointId, isVisible) => {
+  const { updateLayer, getObject } = createTestLayer();
+  updateLayer({ place: getSitePlace('giza'), viewpointId });
+  expect(getObject('guides').visible).toBe(isVisible);
+});
+
+test.each([
+  [16, true],
+  [24, false],
+])('logarithmic depth with %i depth bits: %s', (bitCount, isExpected) => {
+  const { updateLayer, getObject } = createTestLayer();
+  updateLayer();
+  getObject('ground').onBeforeRender({ getContext: () => ({ getParameter: () => bitCount }) });
+  expect('HAS_LOG_DEPTH' in getObject('monument').material.defines).toBe(isExpected);
+});
+
+describe('changing viewpoint', () => {
+  test('passes the midpoint at half the duration', () => {
+    const { updateLayer, getUniform } = createTestLayer();
+    updateLayer();
+    updateLayer({ viewpointId: 'centre' });
+    updateLayer({ viewpointId: 'centre', deltaMs: EYE_TRANSITION_DURATION_MS / 2 });
+    expect(getUniform('uEyePosition')[1]).toBeCloseTo(
+      (getPosition('overview')[1] + getPosition('centre')[1]) / 2,
+    );
+  });
+
+  test('requests no frames after arriving', () => {
+    const { updateLayer, requestFrame } = createTestLayer();
+    updateLayer();
+    updateLayer({ viewpointId: 'centre' });
+    updateLayer({ viewpointId: 'centre', deltaMs: EYE_TRANSITION_DURATION_MS });
+    requestFrame.mockClear();
+    updateLayer({ viewpointId: 'centre' });
+    expect(requestFrame).not.toHaveBeenCalled();
+  });
+
+  test('is immediate with reduced motion', () => {
+    const { updateLayer, getUniform } = createTestLayer();
+    updateLayer();
+    updateLayer({ viewpointId: 'centre', isMotionReduced: true });
+    expect(getUniform('uEyePosition')).toEqual(getPosition('centre'));
+  });
+});
+
+describe('direct light', () => {
+  test.each([
+    ['five minutes before first gleam', STONEHENGE_FIRST_GLEAM_JD - 5 * MINUTE_DAYS, false],
+    ['ten minutes after first gleam', STONEHENGE_FIRST_GLEAM_JD + 10 * MINUTE_DAYS, true],
+    ['at midnight under a full Moon', FULL_MOON_JD, true],
+    ['at midnight at new Moon', NEW_MOON_JD, false],
+  ])('%s', (_, jdUt, isLit) => {
+    const { updateLayer, getUniform } = createTestLayer();
+    updateLayer({ jdUt });
+    expect(getUniform('uDirectColor')[0] > 0).toBe(isLit);
+  });
+
+  test('comes from the Moon at night', () => {
+    const { updateLayer, getUniform } = createTestLayer();
+    updateLayer({ jdUt: FULL_MOON_JD });
+    const { moon } = computeSkyState(FULL_MOON_JD, getSitePlace('stonehenge'), true).bodies;
+    expect(computeSeparationDeg(getUniform('uLightDirection'), moon.direction)).toBeLessThan(0.1);
+  });
+});
