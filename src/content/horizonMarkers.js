@@ -4,7 +4,7 @@ import { LUNAR_INCLINATION_DEG } from '../astronomy/physicalConstants';
 import { i18n } from '../localization/i18n';
 import { formatDegrees } from '../utils/formatSky';
 import { getSkyline, getSkylineAltitude } from './sites';
-import { findSeasonSunEvent } from './skyMoments';
+import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from './skyMoments';
 
 const t = i18n.getFixedT(null, 'events');
 
@@ -18,7 +18,8 @@ const EXTREME_TRACKS = {
   majorSouth: { body: 'moon', sign: -1, offsetDeg: LUNAR_INCLINATION_DEG },
 };
 
-const MARKER_ID_PATTERN = /^(\w+):(rise|set)(:today)?$/;
+const TRACK_NAMES = Object.keys({ ...SEASON_LONGITUDES_DEG, ...EXTREME_TRACKS });
+const MARKER_ID_PATTERN = new RegExp(`^(${TRACK_NAMES.join('|')}):(rise|set)(:today)?$`);
 
 /** Splits '<track>:<rise|set>[:today]' into { track, event, isToday }; null for any other id. */
 export function parseMarkerId(markerId) {
@@ -80,6 +81,9 @@ function formatMarkerLabel(parsedId, azimuthDeg, { place, jdUt }) {
 export function createHorizonMarkers(markerIds, { place, jdUt, nowJdUt }) {
   return markerIds.flatMap((id) => {
     const parsedId = parseMarkerId(id);
+    if (!parsedId) {
+      throw new RangeError(`marker id must match ${MARKER_ID_PATTERN}, got "${id}"`);
+    }
     const azimuthDeg = computeTrackAzimuth(parsedId, place, parsedId.isToday ? nowJdUt : jdUt);
     if (azimuthDeg === null) {
       return [];

@@ -54,3 +54,7 @@ test.each(getSites())('the solstice markers at $id stand where the Sun appears',
     expect(Math.abs(marker.azimuthDeg - azimuthDeg)).toBeLessThan(0.03);
   });
 });
+
+test('an unknown track is refused', () => {
+  expect(() => createMarkers(['midsummer:rise'], SYDNEY)).toThrow(/got "midsummer:rise"/);
+});

@@ -89,3 +89,13 @@ test('markers follow a change of year', async () => {
     expect(getMarker(store, 'juneSolstice:rise').azimuthDeg).toBeCloseTo(50.35, 1),
   );
 });
+
+test('a marker that names no track is kept unchanged', async () => {
+  const store = await renderAtSite('giza', 2000);
+  const marker = { id: 'peak', label: 'Peak', azimuthDeg: 10, altitudeDeg: 0, kind: 'sun' };
+  await act(async () => store.getState().setMarkers([marker]));
+  const initialMarkers = store.getState().markers;
+  await act(async () => store.getState().setYear(1000));
+  await waitFor(() => expect(store.getState().markers).not.toBe(initialMarkers));
+  expect(store.getState().markers).toEqual([marker]);
+});

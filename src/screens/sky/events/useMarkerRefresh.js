@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { createHorizonMarkers } from '../../../content/horizonMarkers';
+import { createHorizonMarkers, parseMarkerId } from '../../../content/horizonMarkers';
 import { selectTargetJdUt, selectViewedPlace } from '../../../store/selectors';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
@@ -20,7 +20,11 @@ export function useMarkerRefresh() {
   useEffect(() => {
     if (markerYear === null) return;
     const state = store.getState();
-    const markerIds = state.markers.map(({ id }) => id);
-    state.setMarkers(createHorizonMarkers(markerIds, getMarkerContext(state)));
+    const markerIds = state.markers.map(({ id }) => id).filter(parseMarkerId);
+    const fixedMarkers = state.markers.filter(({ id }) => !markerIds.includes(id));
+    state.setMarkers([
+      ...fixedMarkers,
+      ...createHorizonMarkers(markerIds, getMarkerContext(state)),
+    ]);
   }, [store, markerYear]);
 }
