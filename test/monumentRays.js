@@ -12,8 +12,18 @@ const meshesBySiteId = new Map();
 export function computeHitDistanceM({ positions, indices }, origin, direction) {
   const ray = new Ray(new Vector3(...origin), new Vector3(...direction));
   const [a, b, c, hit] = Array.from({ length: 4 }, () => new Vector3());
+  const isLeftOfRay = (vertexIndex) =>
+    direction[0] * (positions[3 * vertexIndex + 1] - origin[1]) >
+    direction[1] * (positions[3 * vertexIndex] - origin[0]);
+  const isVertical = direction[0] === 0 && direction[1] === 0;
   let distanceM = Infinity;
   for (let index = 0; index < indices.length; index += 3) {
+    // Nearly every triangle lies wholly on one side of the ray's vertical plane.
+    const leftCount =
+      isLeftOfRay(indices[index]) +
+      isLeftOfRay(indices[index + 1]) +
+      isLeftOfRay(indices[index + 2]);
+    if (leftCount % 3 === 0 && !isVertical) continue;
     a.fromArray(positions, 3 * indices[index]);
     b.fromArray(positions, 3 * indices[index + 1]);
     c.fromArray(positions, 3 * indices[index + 2]);
