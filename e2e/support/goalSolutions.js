@@ -18,7 +18,7 @@ export const GOAL_SOLUTIONS = {
   'chinese-calendar': [
     [pressButton('Previous year')],
     [pressButton('Previous year')],
-    [setSlider(49 / 60)],
+    Array(9).fill(pressButton('Next year')),
   ],
   'inca-calendar': [
     [dragCanvas([138, 110], [310, 110])],

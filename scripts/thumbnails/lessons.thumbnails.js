@@ -32,7 +32,7 @@ const CROPS = {
   'inca-calendar': { y: 36 },
   'celtic-calendar': { x: 20, y: 16, width: 240, hasText: true },
   'metonic-cycle': { x: 30, y: 12, width: 290 },
-  saros: { y: 0, width: 200 },
+  saros: { y: 0, width: 300 },
   pleiades: { x: 20, y: 42, width: 270 },
   orion: { y: 78 },
   'milky-way': { y: 10 },

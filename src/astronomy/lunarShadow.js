@@ -1,4 +1,5 @@
-// The Moon's shadow at a new Moon. Lengths are in equatorial Earth radii.
+// The Moon's shadow at a new Moon. Lengths are in equatorial Earth radii, and the z axis is
+// stretched so that the Earth is a unit sphere.
 import { DEG_TO_RAD, RAD_TO_DEG, normalizeSignedDegrees } from './angles';
 import { computeEclipticPositions } from './bodies';
 import { createAstronomicalTime } from './deltaT';
@@ -22,18 +23,20 @@ import {
 
 const SUN_RADIUS = BODY_RADII_KM.sun / EARTH_RADIUS_KM;
 const MOON_RADIUS = BODY_RADII_KM.moon / EARTH_RADIUS_KM;
-// A grazing shadow touches the Earth near a pole, where flattening makes the radius smaller.
-const LIMB_RADIUS = 0.9972;
+const POLAR_RADIUS = Math.sqrt(1 - EARTH_ECCENTRICITY_SQUARED);
 const SAMPLE_INTERVAL_DAYS = 1 / 24;
 const ROTATION_DEG_PER_DAY = 360.9856;
 const TRACK_SEGMENT_COUNT = 24;
 
+function convertToPosition({ raDeg, decDeg, distanceAu }) {
+  const [x, y, z] = convertEquatorialToVector(raDeg, decDeg);
+  return scaleVector([x, y, z / POLAR_RADIUS], (distanceAu * AU_KM) / EARTH_RADIUS_KM);
+}
+
 /** `offset` runs from Earth's centre to the nearest point of the shadow's axis. */
 function computeShadowAxis(jdUt) {
   const positions = computeEclipticPositions(['sun', 'moon'], createAstronomicalTime(jdUt).jdTt);
-  const [sun, moon] = [positions.sun, positions.moon].map(({ raDeg, decDeg, distanceAu }) =>
-    scaleVector(convertEquatorialToVector(raDeg, decDeg), (distanceAu * AU_KM) / EARTH_RADIUS_KM),
-  );
+  const [sun, moon] = [positions.sun, positions.moon].map(convertToPosition);
   const moonToSun = subtractVectors(sun, moon);
   const sunward = normalizeVector(moonToSun);
   const moonDistance = computeDotProduct(moon, sunward);
@@ -48,8 +51,8 @@ function computeShadowAxis(jdUt) {
 }
 
 function classifyEclipse({ moonDistance, umbraRadius, penumbraRadius }, missDistance) {
-  if (missDistance > LIMB_RADIUS + penumbraRadius) return 'none';
-  if (missDistance > LIMB_RADIUS + Math.abs(umbraRadius)) return 'partial';
+  if (missDistance > 1 + penumbraRadius) return 'none';
+  if (missDistance > 1 + Math.abs(umbraRadius)) return 'partial';
   if (umbraRadius > 0) return 'total';
   const surfaceHeight = Math.sqrt(Math.max(0, 1 - missDistance ** 2));
   const coneSlope = (MOON_RADIUS - umbraRadius) / moonDistance;
@@ -82,7 +85,7 @@ export function computeLunarShadow(newMoonJdUt) {
       addScaledVector(axisPoint, sunward, chordRadius * Math.sin(angleRad)),
     );
     return {
-      lat: Math.atan(Math.tan(decDeg * DEG_TO_RAD) / (1 - EARTH_ECCENTRICITY_SQUARED)) * RAD_TO_DEG,
+      lat: Math.atan(Math.tan(decDeg * DEG_TO_RAD) / POLAR_RADIUS) * RAD_TO_DEG,
       lon: normalizeSignedDegrees(raDeg - siderealTimeDeg - elapsedDays * ROTATION_DEG_PER_DAY),
     };
   }

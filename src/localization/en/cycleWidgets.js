@@ -65,7 +65,7 @@ export const cycleWidgets = {
     goals: {
       athens: 'Go back until the Cross rises in Athens',
       britain: 'Find when it stood on Britain’s horizon',
-      orion: 'Make Orion’s belt disappear',
+      orion: 'Sink Orion’s belt below the horizon',
     },
   },
   metonic: {

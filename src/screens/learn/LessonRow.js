@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { ProChip } from '../../components/ProChip';
 import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { getLessonThumbnail } from '../../content/lessonThumbnails';
@@ -28,6 +26,7 @@ export function LessonRow({ lesson }) {
   const predictionCount = lesson.predictions.length;
   const status = getStatus(isLocked, answeredCount, predictionCount);
   const statusMarks = {
+    locked: <Icon name="lock-closed" size={16} color="amber" />,
     complete: <Icon name="checkmark-circle" size={22} color="accentText" />,
     started: <Chip tone="accent" label={`${answeredCount}/${predictionCount}`} />,
   };
@@ -37,12 +36,7 @@ export function LessonRow({ lesson }) {
       aria-label={`${lesson.title}, ${t(`status.${status}`, { answeredCount, predictionCount })}`}
       title={lesson.title}
       subtitle={lesson.summary}
-      leading={
-        <View>
-          <ThemedImage source={getLessonThumbnail(lesson.id)} style={styles.thumbnail} />
-          {isLocked && <ProChip style={styles.lock} />}
-        </View>
-      }
+      leading={<ThemedImage source={getLessonThumbnail(lesson.id)} style={styles.thumbnail} />}
       trailing={statusMarks[status]}
       hasChevron={!statusMarks[status]}
       onPress={() => navigateToItem(lesson, 'Lesson', { lessonId: lesson.id })}
@@ -52,11 +46,10 @@ export function LessonRow({ lesson }) {
 
 const createStyles = ({ colors }) => ({
   thumbnail: {
-    width: 108,
-    height: 76,
+    width: 116,
+    height: 68,
     borderRadius: 12,
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  lock: { position: 'absolute', left: 3, bottom: 3, paddingHorizontal: 6, paddingVertical: 1 },
 });

@@ -30,9 +30,10 @@ const COLORS = {
   sail: '#fbf0d9',
 };
 
-const CROP_ROW_PATH = Array.from({ length: 80 }, (_, index) => {
+const FIELD_PATH = createRectanglePath(0, FIELD_TOP_Y, 320, HEIGHT - FIELD_TOP_Y);
+const CROP_ROW_PATH = Array.from({ length: 160 }, (_, index) => {
   const lean = (4 * computeJitter(index) - 2).toFixed(1);
-  return `M${index * 4 + 1} 0l${lean} ${(-8 - 4 * computeJitter(index + 99)).toFixed(1)}`;
+  return `M${index * 2 + 1} 0l${lean} ${(-8 - 4 * computeJitter(index + 99)).toFixed(1)}`;
 }).join('');
 const RIPPLE_PATH = Array.from({ length: 26 }, (_, index) => {
   return `M${Math.round(310 * computeJitter(index))} ${4 + index * 2.6}h${8 + index}`;
@@ -64,10 +65,7 @@ const Desert = memo(function Desert() {
         fill={palette.sunlitStone}
       />
       <Path d="M0 106V94Q40 88 90 95T200 94T320 93V106Z" fill={palette.sand} />
-      <GradientPath
-        d={createRectanglePath(0, FIELD_TOP_Y, 320, HEIGHT - FIELD_TOP_Y)}
-        colors={[palette.mud, palette.darkMud]}
-      />
+      <GradientPath d={FIELD_PATH} colors={[palette.mud, palette.darkMud]} />
       <Path
         d="M60 104L-20 160M115 104L80 160M170 104L180 160M225 104L280 160M280 104L380 160M0 114H320M0 135H320"
         stroke={palette.sand}
@@ -87,12 +85,16 @@ export function NileScene({ naturalYearFraction, title, label }) {
 
   return (
     <WidgetCanvas height={HEIGHT} label={label} background={<Desert />}>
+      <G opacity={0.5 * cropHeight}>
+        <Path d={FIELD_PATH} fill={palette.greenCrop} />
+        <Path d={FIELD_PATH} fill={palette.ripeCrop} fillOpacity={ripeness} />
+      </G>
       {cropHeight > 0.01 &&
         CROP_ROW_YS.map((y, rowIndex) => (
           <G
             key={y}
             transform={`translate(0 ${y}) scale(${1 + 0.2 * rowIndex} ${cropHeight * (0.7 + 0.2 * rowIndex)})`}
-            strokeWidth={1.8}
+            strokeWidth={0.9}
             strokeLinecap="round"
           >
             <Path d={CROP_ROW_PATH} stroke={palette.greenCrop} strokeOpacity={1 - ripeness ** 4} />

@@ -1,0 +1,27 @@
+import { COLIGNY_MONTHS, computeSolarDriftDays } from './colignyModel';
+
+test('the 62 months are within two days of 62 lunations, 1,830.9 days', () => {
+  const dayCount = COLIGNY_MONTHS.reduce((sum, month) => sum + month.dayCount, 0);
+  expect(COLIGNY_MONTHS).toHaveLength(62);
+  expect(Math.abs(dayCount - 1830.9)).toBeLessThan(2);
+});
+
+test('the intercalary months head columns 1 and 9, before Samonios and Giamonios', () => {
+  const placements = COLIGNY_MONTHS.flatMap(({ isIntercalary, slotIndex }, index) =>
+    isIntercalary ? [[slotIndex / 4 + 1, COLIGNY_MONTHS[index + 1].name]] : [],
+  );
+  expect(placements).toEqual([
+    [1, 'Samonios'],
+    [9, 'Giamonios'],
+  ]);
+});
+
+test.each([
+  [true, 1832 - 1826.2],
+  [false, 1772 - 1826.2],
+])(
+  'with intercalation %s, five years end %d days from the Sun',
+  (hasIntercalation, expectedDays) => {
+    expect(computeSolarDriftDays(61, hasIntercalation)).toBeCloseTo(expectedDays, 1);
+  },
+);
