@@ -29,6 +29,7 @@ test('acceptance 12: an answer shows feedback, is saved, and the sky link opens 
   await getButton(page, 'See it in the sky').click();
   await expect(page.getByRole('button', { name: /Machu Picchu/ })).toBeVisible();
   await expect(page.getByText(/^24 Jun/)).toBeVisible();
+  await expect(page.getByText(PLEIADES.skyLink.caption).last()).toBeInViewport();
 
   await getButton(page, 'Back').click();
   await expect(page.getByText(PREDICTION.question)).toBeInViewport();

@@ -24,14 +24,18 @@ export function useAppNavigation() {
       else navigation.navigate(name, params);
     }
 
-    /** With `shouldReplace`, Sky View takes the calling stack screen's position in the stack. */
+    /**
+     * Sky View shows `preset.caption`, if there is one. With `shouldReplace`, it takes the calling
+     * stack screen's position in the stack.
+     */
     function navigateToSkyView(preset, { shouldReplace = false } = {}) {
       const isApplied = store.getState().applySkyPreset(preset, { isAnimated: isSkyRoute });
       if (!isApplied) {
         navigateToPro({ preset });
       } else if (!isSkyRoute) {
         const createAction = shouldReplace ? StackActions.replace : CommonActions.navigate;
-        navigation.dispatch(createAction('SkyView'));
+        const params = preset.caption && { caption: preset.caption, jdUt: preset.jd };
+        navigation.dispatch(createAction('SkyView', params));
       }
     }
 

@@ -15,6 +15,7 @@ import { CorrectionButtons, PointButton } from './point/PointButtons';
 import { PointMessages } from './point/PointMessages';
 import { Reticle } from './point/Reticle';
 import { usePointMode } from './point/usePointMode';
+import { PresetCaption } from './PresetCaption';
 import { SiteControls } from './site/SiteControls';
 import { TimeBar } from './time/TimeBar';
 
@@ -58,6 +59,7 @@ export function SkyScreen({ route }) {
             <SearchButton origin={pointMode.isActive ? 'point' : 'sky'} />
           </View>
         </View>
+        {route.params?.caption && !pointMode.isActive && <PresetCaption {...route.params} />}
         {pointMode.isActive && <PointMessages pointMode={pointMode} />}
       </View>
       <View
