@@ -1,4 +1,4 @@
-import { dragPointer, expect } from '../../e2e/support/app';
+import { dragPointer, expect, getButton } from '../../e2e/support/app';
 import { BERLIN, KIRITIMATI, SYDNEY, TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -9,7 +9,8 @@ async function showWholePage(page) {
     .getByTestId('tonight')
     .evaluate((element) => element.scrollHeight - element.clientHeight);
   const { width, height } = page.viewportSize();
-  await page.setViewportSize({ width, height: height + hiddenHeight });
+  // An even height is a whole number of device pixels.
+  await page.setViewportSize({ width, height: height + 2 * Math.ceil(hiddenHeight / 2) });
 }
 
 defineScreenshot('tonight');
@@ -27,6 +28,16 @@ defineScreenshot('tonight-shower-radiant', {}, async (page) => {
     .getByTestId('meteor-showers')
     .getByRole('button', { name: /Geminids/ })
     .click();
+  await page.locator('canvas').waitFor();
+});
+
+defineScreenshot('tonight-event', { now: '2026-08-02T20:00:00Z' }, async (page, capture) => {
+  const events = page.getByTestId('upcoming-events');
+  await events.getByRole('button', { name: /Moon and Mars/ }).click();
+  await page.locator('canvas').waitFor();
+  await capture('pairing');
+  await getButton(page, 'Back').click();
+  await events.getByRole('button', { name: /solar eclipse/ }).click();
   await page.locator('canvas').waitFor();
 });
 

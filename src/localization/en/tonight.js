@@ -30,7 +30,8 @@ export const tonight = {
       'The Moon is {{separation}} from {{otherName}}, {{location}} around {{roundedTime}}.',
     planetPairing:
       '{{name}} and {{otherName}} are {{separation}} apart, {{location}} around {{roundedTime}}.',
-    sinkingPlanet: '{{name}} shines {{location}}, and stays in view until {{endTime}}.',
+    sinkingPlanet:
+      '{{name}} shines {{location}} at {{roundedTime}}, and is in view until {{endTime}}.',
     risingPlanet: '{{name}} climbs into view at {{startTime}}, and shines {{location}} by dawn.',
     culminatingPlanet:
       '{{name}} is the planet to see, at its best {{location}} around {{roundedTime}}.',

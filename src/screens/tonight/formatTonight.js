@@ -1,4 +1,5 @@
 import { computeModulo } from '../../astronomy';
+import { formatSeasonName } from '../../content/horizonMarkers';
 import { getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
@@ -79,7 +80,7 @@ export function formatEvent(event, place) {
     time: formatClockTime(event.jdUt, place),
     compassPoint: formatCompassPoint(event.view.azimuthDeg),
     period: t(event.isEvening ? 'periods.evening' : 'periods.morning'),
-    season: season && t(`events:seasons.${place.lat < 0 ? 'south' : 'north'}.${season}`),
+    season: season && formatSeasonName(season, place),
     extentTitle: extent && t(`extentTitles.${extent}`),
     // Rounding down keeps a deep partial eclipse from reading as 100%.
     percent: obscuration && Math.floor(100 * obscuration),

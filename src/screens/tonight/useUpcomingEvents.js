@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { searchUpcomingEvents } from './model/upcomingEvents';
 
-/** Returns the events from `night` on, or null while the search runs, one day per timer callback. */
+/** Returns the events from `night` on, or null while the search runs in timer callbacks. */
 export function useUpcomingEvents(night) {
   const [result, setResult] = useState(null);
 

@@ -26,7 +26,7 @@ const MOONLIGHT_STOPS = [
 /** The static part of the graph. A thick bar marks a body in view, and a thin one that it is up. */
 export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, layout }) {
   const { t } = useTranslation('tonight');
-  const { colors, convertColor } = useTheme();
+  const { colors, convertColor, isRed } = useTheme();
   const clipId = useSvgId('plot');
   const moonlightId = useSvgId('moonlight');
   const { plot, lanes, convertTimeToX, convertIntervalToSpan } = layout;
@@ -86,7 +86,8 @@ export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, lay
       ))}
       {lanes.map(({ id, y, upIntervals, visibleIntervals, opticalAid }) => {
         const isDarkLane = id === 'dark';
-        const fill = isDarkLane ? colors.accentText : convertColor(getBodyColor(id));
+        // In red mode the darker body colours would not stand out from the bands.
+        const fill = isDarkLane || isRed ? colors.accentText : convertColor(getBodyColor(id));
         return (
           <Fragment key={id}>
             <SvgLabel

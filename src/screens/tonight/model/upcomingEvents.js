@@ -8,6 +8,7 @@ import {
   createAstronomicalTime,
   normalizeSignedDegrees,
 } from '../../../astronomy';
+import { SEASON_LONGITUDES_DEG } from '../../../content/skyMoments';
 import {
   createEclipseEvent,
   createPairingEvent,
@@ -25,12 +26,6 @@ export const UPCOMING_DAY_COUNT = 30;
 const INNER_PLANETS = ['mercury', 'venus'];
 const OUTER_PLANETS = ['mars', 'jupiter', 'saturn', 'uranus', 'neptune'];
 const BODY_PAIRS = listPairs(['moon', ...NAKED_EYE_PLANETS]);
-const SEASON_LONGITUDES_DEG = {
-  marchEquinox: 0,
-  juneSolstice: 90,
-  septemberEquinox: 180,
-  decemberSolstice: 270,
-};
 const ECLIPSE_PHASES_DEG = { solarEclipse: 0, lunarEclipse: 180 };
 // No eclipse occurs beyond 1.6° of lunar latitude, which changes by up to 1.4° a day.
 const ECLIPSE_LATITUDE_BOUND_DEG = 3;
@@ -69,27 +64,6 @@ function findSeparationExtremum(samples, bodyIds) {
   };
 }
 
-function detectPairings(samples, place) {
-  return BODY_PAIRS.map((bodyIds) => {
-    const extremum = findSeparationExtremum(samples, bodyIds);
-    const isClose = extremum?.separationDeg < getPairingLimit(bodyIds) + LUNAR_PARALLAX_DEG;
-    return isClose && !extremum.isMaximum && createPairingEvent(bodyIds, extremum.jdUt, place);
-  });
-}
-
-function detectElongations(samples, place) {
-  return INNER_PLANETS.map((planet) => {
-    const extremum = findSeparationExtremum(samples, ['sun', planet]);
-    if (!extremum?.isMaximum) return null;
-    const offsetDeg = samples[1][planet].longitudeDeg - samples[1].sun.longitudeDeg;
-    return {
-      ...createPlanetEvent('elongation', planet, extremum.jdUt, place),
-      separationDeg: extremum.separationDeg,
-      isEvening: normalizeSignedDegrees(offsetDeg) > 0,
-    };
-  });
-}
-
 function findPhaseTime(samples, body, phaseDeg) {
   return findAngleZero(
     samples,
@@ -97,58 +71,80 @@ function findPhaseTime(samples, body, phaseDeg) {
   );
 }
 
-function detectOppositions(samples, place) {
-  return OUTER_PLANETS.map((planet) => {
-    const jdUt = findPhaseTime(samples, planet, 180);
-    return jdUt && createPlanetEvent('opposition', planet, jdUt, place);
-  });
+function detectPairing(bodyIds, samples, place) {
+  const extremum = findSeparationExtremum(samples, bodyIds);
+  if (!extremum || extremum.isMaximum) return null;
+  const isClose = extremum.separationDeg < getPairingLimit(bodyIds) + LUNAR_PARALLAX_DEG;
+  return isClose ? createPairingEvent(bodyIds, extremum.jdUt, place) : null;
 }
 
-function detectEclipses(samples, place) {
-  if (Math.abs(samples[1].moon.latitudeDeg) > ECLIPSE_LATITUDE_BOUND_DEG) return [];
-  return Object.entries(ECLIPSE_PHASES_DEG).map(([kind, phaseDeg]) => {
-    const jdUt = findPhaseTime(samples, 'moon', phaseDeg);
-    return jdUt && createEclipseEvent(kind, jdUt, place);
-  });
+function detectElongation(planet, samples, place) {
+  const extremum = findSeparationExtremum(samples, ['sun', planet]);
+  if (!extremum?.isMaximum) return null;
+  const offsetDeg = samples[1][planet].longitudeDeg - samples[1].sun.longitudeDeg;
+  return {
+    ...createPlanetEvent('elongation', planet, extremum.jdUt, place),
+    separationDeg: extremum.separationDeg,
+    isEvening: normalizeSignedDegrees(offsetDeg) > 0,
+  };
 }
 
-function detectShowerPeaks(samples, place) {
-  return listObservableShowers(place).map((shower) => {
-    const longitudeDeg = computePeakLongitude(shower, samples[1].jdUt);
-    const jdUt = findAngleZero(samples, ({ sun }) => sun.longitudeDeg - longitudeDeg);
-    return jdUt && createShowerEvent(shower, findShowerPeak(shower, jdUt), place);
-  });
+function detectOpposition(planet, samples, place) {
+  const jdUt = findPhaseTime(samples, planet, 180);
+  return jdUt && createPlanetEvent('opposition', planet, jdUt, place);
 }
 
-function detectSeasons(samples, place) {
-  return Object.entries(SEASON_LONGITUDES_DEG).map(([season, longitudeDeg]) => {
-    const jdUt = findAngleZero(samples, ({ sun }) => sun.longitudeDeg - longitudeDeg);
-    return jdUt && createSeasonEvent(season, jdUt, place);
-  });
+function detectEclipse(kind, samples, place) {
+  if (Math.abs(samples[1].moon.latitudeDeg) > ECLIPSE_LATITUDE_BOUND_DEG) return null;
+  const jdUt = findPhaseTime(samples, 'moon', ECLIPSE_PHASES_DEG[kind]);
+  return jdUt && createEclipseEvent(kind, jdUt, place);
 }
 
-const DETECTORS = [
-  detectPairings,
-  detectElongations,
-  detectOppositions,
-  detectEclipses,
-  detectShowerPeaks,
-  detectSeasons,
-];
+function detectShowerPeak(shower, samples, place) {
+  const longitudeDeg = computePeakLongitude(shower, samples[1].jdUt);
+  const jdUt = findAngleZero(samples, ({ sun }) => sun.longitudeDeg - longitudeDeg);
+  return jdUt && createShowerEvent(shower, findShowerPeak(shower, jdUt), place);
+}
+
+function detectSeason(season, samples, place) {
+  const longitudeDeg = SEASON_LONGITUDES_DEG[season];
+  const jdUt = findAngleZero(samples, ({ sun }) => sun.longitudeDeg - longitudeDeg);
+  return jdUt && createSeasonEvent(season, jdUt, place);
+}
+
+/** Returns one function from three consecutive samples to an event or null, per possible event. */
+function createDetectors(place) {
+  const bindSubjects = (subjects, detect) =>
+    subjects.map((subject) => (samples) => detect(subject, samples, place));
+  return [
+    ...bindSubjects(BODY_PAIRS, detectPairing),
+    ...bindSubjects(INNER_PLANETS, detectElongation),
+    ...bindSubjects(OUTER_PLANETS, detectOpposition),
+    ...bindSubjects(Object.keys(ECLIPSE_PHASES_DEG), detectEclipse),
+    ...bindSubjects(listObservableShowers(place), detectShowerPeak),
+    ...bindSubjects(Object.keys(SEASON_LONGITUDES_DEG), detectSeason),
+  ];
+}
 
 /**
  * Searches UPCOMING_DAY_COUNT days from the night, and the day that leads up to it. The generator
- * yields after each day, so that its caller can spread the work, and returns the sorted events.
+ * yields after each day and each event, so that its caller can spread the work. It returns the
+ * events in time order.
  */
 export function* searchUpcomingEvents({ midnightJdUt, place }) {
   const interval = { startJdUt: midnightJdUt - 1, endJdUt: midnightJdUt + UPCOMING_DAY_COUNT };
+  const detectors = createDetectors(place);
   const events = [];
   // The scan has a day of margin, because a pairing is seen up to a day from its closest approach.
   let samples = [createSample(interval.startJdUt - 2), createSample(interval.startJdUt - 1)];
   while (samples.at(-1).jdUt < interval.endJdUt + 1.5) {
     samples = [...samples.slice(-2), createSample(samples.at(-1).jdUt + 1)];
-    for (const detectEvents of DETECTORS) {
-      events.push(...detectEvents(samples, place).filter(Boolean));
+    for (const detectEvent of detectors) {
+      const event = detectEvent(samples);
+      if (event) {
+        events.push(event);
+        yield;
+      }
     }
     yield;
   }
