@@ -1,7 +1,8 @@
+import asyncio
 import datetime
-import threading
 from collections.abc import Callable
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -23,15 +24,16 @@ class EphemerisCache:
     ) -> None:
         self._engine = engine
         self._compute_ephemeris = compute_ephemeris
-        self._computation_lock = threading.Lock()
+        self._computation_lock = asyncio.Lock()
 
-    def get_ephemeris(self, body: Body, date: datetime.date) -> Ephemeris:
-        if ephemeris := self._read_row(body, date):
+    async def get_ephemeris(self, body: Body, date: datetime.date) -> Ephemeris:
+        if ephemeris := await run_in_threadpool(self._read_row, body, date):
             return ephemeris
-        # The computation holds the GIL, so serializing it costs no throughput. The second read
-        # finds the row of a concurrent request that acquired the lock first.
-        with self._computation_lock:
-            return self._read_row(body, date) or self._create_row(body, date)
+        # The computation holds the GIL, so serializing it costs no throughput. A waiting request
+        # occupies no thread, so a queue here delays neither cached answers nor purchases.
+        async with self._computation_lock:
+            ephemeris = await run_in_threadpool(self._read_row, body, date)
+            return ephemeris or await run_in_threadpool(self._create_row, body, date)
 
     def _read_row(self, body: Body, date: datetime.date) -> Ephemeris | None:
         with self._engine.connect() as connection:

@@ -1,8 +1,9 @@
+import asyncio
 import datetime
 import threading
-from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
+import pytest
 from sqlalchemy import Engine
 
 from app.ephemeris.cache import EphemerisCache
@@ -13,31 +14,32 @@ EPHEMERIS = Ephemeris(
     rise_time=datetime.datetime(2024, 6, 1, 6, tzinfo=datetime.UTC), set_time=None, magnitude=-3.9
 )
 
+pytestmark = pytest.mark.anyio
 
-def test_row_outlives_cache_instance(engine: Engine) -> None:
-    EphemerisCache(engine, Mock(return_value=EPHEMERIS)).get_ephemeris(Body.VENUS, DATE)
+
+async def test_row_outlives_cache_instance(engine: Engine) -> None:
+    await EphemerisCache(engine, Mock(return_value=EPHEMERIS)).get_ephemeris(Body.VENUS, DATE)
     cache = EphemerisCache(engine, Mock(side_effect=AssertionError("computed twice")))
-    assert cache.get_ephemeris(Body.VENUS, DATE) == EPHEMERIS
+    assert await cache.get_ephemeris(Body.VENUS, DATE) == EPHEMERIS
 
 
-def test_key_includes_body_and_date(engine: Engine) -> None:
+async def test_key_includes_body_and_date(engine: Engine) -> None:
     compute_ephemeris = Mock(return_value=EPHEMERIS)
     cache = EphemerisCache(engine, compute_ephemeris)
-    cache.get_ephemeris(Body.VENUS, DATE)
-    cache.get_ephemeris(Body.MARS, DATE)
-    cache.get_ephemeris(Body.VENUS, datetime.date(2024, 6, 2))
+    await cache.get_ephemeris(Body.VENUS, DATE)
+    await cache.get_ephemeris(Body.MARS, DATE)
+    await cache.get_ephemeris(Body.VENUS, datetime.date(2024, 6, 2))
     assert compute_ephemeris.call_count == 3
 
 
-def test_concurrent_first_requests_compute_once(engine: Engine) -> None:
+async def test_concurrent_first_requests_compute_once(engine: Engine) -> None:
     compute_ephemeris = Mock(return_value=EPHEMERIS)
     cache = EphemerisCache(engine, compute_ephemeris)
-    with ThreadPoolExecutor(20) as executor:
-        list(executor.map(cache.get_ephemeris, [Body.VENUS] * 20, [DATE] * 20))
+    await asyncio.gather(*(cache.get_ephemeris(Body.VENUS, DATE) for _ in range(20)))
     assert compute_ephemeris.call_count == 1
 
 
-def test_two_instances_can_insert_same_row(engine: Engine) -> None:
+async def test_two_instances_can_insert_same_row(engine: Engine) -> None:
     barrier = threading.Barrier(2, timeout=30)
 
     def compute_ephemeris(_body: Body, _date: datetime.date) -> Ephemeris:
@@ -45,6 +47,23 @@ def test_two_instances_can_insert_same_row(engine: Engine) -> None:
         return EPHEMERIS
 
     caches = [EphemerisCache(engine, compute_ephemeris) for _ in range(2)]
-    with ThreadPoolExecutor(2) as executor:
-        results = list(executor.map(lambda cache: cache.get_ephemeris(Body.VENUS, DATE), caches))
+    results = await asyncio.gather(*(cache.get_ephemeris(Body.VENUS, DATE) for cache in caches))
     assert results == [EPHEMERIS, EPHEMERIS]
+
+
+async def test_queued_computations_do_not_block_cached_answer(engine: Engine) -> None:
+    await EphemerisCache(engine, Mock(return_value=EPHEMERIS)).get_ephemeris(Body.VENUS, DATE)
+    release_event = threading.Event()
+
+    def compute_ephemeris(_body: Body, _date: datetime.date) -> Ephemeris:
+        release_event.wait(timeout=30)
+        return EPHEMERIS
+
+    cache = EphemerisCache(engine, compute_ephemeris)
+    # More requests than the 40 threads of the pool.
+    queued_tasks = [asyncio.create_task(cache.get_ephemeris(Body.MARS, DATE)) for _ in range(60)]
+    await asyncio.create_task(cache.get_ephemeris(Body.VENUS, DATE))
+    finished_count = sum(task.done() for task in queued_tasks)
+    release_event.set()
+    await asyncio.gather(*queued_tasks)
+    assert finished_count == 0

@@ -28,6 +28,8 @@ DateParameter = Annotated[
 
 
 @router.get("/ephemeris", responses=UNAVAILABLE_RESPONSES)
-def get_ephemeris(body: Body, date: DateParameter, cache: EphemerisCacheDependency) -> Ephemeris:
+async def get_ephemeris(
+    body: Body, date: DateParameter, cache: EphemerisCacheDependency
+) -> Ephemeris:
     """First rise and set of the UTC day at 0° N 0° E, sea level, and the magnitude at 12:00 UTC."""
-    return cache.get_ephemeris(body, date)
+    return await cache.get_ephemeris(body, date)
