@@ -41,6 +41,15 @@ test('a purchase from the 3000 BC stop opens the year that was locked', async ({
   await expect(page.getByRole('button', { name: /^Change date and time.*3001 BC/ })).toBeVisible();
 });
 
+test('a purchase from a locked site opens that site', async ({ page }) => {
+  await openAppWithApi(page, { tab: 'Explore' });
+  await page.getByRole('button', { name: /^Newgrange/ }).click();
+
+  await getButton(page, BUY_LABEL).click();
+
+  await expect(page.getByRole('heading', { name: 'Newgrange' })).toBeVisible();
+});
+
 test('Buy in airplane mode shows "Needs connection" and unlocks nothing', async ({
   page,
   context,

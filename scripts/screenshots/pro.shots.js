@@ -45,6 +45,7 @@ defineScreenshot('pro-purchase', { route: 'Pro' }, async (page, capture) => {
 
 defineScreenshot('ephemeris-check', {}, async (page, capture) => {
   const checkLabel = 'Check against our reference';
+  await page.getByText('Winter solstice').waitFor();
   await page.getByText('Your location is not sent').scrollIntoViewIfNeeded();
   await capture('idle');
   await routeApiToHandlers(page, createDelayedHandlers(3000));

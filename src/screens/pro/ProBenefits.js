@@ -93,9 +93,12 @@ function SiteStrip({ sites }) {
   );
 }
 
-export function ProBenefits() {
+/** `featuredSiteId` is the locked site that opened the screen, if any. It is shown first. */
+export function ProBenefits({ featuredSiteId }) {
   const { t } = useTranslation('pro', { keyPrefix: 'benefits' });
-  const proSites = getSites().filter((site) => site.pro);
+  const proSites = getSites()
+    .filter((site) => site.pro)
+    .sort((first, second) => (second.id === featuredSiteId) - (first.id === featuredSiteId));
   return (
     <>
       <BenefitCard

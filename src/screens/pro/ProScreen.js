@@ -56,7 +56,7 @@ export function ProScreen({ navigation, route }) {
               {t(isPro ? 'ownedTagline' : 'tagline')}
             </AppText>
           </View>
-          <ProBenefits />
+          <ProBenefits featuredSiteId={target?.params?.siteId} />
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + (isPro ? 12 : 4) }]}>

@@ -8,6 +8,9 @@ import { selectIsPurchaseBusy } from '../../store/purchaseSlice';
 import { useAppStore, useAppStoreApi, useServices } from '../../store/StoreContext';
 import { PurchaseResultBanner } from './PurchaseResultBanner';
 
+// A busy button is dimmed, which would make the primary variant's dark label illegible.
+const BUSY_BUTTON_PROPS = { isBusy: true, variant: 'secondary' };
+
 /** Loads the price on mount and, until it is available, again after each purchase attempt. */
 function usePrice(isPurchaseBusy) {
   const { billing } = useServices();
@@ -34,8 +37,8 @@ export function PurchaseActions() {
 
   function getPrimaryAction() {
     if (status === 'unverified') return { label: t('finish'), onPress: retryVerification };
-    if (status === 'buying') return { label: t('buying'), isBusy: true };
-    if (isPriceLoading) return { label: t('loadingPrice'), isBusy: true };
+    if (status === 'buying') return { label: t('buying'), ...BUSY_BUTTON_PROPS };
+    if (isPriceLoading) return { label: t('loadingPrice'), ...BUSY_BUTTON_PROPS };
     return { label: price ? t('buy', { price }) : t('buyWithoutPrice'), onPress: buyPro };
   }
 
