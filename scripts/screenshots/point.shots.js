@@ -44,9 +44,12 @@ defineScreenshot(
 
 defineScreenshot(
   'point-guide',
-  { tab: 'Sky', pose: '200,40', settings: RETURNING_USER },
+  { tab: 'Sky', pose: '200,-50', settings: RETURNING_USER },
   async (page, capture) => {
     await enterPointMode(page);
+    await page.getByText('Raise your phone to the sky').waitFor();
+    await capture('ground');
+    await setSensorState(page, { altitudeDeg: 40 });
     await chooseSearchResult(page, 'vega', 'Vega');
     await page.getByText('Vega: turn right').waitFor();
     await capture('turn');

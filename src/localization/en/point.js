@@ -1,10 +1,11 @@
 export const point = {
   title: 'Point mode',
+  facingGround: 'Raise your phone to the sky',
   sensorsSilent: 'The motion sensors are not answering, so Point mode is off. Drag to look around.',
   resetOffset: 'Reset compass correction of {{offset}}',
   showDetails: '{{name}}, show details',
   hint: {
-    title: 'Hold your phone up to the sky',
+    title: 'Hold it up to the sky',
     message: 'Drag sideways to line the map up with the real stars.',
     dismiss: 'Got it',
   },

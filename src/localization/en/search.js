@@ -34,7 +34,7 @@ export const search = {
   // Words that find every object of a kind.
   keywords: {
     sun: 'sol',
-    moon: 'luna',
+    moon: 'luna, full, new, crescent',
     planet: 'planets',
     star: 'stars',
     constellation: 'constellations',

@@ -21,7 +21,7 @@ const DEFAULT_FOV_DEG = 65;
 const DEEP_SKY_FOV_DEG = 40;
 const MAX_FOV_DEG = 100;
 const FIGURE_MARGIN_RATIO = 1.1;
-const HORIZON_VIEW_ALTITUDE_DEG = 5;
+const HORIZON_VIEW_ALTITUDE_DEG = 2;
 
 function computeFieldOfView({ kind, record }, jdTt, { width, height }) {
   if (!record?.lines) return kind === 'deepSky' ? DEEP_SKY_FOV_DEG : DEFAULT_FOV_DEG;

@@ -19,7 +19,7 @@ const KIND_PROMINENCES = {
   pole: 3,
 };
 
-const keywordTermsByType = new Map();
+const keywordsByType = new Map();
 let entries = null;
 
 /** Also spells out Greek letters, separates "M45" into "m 45" and removes the word "the". */
@@ -36,41 +36,36 @@ export function normalizeObjectName(text) {
     .trim();
 }
 
-function createTerm(name, isSecondary) {
+function createTerm(name) {
   const text = normalizeObjectName(name);
-  return { spacedText: ` ${text}`, compactText: text.replaceAll(' ', ''), isSecondary };
+  return { spacedText: ` ${text}`, compactText: text.replaceAll(' ', '') };
 }
 
-function getKeywordTerm(type) {
-  if (!keywordTermsByType.has(type)) {
-    keywordTermsByType.set(type, createTerm(i18n.t(`search:keywords.${type}`), true));
-  }
-  return keywordTermsByType.get(type);
+function getKeywords(type) {
+  if (!keywordsByType.has(type))
+    keywordsByType.set(type, normalizeObjectName(i18n.t(`search:keywords.${type}`)));
+  return keywordsByType.get(type);
 }
 
-function listSecondaryTerms({ kind, record }) {
-  const terms = [getKeywordTerm(kind === 'deepSky' ? record.type : kind)];
-  if (record?.bayer) terms.push(createTerm(formatStarDesignation(record), true));
-  if (kind === 'constellation') terms.push(createTerm(record.id, true));
-  return terms;
+function formatSecondaryWords({ kind, record }) {
+  const keywords = getKeywords(kind === 'deepSky' ? record.type : kind);
+  if (record?.bayer) return `${keywords} ${normalizeObjectName(formatStarDesignation(record))}`;
+  return kind === 'constellation' ? `${keywords} ${normalizeObjectName(record.id)}` : keywords;
 }
 
 /**
- * Returns [{ id, terms, allWords, allCompactTexts }], most prominent object first. A term is a
- * normalized name or nickname; a secondary term is a designation or a kind, such as "planets".
+ * Returns [{ id, terms, allWords, allCompactTexts }], most prominent object first. `terms` are the
+ * normalized name and then the nicknames. `allWords` adds the designation and the kind.
  */
 export function getSearchEntries() {
   entries ??= listSkyObjects()
     .map((object) => {
-      const terms = [
-        ...[object.name, ...object.aliases].map((name) => createTerm(name, false)),
-        ...listSecondaryTerms(object),
-      ];
+      const terms = [object.name, ...object.aliases].map(createTerm);
       return {
         id: object.id,
         prominence: KIND_PROMINENCES[object.kind] ?? object.record.mag ?? object.record.rank,
         terms,
-        allWords: terms.map(({ spacedText }) => spacedText).join(''),
+        allWords: `${terms.map(({ spacedText }) => spacedText).join('')} ${formatSecondaryWords(object)}`,
         allCompactTexts: terms.map(({ compactText }) => compactText).join(' '),
       };
     })

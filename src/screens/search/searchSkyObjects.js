@@ -9,14 +9,22 @@ export const MAX_QUERY_LENGTH = 60;
 const MIN_SUBSTRING_LENGTH = 3;
 // The query lengths from which one, two and three typing errors are accepted.
 const TYPO_LENGTH_THRESHOLDS = [4, 7, 10];
-const MATCH_RANKS = { exact: 0, prefix: 1, wordPrefix: 2, secondary: 3, substring: 4 };
+const MATCH_RANKS = {
+  exact: 0,
+  namePrefix: 1,
+  nicknamePrefix: 2,
+  wordPrefix: 3,
+  allWords: 4,
+  substring: 5,
+};
 
 let constellationNames = null;
 
-function rankTerm(term, { spacedText, compactText }) {
-  if (term.isSecondary) return Infinity;
+function rankTerm(term, isNickname, { spacedText, compactText }) {
   if (term.compactText === compactText) return MATCH_RANKS.exact;
-  if (term.compactText.startsWith(compactText)) return MATCH_RANKS.prefix;
+  if (term.compactText.startsWith(compactText)) {
+    return isNickname ? MATCH_RANKS.nicknamePrefix : MATCH_RANKS.namePrefix;
+  }
   return term.spacedText.includes(spacedText) ? MATCH_RANKS.wordPrefix : Infinity;
 }
 
@@ -26,8 +34,8 @@ function rankEntry(entry, query) {
   const substringRank =
     query.compactText.length < MIN_SUBSTRING_LENGTH ? Infinity : MATCH_RANKS.substring;
   return Math.min(
-    hasAllWords ? MATCH_RANKS.secondary : substringRank,
-    ...entry.terms.map((term) => rankTerm(term, query)),
+    hasAllWords ? MATCH_RANKS.allWords : substringRank,
+    ...entry.terms.map((term, index) => rankTerm(term, index > 0, query)),
   );
 }
 
@@ -35,7 +43,7 @@ function countTypos({ terms }, { compactText }) {
   const limit = TYPO_LENGTH_THRESHOLDS.filter((length) => compactText.length >= length).length;
   return Math.min(
     ...terms
-      .filter((term) => !term.isSecondary && term.compactText.length >= compactText.length - limit)
+      .filter((term) => term.compactText.length >= compactText.length - limit)
       .map((term) => computePrefixEditDistance(compactText, term.compactText, limit)),
   );
 }

@@ -14,6 +14,7 @@ describe.each([
       'Southern Cross': 'Crux',
       'great bear': 'Ursa Major',
       scorpio: 'Scorpius',
+      'milky way': 'Sagittarius',
     },
   ],
   [
@@ -32,7 +33,14 @@ describe.each([
   ],
   [
     'a prefix',
-    { m: 'Moon', jup: 'Jupiter', ori: 'Orion', dipper: 'Big Dipper', androm: 'Andromeda' },
+    {
+      m: 'Moon',
+      jup: 'Jupiter',
+      cr: 'Crux',
+      ori: 'Orion',
+      dipper: 'Big Dipper',
+      androm: 'Andromeda',
+    },
   ],
   [
     'a designation',
@@ -82,6 +90,9 @@ test('a kind lists its members', () => {
   ]);
 });
 
-test.each(['', '   ', '.*', 'zzzz', '🔭', 'hip 0', '__proto__'])('"%s" finds nothing', (query) => {
-  expect(searchNames(query)).toEqual([]);
-});
+test.each(['', '   ', '.*', 'zzzz', '🔭', 'hip', 'hip 0', '__proto__'])(
+  '"%s" finds nothing',
+  (query) => {
+    expect(searchNames(query)).toEqual([]);
+  },
+);

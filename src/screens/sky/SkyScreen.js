@@ -68,7 +68,10 @@ export function SkyScreen({ route }) {
       >
         <SiteControls />
         <InfoCard canFollow={!pointMode.isActive} />
-        <TimeBar />
+        {/* Above the time bar, the info card would cover the reticle of a small phone. */}
+        <View style={pointMode.isGuiding ? styles.hidden : styles.timeBar}>
+          <TimeBar />
+        </View>
       </View>
     </View>
   );
@@ -87,5 +90,7 @@ const createStyles = ({ colors }) => ({
   topPanel: { ...OVERLAY, top: 0 },
   row: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
   trailing: { marginLeft: 'auto' },
+  timeBar: { gap: 8, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   bottomPanel: { ...OVERLAY, bottom: 0 },
 });

@@ -48,7 +48,7 @@ function PriorityBanner({ pointMode: { controller, isCalibrationPoor } }) {
   if (selectedObjectId) return <GuideBanner controller={controller} objectId={selectedObjectId} />;
   if (hasSeenDriftHint) {
     const icon = <Icon name="arrow-up-circle" size={24} color="accentText" />;
-    return isFacingGround && <PointBanner leading={icon} title={t('hint.title')} />;
+    return isFacingGround && <PointBanner leading={icon} title={t('facingGround')} />;
   }
   return (
     <PointBanner

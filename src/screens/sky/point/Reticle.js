@@ -30,13 +30,14 @@ export function Reticle({ controller }) {
     return () => controller.setTapPicker(null);
   }, [controller, objectId]);
 
+  const isOnTarget = selectedObjectId ? objectId === selectedObjectId : objectId !== null;
   const nameClearance = selectedObjectId ? ARROW_ORBIT_RADIUS : CENTER_RADIUS_PT + 10;
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <ReticleRing isHighlighted={Boolean(objectId)} />
+      <ReticleRing isHighlighted={isOnTarget} />
       {selectedObjectId && <GuideArrow controller={controller} objectId={selectedObjectId} />}
       {name && objectId !== selectedObjectId && (
-        <View style={[styles.upperHalf, { paddingBottom: nameClearance }]}>
+        <View style={[styles.name, { paddingTop: nameClearance }]}>
           <SkyChipButton
             aria-label={t('showDetails', { name })}
             onPress={() => selectObject(objectId)}
@@ -52,11 +53,5 @@ export function Reticle({ controller }) {
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  upperHalf: {
-    position: 'absolute',
-    top: 0,
-    height: '50%',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  name: { position: 'absolute', top: '50%', pointerEvents: 'box-none' },
 });

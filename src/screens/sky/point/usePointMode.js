@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsScreenActive } from '../../../components/useIsScreenActive';
-import { useAppStoreApi, useServices } from '../../../store/StoreContext';
+import { useAppStore, useAppStoreApi, useServices } from '../../../store/StoreContext';
 import { startPointSession } from './pointSession';
 
 /** The state of Point mode for one sky screen. Sensors run only while that screen is active. */
@@ -15,6 +15,7 @@ export function usePointMode(controller) {
   const [isEnabled, setIsEnabled] = useState(false);
   const [isCalibrationPoor, setIsCalibrationPoor] = useState(false);
   const isActive = useIsScreenActive() && isEnabled;
+  const isGuiding = useAppStore((state) => isActive && state.selectedObjectId !== null);
 
   useEffect(() => {
     services.motion.isAvailable().then(setIsAvailable);
@@ -43,6 +44,7 @@ export function usePointMode(controller) {
     controller,
     isAvailable,
     isActive,
+    isGuiding,
     isCalibrationPoor,
     setIsEnabled,
     getLineOfSight: () => sessionRef.current.getLineOfSight(),
