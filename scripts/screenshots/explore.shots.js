@@ -22,7 +22,7 @@ defineScreenshot(
   { route: 'SiteDetail', params: { siteId: 'stonehenge' } },
   async (page, capture) => {
     await capture('top');
-    await scrollToTop(page.getByText(/^The whole monument/));
+    await scrollToTop(page.getByText(/^Around 2500 BC/));
     await capture('plan');
     await scrollToTop(page.getByText(/not affiliated/));
   },

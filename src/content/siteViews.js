@@ -1,14 +1,48 @@
+import { i18n } from '../localization/i18n';
+import { formatCompassPoint } from '../utils/formatSky';
 import { getLocalDateTime } from '../utils/localTime';
+import { computeArcPoint } from './monuments/paths';
 import { getSite } from './sites';
+
+const FACING_ID_PATTERN = /^facing:(\d+)$/;
+
+// The scene asks on every frame and compares positions by identity.
+const facingViewpoints = {};
 
 /** Returns the site record of `place`, or undefined if `place` is not a site. */
 export function getPlaceSite(place) {
   return place?.source === 'site' ? getSite(place.id) : undefined;
 }
 
+/** Returns the id of the viewpoint from which the monument stands beside `azimuthDeg`. */
+export function getFacingViewpointId(azimuthDeg) {
+  return `facing:${Math.round(azimuthDeg)}`;
+}
+
+function createFacingViewpoint(site, azDeg) {
+  const { centre, distanceM, eyeHeightM, offsetDeg, altDeg, fovDeg } = site.eventOrbit;
+  const [eastM, northM] = computeArcPoint(-distanceM, azDeg + offsetDeg);
+  return {
+    id: getFacingViewpointId(azDeg),
+    name: i18n.t('events:facingViewpoint', {
+      direction: formatCompassPoint(azDeg + offsetDeg + 180),
+    }),
+    position: [centre[0] + eastM, centre[1] + northM, eyeHeightM],
+    azDeg,
+    altDeg,
+    fovDeg,
+  };
+}
+
 /** Returns the viewpoint `viewpointId` of `site`, or its overview if it has no such viewpoint. */
 export function getViewpoint(site, viewpointId) {
-  return site.viewpoints.find(({ id }) => id === viewpointId) ?? site.viewpoints[0];
+  const facingMatch = FACING_ID_PATTERN.exec(viewpointId);
+  if (!facingMatch) {
+    return site.viewpoints.find(({ id }) => id === viewpointId) ?? site.viewpoints[0];
+  }
+  const key = `${site.id}/${viewpointId}`;
+  facingViewpoints[key] ??= createFacingViewpoint(site, Number(facingMatch[1]));
+  return facingViewpoints[key];
 }
 
 /** Returns the calendar years from `jdUt` to the site's building year, or 0 from that year on. */

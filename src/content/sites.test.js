@@ -42,12 +42,11 @@ function createSiteSchema(viewpointIds) {
     skyline: createListSchema(v.tuple([AZIMUTH, createRangeSchema(-2, 45)])),
     eventViewpointIds: v.objectWithRest(
       {
-        rise: viewpointId,
-        set: viewpointId,
         nearBuiltYear: v.optional(v.record(v.string(), viewpointId)),
       },
       viewpointId,
     ),
+    eventOrbit: v.object({ distanceM: v.number(), eyeHeightM: v.number(), offsetDeg: v.number() }),
     suggestedDates: createListSchema(v.object({ title: TEXT, viewpointId })),
     plan: v.object({ centre: v.tuple([v.number(), v.number()]), radiusM: v.number() }),
     approximations: TEXT,

@@ -48,6 +48,7 @@ export const events = {
     minorSouth: 'Southern minor',
     majorSouth: 'Southern major',
   },
+  facingViewpoint: 'From the {{direction}}',
   bearing: { rise: 'Rises {{direction}} {{azimuth}}', set: 'Sets {{direction}} {{azimuth}}' },
   markers: {
     sun: { rise: '{{season}} sunrise', set: '{{season}} sunset' },

@@ -1,18 +1,18 @@
 import {
-  applyRefraction,
   clampValue,
   convertJulianDayToEpochYear,
   normalizeSignedDegrees,
 } from '../../../astronomy';
 import { createHorizonMarkers, parseMarkerId } from '../../../content/horizonMarkers';
-import { getPlaceSite, getViewpoint } from '../../../content/siteViews';
+import { getFacingViewpointId, getPlaceSite, getViewpoint } from '../../../content/siteViews';
 import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from '../../../content/skyMoments';
+import { MINUTES_PER_DAY } from '../../../utils/localTime';
 import { listMarkerIds } from './markerGroups';
 
-const EVENT_FOV_DEG = 60;
-const COMPARISON_FOV_DEG = 20;
-// Aiming above the Sun leaves room for its marker's label and shows more sky than ground.
-const CAMERA_LIFT_FRACTION = 0.08;
+const OPEN_HORIZON_VIEW = { altDeg: 10, fovDeg: 60 };
+const COMPARISON_FOV_RANGE_DEG = [20, 60];
+// At the gleam itself the disc has no visible area, so a jump lands just inside the day.
+const LANDING_OFFSETS_MINUTES = { rise: 2, set: -2 };
 // Beyond this many years, the changing tilt moves the Sun out of a narrow sight line.
 const NEAR_BUILT_YEAR_RANGE = 500;
 
@@ -26,53 +26,44 @@ export function listSeasonEvents(event, place, viewedJdUt) {
     .sort((a, b) => a.jdUt - b.jdUt);
 }
 
-/** At a site, returns the viewpoint that has a clear view of a marker's point on the skyline. */
-function getEventViewpoint(markerId, place, jdUt) {
+/** Returns { viewpointId, azDeg, altDeg, fovDeg } with a clear view of a marker on the skyline. */
+function createHorizonView({ id: markerId, azimuthDeg }, place, jdUt) {
   const site = getPlaceSite(place);
-  if (!site) return undefined;
-  const { eventViewpointIds } = site;
+  if (!site) return { ...OPEN_HORIZON_VIEW, azDeg: azimuthDeg };
+  const { nearBuiltYear, ...anyYear } = site.eventViewpointIds;
   const yearOffset = Math.abs(convertJulianDayToEpochYear(jdUt) - site.builtYear);
-  const viewpointIds = {
-    ...eventViewpointIds,
-    ...(yearOffset <= NEAR_BUILT_YEAR_RANGE && eventViewpointIds.nearBuiltYear),
-  };
-  return getViewpoint(site, viewpointIds[markerId] ?? viewpointIds[parseMarkerId(markerId).event]);
-}
-
-function createHorizonCamera(azimuthDeg, altitudeDeg, fovDeg = EVENT_FOV_DEG) {
-  return {
-    azDeg: azimuthDeg,
-    altDeg: Math.max(0, altitudeDeg) + CAMERA_LIFT_FRACTION * fovDeg,
-    fovDeg,
-  };
+  const viewpointIds = { ...anyYear, ...(yearOffset <= NEAR_BUILT_YEAR_RANGE && nearBuiltYear) };
+  const viewpointId =
+    viewpointIds[markerId] ??
+    viewpointIds[parseMarkerId(markerId).event] ??
+    getFacingViewpointId(azimuthDeg);
+  const { altDeg, fovDeg } = getViewpoint(site, viewpointId);
+  return { viewpointId, azDeg: azimuthDeg, altDeg, fovDeg };
 }
 
 /** Returns the sky preset that faces the Sun at a season event, with the Sun's markers added. */
 export function createSeasonEventPreset(seasonEvent, { place, nowJdUt, markerGroups }) {
-  const { season, event, jdUt, azimuthDeg, altitudeDeg } = seasonEvent;
-  const markerId = `${season}:${event}`;
-  const viewpoint = getEventViewpoint(markerId, place, jdUt);
-  const markerIds = new Set([markerId, ...listMarkerIds({ ...markerGroups, sun: true })]);
+  const { season, event, outcome, jdUt, azimuthDeg } = seasonEvent;
+  const id = `${season}:${event}`;
+  const markerIds = new Set([id, ...listMarkerIds({ ...markerGroups, sun: true })]);
+  const offsetMinutes = outcome === 'found' ? LANDING_OFFSETS_MINUTES[event] : 0;
   return {
     place,
-    viewpointId: viewpoint?.id,
-    jd: jdUt,
-    ...createHorizonCamera(azimuthDeg, applyRefraction(altitudeDeg), viewpoint?.fovDeg),
+    jd: jdUt + offsetMinutes / MINUTES_PER_DAY,
+    ...createHorizonView({ id, azimuthDeg }, place, jdUt),
     markers: createHorizonMarkers([...markerIds], { place, jdUt, nowJdUt }),
   };
 }
 
 /** Returns { viewpointId, azDeg, altDeg, fovDeg } facing one marker, or zoomed in on a pair. */
 export function createMarkerView([marker, todayMarker], { place, jdUt }) {
-  const viewpoint = getEventViewpoint(marker.id, place, jdUt);
-  const shiftDeg = todayMarker
-    ? normalizeSignedDegrees(todayMarker.azimuthDeg - marker.azimuthDeg)
-    : 0;
-  const fovDeg = todayMarker
-    ? clampValue(5 * Math.abs(shiftDeg), COMPARISON_FOV_DEG, EVENT_FOV_DEG)
-    : viewpoint?.fovDeg;
+  const view = createHorizonView(marker, place, jdUt);
+  if (!todayMarker) return view;
+  const shiftDeg = normalizeSignedDegrees(todayMarker.azimuthDeg - marker.azimuthDeg);
   return {
-    viewpointId: viewpoint?.id,
-    ...createHorizonCamera(marker.azimuthDeg + shiftDeg / 2, marker.altitudeDeg, fovDeg),
+    ...view,
+    azDeg: marker.azimuthDeg + shiftDeg / 2,
+    altDeg: marker.altitudeDeg,
+    fovDeg: clampValue(5 * Math.abs(shiftDeg), ...COMPARISON_FOV_RANGE_DEG),
   };
 }
