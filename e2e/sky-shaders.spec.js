@@ -20,6 +20,7 @@ function refractOnGpu({ glsl, directions }) {
   gl.transformFeedbackVaryings(program, ['result'], gl.SEPARATE_ATTRIBS);
   gl.linkProgram(program);
   gl.useProgram(program);
+  gl.enable(gl.RASTERIZER_DISCARD);
   const result = new Float32Array(3);
   gl.bindBufferBase(gl.TRANSFORM_FEEDBACK_BUFFER, 0, gl.createBuffer());
   gl.bufferData(gl.TRANSFORM_FEEDBACK_BUFFER, result, gl.STATIC_DRAW);

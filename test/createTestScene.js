@@ -1,13 +1,13 @@
 import { PerspectiveCamera, Scene, Texture, TextureLoader } from 'three';
 import { DEV_PRO_ENTITLEMENT } from '../dev/applyStartOptions';
 import { createSkyController } from '../src/scene/camera/createSkyController';
-import { createSkyScene } from '../src/scene/createSkyScene';
+import { SCENE_OPTIONS, createSkyScene } from '../src/scene/createSkyScene';
 import { createSceneInputSelector } from '../src/scene/sceneInputs';
 import { createAppStore } from '../src/store/createAppStore';
 import { createMemoryStorage, createTestClock } from './createTestServices';
 import { AMESBURY } from './places';
 
-export const TEST_VIEWPORT = { width: 390, height: 780 };
+const TEST_VIEWPORT = { width: 390, height: 780 };
 
 // Node has no image decoder.
 TextureLoader.prototype.load = () => new Texture();
@@ -23,11 +23,12 @@ export async function createTestScene({ preset, isMotionReduced } = {}) {
   store.getState().setHomePlace(AMESBURY);
   if (preset) store.getState().applySkyPreset(preset);
   const controller = createSkyController(store, { isMotionReduced });
-  const disconnectStore = controller.connectStore();
+  controller.connectStore();
   const { root, updateScene } = createSkyScene({ controller, requestFrame: () => {} });
+  const labelInsets = { top: 0, bottom: 0 };
   const selectInputs = createSceneInputSelector({
     hasLabels: true,
-    labelInsets: { top: 0, bottom: 0 },
+    labelInsets,
     fontScale: 1,
   });
   const camera = new PerspectiveCamera();
@@ -43,5 +44,12 @@ export async function createTestScene({ preset, isMotionReduced } = {}) {
     return controller.getFrame();
   }
 
-  return { store, controller, disconnectStore, drawFrame, camera, scene: new Scene().add(root) };
+  return {
+    store,
+    controller,
+    labelInsets,
+    drawFrame,
+    camera,
+    scene: Object.assign(new Scene().add(root), SCENE_OPTIONS),
+  };
 }

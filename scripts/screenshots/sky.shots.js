@@ -4,6 +4,7 @@ import {
   createAstronomicalTime,
   findAltitudeCrossings,
 } from '../../src/astronomy';
+import { createHorizonMarkers } from '../../src/content/horizonMarkers';
 import { computeObjectState } from '../../src/content/skyObjects';
 import { AMESBURY, BABYLON, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
@@ -53,10 +54,10 @@ defineSkyScreenshot('reference-lines', {
 defineSkyScreenshot('markers', {
   ...createDuskPreset(-5, 228),
   layers: { sunPath: true, ecliptic: true },
-  markers: [
-    { id: 'sun', kind: 'sun', label: 'Winter solstice sunset', azimuthDeg: 231.9, altitudeDeg: 0 },
-    { id: 'moon', kind: 'moon', label: 'Southernmost moonset', azimuthDeg: 220, altitudeDeg: 0 },
-  ],
+  markers: createHorizonMarkers(['decemberSolstice:set', 'majorSouth:set', 'minorSouth:set'], {
+    place: AMESBURY,
+    jdUt: WINTER_NOON_JD,
+  }),
 });
 
 const CENTERED_VIEWS = {

@@ -2,7 +2,7 @@ import { Canvas, useFrame, useThree } from '@react-three/fiber';
 import { memo, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { createSkyScene } from './createSkyScene';
+import { SCENE_OPTIONS, createSkyScene } from './createSkyScene';
 
 const GL_OPTIONS = { alpha: false, antialias: true, stencil: false };
 const PIXEL_RATIO_RANGE = [1, 3];
@@ -64,6 +64,7 @@ export const SkyRenderer = memo(function SkyRenderer(props) {
       shadows="percentage"
       dpr={PIXEL_RATIO_RANGE}
       gl={GL_OPTIONS}
+      scene={SCENE_OPTIONS}
     >
       <SceneRoot {...props} />
     </Canvas>

@@ -4,6 +4,9 @@ import { memoizeLastCall } from './memoizeLastCall';
 import { computeSkyState } from './skyState';
 import { createSharedUniforms, updateSharedUniforms } from './uniforms';
 
+// With the default, three recomputes the world matrix of every object in every frame.
+export const SCENE_OPTIONS = { matrixAutoUpdate: false };
+
 function applyView(camera, view) {
   camera.position.set(0, 0, 0);
   camera.up.fromArray(view.up);
@@ -20,6 +23,7 @@ export function createSkyScene({ controller, requestFrame }) {
   const root = new Group().add(...layers.map(({ object }) => object));
   root.matrixAutoUpdate = false;
   const getSkyState = memoizeLastCall(computeSkyState);
+  let previousBottomInset = 0;
 
   /** Prepares one frame: moves three's `camera`, and updates the uniforms and every layer. */
   function updateScene({ inputs, camera, viewport, pixelRatio, deltaMs }) {
@@ -31,6 +35,9 @@ export function createSkyScene({ controller, requestFrame }) {
     updateSharedUniforms(uniforms, frame);
     for (const layer of layers) layer.update(frame);
     controller.publishFrame(frame);
+    // The info card can open on top of the object that it describes.
+    if (inputs.labelInsets.bottom > previousBottomInset) controller.revealSelection();
+    previousBottomInset = inputs.labelInsets.bottom;
   }
 
   function dispose() {

@@ -3,6 +3,7 @@ import { findTappedObjectId } from '../picking';
 import { getApparentDirection } from '../skyState';
 import { createCamera } from './createCamera';
 import { convertQuaternionToAngles } from './projection';
+import { computeRevealTiltDeg } from './revealSelection';
 
 const FLIGHT_DURATION_MS = 1100;
 const MODE_CHANGE_DURATION_MS = 600;
@@ -68,8 +69,18 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     else moveCamera(pose, MODE_CHANGE_DURATION_MS);
   }
 
+  /** Tilts the view if the controls at the bottom cover the selected object. */
+  function revealSelection() {
+    if (isExternallyOriented || followedObjectId || camera.isMoving()) return;
+    const tiltDeg = computeRevealTiltDeg(frame);
+    if (tiltDeg === 0) return;
+    moveCamera({ altDeg: frame.view.altDeg - tiltDeg }, MODE_CHANGE_DURATION_MS);
+    scheduleSave();
+  }
+
   return {
     getCamera,
+    revealSelection,
     isMotionReduced,
     isMoving: camera.isMoving,
 

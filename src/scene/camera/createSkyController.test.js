@@ -63,6 +63,18 @@ test('a flight crosses north by the shorter arc', async () => {
   expect(drawFrame(1000).view.azDeg).toBe(40);
 });
 
+test('the view tilts when the info card opens over the selected star', async () => {
+  const { labelInsets, drawFrame } = await createTestScene({
+    preset: { ...preset, azDeg: 152, altDeg: 35, selectedObjectId: 'star:32349' },
+  });
+  const projectSirius = ({ sky, view }) =>
+    projectDirection(view, getApparentDirection(sky, 'star:32349'));
+  expect(projectSirius(drawFrame()).y).toBeGreaterThan(520);
+  labelInsets.bottom = 260;
+  drawFrame();
+  expect(projectSirius(drawFrame(1000)).y).toBeLessThan(500);
+});
+
 describe('while following Sirius', () => {
   let scene;
 

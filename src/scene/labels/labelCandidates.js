@@ -17,9 +17,15 @@ import {
   computeStarMagnitudeLimit,
   listVisibleDeepSkyObjects,
 } from '../appearance';
-import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
+import {
+  convertAngleToPoints,
+  isPointInView,
+  projectDirection,
+  unprojectPoint,
+} from '../camera/projection';
 import { memoizeLastCall } from '../memoizeLastCall';
-import { createStarField, findRecordsInCone } from '../starField';
+import { createStarField, findRecordsInCone, getCatalogStarField } from '../starField';
+import { createRectangle } from './labelLayout';
 import { LABEL_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
 
@@ -31,6 +37,8 @@ const LABEL_MAGNITUDE_LIMITS = [
   [70, 2, 3.5],
   [100, 1.5, 2.4],
 ];
+const CONSPICUOUS_STAR_MAGNITUDE = 3.6;
+const STAR_SIZE_PT = 3;
 const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 
 const namedStarField = createStarField(getNamedStars());
@@ -149,6 +157,19 @@ function addDeepSkyCandidates(frame, addCandidate) {
     const gapPt = 3 + convertAngleToPoints(frame.view, record.minorAxisArcmin / 120);
     addCandidate(`deepSky:${record.id}`, record.name, LABEL_STYLES.deepSky, direction, gapPt);
   }
+}
+
+/** Returns the areas of the conspicuous stars that a candidate's label could cover. */
+export function listStarRectangles({ sky, view }, candidate) {
+  const stars = findRecordsInCone(getCatalogStarField(), sky, {
+    axis: unprojectPoint(view, candidate),
+    radiusRad: (candidate.gapPt + candidate.run.width) / view.focalLengthPt,
+    magnitudeLimit: CONSPICUOUS_STAR_MAGNITUDE,
+  });
+  return stars
+    .map(({ direction }) => projectDirection(view, direction))
+    .filter(Boolean)
+    .map(({ x, y }) => createRectangle(x, y, STAR_SIZE_PT, STAR_SIZE_PT));
 }
 
 /** Returns the label candidates of the objects in view, highest priority first. */

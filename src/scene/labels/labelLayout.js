@@ -1,7 +1,6 @@
 // A rectangle is { left, top, right, bottom } in layout points.
 const PADDING_PT = 3;
-const EDGE_FADE_DISTANCE_PT = 6;
-const FADE_IN_DURATION_MS = 200;
+const FADE_DURATION_MS = 200;
 
 // Right of the anchor, left, below and above.
 const SIDE_OFFSETS = [
@@ -37,39 +36,61 @@ export function hasOverlap({ left, top, right, bottom }, rectangles) {
   return false;
 }
 
-function findPlacement({ run, x, y, gapPt }, firstOffsetIndex, bounds, occupiedRectangles) {
-  const offsets = gapPt > 0 ? SIDE_OFFSETS : CENTERED_OFFSETS;
+function isInside({ left, top, right, bottom }, bounds) {
+  return (
+    left >= bounds.left && top >= bounds.top && right <= bounds.right && bottom <= bounds.bottom
+  );
+}
+
+function createPlacement({ run, x, y, gapPt }, offset) {
   const width = run.width + 2 * PADDING_PT;
   const height = run.height + PADDING_PT;
-  for (let attempt = 0; attempt < offsets.length; attempt += 1) {
-    const offsetIndex = (firstOffsetIndex + attempt) % offsets.length;
-    const centerX = x + offsets[offsetIndex][0] * (gapPt + width / 2);
-    const centerY = y + offsets[offsetIndex][1] * (gapPt + height / 2);
-    const rectangle = createRectangle(centerX, centerY, width, height);
-    const marginPt = Math.min(
-      rectangle.left - bounds.left,
-      rectangle.top - bounds.top,
-      bounds.right - rectangle.right,
-      bounds.bottom - rectangle.bottom,
+  const centerX = x + offset[0] * (gapPt + width / 2);
+  const centerY = y + offset[1] * (gapPt + height / 2);
+  return { offset, rectangle: createRectangle(centerX, centerY, width, height) };
+}
+
+/** Returns the free placement that covers the fewest stars, or undefined. */
+function findBestPlacement(candidate, { bounds, listStarRectangles }, occupiedRectangles) {
+  const placements = (candidate.gapPt > 0 ? SIDE_OFFSETS : CENTERED_OFFSETS)
+    .map((offset) => createPlacement(candidate, offset))
+    .filter(
+      ({ rectangle }) => isInside(rectangle, bounds) && !hasOverlap(rectangle, occupiedRectangles),
     );
-    if (marginPt > 0 && !hasOverlap(rectangle, occupiedRectangles))
-      return { rectangle, offsetIndex, marginPt };
+  if (placements.length < 2) return placements[0];
+  const stars = listStarRectangles(candidate);
+  const starCounts = placements.map(
+    ({ rectangle }) => stars.filter((star) => hasOverlap(star, [rectangle])).length,
+  );
+  return placements[starCounts.indexOf(Math.min(...starCounts))];
+}
+
+/** Returns { placement, opacity }, or null for a label that is not drawn in this frame. */
+function placeLabel(candidate, previous, options, occupiedRectangles) {
+  const fadeStep = options.deltaMs / FADE_DURATION_MS;
+  const kept = previous?.run === candidate.run ? createPlacement(candidate, previous.offset) : null;
+  if (kept && !hasOverlap(kept.rectangle, occupiedRectangles)) {
+    const opacity =
+      previous.opacity + (isInside(kept.rectangle, options.bounds) ? fadeStep : -fadeStep);
+    if (opacity > 0) return { placement: kept, opacity: Math.min(opacity, 1) };
   }
-  return null;
+  const placement = findBestPlacement(candidate, options, occupiedRectangles);
+  return placement ? { placement, opacity: Math.min(fadeStep, 1) } : null;
 }
 
 /**
- * Creates a layout that places labels in priority order and drops those that fit nowhere. It
- * remembers each label's side, so that labels do not jump during a pan, and fades new ones in.
+ * Creates a layout that places labels in priority order and drops those that fit nowhere. A label
+ * keeps its side while it can, so that it does not jump during a pan, and fades in and out.
  *
  * A candidate is { id, run, x, y, gapPt }: beside its anchor by `gapPt`, or centred on it for 0.
  * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
+ * `options` is { bounds, reservedRectangles, listStarRectangles(candidate), deltaMs }.
  */
 export function createLabelLayout() {
   let previousLabels = new Map();
 
-  return function layoutLabels(candidates, { bounds, reservedRectangles, deltaMs }) {
-    const occupiedRectangles = [...reservedRectangles];
+  return function layoutLabels(candidates, options) {
+    const occupiedRectangles = [...options.reservedRectangles];
     for (const { x, y, gapPt, isExtended } of candidates) {
       if (gapPt === 0 || isExtended) continue;
       occupiedRectangles.push(createRectangle(x, y, gapPt * 1.4, gapPt * 1.4));
@@ -78,28 +99,24 @@ export function createLabelLayout() {
     let isFading = false;
     for (const candidate of candidates) {
       if (labels.has(candidate.id)) continue;
-      const previous = previousLabels.get(candidate.id);
-      const placement = findPlacement(
+      const result = placeLabel(
         candidate,
-        previous?.offsetIndex ?? 0,
-        bounds,
+        previousLabels.get(candidate.id),
+        options,
         occupiedRectangles,
       );
-      if (!placement) continue;
-      const { rectangle, offsetIndex, marginPt } = placement;
-      const previousProgress = previous?.offsetIndex === offsetIndex ? previous.fadeProgress : 0;
-      const fadeProgress = Math.min(previousProgress + deltaMs / FADE_IN_DURATION_MS, 1);
-      isFading ||= fadeProgress < 1;
+      if (!result) continue;
+      const { rectangle, offset } = result.placement;
+      isFading ||= result.opacity < 1;
       occupiedRectangles.push(rectangle);
       labels.set(candidate.id, {
         candidate,
         run: candidate.run,
         x: rectangle.left + PADDING_PT,
         y: (rectangle.top + rectangle.bottom) / 2,
-        opacity: fadeProgress * Math.min(0.4 + marginPt / EDGE_FADE_DISTANCE_PT, 1),
+        opacity: result.opacity,
         rectangle,
-        offsetIndex,
-        fadeProgress,
+        offset,
       });
     }
     previousLabels = labels;

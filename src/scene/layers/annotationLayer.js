@@ -1,6 +1,6 @@
 import { Group } from 'three';
 import { addCompassPoints, addMarkers } from '../labels/horizonAnnotations';
-import { listLabelCandidates } from '../labels/labelCandidates';
+import { listLabelCandidates, listStarRectangles } from '../labels/labelCandidates';
 import { createLabelLayout } from '../labels/labelLayout';
 import { addObjectRings } from '../labels/objectAnnotations';
 import { createShapeBatch } from '../meshes/shapeBatch';
@@ -31,6 +31,7 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
     const { labels, isFading } = layoutLabels(candidates, {
       bounds: { left: 0, top, right: view.width, bottom: view.height - bottom },
       reservedRectangles: overlay.reservedRectangles,
+      listStarRectangles: (candidate) => listStarRectangles(frame, candidate),
       deltaMs: frame.isMotionReduced ? Infinity : frame.deltaMs,
     });
     if (isFading) requestFrame();

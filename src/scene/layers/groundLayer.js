@@ -48,8 +48,10 @@ void main() {
   // The noise coordinates and the height of the treetops, which grow with nearness.
   vCanopy = vec3(bearing * 620.0 / sqrt(1.0 + reliefDeg), 0.075 * sqrt(reliefDeg));
   vec3 horizonColor = computeSkyColor(normalize(vec3(bearing, 0.2 - 0.27 * vHaze)));
-  vec3 distantTint = mix(vec3(1.1, 0.96, 1.05), vec3(0.92, 1.04, 1.22), ambientColor.g * ambientColor.g);
-  vHazeColor = horizonColor * mix(vec3(0.62, 0.78, 1.0), distantTint, vHaze / 0.62);
+  float daylight = smoothstep(0.55, 0.9, ambientColor.g);
+  vec3 nearTint = mix(vec3(0.62, 0.58, 1.0), vec3(0.62, 0.78, 1.0), daylight);
+  vec3 distantTint = mix(vec3(1.12, 0.92, 1.05), vec3(0.92, 1.04, 1.22), daylight);
+  vHazeColor = horizonColor * mix(nearTint, distantTint, vHaze / 0.62);
   float altitudeRad = radians(altitudeDeg);
   gl_Position = projectDirection(vec3(bearing * cos(altitudeRad), sin(altitudeRad)));
 }

@@ -1,4 +1,4 @@
-import { LUMA_WEIGHTS, RED_MODE_CHANNEL_GAINS } from '../../components/theme';
+import { LUMA_WEIGHTS } from '../../components/theme';
 
 /** Declares convertOutputColor, which every fragment shader applies last: the theme's red mode. */
 export const OUTPUT_COLOR_GLSL = /* glsl */ `
@@ -7,6 +7,7 @@ uniform float redMode;
 vec3 convertOutputColor(vec3 color) {
   color = clamp(color, 0.0, 1.0);
   float luma = dot(color, vec3(${LUMA_WEIGHTS}));
-  return mix(color, luma * vec3(${RED_MODE_CHANNEL_GAINS}), redMode);
+  // Pure red: green and blue would add up where stars overlap, after red has saturated.
+  return mix(color, vec3(luma, 0.0, 0.0), redMode);
 }
 `;

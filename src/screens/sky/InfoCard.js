@@ -73,8 +73,13 @@ export function InfoCard({ canFollow = true }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
-  card: { gap: 10, paddingHorizontal: 14, paddingVertical: 12, backgroundColor: colors.overlay },
+const createStyles = ({ colors, convertColor }) => ({
+  card: {
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    backgroundColor: convertColor('#07080de8'),
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   activeButton: { backgroundColor: colors.accentTint, borderColor: colors.accent },
