@@ -1,5 +1,6 @@
 import { i18n } from '../localization/i18n';
 import { formatCompassPoint } from '../utils/formatSky';
+import { convertJulianDayToEpochYear } from '../astronomy';
 import { getLocalDateTime } from '../utils/localTime';
 import { computeArcPoint } from './monuments/paths';
 import { getSite } from './sites';
@@ -47,5 +48,7 @@ export function getViewpoint(site, viewpointId) {
 
 /** Returns the calendar years from `jdUt` to the site's building year, or 0 from that year on. */
 export function countYearsUntilBuilt(site, jdUt) {
+  // The scene calls this in every frame, and the local calendar is needed only near the boundary.
+  if (convertJulianDayToEpochYear(jdUt) > site.builtYear + 1) return 0;
   return Math.max(0, site.builtYear - getLocalDateTime(jdUt, site).year);
 }

@@ -54,6 +54,7 @@ export function createShadowMaps() {
   // The light direction of each map's content, or null if the content is invalid.
   let nearDirection = null;
   let farDirection = null;
+  let isNearScheduled = false;
 
   return {
     lights,
@@ -73,22 +74,23 @@ export function createShadowMaps() {
     },
 
     /**
-     * Schedules the outdated maps, at most two per frame to bound its triangle count. Returns true
-     * if one remains for the next frame.
+     * Schedules the outdated maps. Under a moving light the near and far maps alternate, to bound
+     * the cost of a frame. Returns true if one remains for the next frame.
      */
     scheduleRendering(direction) {
       const hasEyeMoved = nearDirection === null;
-      if (!isSameDirection(nearDirection, direction)) {
+      const isNearOutdated = !isSameDirection(nearDirection, direction);
+      const isFarOutdated = !isSameDirection(farDirection, direction);
+      isNearScheduled = hasEyeMoved || (isNearOutdated && !(isNearScheduled && isFarOutdated));
+      if (hasEyeMoved) fitLightToBox(zenithLight, ZENITH_DIRECTION, nearBox);
+      if (isNearScheduled) {
         fitLightToBox(nearLight, direction, nearBox);
         nearDirection = direction;
-      }
-      if (hasEyeMoved) {
-        fitLightToBox(zenithLight, ZENITH_DIRECTION, nearBox);
-      } else if (!isSameDirection(farDirection, direction)) {
+      } else if (isFarOutdated) {
         fitLightToBox(farLight, direction, bounds.clone().expandByVector(FAR_MARGIN_M));
         farDirection = direction;
       }
-      return !isSameDirection(farDirection, direction);
+      return isNearOutdated && isFarOutdated;
     },
 
     /** The textures are null until three has rendered the first shadow pass. */
