@@ -23,7 +23,7 @@ export const GOAL_SOLUTIONS = {
   'inca-calendar': [
     [dragCanvas([138, 110], [310, 110])],
     [dragCanvas([310, 110], [227, 110])],
-    [setSlider(0.83)],
+    [tapCanvas(87, 110)],
   ],
   'celtic-calendar': [
     [dragCanvas([60, 84], [169, 60])],
