@@ -4,8 +4,9 @@ import { expect, test } from './support/app';
 
 const MAX_DRAW_CALL_COUNT = 40;
 const MAX_TRIANGLE_COUNT = 150_000;
+// New Moon, so that every sky layer is drawn, and uploaded, from the first frame.
 const NIGHT_SKY = {
-  moment: { year: 2026, month: 1, day: 3, hour: 23 },
+  moment: { year: 2026, month: 1, day: 18, hour: 23 },
   layers: { constellationLines: true, deepSky: true, ecliptic: true, grid: true, sunPath: true },
 };
 
