@@ -95,11 +95,13 @@ export function buildSiteMeshes(layout) {
   };
 }
 
-/** Returns the vertex arrays of the guide lines that `layout` shows from one viewpoint. */
-export function buildGuideMesh(layout, viewpointId) {
+/** Returns the vertex arrays of a viewpoint's guide lines, or of the rock that was later cut away. */
+export function buildConditionalMesh(layout, { viewpointId, isBuilt }) {
   const context = createBuildContext(layout);
   const builder = createMeshBuilder();
-  const parts = expandLayout({ ...layout, parts: layout.guides?.[viewpointId] ?? [] });
-  parts.forEach((part) => addPart(builder, part, context));
+  const nodes = isBuilt ? layout.guides?.[viewpointId] : layout.beforeBuilding;
+  expandLayout({ ...layout, parts: nodes ?? [] }).forEach((part) =>
+    addPart(builder, part, context),
+  );
   return builder.buildArrays();
 }

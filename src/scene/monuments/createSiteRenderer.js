@@ -2,7 +2,7 @@ import { Box3, Group, Vector3 } from 'three';
 
 import { getMonumentLayout } from '../../content/monumentLayouts';
 import { createUniforms, setUniforms } from '../uniforms';
-import { buildGuideMesh, buildSiteMeshes } from './buildSiteMeshes';
+import { buildConditionalMesh, buildSiteMeshes } from './buildSiteMeshes';
 import { computeSiteLighting } from './lighting';
 import { resolveMaterial } from './materials';
 import { computeBounds } from './meshMath';
@@ -13,13 +13,7 @@ import { buildSkylineMesh } from './skylineMesh';
 
 const DEFAULT_DETAIL_RADIUS_M = 80;
 const DEFAULT_HAZE_DISTANCE_M = 9000;
-const BUILT_OBJECT_NAMES = [
-  'pool',
-  'reflectedMonument',
-  'reflectedLandscape',
-  'monument',
-  'guides',
-];
+const BUILT_OBJECT_NAMES = ['pool', 'reflectedMonument', 'reflectedLandscape', 'monument'];
 const REFLECTION_OBJECT_NAMES = ['reflectedMonument', 'reflectedLandscape'];
 const OUTLINE_OBJECT_NAMES = ['outlineDepth', 'outlineFaces', 'outlineEdges'];
 
@@ -136,10 +130,13 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     update(state) {
       const hasChanged = (...names) => names.some((name) => state[name] !== previous[name]);
       if (hasChanged('site')) loadSite(state.site);
-      if (hasChanged('site', 'viewpointId')) {
-        replaceGeometry(objects.guides, createGeometry(buildGuideMesh(layout, state.viewpointId)));
+      if (hasChanged('site', 'viewpointId', 'isBuilt')) {
+        replaceGeometry(
+          objects.conditionalParts,
+          createGeometry(buildConditionalMesh(layout, state)),
+        );
+        updateVisibility(objects, state.isBuilt);
       }
-      if (hasChanged('site', 'viewpointId', 'isBuilt')) updateVisibility(objects, state.isBuilt);
       if (hasChanged('site', 'isBuilt')) shadowMaps.setBounds(bounds);
       if (hasChanged('site', 'eyePosition', 'isBuilt')) moveEye(state.eyePosition);
       if (hasChanged('site', 'sky'))

@@ -30,7 +30,7 @@ const TWILIGHT_GLOW = [
   [20, 0.08, 0.08, 0.08],
 ];
 const GLOW_ALTITUDE_DEG = 15;
-const FULL_MOONLIGHT = [0.24, 0.28, 0.38];
+const FULL_MOONLIGHT = [0.19, 0.24, 0.37];
 const MOONLIT_SKY_FRACTION = 0.12;
 // [Sun altitude in degrees, fraction by which shade darkens toward the Sun].
 const BACKLIGHT = [

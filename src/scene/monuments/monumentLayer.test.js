@@ -63,7 +63,7 @@ test.each([
 ])('a shaft line at Giza from %s: %s', (viewpointId, isVisible) => {
   const { updateLayer, getObject } = createTestLayer();
   updateLayer({ place: getSitePlace('giza'), viewpointId });
-  expect(getObject('guides').visible).toBe(isVisible);
+  expect(getObject('conditionalParts').visible).toBe(isVisible);
 });
 
 test.each([

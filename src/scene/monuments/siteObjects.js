@@ -78,7 +78,8 @@ export function createSiteObjects(uniforms) {
     reflectedLandscape: createMesh(reflectionMaterial),
     monument: createMesh(surfaceMaterial),
     landscape: createMesh(surfaceMaterial),
-    guides: createMesh(surfaceMaterial),
+    // Writes no depth, so the outline of a rock-cut temple shows through the uncut rock.
+    conditionalParts: createMesh(createMaterial({ depthWrite: false })),
     outlineDepth: createMesh(createOutlineMaterial({ colorWrite: false })),
     outlineFaces: createMesh(createOutlineMaterial()),
     outlineEdges: new LineSegments(

@@ -4,6 +4,9 @@ import { COURSE_UNIT_M, FINISH_CODES } from '../materials';
 import { SHADOWS_GLSL } from './shadows';
 import { SURFACE_DETAIL_GLSL } from './surfaceDetail';
 
+// Outline edges are drawn slightly nearer than their faces, so that they pass the depth test.
+const EDGE_DISTANCE_FACTOR = 0.997;
+
 // The scene's camera stays at the origin, so positions are made relative to uEyePosition here.
 export const SURFACE_VERTEX_SHADER = /* glsl */ `
   const float NEAR_PLANE_M = 0.1;
@@ -26,6 +29,9 @@ export const SURFACE_VERTEX_SHADER = /* glsl */ `
     vec3 offset = vOffset;
     #ifdef IS_REFLECTION
       offset.z = -offset.z;
+    #endif
+    #ifdef IS_EDGE
+      offset *= ${EDGE_DISTANCE_FACTOR};
     #endif
     gl_Position = projectionMatrix * vec4(mat3(viewMatrix) * offset, 1.0);
     #ifdef IS_AT_FAR_PLANE
@@ -134,8 +140,8 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
 
     float upwardness = normal.z;
     vec3 albedo = applySurfaceDetail(position, normal);
-    // Level ground is darkened, so that the monument and the controls above it stand out.
-    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation) * (1.0 - 0.3 * smoothstep(0.8, 1.0, upwardness));
+    // Level ground is darkened, most at night, so that the monument and the controls stand out.
+    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation) * mix(1.0, 0.7 * uSaturation, smoothstep(0.8, 1.0, upwardness));
     vec3 color = convertToDisplay(albedo * computeIrradiance(viewDirection, normal, upwardness, directVisibility, skyVisibility));
     if (hasFinish(${FINISH_CODES.water})) color = applyReflection(color, viewDirection, normal, directVisibility);
 
@@ -154,16 +160,18 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
 // Draws a monument that is not built yet: the edges of flat faces and the rims of curved ones.
 export const OUTLINE_FRAGMENT_SHADER = /* glsl */ `
   ${FRAGMENT_PRELUDE}
+  uniform float pixelRatio;
   const vec3 OUTLINE_COLOR = vec3(0.82, 0.88, 1.0);
 
   void main() {
     float distanceM = length(vOffset);
     #ifdef IS_EDGE
-      float opacity = 0.3;
-      writeDepth(0.997 * distanceM);
+      // A line is one pixel wide, so its opacity compensates for the pixel density.
+      float opacity = min(0.28 * pixelRatio, 1.0);
+      writeDepth(${EDGE_DISTANCE_FACTOR} * distanceM);
     #else
       float facing = abs(dot(selectNormal(computeFaceNormal()), vOffset / distanceM));
-      float opacity = 0.05 + 0.45 * length(vNormal) * pow(1.0 - facing, 2.5);
+      float opacity = 0.05 + 0.1 * (1.0 - facing) + 0.4 * length(vNormal) * pow(1.0 - facing, 2.5);
       writeDepth(distanceM);
     #endif
     gl_FragColor = vec4(convertOutputColor(OUTLINE_COLOR), 1.0) * opacity;
