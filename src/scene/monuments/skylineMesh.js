@@ -60,8 +60,8 @@ export function buildSkylineMesh(layout, skyline) {
   };
 
   if (sea) {
-    const getSeaAltitudeDeg = ({ crestDeg }) => Math.min(0, crestDeg);
-    addRows('sea', [createRow(columns, CREST_DISTANCE_M, getSeaAltitudeDeg), skirt]);
+    // The land covers the sea everywhere except where the coast drops below it.
+    addRows('sea', [createRow(columns, CREST_DISTANCE_M, ({ crestDeg }) => crestDeg), skirt]);
   }
   const foothills = FOOTHILL_ROWS.map(([distanceM, fraction]) =>
     createRow(columns, distanceM, ({ direction: [x, y], crestDeg, coastDropDeg }) => {
