@@ -1,12 +1,12 @@
 const path = require('node:path');
 
 const API_PORT = 8091;
-const { THUBAN_API_URL, THUBAN_APP_URL } = process.env;
+const isAppRunning = Boolean(process.env.THUBAN_APP_URL);
 
-/** Beside a running app no server is started: msw handlers replace it unless THUBAN_API_URL is set. */
-const apiUrl = THUBAN_APP_URL ? THUBAN_API_URL : `http://127.0.0.1:${API_PORT}`;
+/** No server starts beside a running app. If apiUrl is undefined, msw handlers replace it. */
+const apiUrl = isAppRunning ? process.env.THUBAN_API_URL : `http://127.0.0.1:${API_PORT}`;
 
-const apiServers = THUBAN_APP_URL
+const apiServers = isAppRunning
   ? []
   : [
       {
