@@ -4,7 +4,8 @@ from importlib.resources import files
 
 import erfa
 import numpy as np
-from numpy.polynomial import Polynomial
+from frames import round_significant
+from numpy.polynomial import Chebyshev, Polynomial
 
 SIDEREAL_DEGREE = 20
 SIDEREAL_YEAR_LIMIT = 15100
@@ -31,8 +32,10 @@ def fit_sidereal_offset() -> list[float]:
     cio_locator -= cio_locator[years == 2000]
     offset_deg = np.degrees(np.unwrap(-erfa.eors(precession_matrices, cio_locator)))
     offset_deg -= offset_deg[years == 2000]
-    polynomial = Polynomial.fit((years - 2000) / 100, offset_deg, SIDEREAL_DEGREE).convert()
-    return [float(f"{coefficient:.11e}") for coefficient in polynomial.coef]
+    series = Chebyshev.fit((years - 2000) / 100, offset_deg, SIDEREAL_DEGREE)
+    # Rounding removes the digits that depend on the linear algebra library.
+    rounded_series = Chebyshev(np.round(series.coef, 7), series.domain)
+    return round_significant(np.asarray(rounded_series.convert(kind=Polynomial).coef, float), 12)
 
 
 def build_earth_rotation() -> dict[str, object]:

@@ -19,6 +19,8 @@ def solve_least_squares(
     for _ in range(ITERATION_COUNT):
         jacobian = approx_fprime(parameters, compute_residuals, DERIVATIVE_STEP)
         parameters -= np.linalg.lstsq(jacobian, compute_residuals(parameters))[0]
+    # Rounding removes the digits that depend on the linear algebra library.
+    parameters = np.round(parameters, 6)
     errors_arcsec = compute_lengths(compute_residuals(parameters).reshape(-1, 3))
     print(f"{len(errors_arcsec)} directions fitted, maximum error {errors_arcsec.max():.1f}″")
     return parameters

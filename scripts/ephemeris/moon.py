@@ -139,7 +139,8 @@ def fit_longitudes_of_date(polynomials: Polynomials) -> Polynomials:
     p, q = (polyval(centuries, polynomials[name]) for name in ("eclipticP", "eclipticQ"))
     x_axis, y_axis = compute_plane_axes(q + 1j * p)
     precession_rad = -np.unwrap(np.angle(np.sum(equinox * (x_axis + 1j * y_axis), axis=1)))
-    moon_longitude = polynomials["meanLongitude"] + polyfit(centuries, precession_rad, 6)
+    precession = round_significant(polyfit(centuries, precession_rad, 6), 7)
+    moon_longitude = polynomials["meanLongitude"] + np.array(precession)
     return {
         "nodeLongitudeOfDate": moon_longitude - polynomials["latitudeArgument"],
         "sunLongitudeOfDate": moon_longitude - polynomials["elongation"],
