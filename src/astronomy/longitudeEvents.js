@@ -28,6 +28,12 @@ export function findSolarLongitude(longitudeDeg, nearJdTt) {
   return jdTt;
 }
 
+/** Returns the `time` of a solar longitude in [0°, 360°), counted from the March equinox of `year`. */
+export function findSolarLongitudeInYear(longitudeDeg, year) {
+  const nearJdTt = MARCH_EQUINOX_2000_JD + (year - 2000 + longitudeDeg / 360) * TROPICAL_YEAR_DAYS;
+  return createAstronomicalTimeFromTt(findSolarLongitude(longitudeDeg, nearJdTt));
+}
+
 /**
  * Returns the March equinox of the calendar year and the three events after it, each as a `time`.
  * The names do not predict the month in the Julian calendar: before about 1200 BC the December
