@@ -52,9 +52,8 @@ export const exhibits = {
     today: 'Today',
     year: 'Year',
     nearestStar: 'Nearest bright star',
-    pole: 'Pole',
-    north: 'North',
-    south: 'South',
+    tabsLabel: 'Pole',
+    tabs: { north: 'North', south: 'South' },
     goals: {
       pyramids: 'Visit the pyramid age, about 2600 BC',
       brightest: 'Find the brightest North Star of all',

@@ -1,13 +1,13 @@
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { DragHandle } from '../parts/DragHandle';
 import { CANVAS_WIDTH, createCirclePath, sampleRange } from '../parts/geometry';
 import { Glow } from '../parts/Glow';
+import { GradientPath } from '../parts/GradientPath';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -19,7 +19,13 @@ import {
   getMoonriseAzimuth,
 } from './standstillModel';
 
-const COLORS = { zenith: '#0e1638', midSky: '#2b3670', horizon: '#8a6f96', ground: '#06070c' };
+const COLORS = {
+  zenith: '#0e1638',
+  highSky: '#1c2654',
+  lowSky: '#2b3670',
+  horizon: '#8a6f96',
+  ground: '#06070c',
+};
 const HEIGHT = 112;
 const HORIZON_Y = 74;
 const BRACKET_Y = 30;
@@ -80,20 +86,15 @@ function createStonePath([offsetX, height, width, hasLintel]) {
 const Landscape = memo(function Landscape() {
   const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
   const palette = usePalette(COLORS);
-  const gradientId = useSvgId('dusk');
   const sunrises = Object.entries({ juneSun: OBLIQUITY_DEG, decemberSun: -OBLIQUITY_DEG }).map(
     ([id, declinationDeg]) => ({ id, x: getAzimuthX(computeRiseAzimuth('sun', declinationDeg)) }),
   );
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={palette.zenith} />
-          <Stop offset={0.66} stopColor={palette.midSky} />
-          <Stop offset={1} stopColor={palette.horizon} />
-        </LinearGradient>
-      </Defs>
-      <Rect width={CANVAS_WIDTH} height={HORIZON_Y} fill={`url(#${gradientId})`} />
+      <GradientPath
+        d={`M0 0H${CANVAS_WIDTH}V${HORIZON_Y}H0Z`}
+        colors={[palette.zenith, palette.highSky, palette.lowSky, palette.horizon]}
+      />
       {sunrises.map(({ id, x }) => (
         <Fragment key={id}>
           <Glow x={x} y={HORIZON_Y} radius={28} fill={palette.amber} />

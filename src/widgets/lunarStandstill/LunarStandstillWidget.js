@@ -10,12 +10,11 @@ import {
   normalizeDegrees,
   normalizeSignedDegrees,
 } from '../../astronomy';
-import { Chip } from '../../components/Chip';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { formatMonth } from '../../utils/formatTime';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline, HeadlineChip } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useDetentDrag } from '../parts/useDetentDrag';
 import { useGoals } from '../parts/useGoals';
@@ -104,7 +103,7 @@ export function LunarStandstillWidget() {
       <DeclinationPlot epochYear={year.value} {...{ limitDeg, cycleDeg, declinationDeg }} />
       <WidgetPanel style={styles.panel}>
         <Headline value={dateText} testID="widget-headline">
-          <Chip
+          <HeadlineChip
             tone={['major', 'minor'].includes(stageName) ? 'amber' : 'accent'}
             label={stageText}
           />

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { useTheme } from '../../components/ThemeContext';
 import { CANVAS_WIDTH } from './geometry';
@@ -8,8 +10,9 @@ export const CANVAS_COLOR = '#090d1f';
 
 /**
  * An SVG drawing of `width` × `height` units, scaled to the width of its parent. A phone
- * rasterizes a whole Svg again when any child changes, so static art goes in `background`, which
- * has its own. `label` describes the picture; omit it and `width` inside a DragSurface.
+ * rasterizes a whole Svg again when any child changes, so static art goes in `background`, one
+ * element with an Svg of its own.
+ * `label` describes the picture; omit it and `width` inside a DragSurface.
  */
 export function WidgetCanvas({ width = CANVAS_WIDTH, height, label, background, children }) {
   const { convertColor } = useTheme();
@@ -18,7 +21,7 @@ export function WidgetCanvas({ width = CANVAS_WIDTH, height, label, background, 
   const accessibilityProps = label && { accessible: true, role: 'img', 'aria-label': label };
   return (
     <View style={style} {...accessibilityProps}>
-      {background && <CanvasLayer viewBox={viewBox}>{background}</CanvasLayer>}
+      {background && <BackgroundLayer viewBox={viewBox}>{background}</BackgroundLayer>}
       <CanvasLayer viewBox={viewBox}>{children}</CanvasLayer>
     </View>
   );
@@ -33,6 +36,15 @@ function CanvasLayer({ viewBox, children }) {
     </View>
   );
 }
+
+// The caller creates the `background` element anew on each frame, so compare its type and props.
+const BackgroundLayer = memo(
+  CanvasLayer,
+  (previous, next) =>
+    previous.viewBox === next.viewBox &&
+    previous.children.type === next.children.type &&
+    shallow(previous.children.props, next.children.props),
+);
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,12 +1,12 @@
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { convertToCalendarDate } from '../../astronomy';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useStyles } from '../../components/ThemeContext';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
+import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { DragSurface } from '../parts/DragSurface';
 import { computeRotationDeg } from '../parts/geometry';
 import { GoalList } from '../parts/GoalList';
@@ -31,6 +31,7 @@ import {
 } from './poleDriftModel';
 import { PrecessingEarth } from './PrecessingEarth';
 
+const HEMISPHERES = ['north', 'south'];
 const YEAR_RANGE = { minimum: FIRST_YEAR, maximum: LAST_YEAR };
 const PLAYBACK_YEARS_PER_SECOND = 1400;
 const SNAP_RADIUS_YEARS = 240;
@@ -87,7 +88,7 @@ export function PoleDriftWidget() {
         <View style={styles.readouts}>
           <Headline value={yearText} testID="widget-headline" />
           <Readouts items={[{ label: t('nearestStar'), value: starText }]} />
-          <HemisphereControl value={hemisphere} onValueChange={setHemisphere} />
+          <ChoiceTabs t={t} ids={HEMISPHERES} value={hemisphere} onValueChange={setHemisphere} />
         </View>
       </View>
       <WidgetPanel style={styles.panel}>
@@ -106,12 +107,6 @@ export function PoleDriftWidget() {
     </WidgetCard>
   );
 }
-
-const HemisphereControl = memo(function HemisphereControl(controlProps) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
-  const options = ['north', 'south'].map((value) => ({ value, label: t(value) }));
-  return <SegmentedControl label={t('pole')} options={options} {...controlProps} />;
-});
 
 const createStyles = ({ colors, convertColor }) => ({
   row: {

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
 import { useAppStore } from '../../store/StoreContext';
 import { formatDegrees, formatLatitude, formatNumber } from '../../utils/formatSky';
 import { formatDayMonth } from '../../utils/formatTime';
@@ -10,7 +9,7 @@ import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
-import { Headline, Readouts } from '../parts/Readouts';
+import { Headline, HeadlineChip, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
@@ -76,9 +75,9 @@ export function SeasonsWidget() {
       <WidgetPanel style={styles.panel}>
         <Headline value={dateText} testID="widget-headline">
           {event && tiltDeg > 0 ? (
-            <Chip tone="amber" label={t(`events.${event.id}`)} />
+            <HeadlineChip tone="amber" label={t(`events.${event.id}`)} />
           ) : (
-            <Chip tone="accent" label={t(`names.${state.seasonName}`)} />
+            <HeadlineChip tone="accent" label={t(`names.${state.seasonName}`)} />
           )}
           <PlayButton isPlaying={date.isPlaying} onPress={date.togglePlayback} />
         </Headline>
