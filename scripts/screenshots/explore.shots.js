@@ -42,7 +42,7 @@ defineScreenshot('events-ancient', { preset: ANCIENT_STONEHENGE }, async (page, 
   await page.getByRole('switch', { name: 'The Moon’s extremes' }).click();
   await page.getByRole('switch', { name: 'The Sun’s path' }).click();
   await capture('markers');
-  await clickButton(page, /^Summer solstice.*then/);
+  await clickButton(page, /^Summer solstice.*today/);
 });
 
 defineScreenshot('events-polar', { home: TROMSO, tab: 'Sky' }, async (page, capture) => {

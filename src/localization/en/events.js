@@ -26,7 +26,7 @@ export const events = {
     'The Julian calendar drifts against the seasons, so our June solstice falls on {{date}}.',
   sun: {
     title: 'The Sun’s extremes',
-    subtitle: 'Where it rises and sets at the solstices',
+    subtitle: 'Its limits, at the two solstices',
     unavailable: 'No sunrise here at either solstice',
   },
   moon: {
@@ -36,10 +36,10 @@ export const events = {
   },
   today: {
     title: 'Then and now',
-    subtitle: 'Today’s markers beside the ancient ones',
+    subtitle: 'Add today’s markers to compare',
     unavailable: 'Go back a few centuries to compare',
-    comparison: '{{then}} then, {{today}} now',
-    shift: 'Moved by {{shift}}',
+    comparison: '{{then}} → {{today}}',
+    shift: '{{shift}} away today',
   },
   sunPath: { title: 'The Sun’s path', subtitle: 'Its arc across the sky on this day' },
   moonLimits: {

@@ -63,7 +63,7 @@ test('Then and now lists both azimuths and their difference', async () => {
   await renderAtSite('stonehenge', -2499);
   await pressSwitch('Then and now');
   expect(
-    screen.getByRole('button', { name: 'Summer solstice, 49.3° then, 50.4° now, Moved by 1.1°' }),
+    screen.getByRole('button', { name: 'Summer solstice, 49.3° → 50.4°, 1.1° away today' }),
   ).toBeOnTheScreen();
 });
 
