@@ -1,19 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles, useTheme } from '../../components/ThemeContext';
+import { ThemedImage } from '../../components/ThemedImage';
 import { isLocationFailure, useDeviceLocation } from './useDeviceLocation';
+
+const PICTURE_ASPECT_RATIO = 1080 / 1640;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('place');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const pictureHeight = useWindowDimensions().width / PICTURE_ASPECT_RATIO;
   const { isLocating, locateDevice } = useDeviceLocation();
 
   async function handleLocatePress() {
@@ -24,6 +28,10 @@ export function WelcomeScreen({ navigation }) {
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom + 24 }]}>
       <View style={styles.hero}>
+        <ThemedImage
+          source={require('../../../assets/thumbnails/welcome.jpg')}
+          style={[styles.picture, { height: pictureHeight }]}
+        />
         <LinearGradient
           colors={[`${colors.background}00`, colors.background]}
           style={styles.fade}
@@ -61,7 +69,9 @@ export function WelcomeScreen({ navigation }) {
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   hero: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingBottom: 110 },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 64 },
+  // Anchored at the bottom, so that a short screen crops the sky and keeps the monument.
+  picture: { position: 'absolute', left: 0, right: 0, bottom: 0, minHeight: '100%' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 48 },
   name: { fontSize: 50, lineHeight: 60, letterSpacing: 6, textTransform: 'uppercase' },
   subtitle: { letterSpacing: 3 },
   actions: { gap: 10, paddingHorizontal: 24 },
