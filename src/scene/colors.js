@@ -12,7 +12,7 @@ export const ANNOTATION_COLORS = {
   moon: parseHexColor('#c7d7fe'),
   planet: parseHexColor('#fde9c2'),
   star: parseHexColor('#e4e4e7'),
-  constellation: parseHexColor('#8ba7e0'),
+  constellation: parseHexColor('#9fb9ee'),
   deepSky: parseHexColor('#c4b5fd'),
   userConstellation: parseHexColor(USER_CONSTELLATION_HEX_COLOR),
   reference: parseHexColor('#7dd3fc'),

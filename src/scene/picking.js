@@ -2,6 +2,7 @@ import { computeSeparationDeg } from '../astronomy';
 import { getSkyObject } from '../content/skyObjects';
 import {
   computeDiscRadiusPt,
+  computeMoonOpacity,
   computeSkylineClearanceDeg,
   computeStarMagnitudeLimit,
   listVisibleDeepSkyObjects,
@@ -23,13 +24,14 @@ const BRIGHTEST_RANKED_MAGNITUDE = -3;
 
 function listTargets(frame, axis, radiusPt) {
   const { sky, view } = frame;
+  const discIds = computeMoonOpacity(frame) > 0 ? ['sun', 'moon'] : ['sun'];
   const stars = findRecordsInCone(getCatalogStarField(), sky, {
     axis,
     radiusRad: radiusPt / view.focalLengthPt,
     magnitudeLimit: computeStarMagnitudeLimit(frame),
   });
   return [
-    ...['sun', 'moon'].map((id) => ({
+    ...discIds.map((id) => ({
       id,
       direction: sky.bodies[id].apparentDirection,
       magnitude: BRIGHTEST_RANKED_MAGNITUDE,

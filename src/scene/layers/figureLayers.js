@@ -26,7 +26,7 @@ export function createConstellationLayer({ uniforms }) {
 
   function update(frame) {
     lines.setOpacity(
-      frame.inputs.layers.constellationLines ? 0.42 * computeFigureOpacity(frame) : 0,
+      frame.inputs.layers.constellationLines ? 0.38 * computeFigureOpacity(frame) : 0,
     );
   }
 
