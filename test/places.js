@@ -5,6 +5,7 @@ function createPlace(name, lat, lon, timeZone) {
 export const AMESBURY = createPlace('Amesbury', 51.18, -1.83, 'Europe/London');
 export const BABYLON = createPlace('Babylon', 32.5364, 44.4209, 'Asia/Baghdad');
 export const BERLIN = createPlace('Berlin', 52.52, 13.4, 'Europe/Berlin');
+export const BURGOS = createPlace('Burgos', 42.34, -3.7, 'Europe/Madrid');
 export const DALLAS = createPlace('Dallas', 32.78, -96.8, 'America/Chicago');
 export const GREENWICH = createPlace('Greenwich', 51.4769, 0, 'Europe/London');
 export const JAMAICA = createPlace('Jamaica', 18.44, -77.2, 'America/Jamaica');

@@ -6,7 +6,7 @@ import {
 } from '../../src/astronomy';
 import { createHorizonMarkers } from '../../src/content/horizonMarkers';
 import { computeObjectState } from '../../src/content/skyObjects';
-import { AMESBURY, BABYLON, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
+import { AMESBURY, BABYLON, BURGOS, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -68,12 +68,7 @@ const CENTERED_VIEWS = {
   andromeda: ['deepSky:M31', WINTER_NIGHT_JD, AMESBURY, 22],
   'solar-eclipse-partial': ['sun', parseJulianDay('2024-04-08T18:15Z'), DALLAS, 3],
   'solar-eclipse-total': ['sun', parseJulianDay('2024-04-08T18:42:40Z'), DALLAS, 5],
-  'solar-eclipse-sky': [
-    'sun',
-    parseJulianDay('2026-08-12T18:29:10Z'),
-    { ...AMESBURY, name: 'Burgos', lat: 42.34, lon: -3.7, timeZone: 'Europe/Madrid' },
-    60,
-  ],
+  'solar-eclipse-sky': ['sun', parseJulianDay('2026-08-12T18:29:10Z'), BURGOS, 60],
   'lunar-eclipse': ['moon', 2270453.5278, JAMAICA, 1.8],
   conjunction: ['venus', 1720860.2459, BABYLON, 1],
   supernova: ['supernova:1054', 2106215.42, KAIFENG, 100],

@@ -31,7 +31,8 @@ export function convertToDiscFrame({ right, up, forward }, vector) {
 
 /**
  * Creates the quad of the Sun or the Moon, `quadRadius` disc radii in half-width. The fragment
- * shader receives `vDiscPoint` in disc radii. `placeDisc(frame)` returns the disc's ENU axes.
+ * shader receives `vDiscPoint` in disc radii. `placeDisc(frame)` returns the disc's ENU axes
+ * before refraction, to which airless directions can be converted.
  */
 export function createDiscMesh({ bodyName, quadRadius, uniforms, ...meshOptions }) {
   const discUniforms = createUniforms({
@@ -65,7 +66,7 @@ export function createDiscMesh({ bodyName, quadRadius, uniforms, ...meshOptions 
       projectDirection(frame.view, axes.forward),
       radiusPt * quadRadius,
     );
-    return axes;
+    return computeLevelAxes(azimuthDeg, altitudeDeg);
   }
 
   return { object, placeDisc };
