@@ -7,3 +7,6 @@ export const selectTargetJdUt = (state) => state.timeTransition?.endJdUt ?? stat
 
 /** Returns a new object on each call: in a component, wrap it in zustand's `useShallow`. */
 export const selectLayers = (state) => ({ ...state.settings.layers, ...state.layerOverrides });
+
+/** South is up on a star chart for a user who faces the equator from the southern hemisphere. */
+export const selectChartRotationDeg = (state) => (state.settings.place.lat < 0 ? 180 : 0);

@@ -9,9 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { PressFeedback } from '../../components/PressFeedback';
 import { Sheet } from '../../components/Sheet';
 import { useStyles } from '../../components/ThemeContext';
-import { ToggleRow } from '../../components/ToggleRow';
 import { selectLayers } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
+import { RedModeToggle } from '../settings/RedModeToggle';
 
 const LAYER_ICONS = {
   constellationLines: 'analytics-outline',
@@ -56,20 +56,11 @@ function LayerTile({ layerName, isVisible }) {
 }
 
 function LayerControls() {
-  const { t } = useTranslation('sky');
   const styles = useStyles(createStyles);
   const layers = useAppStore(useShallow(selectLayers));
-  const isRed = useAppStore((state) => state.settings.redMode);
-  const updateSettings = useAppStore((state) => state.updateSettings);
   return (
     <>
-      <ToggleRow
-        icon="eye-outline"
-        title={t('layers.redMode')}
-        subtitle={t('layers.redModeHint')}
-        value={isRed}
-        onValueChange={(redMode) => updateSettings({ redMode })}
-      />
+      <RedModeToggle />
       <View style={styles.grid}>
         {Object.keys(LAYER_ICONS).map((layerName) => (
           <LayerTile key={layerName} layerName={layerName} isVisible={layers[layerName]} />

@@ -1,0 +1,50 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../store/StoreContext';
+import { formatCoordinates } from '../../utils/formatSky';
+import { LocationFailureCard } from '../place/LocationFailureCard';
+import { isLocationFailure, useDeviceLocation } from '../place/useDeviceLocation';
+import { SettingsGroup, SettingsRow } from './SettingsGroup';
+
+export function LocationSection() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const place = useAppStore((state) => state.settings.place);
+  const showNotice = useAppStore((state) => state.showNotice);
+  const { isLocating, locateDevice } = useDeviceLocation();
+  const [failureStatus, setFailureStatus] = useState(null);
+  useFocusEffect(useCallback(() => () => setFailureStatus(null), []));
+
+  async function handleLocatePress() {
+    const status = await locateDevice();
+    setFailureStatus(isLocationFailure(status) ? status : null);
+    if (status === 'located') showNotice(t('location.updated'));
+  }
+
+  return (
+    <>
+      <SettingsGroup title={t('location.heading')}>
+        <SettingsRow
+          icon="home-outline"
+          title={place.name}
+          subtitle={`${formatCoordinates(place)} · ${t(`location.sources.${place.source}`)}`}
+        />
+        <SettingsRow
+          icon="navigate-outline"
+          title={t(isLocating ? 'place:locating' : 'place:useLocation')}
+          hasChevron={false}
+          disabled={isLocating}
+          onPress={handleLocatePress}
+        />
+        <SettingsRow
+          icon="map-outline"
+          title={t('place:welcome.choosePlace')}
+          onPress={() => navigation.navigate('PlacePicker')}
+        />
+      </SettingsGroup>
+      {failureStatus && <LocationFailureCard status={failureStatus} />}
+    </>
+  );
+}

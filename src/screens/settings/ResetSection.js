@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
+import { ResetProgressDialog } from '../learn/ResetProgressDialog';
+import { formatOffset } from '../sky/point/formatOffset';
+import { SettingsGroup, SettingsRow } from './SettingsGroup';
+
+/** A row with nothing to reset is plain text, which keeps its explanation at full contrast. */
+export function ResetSection() {
+  const { t } = useTranslation('settings', { keyPrefix: 'resets' });
+  const store = useAppStoreApi();
+  const headingOffsetDeg = useAppStore((state) => state.settings.headingOffsetDeg);
+  const lessonCount = useAppStore((state) => Object.keys(state.lessonProgress).length);
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const hasOffset = headingOffsetDeg !== 0;
+
+  async function resetHeadingOffset() {
+    const { saveHeadingOffset, showNotice } = store.getState();
+    if (await saveHeadingOffset(0)) showNotice(t('compassDone'));
+  }
+
+  return (
+    <>
+      <SettingsGroup title={t('heading')}>
+        <SettingsRow
+          icon="compass-outline"
+          title={t('compass')}
+          subtitle={t(hasOffset ? 'compassOffset' : 'noCompassOffset', {
+            offset: formatOffset(headingOffsetDeg),
+          })}
+          hasChevron={false}
+          {...(hasOffset && { onPress: resetHeadingOffset })}
+        />
+        <SettingsRow
+          icon="school-outline"
+          title={t('lessons')}
+          subtitle={lessonCount > 0 ? t('lessonCount', { count: lessonCount }) : t('noLessons')}
+          hasChevron={false}
+          {...(lessonCount > 0 && { onPress: () => setIsConfirmingReset(true) })}
+        />
+      </SettingsGroup>
+      <ResetProgressDialog
+        isVisible={isConfirmingReset}
+        onClose={() => setIsConfirmingReset(false)}
+      />
+    </>
+  );
+}

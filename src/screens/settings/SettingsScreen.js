@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { StaggeredEntrance } from '../../components/StaggeredEntrance';
+import { AboutSection } from './AboutSection';
+import { LocationSection } from './LocationSection';
+import { MagnitudeCard } from './MagnitudeCard';
+import { ProSection } from './ProSection';
+import { RedModeToggle } from './RedModeToggle';
+import { ResetSection } from './ResetSection';
+
+function SkySection() {
+  const { t } = useTranslation('settings');
+  return (
+    <>
+      <View>
+        <SectionHeading>{t('sky.heading')}</SectionHeading>
+        <MagnitudeCard />
+      </View>
+      <ListCard>
+        <RedModeToggle />
+      </ListCard>
+    </>
+  );
+}
+
+const SECTIONS = [SkySection, LocationSection, ProSection, ResetSection, AboutSection];
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.Settings')}>
+      {SECTIONS.map((Section, index) => (
+        <StaggeredEntrance key={index} index={index} style={styles.section}>
+          <Section />
+        </StaggeredEntrance>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 } });
