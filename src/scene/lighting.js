@@ -60,7 +60,7 @@ export function computeRamp(value, start, end) {
   return clampValue((value - start) / (end - start), 0, 1);
 }
 
-function computeColors(sunAltitudeDeg, eclipseDarkening, moonlightFraction) {
+export function computeSkyColors(sunAltitudeDeg, eclipseDarkening = 0, moonlightFraction = 0) {
   const colors = { moonGlow: scaleVector(MOON_GLOW_COLOR, moonlightFraction) };
   COLOR_NAMES.forEach((name, colorIndex) => {
     colors[name] = MOONLIT_SKY_COLOR.map((moonlitValue, channel) => {
@@ -103,6 +103,6 @@ export function computeLighting({ sun, moon, solarObscuration, lunarEclipse, has
     faintLightVisibility:
       computeRamp(effectiveSunAltitudeDeg, -8.5, -17) * (1 - 0.5 * moonlightFraction),
     limitingMagnitude: computeLimitingMagnitude(effectiveSunAltitudeDeg),
-    colors: computeColors(sunAltitudeDeg, eclipseDarkening, moonlightFraction),
+    colors: computeSkyColors(sunAltitudeDeg, eclipseDarkening, moonlightFraction),
   };
 }

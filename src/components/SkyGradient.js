@@ -1,0 +1,45 @@
+import { Defs, LinearGradient, Stop } from 'react-native-svg';
+
+import { interpolateLinear } from '../astronomy';
+import { computeSkyColors } from '../scene/lighting';
+import { useTheme } from './ThemeContext';
+
+function mixHexColor(color, otherColor = color, fraction = 0) {
+  const digits = color.map((value, channel) =>
+    Math.round(255 * interpolateLinear(value, otherColor[channel], fraction))
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${digits.join('')}`;
+}
+
+/**
+ * Defines the SVG paint `id`: Sky View's colours from `horizonY` up to `zenithY`.
+ * `sunwardFraction` is 1 facing the Sun's azimuth and 0 facing away.
+ */
+export function SkyGradient({ id, horizonY, zenithY, sunAltitudeDeg, sunwardFraction = 1 }) {
+  const { convertColor } = useTheme();
+  const colors = computeSkyColors(sunAltitudeDeg);
+  const stops = [
+    [0, mixHexColor(colors.horizonOpposite, colors.horizonSunward, sunwardFraction)],
+    [0.14, mixHexColor(colors.bandOpposite, colors.bandSunward, sunwardFraction)],
+    [0.42, mixHexColor(colors.middle)],
+    [1, mixHexColor(colors.zenith)],
+  ];
+  return (
+    <Defs>
+      <LinearGradient
+        id={id}
+        gradientUnits="userSpaceOnUse"
+        x1={0}
+        y1={horizonY}
+        x2={0}
+        y2={zenithY}
+      >
+        {stops.map(([offset, hexColor]) => (
+          <Stop key={offset} offset={offset} stopColor={convertColor(hexColor)} />
+        ))}
+      </LinearGradient>
+    </Defs>
+  );
+}

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { Rect } from 'react-native-svg';
+
+import { DEG_TO_RAD, applyRefraction, clampValue } from '../../astronomy';
+import { computeMoonAppearance } from '../../astronomy/moonAppearance';
+import { MoonFigure } from '../../components/MoonDisc';
+import { SkyGradient } from '../../components/SkyGradient';
+import { StarChartFigure } from '../../components/StarChart';
+import { createHorizonProjection } from '../../components/starChart/chartProjection';
+import { SvgPicture } from '../../components/SvgPicture';
+import { useSvgId } from '../../components/useSvgId';
+import { SunFigure } from '../../widgets/parts/SunFigure';
+import { getBodyColor } from '../tonight/graph/skyLight';
+import { CIVIL_DARKNESS_DEG } from '../tonight/model/night';
+import { computeViewSky } from './viewSky';
+
+// A narrower chart would hold no stars, and a wider one no recognizable figure.
+const FOV_RANGE_DEG = [30, 70];
+const MAGNITUDE_LIMIT = 4.6;
+const LUMINARY_RADIUS = 7;
+const PLANET_RADIUS = 1.8;
+const LUMINARY_IDS = ['sun', 'moon'];
+
+/** A small picture of a saved view: its sky colour, stars, Sun, Moon, planets and horizon. */
+export const ViewChart = memo(function ViewChart({ view, width, height, style }) {
+  const gradientId = useSvgId('sky');
+  const { place, azDeg, altDeg } = view;
+  const { time, sun, sunAltitudeDeg, limitingMagnitude, visibleBodies } = computeViewSky(view);
+  const fovDeg = clampValue(view.fovDeg, ...FOV_RANGE_DEG);
+  const projection = createHorizonProjection({
+    width,
+    height,
+    time,
+    observer: place,
+    azDeg,
+    altDeg,
+    fovDeg,
+  });
+  const projectBody = ({ azimuthDeg, altitudeDeg }) =>
+    projection.projectHorizontal(azimuthDeg, applyRefraction(altitudeDeg));
+  const moon = visibleBodies.find(({ id }) => id === 'moon');
+  const planetMarkers = visibleBodies
+    .filter(({ id }) => !LUMINARY_IDS.includes(id))
+    .map((body) => ({
+      point: projectBody(body),
+      radius: PLANET_RADIUS,
+      color: getBodyColor(body.id),
+    }));
+  const horizonY = height / 2 + altDeg * projection.pointsPerDegree;
+  const isDark = sunAltitudeDeg < CIVIL_DARKNESS_DEG;
+
+  return (
+    <SvgPicture width={width} height={height} style={style}>
+      <SkyGradient
+        id={gradientId}
+        horizonY={horizonY}
+        zenithY={horizonY - 90 * projection.pointsPerDegree}
+        sunAltitudeDeg={sunAltitudeDeg}
+        sunwardFraction={(1 + Math.cos((sun.azimuthDeg - azDeg) * DEG_TO_RAD)) / 2}
+      />
+      <Rect width={width} height={height} fill={`url(#${gradientId})`} />
+      {/* Drawn before the chart, whose ground then covers the lower half of a rising Sun. */}
+      {projection.containsPoint(projectBody(sun)) && (
+        <SunFigure {...projectBody(sun)} radius={LUMINARY_RADIUS} />
+      )}
+      <StarChartFigure
+        projection={projection}
+        magnitudeLimit={Math.min(MAGNITUDE_LIMIT, limitingMagnitude)}
+        markers={planetMarkers}
+        hasBackground={false}
+        hasCompass={false}
+        hasMilkyWay={isDark}
+        hasConstellationLines={isDark}
+      >
+        {moon && projection.containsPoint(projectBody(moon)) && (
+          <MoonFigure
+            {...projectBody(moon)}
+            {...computeMoonAppearance(time, place)}
+            radius={LUMINARY_RADIUS}
+          />
+        )}
+      </StarChartFigure>
+    </SvgPicture>
+  );
+});
