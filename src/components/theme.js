@@ -20,6 +20,7 @@ const COLORS = {
   dangerTint: '#fb71851f',
   nightSky: '#0d1533',
   constellation: '#8fb0e8',
+  userConstellation: '#f9a8d4',
 };
 
 // Green and blue as fractions of red. Enough to lift text over a contrast of 4.5 on black.
@@ -41,6 +42,7 @@ const RED_MODE_OVERRIDES = {
   amber: '#ff2419',
   danger: '#ff2419',
   constellation: '#f02218',
+  userConstellation: '#ff2419',
 };
 
 const FONTS = {

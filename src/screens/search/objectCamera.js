@@ -23,16 +23,21 @@ const MAX_FOV_DEG = 100;
 const FIGURE_MARGIN_RATIO = 1.1;
 const HORIZON_VIEW_ALTITUDE_DEG = 2;
 
-function computeFieldOfView({ kind, record }, jdTt, { width, height }) {
-  if (!record?.lines) return kind === 'deepSky' ? DEEP_SKY_FOV_DEG : DEFAULT_FOV_DEG;
-  const center = computeFigureCenter(record.lines, jdTt);
+/** Returns the field of view that fits the stars of `lines` across a portrait viewport. */
+export function computeFigureFieldOfView(lines, jdTt, { width, height }) {
+  const center = computeFigureCenter(lines, jdTt);
   const radiusDeg = Math.max(
-    ...listLineStars(record.lines).map((star) =>
+    ...listLineStars(lines).map((star) =>
       computeSeparationDeg(center, computeStarDirection(star, jdTt)),
     ),
   );
   const halfHeight = (Math.tan(radiusDeg * DEG_TO_RAD) * FIGURE_MARGIN_RATIO * height) / width;
   return clampValue(2 * Math.atan(halfHeight) * RAD_TO_DEG, DEFAULT_FOV_DEG, MAX_FOV_DEG);
+}
+
+function computeFieldOfView({ kind, record }, jdTt, viewport) {
+  if (record?.lines) return computeFigureFieldOfView(record.lines, jdTt, viewport);
+  return kind === 'deepSky' ? DEEP_SKY_FOV_DEG : DEFAULT_FOV_DEG;
 }
 
 /**

@@ -1,0 +1,45 @@
+import { memo, useMemo } from 'react';
+
+import { selectChartRotationDeg } from '../store/selectors';
+import { useAppStore } from '../store/StoreContext';
+import { StarChart } from './StarChart';
+import { createFittedProjection } from './starChart/chartProjection';
+import { listLineStars } from './starChart/chartStars';
+
+const MAGNITUDE_LIMIT = 5;
+
+/** Fits the stars of `lines`. `rotationDeg` defaults to the way up of the home hemisphere. */
+export function useFigureProjection({ lines, width, height, padding, rotationDeg }) {
+  const homeRotationDeg = useAppStore(selectChartRotationDeg);
+  return useMemo(
+    () =>
+      createFittedProjection({
+        stars: listLineStars(lines),
+        width,
+        height,
+        padding,
+        rotationDeg: rotationDeg ?? homeRotationDeg,
+      }),
+    [lines, width, height, padding, rotationDeg, homeRotationDeg],
+  );
+}
+
+/** A StarChart of one figure among its neighbouring stars. */
+export const FigureChart = memo(function FigureChart({
+  width,
+  height,
+  padding,
+  rotationDeg,
+  ...chartProps
+}) {
+  const { lines } = chartProps;
+  const projection = useFigureProjection({ lines, width, height, padding, rotationDeg });
+  return (
+    <StarChart
+      projection={projection}
+      magnitudeLimit={MAGNITUDE_LIMIT}
+      hasConstellationLines={false}
+      {...chartProps}
+    />
+  );
+});

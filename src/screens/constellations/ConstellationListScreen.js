@@ -1,0 +1,84 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { DeleteDialog } from '../../components/DeleteDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAppStore } from '../../store/StoreContext';
+import { ConstellationCard } from './ConstellationCard';
+import { ExampleDrawing } from './ExampleDrawing';
+import { useShowFigure } from './useShowFigure';
+
+const ILLUSTRATION_SIZE = 256;
+
+function NoConstellations() {
+  const { t } = useTranslation('userData', { keyPrefix: 'constellations' });
+  const illustration = (
+    <Card style={styles.illustration}>
+      <ExampleDrawing width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} padding={40} />
+    </Card>
+  );
+  return (
+    <EmptyState illustration={illustration} title={t('emptyTitle')} message={t('emptyMessage')} />
+  );
+}
+
+export function ConstellationListScreen({ navigation }) {
+  const { t } = useTranslation('userData', { keyPrefix: 'constellations' });
+  const constellations = useAppStore((state) => state.userConstellations);
+  const deleteUserConstellation = useAppStore((state) => state.deleteUserConstellation);
+  const [constellationToDelete, setConstellationToDelete] = useState(null);
+  const showFigure = useShowFigure();
+
+  const editConstellation = useCallback(
+    ({ id }) => navigation.navigate('ConstellationEditor', { constellationId: id }),
+    [navigation],
+  );
+  const showConstellation = useCallback(
+    ({ lines }) => showFigure(lines, { layers: { userConstellations: true } }),
+    [showFigure],
+  );
+  const renderCard = useCallback(
+    ({ item }) => (
+      <ConstellationCard
+        constellation={item}
+        onEdit={editConstellation}
+        onShow={showConstellation}
+        onDelete={setConstellationToDelete}
+      />
+    ),
+    [editConstellation, showConstellation],
+  );
+  const createButton = (
+    <Button
+      icon="brush"
+      label={t('create')}
+      onPress={() => navigation.navigate('ConstellationEditor')}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} hasBackButton isScrollable={false} footer={createButton}>
+      <CardList
+        testID="constellation-list"
+        data={constellations}
+        initialNumToRender={3}
+        renderItem={renderCard}
+        ListEmptyComponent={NoConstellations}
+      />
+      <DeleteDialog
+        record={constellationToDelete}
+        onDelete={deleteUserConstellation}
+        onClose={() => setConstellationToDelete(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { padding: 0, marginBottom: 8, borderRadius: ILLUSTRATION_SIZE / 2 },
+});
