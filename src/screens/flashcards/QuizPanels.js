@@ -1,0 +1,114 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import constellationNotes from '../../content/constellationNotes.json';
+import { getConstellation } from '../../content/constellations';
+import { useShowConstellation } from './useShowConstellation';
+
+const NOTE_STYLES = {
+  finding: { icon: 'compass-outline', color: 'text' },
+  lore: { icon: 'book-outline', color: 'textSecondary' },
+};
+
+export function QuestionPanel({ choiceIds, onGuess }) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
+  return (
+    <View role="group" aria-label={t('question')} style={styles.question}>
+      <AppText role="heading" variant="subtitle" isCentered>
+        {t('question')}
+      </AppText>
+      {choiceIds.map((id) => (
+        <Button
+          key={id}
+          variant="secondary"
+          label={getConstellation(id).name}
+          onPress={() => onGuess(id)}
+          style={styles.choice}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
+  const { t } = useTranslation('beginner');
+  const showConstellation = useShowConstellation();
+  const notes = constellationNotes[answerId];
+  const isCorrect = guessId === answerId;
+  const verdictColor = isCorrect ? 'accentText' : 'amber';
+  const verdict = isCorrect
+    ? t('flashcards.correct')
+    : t('flashcards.incorrect', { name: getConstellation(guessId).name });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${verdict}. ${getConstellation(answerId).name}.`);
+  }, [verdict, answerId]);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={verdictColor} />
+        <AppText variant="button" color={verdictColor} numberOfLines={2} style={styles.fill}>
+          {verdict}
+        </AppText>
+        <Button
+          variant="link"
+          icon="telescope"
+          label={t('skyLink')}
+          onPress={() => showConstellation(answerId)}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.notes}>
+        {Object.entries(NOTE_STYLES).map(([key, { icon, color }]) => (
+          <View
+            key={key}
+            accessible
+            role="group"
+            aria-label={`${t(`flashcards.${key}`)}: ${notes[key]}`}
+            style={styles.note}
+          >
+            <Icon name={icon} color="constellation" />
+            <AppText color={color} style={styles.noteText}>
+              {notes[key]}
+            </AppText>
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.row}>
+        {isCorrect ? (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('flashcards.again')}
+            onPress={onRepeat}
+            style={styles.fill}
+          />
+        ) : (
+          <AppText variant="caption" color="amber" style={styles.fill}>
+            {t('flashcards.willReturn')}
+          </AppText>
+        )}
+        <Button
+          icon="arrow-forward"
+          label={t('flashcards.next')}
+          onPress={onNext}
+          style={styles.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flex: 1, gap: 7, paddingTop: 8 },
+  choice: { flex: 1, minHeight: 44, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  notes: { gap: 8, paddingBottom: 8 },
+  note: { flexDirection: 'row', gap: 10 },
+  noteText: { flex: 1, fontSize: 14, lineHeight: 20 },
+});
