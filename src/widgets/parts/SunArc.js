@@ -83,12 +83,12 @@ export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg, hou
   );
 }
 
-function projectGroundPoint(view, azimuthDeg, distance) {
+export function projectGroundPoint(view, azimuthDeg, distance) {
   const [east, north] = convertHorizontalToVector(azimuthDeg, 0);
   return view.projectVector([east * distance, north * distance, 0]);
 }
 
-function projectDailyArc(view, declinationDeg, latitudeDeg) {
+export function projectDailyArc(view, declinationDeg, latitudeDeg) {
   const limitDeg = computeSettingHourAngle(declinationDeg, latitudeDeg, SUNRISE_ALTITUDE_DEG);
   if (limitDeg === 0) return { points: [], horizonPoints: [] };
   const points = sampleRange(-limitDeg, limitDeg, ARC_SEGMENT_COUNT, (hourAngleDeg) =>
@@ -146,7 +146,7 @@ const Ground = memo(function Ground({ view }) {
   );
 });
 
-const SolsticeArcs = memo(function SolsticeArcs({ view, latitudeDeg, tiltDeg }) {
+export const SolsticeArcs = memo(function SolsticeArcs({ view, latitudeDeg, tiltDeg }) {
   const { text } = usePalette(COLORS);
   const path = [-tiltDeg, tiltDeg]
     .map((declinationDeg) => projectDailyArc(view, declinationDeg, latitudeDeg).points)

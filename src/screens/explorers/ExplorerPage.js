@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { Screen } from '../../components/Screen';
+import { SCREEN_PADDING } from '../../components/theme';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppStore, useServices } from '../../store/StoreContext';
+import { formatClockName } from '../../utils/formatTime';
+import { useOpeningJdUt } from '../../widgets/parts/useOpeningJdUt';
+
+/** Shows `Explorer` for the home place. `createPreset(jdUt, place)` makes its link to Sky View. */
+export function ExplorerPage({ title, Explorer, createPreset }) {
+  const { t } = useTranslation('beginner');
+  const { navigateToSkyView } = useAppNavigation();
+  const { clock } = useServices();
+  const place = useAppStore((state) => state.settings.place);
+  const isOtherClock = formatClockName(useOpeningJdUt(), place, clock.getTimeZone()) !== null;
+  const placeChip = <Chip icon="location-outline" label={place.name} style={styles.place} />;
+
+  return (
+    <Screen title={title} hasBackButton isScrollable={false} action={placeChip}>
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        <Explorer
+          place={place}
+          onOpenSky={(jdUt) => navigateToSkyView(createPreset(jdUt, place))}
+        />
+        {isOtherClock && (
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('otherClock', { place: place.name })}
+          </AppText>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { maxWidth: '42%' },
+  content: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 16 },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { MoonExplorer } from '../../widgets/moonExplorer/MoonExplorer';
+import { CIVIL_DARKNESS_DEG, createNearestNight, createNightTracks } from '../tonight/model/night';
+import { createSkyPreset } from '../tonight/model/skyPreset';
+import { findViewing } from '../tonight/model/viewing';
+import { ExplorerPage } from './ExplorerPage';
+
+/** The Moon can be down at the instant of a phase, so this is its best time in the nearest night. */
+function createMoonPreset(jdUt, place) {
+  const night = createNearestNight(jdUt, place);
+  const { moon } = createNightTracks(['moon'], night);
+  const { bestView } = findViewing(moon, night, CIVIL_DARKNESS_DEG);
+  return createSkyPreset({ objectIds: ['moon'], view: bestView });
+}
+
+export function MoonExplorerScreen() {
+  const { t } = useTranslation('beginner');
+  return (
+    <ExplorerPage title={t('moon.title')} Explorer={MoonExplorer} createPreset={createMoonPreset} />
+  );
+}

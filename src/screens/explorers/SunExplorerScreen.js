@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { computeHorizontalPosition, createAstronomicalTime } from '../../astronomy';
+import { SunExplorer } from '../../widgets/sunExplorer/SunExplorer';
+import { createSkyPreset } from '../tonight/model/skyPreset';
+import { ExplorerPage } from './ExplorerPage';
+
+const FIELD_OF_VIEW_DEG = 100;
+
+function createSunPreset(jdUt, place) {
+  const position = computeHorizontalPosition('sun', createAstronomicalTime(jdUt), place);
+  const preset = createSkyPreset({ objectIds: ['sun'], view: { jdUt, ...position } });
+  const layers = { ...preset.layers, daylight: true, sunPath: true };
+  return { ...preset, fovDeg: FIELD_OF_VIEW_DEG, layers };
+}
+
+export function SunExplorerScreen() {
+  const { t } = useTranslation('beginner');
+  return (
+    <ExplorerPage title={t('sun.title')} Explorer={SunExplorer} createPreset={createSunPreset} />
+  );
+}

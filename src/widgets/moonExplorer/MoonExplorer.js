@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { computeMoonPhase, findMoonPhase, findRiseSet } from '../../astronomy';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { formatMoonPhase, getMoonPhaseIndex } from '../../utils/formatMoonPhase';
+import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
+import { replaceLocalFields } from '../../utils/localTime';
+import { computeIlluminatedFraction } from '../metonicCycle/metonicModel';
+import { PhaseOrbit } from '../metonicCycle/PhaseOrbit';
+import { PlayButton } from '../parts/PlayButton';
+import { Headline, Readouts } from '../parts/Readouts';
+import { useChangeHaptic } from '../parts/useChangeHaptic';
+import { useOpeningJdUt } from '../parts/useOpeningJdUt';
+import { useWidgetValue } from '../parts/useWidgetValue';
+import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { PhasePicker } from './PhasePicker';
+
+const PHASE_OPTIONS = { minimum: 0, maximum: 360, unitsPerSecond: 24, isCyclic: true };
+
+/** The Moon's next month at `place`. `onOpenSky(jdUt)` receives the time of the chosen phase. */
+export function MoonExplorer({ place, onOpenSky }) {
+  const { t } = useTranslation('beginner');
+  const openingJdUt = useOpeningJdUt();
+  const openingPhaseDeg = useMemo(() => computeMoonPhase(openingJdUt), [openingJdUt]);
+  const phase = useWidgetValue({ ...PHASE_OPTIONS, initialValue: openingPhaseDeg });
+
+  const isNow = phase.value === openingPhaseDeg;
+  const jdUt = isNow ? openingJdUt : findMoonPhase(phase.value, openingJdUt);
+  const midnightJdUt = replaceLocalFields(jdUt, { hour: 0, minute: 0 }, place);
+  const { riseJdUt, setJdUt } = useMemo(
+    () => findRiseSet('moon', midnightJdUt, place),
+    [midnightJdUt, place],
+  );
+  const phaseIndex = getMoonPhaseIndex(phase.value);
+  const phaseName = formatMoonPhase(phase.value);
+  const illuminatedPercent = Math.round(100 * computeIlluminatedFraction(phase.value));
+  const isSouthern = place.lat < 0;
+  const formatEvent = (eventJdUt) =>
+    eventJdUt === null ? t('moon.none') : formatClockTime(eventJdUt, place);
+  useChangeHaptic(phaseIndex);
+
+  return (
+    <>
+      <WidgetCard>
+        <PhaseOrbit
+          phaseDeg={phase.value}
+          phaseName={phaseName}
+          isSouthern={isSouthern}
+          onPhaseChange={phase.setValue}
+        />
+        <WidgetPanel>
+          <Headline value={phaseName} caption={t('moon.dragHint')} testID="widget-headline">
+            <PlayButton isPlaying={phase.isPlaying} onPress={phase.togglePlayback} />
+          </Headline>
+          <Readouts
+            items={[
+              {
+                label: t(isNow ? 'moon.today' : 'moon.date'),
+                value: formatDayMonth(jdUt, place, 'short'),
+              },
+              { label: t('moon.illumination'), value: `${illuminatedPercent}%` },
+              { label: t('moon.rise'), value: formatEvent(riseJdUt) },
+              { label: t('moon.set'), value: formatEvent(setJdUt) },
+            ]}
+          />
+        </WidgetPanel>
+      </WidgetCard>
+      <AppText color="textSecondary" style={styles.explanation}>
+        {t(`moon.explanations.${phaseIndex}`)}
+      </AppText>
+      <PhasePicker selectedIndex={phaseIndex} isSouthern={isSouthern} onSelect={phase.animateTo} />
+      <Button icon="telescope" label={t('skyLink')} onPress={() => onOpenSky(jdUt)} />
+    </>
+  );
+}
+
+// Three lines of text, so that the picker stays in position as the explanation changes.
+const styles = StyleSheet.create({ explanation: { minHeight: 66 } });

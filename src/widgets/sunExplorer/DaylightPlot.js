@@ -1,0 +1,88 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Rect } from 'react-native-svg';
+
+import { clampValue } from '../../astronomy';
+import { useTheme } from '../../components/ThemeContext';
+import { formatMonth } from '../../utils/formatTime';
+import { findDetent } from '../parts/detents';
+import { DragHandle } from '../parts/DragHandle';
+import { DragSurface } from '../parts/DragSurface';
+import { CANVAS_WIDTH, createPlotProjection } from '../parts/geometry';
+import { LinePlot, PlotCursor } from '../parts/LinePlot';
+import { SvgLabel } from '../parts/SvgLabel';
+import { WidgetCanvas } from '../parts/WidgetCanvas';
+
+const HEIGHT = 96;
+const FRAME = { x: 30, y: 28, width: 274, height: 46 };
+const HOUR_TICKS = [0, 12, 24].map((value) => ({ value, label: String(value) }));
+const SNAP_RADIUS_DAYS = 3;
+const ADJUST_STEP_DAYS = 7;
+
+const Backdrop = memo(function Backdrop({ axes, solarYear }) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
+  const { colors } = useTheme();
+  const monthTicks = solarYear.midMonthIndices.map((value, index) => ({
+    value,
+    label: formatMonth(index + 1)[0],
+  }));
+  return (
+    <>
+      <Rect width={CANVAS_WIDTH} height={1} fill={colors.hairline} />
+      <SvgLabel x={12} y={14} size={10} anchor="start" color="accentText">
+        {t('yearHint')}
+      </SvgLabel>
+      <SvgLabel x={FRAME.x + FRAME.width} y={14} size={10} anchor="end">
+        {t('yearTitle')}
+      </SvgLabel>
+      <LinePlot
+        axes={axes}
+        series={[{ points: solarYear.dayLengthPoints, isFilled: true }]}
+        xTicks={monthTicks}
+        yTicks={HOUR_TICKS}
+      />
+    </>
+  );
+});
+
+/** Day length through the year. A drag picks the day, and snaps to solstices and equinoxes. */
+export const DaylightPlot = memo(function DaylightPlot({
+  solarYear,
+  dayIndex,
+  dayLengthHours,
+  dateText,
+  onDayChange,
+}) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
+  const { lastDayIndex, seasons, todayIndex } = solarYear;
+  const axes = useMemo(
+    () => ({ frame: FRAME, xDomain: [0, lastDayIndex], yDomain: [0, 24] }),
+    [lastDayIndex],
+  );
+  const selectDay = (index) => onDayChange(clampValue(Math.round(index), 0, lastDayIndex));
+
+  function dragToPoint({ x }) {
+    const index = ((x - FRAME.x) / FRAME.width) * lastDayIndex;
+    const detents = [...seasons, { value: todayIndex }];
+    selectDay(findDetent(detents, index, SNAP_RADIUS_DAYS)?.value ?? index);
+  }
+
+  return (
+    <DragSurface
+      testID="sun-year"
+      label={t('yearLabel')}
+      valueText={dateText}
+      onDragStart={dragToPoint}
+      onDrag={dragToPoint}
+      onAdjust={(direction) => selectDay(dayIndex + direction * ADJUST_STEP_DAYS)}
+    >
+      <WidgetCanvas height={HEIGHT} background={<Backdrop axes={axes} solarYear={solarYear} />}>
+        <DragHandle
+          {...createPlotProjection(axes)({ x: dayIndex, y: dayLengthHours })}
+          radius={10}
+        />
+        <PlotCursor axes={axes} x={dayIndex} yValues={[dayLengthHours]} />
+      </WidgetCanvas>
+    </DragSurface>
+  );
+});

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatCompassPoint, formatDegrees, formatNumber } from '../../utils/formatSky';
+import { formatClockTime } from '../../utils/formatTime';
+import { Readouts } from '../parts/Readouts';
+
+const MAX_STATED_SHADOW_RATIO = 50;
+
+export const DayReadouts = memo(function DayReadouts({ solarDay, place }) {
+  const { t } = useTranslation('beginner');
+  const minuteCount = Math.round(60 * solarDay.dayLengthHours);
+  const duration = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
+  const formatEvent = (event) => (event ? formatClockTime(event.jdUt, place) : t('sun.none'));
+  return (
+    <Readouts
+      items={[
+        { label: t('sun.sunrise'), value: formatEvent(solarDay.sunrise) },
+        { label: t('sun.sunset'), value: formatEvent(solarDay.sunset) },
+        { label: t('sun.dayLength'), value: t('exhibits:seasons.duration', duration) },
+      ]}
+    />
+  );
+});
+
+export function PositionReadouts({ sunrise, sun }) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
+  const risePoint = sunrise
+    ? `${formatCompassPoint(sunrise.azimuthDeg)} ${formatDegrees(sunrise.azimuthDeg)}`
+    : t('none');
+  const altitude = sun.isUp ? formatDegrees(sun.altitudeDeg) : t('belowHorizon');
+
+  function formatShadow() {
+    if (!sun.isUp) return t('none');
+    if (sun.shadowRatio > MAX_STATED_SHADOW_RATIO) return t('longShadow');
+    return t('shadowRatio', { ratio: formatNumber(sun.shadowRatio, 1) });
+  }
+
+  return (
+    <Readouts
+      items={[
+        { label: t('risePoint'), value: risePoint },
+        { label: t('altitude'), value: altitude },
+        { label: t('shadow'), value: formatShadow() },
+      ]}
+    />
+  );
+}
