@@ -22,12 +22,20 @@ export const TAB_ROUTES = [
     icon: 'school',
     getComponent: () => require('../screens/learn/LearnScreen').LearnScreen,
   },
+  {
+    name: 'Settings',
+    icon: 'settings',
+    getComponent: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+  },
 ];
 
 export const WELCOME_ROUTE = {
   name: 'Welcome',
   getComponent: () => require('../screens/place/WelcomeScreen').WelcomeScreen,
 };
+
+// From iOS 26 a swipe anywhere goes back, which would compete with a screen's own drags.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export const STACK_ROUTES = [
   {
@@ -39,11 +47,49 @@ export const STACK_ROUTES = [
     name: 'SiteDetail',
     getComponent: () => require('../screens/explore/SiteDetailScreen').SiteDetailScreen,
   },
-  { name: 'Lesson', getComponent: () => require('../screens/learn/LessonScreen').LessonScreen },
+  {
+    name: 'Lesson',
+    options: EDGE_SWIPE_OPTIONS,
+    getComponent: () => require('../screens/learn/LessonScreen').LessonScreen,
+  },
   {
     name: 'PlacePicker',
     getComponent: () => require('../screens/place/PlacePickerScreen').PlacePickerScreen,
   },
   { name: 'Search', getComponent: () => require('../screens/search/SearchScreen').SearchScreen },
+  {
+    name: 'FlashcardDecks',
+    getComponent: () => require('../screens/flashcards/DeckListScreen').DeckListScreen,
+  },
+  {
+    name: 'Flashcards',
+    options: EDGE_SWIPE_OPTIONS,
+    getComponent: () => require('../screens/flashcards/FlashcardScreen').FlashcardScreen,
+  },
+  {
+    name: 'MyConstellations',
+    getComponent: () =>
+      require('../screens/constellations/ConstellationListScreen').ConstellationListScreen,
+  },
+  {
+    name: 'ConstellationEditor',
+    options: EDGE_SWIPE_OPTIONS,
+    getComponent: () =>
+      require('../screens/constellations/ConstellationEditorScreen').ConstellationEditorScreen,
+  },
+  {
+    name: 'SunExplorer',
+    options: EDGE_SWIPE_OPTIONS,
+    getComponent: () => require('../screens/explorers/SunExplorerScreen').SunExplorerScreen,
+  },
+  {
+    name: 'MoonExplorer',
+    options: EDGE_SWIPE_OPTIONS,
+    getComponent: () => require('../screens/explorers/MoonExplorerScreen').MoonExplorerScreen,
+  },
+  {
+    name: 'Credits',
+    getComponent: () => require('../screens/settings/CreditsScreen').CreditsScreen,
+  },
   { name: 'Pro', getComponent: () => require('../screens/pro/ProScreen').ProScreen },
 ];

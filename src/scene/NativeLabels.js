@@ -2,15 +2,12 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
-import { useTheme } from '../components/ThemeContext';
 import { useAppStore } from '../store/StoreContext';
-import { USER_CONSTELLATION_HEX_COLOR } from './colors';
 import { canShapeText } from './labels/textRuns';
 
 const HIDDEN_PLACEMENT = { left: 0, top: 0, right: 0, opacity: 0 };
 
 function NativeLabel({ controller, labelId, text }) {
-  const { convertColor } = useTheme();
   const placement = useSharedValue(HIDDEN_PLACEMENT);
   const placementStyle = useAnimatedStyle(() => {
     const { left, top, right, opacity } = placement.get();
@@ -28,12 +25,7 @@ function NativeLabel({ controller, labelId, text }) {
 
   return (
     <Animated.View aria-hidden style={[styles.label, placementStyle]}>
-      <AppText
-        variant="small"
-        isCentered
-        numberOfLines={1}
-        style={{ color: convertColor(USER_CONSTELLATION_HEX_COLOR) }}
-      >
+      <AppText variant="small" isCentered numberOfLines={1} color="userConstellation">
         {text}
       </AppText>
     </Animated.View>
@@ -47,7 +39,7 @@ function NativeLabel({ controller, labelId, text }) {
 export function NativeLabels({ controller }) {
   const userConstellations = useAppStore((state) => state.userConstellations);
   return userConstellations
-    ?.filter(({ name }) => !canShapeText(name))
+    .filter(({ name }) => !canShapeText(name))
     .map(({ id, name }) => (
       <NativeLabel key={id} controller={controller} labelId={`user:${id}`} text={name} />
     ));

@@ -1,9 +1,9 @@
+import { NORMAL_THEME } from '../components/theme';
+
 /** Converts '#rrggbb' to display-space [red, green, blue], each in [0, 1]. */
 export function parseHexColor(hex) {
   return [1, 3, 5].map((offset) => parseInt(hex.slice(offset, offset + 2), 16) / 255);
 }
-
-export const USER_CONSTELLATION_HEX_COLOR = '#f9a8d4';
 
 /** Colours of the annotations drawn over the sky. Shaders apply the red-mode conversion. */
 export const ANNOTATION_COLORS = {
@@ -14,7 +14,7 @@ export const ANNOTATION_COLORS = {
   star: parseHexColor('#e4e4e7'),
   constellation: parseHexColor('#9fb9ee'),
   deepSky: parseHexColor('#c4b5fd'),
-  userConstellation: parseHexColor(USER_CONSTELLATION_HEX_COLOR),
+  userConstellation: parseHexColor(NORMAL_THEME.colors.userConstellation),
   reference: parseHexColor('#7dd3fc'),
   compass: parseHexColor('#d4d4d8'),
 };

@@ -1,8 +1,6 @@
 import { selectLayers, selectViewedPlace } from '../store/selectors';
 import { memoizeLastCall } from './memoizeLastCall';
 
-const NO_USER_CONSTELLATIONS = [];
-
 /**
  * Creates the selector of everything that the scene draws. Its fields keep their identity while
  * their sources do, so a shallow comparison tells whether a store change needs a frame.
@@ -27,7 +25,7 @@ export function createSceneInputSelector({ fixedSky, ...displayOptions }) {
     isFollowing: state.isFollowing,
     emphasizedIds: listEmphasizedIds(state.selectedObjectId, state.highlightIds),
     markers: state.markers,
-    userConstellations: state.userConstellations ?? NO_USER_CONSTELLATIONS,
+    userConstellations: state.userConstellations,
     ...displayOptions,
   });
 }

@@ -3,14 +3,17 @@ import { createStore } from 'zustand/vanilla';
 import { i18n } from '../localization/i18n';
 import { createEntitlementSlice } from './entitlementSlice';
 import { createEphemerisSlice } from './ephemerisSlice';
+import { createFlashcardSlice } from './flashcardSlice';
 import { createHeadingOffsetSlice } from './headingOffsetSlice';
 import { createLessonProgressSlice } from './lessonProgressSlice';
 import { createNoticeSlice } from './noticeSlice';
 import { createPurchaseSlice } from './purchaseSlice';
 import { openRecordRepository } from './recordRepository';
+import { createSavedViewSlice } from './savedViewSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createSkyViewSlice } from './skyViewSlice';
 import { createTimeSlice } from './timeSlice';
+import { createUserConstellationSlice } from './userConstellationSlice';
 
 const SLICE_FACTORIES = [
   createNoticeSlice,
@@ -22,6 +25,9 @@ const SLICE_FACTORIES = [
   createTimeSlice,
   createSkyViewSlice,
   createLessonProgressSlice,
+  createFlashcardSlice,
+  createSavedViewSlice,
+  createUserConstellationSlice,
 ];
 
 /** Resolves to the app's store, filled from `services.storage`. */

@@ -1,6 +1,6 @@
 export const explore = {
   sectionLabel: 'What to explore',
-  sections: { sites: 'Sites' },
+  sections: { sites: 'Sites', saved: 'Saved' },
   siteCaption: '{{region}} · {{year}}',
   builtCaption: '{{region}} · built about {{year}}',
   viewSky: 'View sky here',

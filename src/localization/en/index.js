@@ -1,4 +1,5 @@
 // Each export is one i18next namespace.
+export { beginner } from './beginner';
 export { calendarWidgets } from './calendarWidgets';
 export { common } from './common';
 export { cycleWidgets } from './cycleWidgets';
@@ -12,6 +13,8 @@ export { place } from './place';
 export { point } from './point';
 export { pro } from './pro';
 export { search } from './search';
+export { settings } from './settings';
 export { sky } from './sky';
 export { time } from './time';
 export { tonight } from './tonight';
+export { userData } from './userData';

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SCREEN_PADDING } from '../../components/theme';
+import { SavedViewList } from '../savedViews/SavedViewList';
 import { SiteList } from './SiteList';
 
 // Each section fills the screen below the segments and scrolls by itself.
 const SECTIONS = {
   sites: SiteList,
+  saved: SavedViewList,
 };
 
 /** Route params: `section` is a key of SECTIONS. */

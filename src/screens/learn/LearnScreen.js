@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { getLessons, getTopics } from '../../content/lessons';
 import { useAppStore } from '../../store/StoreContext';
+import { BeginnerSection } from './BeginnerSection';
 import { ContinueCard } from './ContinueCard';
 import { countCompletedLessons, selectHasProgress } from './courseProgress';
 import { ResetProgressDialog } from './ResetProgressDialog';
@@ -32,8 +33,11 @@ export function LearnScreen() {
       <StaggeredEntrance>
         <ContinueCard />
       </StaggeredEntrance>
+      <StaggeredEntrance index={1}>
+        <BeginnerSection />
+      </StaggeredEntrance>
       {getTopics().map((topic, index) => (
-        <StaggeredEntrance key={topic.id} index={index + 1}>
+        <StaggeredEntrance key={topic.id} index={index + 2}>
           <TopicSection topic={topic} />
         </StaggeredEntrance>
       ))}

@@ -6,6 +6,7 @@ import { BackButton } from '../../components/BackButton';
 import { useStyles } from '../../components/ThemeContext';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
+import { SaveViewButton } from '../savedViews/SaveViewButton';
 import { SearchButton } from '../search/SearchButton';
 import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
@@ -49,6 +50,7 @@ export function SkyScreen({ route }) {
             <PointButton pointMode={pointMode} />
             <EventsButton />
             <LayersButton />
+            <SaveViewButton controller={controller} />
           </View>
         </View>
         <View style={styles.row}>
