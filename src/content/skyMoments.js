@@ -12,6 +12,7 @@ import {
   findMeridianCrossing,
   findSkylineEvent,
 } from '../astronomy/horizonEvents';
+import { findClosestApproach, findGreatestLunarEclipse } from '../astronomy/separationEvents';
 import { convertLocalToJulianDay, getLocalDateTime, MINUTES_PER_DAY } from '../utils/localTime';
 import { getSkyline } from './sites';
 import { computeObjectState } from './skyObjects';
@@ -63,11 +64,23 @@ function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place)
     : createResult(startJdUt + 0.5, 'alwaysDown');
 }
 
+function findEvent(moment, noonJdUt, place) {
+  const interval = { startJdUt: noonJdUt - 0.5, endJdUt: noonJdUt + 0.5 };
+  switch (moment.event) {
+    case 'closestApproach':
+      return { jdUt: findClosestApproach(moment.objectIds, interval, place), outcome: 'found' };
+    case 'lunarEclipse':
+      return { jdUt: findGreatestLunarEclipse(interval), outcome: 'found' };
+    default:
+      return findDayEvent(moment, noonJdUt, place);
+  }
+}
+
 function resolveOnDate(moment, { year, month, day }, place) {
   const { event, hour = 12, offsetDays = 0, offsetMinutes = 0 } = moment;
   const clockJdUt = convertLocalToJulianDay({ year, month, day, hour }, place) + offsetDays;
   const result = event
-    ? findDayEvent(moment, clockJdUt, place)
+    ? findEvent(moment, clockJdUt, place)
     : { jdUt: clockJdUt, outcome: 'found' };
   return { ...result, jdUt: result.jdUt + offsetMinutes / MINUTES_PER_DAY };
 }
