@@ -45,23 +45,29 @@ export function createSkyViewSlice({ set, get }) {
     setViewpoint: (viewpointId) => set({ viewpointId }),
 
     /** Asks the scene's camera controller to move. Omitted fields keep their saved values. */
-    requestCamera(target, { isAnimated = true } = {}) {
+    requestCamera(target, { isAnimated = true, durationMs } = {}) {
       const savedCamera = get().camera;
       const camera = {
         azDeg: target.azDeg ?? savedCamera.azDeg,
         altDeg: target.altDeg ?? savedCamera.altDeg,
         fovDeg: target.fovDeg ?? savedCamera.fovDeg,
       };
-      set({ camera, cameraRequest: { ...camera, isAnimated } });
+      set({ camera, cameraRequest: { ...camera, isAnimated, durationMs } });
     },
 
-    /** Returns false, and changes nothing, if the preset's place or time is locked. */
-    applySkyPreset(preset, { isAnimated = false } = {}) {
+    /**
+     * Returns false, and changes nothing, if the preset's place or time is locked. `durationMs`
+     * replaces the default durations of the animation of time and camera.
+     */
+    applySkyPreset(preset, { isAnimated = false, durationMs } = {}) {
       const state = get();
       const place = getPresetPlace(preset, state.settings.place);
       if (isSkyLocked(preset.jd, place, state.entitlement)) return false;
 
-      const options = { isAnimated: isAnimated && isSamePlace(place, selectViewedPlace(state)) };
+      const options = {
+        isAnimated: isAnimated && isSamePlace(place, selectViewedPlace(state)),
+        durationMs,
+      };
       set({
         ...createPlaceState(place, preset.viewpointId),
         selectedObjectId: preset.selectedObjectId ?? null,

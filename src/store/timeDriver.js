@@ -1,3 +1,4 @@
+import { computeEasedFraction } from '../utils/easing';
 import { getLocalDateTime } from '../utils/localTime';
 import { interpolateTime } from '../utils/timeTravel';
 import { selectViewedPlace } from './selectors';
@@ -29,16 +30,18 @@ function createPlaybackRun(state) {
 }
 
 function createTransitionRun(store, isMotionReduced) {
-  const { startJdUt, endJdUt } = store.getState().timeTransition;
+  const { timeTransition } = store.getState();
+  const { startJdUt, endJdUt } = timeTransition;
   const isShort = Math.abs(endJdUt - startJdUt) < SHORT_TRANSITION.maxDays;
-  const durationMs = isShort ? SHORT_TRANSITION.durationMs : TRANSITION_DURATION_MS;
+  const durationMs =
+    timeTransition.durationMs ?? (isShort ? SHORT_TRANSITION.durationMs : TRANSITION_DURATION_MS);
 
   return function advanceTransition(elapsedSeconds) {
     const fraction = (elapsedSeconds * 1000) / durationMs;
     if (isMotionReduced || fraction >= 1) {
       store.setState({ jdUt: endJdUt, timeTransition: null });
     } else {
-      const easedFraction = (1 - Math.cos(Math.PI * fraction)) / 2;
+      const easedFraction = computeEasedFraction(fraction);
       store.setState({ jdUt: interpolateTime(startJdUt, endJdUt, easedFraction) });
     }
   };

@@ -39,17 +39,18 @@ export function createTimeSlice({ set, get, services }) {
     return { jdUt: requestedJdUt, reachedTimeLimit: null };
   }
 
-  function createMotionState(endJdUt, isAnimated) {
+  function createMotionState(endJdUt, isAnimated, durationMs) {
     return isAnimated && endJdUt !== get().jdUt
-      ? { timeTransition: { startJdUt: get().jdUt, endJdUt } }
+      ? { timeTransition: { startJdUt: get().jdUt, endJdUt, durationMs } }
       : { timeTransition: null, jdUt: endJdUt };
   }
 
-  function applyTime(requestedJdUt, { isAnimated, isPlayback, seasonAnchor = null } = {}) {
+  function applyTime(requestedJdUt, options = {}) {
+    const { isAnimated, durationMs, isPlayback, seasonAnchor = null } = options;
     const { jdUt, reachedTimeLimit } = limitTime(requestedJdUt, seasonAnchor);
     if (!isPlayback || reachedTimeLimit) get().pausePlayback();
     set({
-      ...createMotionState(jdUt, isAnimated),
+      ...createMotionState(jdUt, isAnimated, durationMs),
       isLive: false,
       reachedTimeLimit,
       requestedJdUt,
@@ -60,7 +61,7 @@ export function createTimeSlice({ set, get, services }) {
   return {
     jdUt: getNowJdUt(),
     isLive: true,
-    /** { startJdUt, endJdUt } while the time driver eases `jdUt`. */
+    /** { startJdUt, endJdUt, durationMs? } while the time driver eases `jdUt`. */
     timeTransition: null,
     /** `stepUnit` is one of STEP_UNITS; `direction` is 1 (forward) or -1. */
     playback: { isPlaying: false, stepUnit: 'hour', direction: 1 },
@@ -78,9 +79,9 @@ export function createTimeSlice({ set, get, services }) {
     travelToTime: (jdUt) => applyTime(jdUt, { isAnimated: true }),
     dismissTimeLimit: () => set({ reachedTimeLimit: null }),
 
-    openEventTime(jdUt, { isAnimated }) {
+    openEventTime(jdUt, options) {
       set({ eventJdUt: jdUt > getNowJdUt() ? jdUt : null });
-      applyTime(jdUt, { isAnimated });
+      applyTime(jdUt, options);
     },
 
     /** Moves to the astronomical `year`, at the same season and time of night. */

@@ -5,6 +5,7 @@ import {
   normalizeDegrees,
   normalizeSignedDegrees,
 } from '../../astronomy';
+import { computeEasedFraction } from '../../utils/easing';
 import { createView, projectDirection, unprojectPoint } from './projection';
 
 const MINIMUM_FOV_DEG = 1;
@@ -35,8 +36,7 @@ export function createCamera(initialPose) {
 
   function getPose() {
     if (!transition) return target;
-    const progress = transition.elapsedMs / transition.durationMs;
-    const weight = (1 - progress) ** 3 * (1 + 3 * progress);
+    const weight = 1 - computeEasedFraction(transition.elapsedMs / transition.durationMs);
     return constrainPose({
       azDeg: target.azDeg + transition.azDeg * weight,
       altDeg: target.altDeg + transition.altDeg * weight,

@@ -48,11 +48,11 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
 
   function applyCameraRequest({ cameraRequest, isFollowing, setFollowing }, previousState) {
     if (!cameraRequest || cameraRequest === previousState.cameraRequest) return;
-    const { isAnimated, ...pose } = cameraRequest;
+    const { isAnimated, durationMs = FLIGHT_DURATION_MS, ...pose } = cameraRequest;
     const { azDeg, altDeg } = previousState.camera;
     if (isFollowing && (pose.azDeg !== azDeg || pose.altDeg !== altDeg)) setFollowing(false);
     const changes = isExternallyOriented ? { fovDeg: pose.fovDeg } : pose;
-    moveCamera(changes, isAnimated ? FLIGHT_DURATION_MS : 0);
+    moveCamera(changes, isAnimated ? durationMs : 0);
   }
 
   function followSelectedObject(sky) {

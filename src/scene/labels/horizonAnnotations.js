@@ -13,6 +13,7 @@ const COMPASS_CHIP_COLOR = [0, 0, 0];
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
 const MARKER_LINE_LENGTH_PT = 78;
+const LANDMARK_LINE_LENGTH_PT = 34;
 
 const COMPASS_POINTS = [0, 45, 90, 135, 180, 225, 270, 315].map((azimuthDeg) => ({
   text: formatCompassPoint(azimuthDeg),
@@ -50,8 +51,8 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
   }
 }
 
-export function formatMarkerText({ label, azimuthDeg }) {
-  return `${label} · ${formatDegrees(azimuthDeg, 1)}`;
+export function formatMarkerText({ kind, label, azimuthDeg }) {
+  return kind === 'landmark' ? label : `${label} · ${formatDegrees(azimuthDeg, 1)}`;
 }
 
 /** Returns { marker, point } for each marker whose foot on the skyline is in view. */
@@ -78,7 +79,8 @@ export function addMarkers(frame, overlay) {
     const height = run.height + CHIP_PADDING_PT;
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
-    let y = point.y - MARKER_LINE_LENGTH_PT - height / 2;
+    const offsetPt = marker.kind === 'landmark' ? LANDMARK_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
+    let y = point.y - offsetPt - height / 2;
     while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
       y -= height + CHIP_SPACING_PT;
     }

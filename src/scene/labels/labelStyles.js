@@ -22,4 +22,5 @@ export const MARKER_STYLES = {
   sun: { fontSizePt: 11.5, color: COLORS.sun },
   moon: { fontSizePt: 11.5, color: COLORS.moon },
   today: { fontSizePt: 11.5, color: COLORS.selection },
+  landmark: { fontSizePt: 11.5, color: COLORS.star },
 };
