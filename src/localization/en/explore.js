@@ -15,7 +15,7 @@ export const explore = {
   },
   statuses: { established: 'Established', plausible: 'Plausible', disputed: 'Disputed' },
   statusLegend:
-    'Established: widely accepted by scholars. Plausible: it fits, but intent is unproven. Disputed: many scholars doubt it.',
+    'Established: widely accepted by scholars. Plausible: it fits, but intent is unproven. Disputed: scholars disagree.',
   bearings: {
     published: '{{direction}} {{azimuth}}, published',
     computed: '{{direction}} about {{azimuth}}, from the plan',

@@ -14,11 +14,13 @@ const STATUS_CHIPS = {
   disputed: { tone: 'amber', icon: 'help-circle' },
 };
 
-/** `number` matches the alignment's ray on the site plan. Only a published azimuth shows a decimal. */
+/** `number` matches the alignment's ray on the site plan. */
 export function AlignmentRow({ alignment, number, onPress }) {
   const { t } = useTranslation('explore');
   const styles = useStyles(createStyles);
   const { label, note, status, basis, azimuthDeg } = alignment;
+  // A decimal implies a survey, so it is shown only where the source gives one.
+  const decimalCount = basis === 'published' && !Number.isInteger(azimuthDeg) ? 1 : 0;
 
   return (
     <PressFeedback
@@ -42,7 +44,7 @@ export function AlignmentRow({ alignment, number, onPress }) {
           <AppText variant="small" color="textSecondary">
             {t(`bearings.${basis}`, {
               direction: formatCompassPoint(azimuthDeg),
-              azimuth: formatDegrees(azimuthDeg, basis === 'published' ? 1 : 0),
+              azimuth: formatDegrees(azimuthDeg, decimalCount),
             })}
           </AppText>
         </View>
