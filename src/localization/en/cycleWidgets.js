@@ -58,14 +58,14 @@ export const cycleWidgets = {
     above: 'Climbs {{angle}} high',
     below: 'Stays {{angle}} below',
     hiddenSky: 'Below the horizon',
-    figures: { Cru: 'Southern Cross', Ori: 'Orion’s belt' },
+    figures: { Cru: 'Southern Cross', Ori: 'Orion’s Belt' },
     places: { stonehenge: 'South from Stonehenge', parthenon: 'South from Athens' },
     tabsLabel: 'Stars and place',
     tabs: { cruxBritain: 'Cross: Britain', cruxAthens: 'Cross: Athens', orionBritain: 'Orion' },
     goals: {
       athens: 'Go back until the Cross rises in Athens',
       britain: 'Find when it stood on Britain’s horizon',
-      orion: 'Sink Orion’s belt below the horizon',
+      orion: 'Find a time without Orion’s Belt',
     },
   },
   metonic: {
@@ -102,7 +102,7 @@ export const cycleWidgets = {
       total: 'Total eclipse',
     },
     goals: {
-      miss: 'Step to a new Moon whose shadow misses',
+      miss: 'Step to a new Moon with no eclipse',
       ring: 'Keep stepping to find a ring eclipse',
       twin: 'Make all three clocks agree again',
     },
