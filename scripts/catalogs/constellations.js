@@ -4,7 +4,7 @@ const { findEntryNear, parseGeoJsonPosition } = require('./positions');
 // Wide enough that a vertex on a faint companion resolves to its primary.
 const VERTEX_MATCH_RADIUS_ARCSEC = 40;
 
-// IAU spellings, and meanings where the source repeats the Latin name or names an asterism.
+// IAU spellings, and meanings where the source repeats the Latin, names an asterism or misleads.
 const OVERRIDES = {
   And: { meaning: 'Chained Princess' },
   Aqr: { meaning: 'Water Bearer' },
@@ -12,19 +12,27 @@ const OVERRIDES = {
   Cap: { meaning: 'Sea Goat' },
   Cas: { meaning: 'Queen' },
   Cep: { meaning: 'King' },
+  Cha: { meaning: 'Chameleon' },
   Cir: { meaning: 'Drawing Compass' },
+  Com: { meaning: 'Hair of Berenice' },
   CrA: { name: 'Corona Australis', genitive: 'Coronae Australis' },
   Cru: { genitive: 'Crucis', meaning: 'Southern Cross' },
+  Dor: { meaning: 'Dolphinfish' },
+  Equ: { meaning: 'Little Horse' },
   Eri: { meaning: 'River' },
   Her: { meaning: 'Hero' },
+  Hya: { meaning: 'Water Snake' },
   Hyi: { meaning: 'Little Water Snake' },
   Lib: { meaning: 'Scales' },
   Men: { meaning: 'Table Mountain' },
+  Nor: { meaning: 'Set Square' },
   Oph: { meaning: 'Serpent Bearer' },
   Ori: { meaning: 'Hunter' },
   Peg: { meaning: 'Winged Horse' },
   Per: { meaning: 'Champion' },
+  Pic: { meaning: 'Painter’s Easel' },
   Pup: { meaning: 'Stern' },
+  Ret: { meaning: 'Reticle' },
   Ser: { name: 'Serpens', genitive: 'Serpentis' },
   UMa: { meaning: 'Great Bear' },
   UMi: { meaning: 'Little Bear' },

@@ -11,7 +11,7 @@ export const point = {
   },
   calibration: {
     title: 'Calibrate the compass',
-    message: 'Wave the phone in a figure eight, away from magnets and metal.',
+    message: 'Wave the phone in a figure of eight, away from magnets and metal.',
     dismiss: 'Dismiss compass warning',
   },
   otherSky: {

@@ -6,7 +6,7 @@ export const pro = {
   heroCaption: 'Pole star of {{year}}',
   heroLabel: 'Star trails circling the pole beside {{star}} in {{year}}',
   benefits: {
-    time: { title: 'Travel back to {{year}}', detail: 'See the skies of the last Ice Age' },
+    time: { title: 'Travel back to {{year}}', detail: 'See the skies of the last ice age' },
     sites: {
       title: 'All {{count}} ancient sites',
       detail: '{{count}} more monuments, rebuilt in 3D',
