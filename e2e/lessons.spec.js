@@ -73,9 +73,27 @@ test('a locked lesson opens the Pro screen instead', async ({ page }) => {
   await expect(getWidget(page)).toHaveCount(0);
 });
 
+test('a topic animation plays, and holds still under reduced motion', async ({ page }) => {
+  const canvas = page
+    .getByRole('heading', { name: 'Ancient calendars' })
+    .locator('../..')
+    .locator('canvas');
+  async function isAnimationMoving() {
+    const firstFrame = await canvas.screenshot();
+    await page.waitForTimeout(300);
+    return !firstFrame.equals(await canvas.screenshot());
+  }
+
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(page, { tab: 'Learn' });
+  await expect.poll(isAnimationMoving).toBe(true);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await restartApp(page);
+  await expect.poll(isAnimationMoving).toBe(false);
+});
+
 for (const [lessonId, solutions] of Object.entries(GOAL_SOLUTIONS)) {
   test(`${lessonId}: every goal of the widget can be reached`, async ({ page }) => {
-    await page.emulateMedia({ reducedMotion: 'reduce' });
     await openApp(page, { pro: true, ...getLessonOptions(lessonId) });
     for (const [index, actions] of solutions.entries()) {
       await runActions(page, actions);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../ThemeContext';
@@ -5,7 +6,7 @@ import { useTheme } from '../ThemeContext';
 /** The radius of a glow as a multiple of the radius of its light source. */
 export const GLOW_RADIUS_RATIO = 4.6;
 
-export function GlowGradient({ id, color }) {
+export const GlowGradient = memo(function GlowGradient({ id, color }) {
   const stopColor = useTheme().convertColor(color);
   return (
     <RadialGradient id={id}>
@@ -15,4 +16,4 @@ export function GlowGradient({ id, color }) {
       <Stop offset={1} stopColor={stopColor} stopOpacity={0} />
     </RadialGradient>
   );
-}
+});

@@ -40,7 +40,7 @@ export const calendarWidgets = {
     goals: {
       leap: 'Find a year with a dark lantern',
       dragon: 'Find a Year of the Dragon',
-      exception: 'Find a rare year with two dark lanterns',
+      exception: 'Find a year with two dark lanterns',
     },
   },
   inca: {
@@ -61,7 +61,7 @@ export const calendarWidgets = {
     },
     goals: {
       juneSolstice: 'Drag the Sun as far right as it goes',
-      planting: 'Catch it in the four towers on its way back',
+      planting: 'Drag it back between the four towers',
       zenith: 'Make the noon shadow vanish',
     },
   },
@@ -80,7 +80,7 @@ export const calendarWidgets = {
     goals: {
       secondExtra: 'Move the peg to the tall middle panel',
       end: 'Move it to the very last month',
-      drift: 'Stay there, and take the extra months out',
+      drift: 'Now take the extra months out',
     },
   },
 };

@@ -17,7 +17,7 @@ export const cycleWidgets = {
     tabsLabel: 'Scale of the drawing',
     tabs: { exaggerated: 'Changes × 8', trueScale: 'True scale' },
     goals: {
-      upright: 'Drag back to when Earth stood straightest',
+      upright: 'Drag back to find the smallest tilt',
       stretched: 'Find the most stretched orbit',
       trueScale: 'Now see that orbit at true scale',
     },
@@ -42,8 +42,8 @@ export const cycleWidgets = {
     age: 'Age of {{name}}',
     pyramids: 'Pyramids',
     today: 'Today',
-    stars: 'Blue: stars',
-    signs: 'Gold: signs',
+    stars: 'Outer: stars',
+    signs: 'Inner: signs',
     signNames: 'ARI TAU GEM CAN LEO VIR LIB SCO SAG CAP AQU PIS'.split(' '),
     goals: {
       aquarius: 'Turn the Sun into the Age of Aquarius',
@@ -63,7 +63,7 @@ export const cycleWidgets = {
     tabsLabel: 'Stars and place',
     tabs: { cruxBritain: 'Cross: Britain', cruxAthens: 'Cross: Athens', orionBritain: 'Orion' },
     goals: {
-      athens: 'Go back until the Cross rises in Athens',
+      athens: 'Go back until Athens sees the Cross',
       britain: 'Find when it stood on Britain’s horizon',
       orion: 'Find a time without Orion’s Belt',
     },
@@ -80,7 +80,7 @@ export const cycleWidgets = {
     goals: {
       full: 'Drag the Moon until it is full',
       waningCrescent: 'Make a crescent that is shrinking',
-      match: 'Tap the year that matches the first best',
+      match: 'Tap the best match for the first Moon',
     },
   },
   saros: {

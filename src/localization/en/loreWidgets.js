@@ -34,7 +34,7 @@ export const loreWidgets = {
       dry: ['Wait to plant', 'A dim cluster warns of late rain'],
     },
     goals: {
-      seven: 'Add cloud until only seven stars are left',
+      seven: 'Add cloud until seven stars are left',
       rain: 'Find the Māori star of the rain',
       forecast: 'In the Andes, forecast a dry year',
     },
@@ -71,7 +71,7 @@ export const loreWidgets = {
     panorama: 'View along the Milky Way',
     heading: 'Looking {{angle}} from the centre',
     mapTitle: 'Our galaxy from above',
-    mapSun: 'The gold dot is our Sun',
+    mapSun: 'The dot is our Sun',
     tabsLabel: 'Figure to trace',
     tabs: { plain: 'No lines', emu: 'Emu', llama: 'Llama', river: 'River' },
     titles: {
@@ -98,8 +98,8 @@ export const loreWidgets = {
       cowherd: 'Cowherd (Altair)',
     },
     goals: {
-      unaided: 'Hide the lines. Can you still see the Emu?',
-      anticenter: 'Drag until you face away from the centre',
+      unaided: 'Find the Emu with no lines to help',
+      anticenter: 'Drag to face away from the centre',
       bridge: 'Find the bridge of magpies',
     },
   },

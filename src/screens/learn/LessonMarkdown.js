@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 
 import { AppText } from '../../components/AppText';
 import { NORMAL_THEME } from '../../components/theme';
-
-// The component's default constructs a parser on every render.
-const MARKDOWN_PARSER = MarkdownIt({ typographer: true });
 
 const styles = StyleSheet.create({
   body: { gap: 10 },
@@ -43,9 +40,13 @@ const MARKDOWN_RULES = {
   text: (node) => node.content,
 };
 
+// By default the component constructs a parser, a renderer and a style sheet on every render.
+const MARKDOWN_PARSER = MarkdownIt({ typographer: true });
+const MARKDOWN_RENDERER = new AstRenderer(MARKDOWN_RULES, {});
+
 export function LessonMarkdown({ markdown }) {
   return (
-    <Markdown markdownit={MARKDOWN_PARSER} rules={MARKDOWN_RULES}>
+    <Markdown markdownit={MARKDOWN_PARSER} renderer={MARKDOWN_RENDERER}>
       {markdown}
     </Markdown>
   );

@@ -46,7 +46,7 @@ export function LessonRow({ lesson }) {
 
 const createStyles = ({ colors }) => ({
   thumbnail: {
-    width: 116,
+    width: '31%',
     height: 68,
     borderRadius: 12,
     borderWidth: 1,

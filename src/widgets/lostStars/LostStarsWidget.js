@@ -14,6 +14,7 @@ import { useGoals } from '../parts/useGoals';
 import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { roundEraYear } from '../poleDrift/poleDriftModel';
 import { SIGHTINGS, computeCulmination } from './lostStarsModel';
 import { SouthernHorizon } from './SouthernHorizon';
 
@@ -25,7 +26,7 @@ export function LostStarsWidget() {
   const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
   const time = useWidgetValue({ ...YEAR_RANGE, initialValue: currentYear, unitsPerSecond: 1200 });
   const [sightingId, setSightingId] = useState('cruxAthens');
-  const year = Math.round(time.value);
+  const year = time.value === currentYear ? currentYear : roundEraYear(time.value, 10);
   const sighting = SIGHTINGS[sightingId];
   const culmination = computeCulmination(sighting, year);
   const isAboveHorizon = culmination.altitudeDeg > 0;

@@ -1,9 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
-import { StarChartFigure } from '../../components/StarChart';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
-import { listLineStars } from '../../components/starChart/chartStars';
+import { createStarProjector, listLineStars } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { getConstellation } from '../../content/constellations';
 import { getStar } from '../../content/stars';
@@ -15,6 +15,7 @@ import { GREEK_TEMPLE_PATH, STONEHENGE_PATH } from '../parts/silhouettes';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { listFieldStars } from './lostStarsModel';
 
 const HEIGHT = 276;
 const HORIZON_Y = 160;
@@ -28,11 +29,27 @@ const COLORS = {
   stone: '#05070b',
 };
 
+const Backdrop = memo(function Backdrop() {
+  const palette = usePalette(COLORS);
+  return (
+    <>
+      <GradientPath
+        d={createRectanglePath(0, 0, CANVAS_WIDTH, HORIZON_Y)}
+        colors={[palette.zenith, palette.midSky, palette.lowSky]}
+      />
+      <G transform={`translate(60 ${HORIZON_Y}) scale(2.6 1)`}>
+        <Glow x={0} y={0} radius={70} fill={palette.airglow} opacity={0.7} />
+      </G>
+      <Path d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)} fill={palette.stone} />
+    </>
+  );
+});
+
 /** The southern sky at the moment when the sighting's star culminates, with translucent ground. */
 export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg } }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
   const palette = usePalette(COLORS);
-  const { constellationId, monumentId, latitudeDeg, topAltitudeDeg } = sighting;
+  const { constellationId, hip, monumentId, latitudeDeg, topAltitudeDeg } = sighting;
   // The chart is centred on the south point, so the horizon projects to a straight line.
   const projection = createEquatorialProjection({
     width: CANVAS_WIDTH,
@@ -42,9 +59,10 @@ export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg }
     fovDeg: 2 * topAltitudeDeg,
     jdTt,
   });
-  const diurnalArc = sampleRange(-90, 90, 36, (hourAngleDeg) =>
+  const diurnalArc = sampleRange(-90, 90, 20, (hourAngleDeg) =>
     projection.projectEquatorial(raDeg + hourAngleDeg, decDeg),
   );
+  const fieldStars = listFieldStars(hip).map(createStarProjector(projection, 0)).filter(Boolean);
   const { lines } = getConstellation(constellationId);
   const figureStars = listLineStars(lines)
     .filter((star) => star.mag < 3)
@@ -55,22 +73,8 @@ export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg }
   const starPoint = projection.projectEquatorial(raDeg, decDeg);
 
   return (
-    <WidgetCanvas height={HEIGHT} label={t('picture')}>
-      <GradientPath
-        d={createRectanglePath(0, 0, CANVAS_WIDTH, HORIZON_Y)}
-        colors={[palette.zenith, palette.midSky, palette.lowSky]}
-      />
-      <G transform={`translate(60 ${HORIZON_Y}) scale(2.6 1)`}>
-        <Glow x={0} y={0} radius={70} fill={palette.airglow} opacity={0.7} />
-      </G>
-      <Path d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)} fill={palette.stone} />
-      <StarChartFigure
-        projection={projection}
-        magnitudeLimit={5}
-
-        hasBackground={false}
-        hasConstellationLines={false}
-      />
+    <WidgetCanvas height={HEIGHT} label={t('picture')} background={<Backdrop />}>
+      <StarField chartStars={fieldStars} scaleMagnitude={5.5} />
       <Path
         d={createLinePath(diurnalArc)}
         fill="none"

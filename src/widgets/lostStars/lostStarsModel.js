@@ -1,5 +1,11 @@
-import { computeStarPosition, convertEpochYearToJulianDay } from '../../astronomy';
-import { getStar } from '../../content/stars';
+import {
+  computeSeparationDeg,
+  computeStarPosition,
+  convertEpochYearToJulianDay,
+  convertEquatorialToVector,
+} from '../../astronomy';
+import { memoizeByKey } from '../../astronomy/memoizeByKey';
+import { getBrightStars, getStar } from '../../content/stars';
 
 const STONEHENGE = { monumentId: 'stonehenge', latitudeDeg: 51.18 };
 const ATHENS = { monumentId: 'parthenon', latitudeDeg: 37.97 };
@@ -13,6 +19,19 @@ export const SIGHTINGS = {
   cruxBritain: { ...CRUX, ...STONEHENGE, topAltitudeDeg: 36 },
   orionBritain: { ...ORION, ...STONEHENGE, topAltitudeDeg: 54 },
 };
+
+// No corner of the picture is ever farther than this from the sighting's star.
+const FIELD_RADIUS_DEG = 85;
+const FIELD_MAGNITUDE_LIMIT = 4.6;
+
+/** Lists the stars that can share the picture with star `hip`, brightest first. */
+export const listFieldStars = memoizeByKey((hip) => {
+  const getDirection = (star) => convertEquatorialToVector(star.raJ2000, star.decJ2000);
+  const center = getDirection(getStar(hip));
+  return getBrightStars(FIELD_MAGNITUDE_LIMIT).filter(
+    (star) => computeSeparationDeg(getDirection(star), center) < FIELD_RADIUS_DEG,
+  );
+});
 
 /** Returns the star's position of date and its airless altitude on the southern meridian. */
 export function computeCulmination({ hip, latitudeDeg }, year) {

@@ -15,6 +15,7 @@ import { useGoals } from '../parts/useGoals';
 import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
+import { roundEraYear } from '../poleDrift/poleDriftModel';
 import { DIAL_CENTER, ZodiacDial } from './ZodiacDial';
 import { computeEquinoxPosition } from './zodiacModel';
 
@@ -27,7 +28,7 @@ export function ZodiacAgesWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
   const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
   const time = useWidgetValue({ ...YEAR_RANGE, initialValue: PYRAMID_YEAR, unitsPerSecond: 1200 });
-  const year = Math.round(time.value);
+  const year = time.value === currentYear ? currentYear : roundEraYear(time.value, 10);
   const { longitudeDeg, sector } = computeEquinoxPosition(year);
   const { constellationId } = sector;
   const ageName = t('age', { name: getConstellation(constellationId).name });
