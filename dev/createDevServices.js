@@ -9,6 +9,7 @@ import { createFakeLocation } from './fakes/location';
 import { createFakeSensors, parseSensorOptions } from './fakes/motion';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeStoreBilling } from './fakes/storeBilling';
+import { FakeSystemBars } from './fakes/SystemBars';
 
 /** The device's services, with the fakes that `options` ask for. */
 export function createDevServices(options) {
@@ -21,6 +22,7 @@ export function createDevServices(options) {
     window.fakeSensors = createFakeSensors(parseSensorOptions(options));
     services.motion = createMotion(window.fakeSensors, window.fakeSensors.platform);
   }
+  services.SystemBars = FakeSystemBars;
   const storeBilling = createFakeStoreBilling(options, services);
   return { ...services, billing: createBilling({ ...services, storeBilling }) };
 }

@@ -2,6 +2,7 @@ import { createFakeLocation } from '../dev/fakes/location';
 import { createFakeSensors } from '../dev/fakes/motion';
 import { createFakeNetwork } from '../dev/fakes/network';
 import { createFakeStoreBilling } from '../dev/fakes/storeBilling';
+import { FakeSystemBars } from '../dev/fakes/SystemBars';
 import { createApi } from '../src/services/api';
 import { createBilling } from '../src/services/billing';
 import { createMotion } from '../src/services/motion/createMotion';
@@ -44,6 +45,7 @@ export function createTestServices(overrides) {
     clock: createTestClock(),
     location: createFakeLocation('denied'),
     motion: createMotion(createFakeSensors({ isAvailable: false }), 'android'),
+    SystemBars: FakeSystemBars,
     ...createNetworkServices({ network: 'offline' }),
     ...overrides,
   };

@@ -1,5 +1,4 @@
 import { I18nextProvider } from 'react-i18next';
-import { SystemBars } from 'react-native-edge-to-edge';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,7 +13,7 @@ export function AppProviders({ services, store, children }) {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       {/* The system draws its bars in white, so red mode hides them. */}
-      <SystemBars style="light" hidden={theme.isRed} />
+      <services.SystemBars style="light" hidden={theme.isRed} />
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ServicesContext value={services}>

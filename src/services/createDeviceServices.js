@@ -8,7 +8,10 @@ import { createDeviceLocation } from './location';
 import { createMotion } from './motion/createMotion';
 import { createDeviceNetwork } from './network';
 
-/** The real services. Billing is absent: each entry point adds its own. */
+/**
+ * The real services. Each entry point adds its own `billing` and `SystemBars`, because Expo Go lacks
+ * their native modules.
+ */
 export function createDeviceServices({ apiUrl }) {
   return {
     storage: AsyncStorage,
