@@ -1,30 +1,29 @@
-import { Defs, FeColorMatrix, Filter, Image } from 'react-native-svg';
+import { Defs, Image, Mask, Rect } from 'react-native-svg';
 
-import { LUMA_WEIGHTS, RED_MODE_CHANNEL_GAINS } from './theme';
 import { useTheme } from './ThemeContext';
 import { useSvgId } from './useSvgId';
 
-const RED_COLOR_MATRIX = [
-  ...RED_MODE_CHANNEL_GAINS.map((gain) => [...LUMA_WEIGHTS.map((weight) => weight * gain), 0, 0]),
-  [0, 0, 0, 1, 0],
-]
-  .flat()
-  .join(' ');
-
-/** A bitmap inside an Svg that turns red in red mode. Takes the props of the SVG Image. */
-export function ThemedSvgImage(imageProps) {
-  const { isRed } = useTheme();
-  const filterId = useSvgId('red');
-  if (!isRed) return <Image {...imageProps} />;
+/**
+ * A bitmap inside an Svg. Takes the props of the SVG Image. In red mode the bitmap is the luminance
+ * mask of a red rectangle on black. A colour filter would not do: iOS applies it in linear RGB,
+ * which gives pink, and Android misplaces its region under nested transforms.
+ */
+export function ThemedSvgImage({ x = 0, y = 0, width, height, ...imageProps }) {
+  const { isRed, convertColor } = useTheme();
+  const maskId = useSvgId('red');
+  const frame = { x, y, width, height };
+  const image = <Image {...frame} {...imageProps} />;
+  if (!isRed) return image;
 
   return (
     <>
       <Defs>
-        <Filter id={filterId} x="0%" y="0%" width="100%" height="100%">
-          <FeColorMatrix type="matrix" values={RED_COLOR_MATRIX} colorInterpolationFilters="sRGB" />
-        </Filter>
+        <Mask id={maskId} maskUnits="userSpaceOnUse" {...frame}>
+          {image}
+        </Mask>
       </Defs>
-      <Image {...imageProps} filter={`url(#${filterId})`} />
+      <Rect {...frame} fill="#000000" />
+      <Rect {...frame} fill={convertColor('#ffffff')} mask={`url(#${maskId})`} />
     </>
   );
 }

@@ -24,7 +24,7 @@ const COLORS = {
 };
 
 // Green and blue as fractions of red. Enough to lift text over a contrast of 4.5 on black.
-export const RED_MODE_CHANNEL_GAINS = [1, 0.14, 0.1];
+const RED_MODE_CHANNEL_GAINS = [1, 0.14, 0.1];
 export const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 
 // Red has a fifth of white's luminance, so converted mid-tones would be too dim for text.
