@@ -7,6 +7,7 @@ import { SCENE_OPTIONS, createSkyScene } from './createSkyScene';
 const GL_OPTIONS = { alpha: false, antialias: true, stencil: false };
 const PIXEL_RATIO_RANGE = [1, 3];
 const NOMINAL_FRAME_MS = 1000 / 60;
+const SURFACE_RESIZE_DELAY_MS = 150;
 
 function SceneRoot({ store, controller, selectInputs }) {
   const invalidate = useThree((state) => state.invalidate);
@@ -20,11 +21,16 @@ function SceneRoot({ store, controller, selectInputs }) {
   useEffect(() => scene.dispose, [scene]);
   useLayoutEffect(() => controller.setFrameRequester(() => invalidate()), [controller, invalidate]);
 
-  // iOS discards the drawing buffers on a resize and in the background.
+  // iOS discards the drawing buffers on a resize and in the background. The native surface is
+  // resized after `size` changes, so the frame that is drawn at once can be lost.
   useEffect(() => {
     invalidate();
+    const timeoutId = setTimeout(() => invalidate(), SURFACE_RESIZE_DELAY_MS);
     const subscription = AppState.addEventListener('change', () => invalidate());
-    return () => subscription.remove();
+    return () => {
+      clearTimeout(timeoutId);
+      subscription.remove();
+    };
   }, [invalidate, size]);
 
   useEffect(() => {
@@ -38,6 +44,9 @@ function SceneRoot({ store, controller, selectInputs }) {
   }, [store, selectInputs, invalidate]);
 
   useFrame((state, deltaSeconds) => {
+    // expo-gl queues frames without limit, so a GPU that is slower than the display would fall ever
+    // further behind. flushEXP, which browsers lack, blocks until the previous frame is submitted.
+    state.gl.getContext().flushEXP?.();
     scene.updateScene({
       inputs: selectInputs(store.getState()),
       camera: state.camera,
