@@ -1,12 +1,15 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { applyTimeout } from './timeout';
 
 const FIX_TIMEOUT_MS = 15_000;
 
 async function readPosition() {
-  // An error of one kilometre moves the sky by about half an arcminute.
-  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
+  // An error of one kilometre moves the sky by about half an arcminute. Below High, Android locates
+  // by Wi-Fi and mobile networks instead of GPS, which fails at a remote observing site.
+  const accuracy = Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Low;
+  const { coords } = await Location.getCurrentPositionAsync({ accuracy });
   return {
     status: 'located',
     position: { lat: coords.latitude, lon: coords.longitude, elevationM: coords.altitude ?? 0 },

@@ -1,9 +1,10 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { createDeviceLocation } from './location';
 
 jest.mock('expo-location', () => ({
-  Accuracy: {},
+  Accuracy: { Low: 2, High: 4 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -24,6 +25,13 @@ test.each([
 ])('a refusal with canAskAgain %p is %p', async (canAskAgain, status) => {
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain });
   expect(await requestPosition()).toEqual({ status });
+});
+
+test('Android requests high accuracy, so that GPS works without a network', async () => {
+  await requestPosition();
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+    accuracy: Platform.select({ android: Location.Accuracy.High, ios: Location.Accuracy.Low }),
+  });
 });
 
 test('a failed fix is unavailable', async () => {
