@@ -15,6 +15,8 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
+// From iOS 26, a swipe anywhere goes back by default, which competes with sliders and widgets.
+const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 
 function MainTabs() {
   return (
@@ -43,7 +45,7 @@ export function RootNavigator({ onReady }) {
       documentTitle={{ enabled: false }}
       onReady={() => onReady(navigationRef)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {hasHomePlace ? (
           <Stack.Screen name="Tabs" component={MainTabs} />
         ) : (
