@@ -1,12 +1,22 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 
 const MS_PER_MINUTE = 60_000;
+// Hermes uses the phone's time zone database, which can lack these names. Each replacement is
+// an older name of the zone or, for the first two, an older zone with the same current rules.
+const COMPATIBLE_ZONE_NAMES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
 const formattersByTimeZone = new Map();
 
 function createFormatter(timeZone) {
   try {
     return new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: COMPATIBLE_ZONE_NAMES[timeZone] ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: 'numeric',
