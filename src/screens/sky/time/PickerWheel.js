@@ -5,7 +5,9 @@ import { useTheme } from '../../../components/ThemeContext';
 import { listWheelValues } from './listWheelValues';
 
 // The native picker holds every item, so a long range is shown as a window around the value.
-const WINDOW_RADIUS = 100;
+// The wheel jumps and rolls back whenever its items shift, so the window moves in large steps.
+const WINDOW_RADIUS = 150;
+const WINDOW_STEP = 100;
 // Rows are padded natively, and a narrow picker truncates them. It is drawn wider and clipped.
 const OVERFLOW_WIDTH = 30;
 
@@ -20,7 +22,8 @@ export function PickerWheel({
   onValueChange,
 }) {
   const { colors, fonts } = useTheme();
-  const values = listWheelValues({ center: value, radius: WINDOW_RADIUS, minimum, maximum });
+  const center = WINDOW_STEP * Math.round(value / WINDOW_STEP);
+  const values = listWheelValues({ center, radius: WINDOW_RADIUS, minimum, maximum });
   return (
     <View style={styles.clip}>
       <Picker
