@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { FieldTrackerContext } from './FormScrollView';
 import { NoticeBanner } from './NoticeBanner';
 import { useTheme } from './ThemeContext';
 
@@ -21,7 +22,8 @@ export function ModalLayer({ isBackdropClear, onClose, style, children }) {
           ]}
         />
         <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
-          {children}
+          {/* A field of this window must not scroll the screen behind it. */}
+          <FieldTrackerContext value={null}>{children}</FieldTrackerContext>
         </KeyboardAvoidingView>
         <NoticeBanner />
       </GestureHandlerRootView>

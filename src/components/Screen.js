@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
+import { FormScrollView } from './FormScrollView';
 import { SCREEN_PADDING } from './theme';
 import { useStyles } from './ThemeContext';
 
@@ -28,13 +29,7 @@ export function Screen({ title, hasBackButton, action, footer, isScrollable = tr
           {action}
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

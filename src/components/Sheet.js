@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { SCREEN_PADDING } from './theme';
@@ -75,13 +76,7 @@ function SheetPanel({ title, header, action, isScrollable = true, onClose, child
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       ) : (
         <View style={styles.content}>{children}</View>
       )}

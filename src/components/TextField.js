@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
+import { FieldTrackerContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { useStyles, useTheme } from './ThemeContext';
 
@@ -20,6 +21,14 @@ export function TextField({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef(null);
+  const trackField = useContext(FieldTrackerContext);
+
+  // `error` and `hint` change the field's height.
+  useEffect(
+    () => (isFocused ? trackField?.(fieldRef.current) : undefined),
+    [isFocused, trackField, error, hint],
+  );
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -27,7 +36,7 @@ export function TextField({
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText variant="caption" color="textSecondary">
           {label}
