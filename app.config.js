@@ -1,7 +1,19 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.thuban.starmap';
 const BACKGROUND_COLOR = '#07080d';
+
+// The app is in English. On a phone set to Arabic or Hebrew, Android would otherwise mirror its
+// layout, which reverses the hour labels of the time ruler.
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: 'Thuban',
@@ -9,7 +21,9 @@ module.exports = {
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
+  // expo-system-ui applies these two.
   userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -17,6 +31,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // A cloud backup would hold the stored location. On iOS, AsyncStorage is excluded by default.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-foreground.png',
       backgroundImage: './assets/brand/adaptive-background.png',
@@ -52,5 +68,6 @@ module.exports = {
     ],
     ['expo-sensors', { motionPermission: 'Point mode turns the star map as you turn your phone.' }],
     ['react-native-edge-to-edge', { android: { enforceNavigationBarContrast: false } }],
+    withLeftToRightLayout,
   ],
 };
