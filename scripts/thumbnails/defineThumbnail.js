@@ -7,10 +7,23 @@ import { test } from '../../e2e/support/app';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/thumbnails');
 // The page has three pixels per point, so each thumbnail is supersampled.
 const OUTPUT_PIXELS_PER_POINT = 2;
-// Time for bundled textures to decode and for the sky to draw them.
-const SETTLE_DURATION_MS = 800;
+// A canvas that has drawn no frame is one flat colour.
+const MIN_CHANNEL_DEVIATION = 1;
 const JPEG_OPTIONS = { quality: 80, mozjpeg: true };
 const DEFAULT_LAYERS = { constellationLines: false };
+
+/** Returns the first screenshot that shows a drawn scene and equals the one before it. */
+async function captureSettledScene(page) {
+  let previous = await page.screenshot();
+  for (;;) {
+    const current = await page.screenshot();
+    if (current.equals(previous)) {
+      const { channels } = await sharp(current).stats();
+      if (channels.some(({ stdev }) => stdev > MIN_CHANNEL_DEVIATION)) return current;
+    }
+    previous = current;
+  }
+}
 
 /**
  * Renders the sky `description` (docs/content.md) to assets/thumbnails/<name>.jpg, `width` by
@@ -26,11 +39,10 @@ export function defineThumbnail(name, description, { width = 1080, height = 620 
     const query = new URLSearchParams({ backdrop: JSON.stringify({ ...description, layers }) });
     await page.goto(`/?${query}`, { waitUntil: 'networkidle' });
     await page.locator('canvas').waitFor();
-    await page.waitForTimeout(SETTLE_DURATION_MS);
 
     const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.jpg`);
     await fs.mkdir(path.dirname(outputPath), { recursive: true });
-    await sharp(await page.screenshot())
+    await sharp(await captureSettledScene(page))
       .resize(width, height)
       .jpeg(JPEG_OPTIONS)
       .toFile(outputPath);

@@ -150,7 +150,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     color += computeGlare(viewDirection);
     if (hasFinish(${FINISH_CODES.unlit})) color = 0.8 * sqrt(vColor);
     #ifdef IS_REFLECTION
-      float ripple = sampleNoise(viewDirection.xy * 50.0 + vec2(0.0, 650.0 * viewDirection.z)).x;
+      float ripple = sampleNoise(vec2(50.0 * atan(viewDirection.x, viewDirection.y), 650.0 * viewDirection.z)).x;
       color = mix(0.68 * color, 0.7 * hazeColor, 0.1 + 0.16 * ripple);
     #endif
     gl_FragColor = vec4(convertOutputColor(color), 1.0);
