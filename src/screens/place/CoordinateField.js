@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
+import { TOUCH_TARGET_SIZE } from '../../components/theme';
 import { removeHemisphere } from '../../utils/coordinates';
 import { AXES, parseEntry } from './coordinateEntry';
 
@@ -38,6 +40,7 @@ export function CoordinateField({ axis, entry, onChange, onSubmit }) {
             accessibilityLabel: t(`hemispheres.${value}`),
           }))}
           value={hemisphere}
+          style={styles.hemispheres}
           onValueChange={(value) =>
             onChange({ ...entry, text: removeHemisphere(entry.text), hemisphere: value })
           }
@@ -46,3 +49,6 @@ export function CoordinateField({ axis, entry, onChange, onSubmit }) {
     />
   );
 }
+
+// Without a width, Yoga gives the growing segments the whole row and leaves the input none.
+const styles = StyleSheet.create({ hemispheres: { width: 2 * TOUCH_TARGET_SIZE } });
