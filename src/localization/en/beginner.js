@@ -72,7 +72,7 @@ export const beginner = {
     none: 'None',
     explanations: {
       regular:
-        'The higher the arc, the longer the day and the shorter your noon shadow. The dotted arcs are the two solstices: all year, the sunrise swings between their ends.',
+        'A longer arc makes a longer day, and a higher one makes a shorter noon shadow. The dotted arcs are the two solstices: all year, the sunrise swings between their ends.',
       midnightSun:
         'On this day the whole of the Sun’s circle is above your horizon, so it never sets.',
       polarNight:
@@ -91,12 +91,12 @@ export const beginner = {
     none: 'None',
     explanations: [
       'The Moon is between us and the Sun, so its sunlit half faces away. It crosses the sky by day, unseen.',
-      'A sliver of the sunlit half has turned toward us. Look low in the west just after sunset.',
+      'A sliver of the sunlit half has turned towards us. Look low in the west just after sunset.',
       'A quarter of the way round, we see half of the sunlit side. It stands highest at about sunset.',
       'Most of the sunlit half now faces us. It rises in the afternoon and shines past midnight.',
       'The Moon is opposite the Sun, so we see all of its sunlit half. It rises as the Sun sets.',
       'The sunlit half is turning away again. It rises after dark and lingers in the morning sky.',
-      'Three quarters of the way round, the other half is lit. It stands highest at about sunrise.',
+      'Three quarters of the way round, the other half of its face is lit. It stands highest at about sunrise.',
       'Only a sliver of the sunlit half still shows. Look low in the east just before sunrise.',
     ],
   },
