@@ -1,7 +1,7 @@
 // Each function appends to `overlay`, which is { shapes, labels, reservedRectangles }.
 import { clampValue, convertHorizontalToVector } from '../../astronomy';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
-import { isPointInView, projectDirection } from '../camera/projection';
+import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { createRectangle, hasOverlap } from './labelLayout';
 import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
@@ -68,6 +68,12 @@ export function listMarkersInView({ inputs, view }) {
     .filter(({ point }) => isPointInView(view, point));
 }
 
+/** The optional `labelAltitudeDeg` lifts the chip clear of a monument. */
+function computeLineLengthPt(view, { kind, altitudeDeg, labelAltitudeDeg = altitudeDeg }) {
+  const minimumLengthPt = kind === 'landmark' ? LANDMARK_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
+  return Math.max(minimumLengthPt, convertAngleToPoints(view, labelAltitudeDeg - altitudeDeg));
+}
+
 /** Adds a chip above each marker, raised until it is clear of the others, on a dashed line. */
 export function addMarkers(frame, overlay) {
   const chips = [];
@@ -79,8 +85,7 @@ export function addMarkers(frame, overlay) {
     const height = run.height + CHIP_PADDING_PT;
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
-    const offsetPt = marker.kind === 'landmark' ? LANDMARK_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
-    let y = point.y - offsetPt - height / 2;
+    let y = point.y - computeLineLengthPt(frame.view, marker) - height / 2;
     while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
       y -= height + CHIP_SPACING_PT;
     }

@@ -20,11 +20,14 @@ uniform float extinctionStrength;
 void emitPointSource(vec3 direction, float magnitude, vec3 color, float opacity) {
   float extinctionMag = extinctionStrength * 0.11 * (1.0 / (abs(direction.z) + 0.07) - 0.93);
   float visibility = 1.0 - smoothstep(-0.7, 0.6, magnitude - limitingMagnitude);
-  float twilightLossMag = 0.33 * (6.5 - limitingMagnitude);
+  // The second term keeps Venus smaller than the Sun when both are up.
+  float twilightLossMag = 0.33 * (6.5 - limitingMagnitude) + max(-0.8 - limitingMagnitude, 0.0);
   float drawnMagnitude = magnitude + extinctionMag + twilightLossMag - zoomGainMag;
 
   float brightness = max(6.5 - drawnMagnitude, 0.0);
   float radiusPt = 0.52 + 0.11 * brightness + 0.046 * brightness * min(brightness, 7.0);
+  // Only a supernova is brighter than magnitude -5, and it must clearly outshine Venus.
+  radiusPt *= 1.0 + 0.2 * max(-5.0 - magnitude - twilightLossMag, 0.0);
   // A core under one pixel would flicker as it moves, so it is widened and dimmed instead.
   vCoreRadiusPt = max(radiusPt, 0.85 / pixelRatio);
   vHaloStrength = smoothstep(1.2, 6.5, brightness);
