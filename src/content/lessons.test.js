@@ -1,5 +1,5 @@
 import { AMESBURY, TEST_NOW_ISO } from '../../test/places';
-import { computeTargetVisibility } from '../../test/skyVisibility';
+import { computeTargetVisibility, FULL_VISIBILITY } from '../../test/skyVisibility';
 import { parseJulianDay } from '../../test/time';
 import {
   SYNODIC_MONTH_DAYS,
@@ -103,12 +103,7 @@ describe.each(getLessons())('$id', (lesson) => {
 
   test('its sky link shows its target', () => {
     const { preset, place } = resolveSkyLink(skyLink);
-    expect(computeTargetVisibility(skyLink.targetId, preset, place)).toEqual({
-      isAboveHorizon: true,
-      isInFrame: true,
-      isBrightEnough: true,
-      occluder: null,
-    });
+    expect(computeTargetVisibility(skyLink.targetId, preset, place)).toEqual(FULL_VISIBILITY);
     expect((preset.highlight ?? []).filter((objectId) => !getSkyObject(objectId))).toEqual([]);
   });
 

@@ -48,6 +48,11 @@ export const STACK_ROUTES = [
     getComponent: () => require('../screens/explore/SiteDetailScreen').SiteDetailScreen,
   },
   {
+    name: 'Story',
+    options: { gestureEnabled: false },
+    getComponent: () => require('../screens/story/StoryScreen').StoryScreen,
+  },
+  {
     name: 'Lesson',
     options: EDGE_SWIPE_OPTIONS,
     getComponent: () => require('../screens/learn/LessonScreen').LessonScreen,

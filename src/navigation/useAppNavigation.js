@@ -25,8 +25,8 @@ export function useAppNavigation() {
     }
 
     /**
-     * Sky View shows `preset.caption`, if there is one. With `shouldReplace`, it takes the calling
-     * stack screen's position in the stack.
+     * Sky View shows the optional `preset.caption`, or the famous night `preset.nightId`. With
+     * `shouldReplace`, it takes the calling stack screen's position in the stack.
      */
     function navigateToSkyView(preset, { shouldReplace = false } = {}) {
       const isApplied = store.getState().applySkyPreset(preset, { isAnimated: isSkyRoute });
@@ -34,7 +34,8 @@ export function useAppNavigation() {
         navigateToPro({ preset });
       } else if (!isSkyRoute) {
         const createAction = shouldReplace ? StackActions.replace : CommonActions.navigate;
-        const params = preset.caption && { caption: preset.caption, jdUt: preset.jd };
+        const { nightId, caption, jd } = preset;
+        const params = nightId ? { nightId } : caption && { caption, jdUt: jd };
         navigation.dispatch(createAction('SkyView', params));
       }
     }

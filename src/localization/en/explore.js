@@ -1,6 +1,6 @@
 export const explore = {
   sectionLabel: 'What to explore',
-  sections: { sites: 'Sites', saved: 'Saved' },
+  sections: { sites: 'Sites', stories: 'Stories', nights: 'Nights', saved: 'Saved' },
   siteCaption: '{{region}} · {{year}}',
   builtCaption: '{{region}} · built about {{year}}',
   viewSky: 'View sky here',

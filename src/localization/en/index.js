@@ -15,6 +15,7 @@ export { pro } from './pro';
 export { search } from './search';
 export { settings } from './settings';
 export { sky } from './sky';
+export { stories } from './stories';
 export { time } from './time';
 export { tonight } from './tonight';
 export { userData } from './userData';

@@ -5,11 +5,15 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SCREEN_PADDING } from '../../components/theme';
 import { SavedViewList } from '../savedViews/SavedViewList';
+import { NightList } from './NightList';
 import { SiteList } from './SiteList';
+import { StoryList } from './StoryList';
 
 // Each section fills the screen below the segments and scrolls by itself.
 const SECTIONS = {
   sites: SiteList,
+  stories: StoryList,
+  nights: NightList,
   saved: SavedViewList,
 };
 

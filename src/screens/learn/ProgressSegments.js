@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../components/ThemeContext';
 
-export function ProgressSegments({ label, filledCount, segmentCount }) {
+export function ProgressSegments({ label, filledCount, segmentCount, segmentStyle }) {
   const styles = useStyles(createStyles);
   return (
     <View
@@ -15,7 +15,10 @@ export function ProgressSegments({ label, filledCount, segmentCount }) {
       style={styles.row}
     >
       {Array.from({ length: segmentCount }, (_, index) => (
-        <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
+        <View
+          key={index}
+          style={[styles.segment, segmentStyle, index < filledCount && styles.filled]}
+        />
       ))}
     </View>
   );

@@ -11,6 +11,7 @@ import { SearchButton } from '../search/SearchButton';
 import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
+import { NightPanel } from './night/NightPanel';
 import { PlaceChip, ReturnHomeButton } from './PlaceChip';
 import { CorrectionButtons, PointButton } from './point/PointButtons';
 import { PointMessages } from './point/PointMessages';
@@ -69,6 +70,9 @@ export function SkyScreen({ route }) {
         onLayout={({ nativeEvent }) => setBottomPanelHeight(nativeEvent.layout.height)}
       >
         <SiteControls />
+        {route.params?.nightId && (
+          <NightPanel nightId={route.params.nightId} isHidden={pointMode.isActive} />
+        )}
         <InfoCard canFollow={!pointMode.isActive} />
         {/* Above the time bar, the info card would cover the reticle of a small phone. */}
         <View style={pointMode.isGuiding ? styles.hidden : styles.timeBar}>

@@ -1,0 +1,18 @@
+export const stories = {
+  progress: 'Step {{number}} of {{total}}',
+  next: 'Next',
+  freeView: 'Free view',
+  exitToFreeView: 'Exit to free view',
+  exploreSky: 'Explore this sky',
+  dateAndTime: '{{date}} · {{clockTime}}',
+  statuses: {
+    established: 'An established alignment',
+    plausible: 'A plausible alignment',
+    disputed: 'A disputed alignment',
+  },
+  night: {
+    subtitle: '{{place}} · {{year}}',
+    about: 'About this night: {{title}}',
+    views: 'Moments of this night',
+  },
+};

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { StaggeredEntrance } from '../../components/StaggeredEntrance';
+import { useStyles } from '../../components/ThemeContext';
+import { useServices } from '../../store/StoreContext';
+import {
+  formatClockName,
+  formatClockTime,
+  formatDayMonth,
+  formatTimeUncertainty,
+} from '../../utils/formatTime';
+import { TimeHeading } from '../sky/time/TimeHeading';
+import { useViewedTime } from '../sky/time/useViewedTime';
+
+const EDGE_MARGIN = 12;
+
+function StoryTime() {
+  const { t } = useTranslation('stories');
+  const styles = useStyles(createStyles);
+  const [deviceTimeZone] = useState(useServices().clock.getTimeZone);
+  const { jdUt, place, localTime } = useViewedTime();
+  const date = formatDayMonth(jdUt, place, 'short');
+
+  return (
+    <TimeHeading
+      localTime={localTime}
+      details={[formatClockName(jdUt, place, deviceTimeZone), formatTimeUncertainty(jdUt)]}
+      accessory={
+        <AppText variant="captionFigure" style={styles.clock}>
+          {t('dateAndTime', { date, clockTime: formatClockTime(jdUt, place) })}
+        </AppText>
+      }
+    />
+  );
+}
+
+/** The sky's time and the step's text, above `children`. Enlarged text scrolls. */
+export function CaptionCard({ step, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View testID="story-card" style={[styles.card, { marginBottom: insets.bottom + EDGE_MARGIN }]}>
+      <StoryTime />
+      <ScrollView key={step.caption} alwaysBounceVertical={false} style={styles.scrollArea}>
+        <StaggeredEntrance style={styles.text}>
+          <AppText>{step.caption}</AppText>
+          {step.footnote && (
+            <AppText variant="small" color="textSecondary">
+              {step.footnote}
+            </AppText>
+          )}
+        </StaggeredEntrance>
+      </ScrollView>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  card: {
+    maxHeight: '55%',
+    gap: 8,
+    marginHorizontal: EDGE_MARGIN,
+    padding: 14,
+    paddingTop: 12,
+    borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: `${colors.background}e6`,
+  },
+  clock: { marginLeft: 'auto' },
+  scrollArea: { flexGrow: 0 },
+  text: { gap: 4, paddingBottom: 2 },
+});
