@@ -6,8 +6,6 @@ import { StarChart } from './StarChart';
 import { createFittedProjection } from './starChart/chartProjection';
 import { listLineStars } from './starChart/chartStars';
 
-const MAGNITUDE_LIMIT = 5;
-
 /** Fits the stars of `lines`. `rotationDeg` defaults to the way up of the home hemisphere. */
 export function useFigureProjection({ lines, width, height, padding, rotationDeg }) {
   const homeRotationDeg = useAppStore(selectChartRotationDeg);
@@ -37,8 +35,8 @@ export const FigureChart = memo(function FigureChart({
   return (
     <StarChart
       projection={projection}
-      magnitudeLimit={MAGNITUDE_LIMIT}
       hasConstellationLines={false}
+      hasMilkyWay={false}
       {...chartProps}
     />
   );

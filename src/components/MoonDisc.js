@@ -55,10 +55,11 @@ export function MoonFigure({
   illuminatedFraction,
   brightLimbAngleDeg = 90,
   northAngleDeg = 0,
+  shadowHexColor = '#0a0e1f',
 }) {
   const { convertColor } = useTheme();
   const id = useSvgId('moon');
-  const shadowColor = convertColor('#0a0e1f');
+  const shadowColor = convertColor(shadowHexColor);
   const layerCount = clampValue(Math.round(radius / 4), 2, MAX_SHADOW_LAYER_COUNT);
 
   return (

@@ -13,6 +13,10 @@ function mixHexColor(color, otherColor = color, fraction = 0) {
   return `#${digits.join('')}`;
 }
 
+/** Returns the colour of the sky halfway up, as '#rrggbb'. */
+export const computeSkyHexColor = (sunAltitudeDeg) =>
+  mixHexColor(computeSkyColors(sunAltitudeDeg).middle);
+
 /**
  * Defines the SVG paint `id`: Sky View's colours from `horizonY` up to `zenithY`.
  * `sunwardFraction` is 1 facing the Sun's azimuth and 0 facing away.

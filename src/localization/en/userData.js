@@ -77,7 +77,7 @@ export const userData = {
       panDown: 'Look down',
     },
     discardTitle: 'Leave without saving?',
-    discardMessage: 'Your changes to this constellation will be lost.',
+    discardMessage: 'What you have changed will be lost.',
     discard: 'Discard',
     keepEditing: 'Keep drawing',
   },

@@ -44,7 +44,7 @@ export const ConstellationCard = memo(function ConstellationCard({
           height={CHART_HEIGHT}
           rotationDeg={rotationDeg}
         />
-        <Icon name="pencil" size={16} color="textSecondary" style={styles.editIcon} />
+        <Icon name="create-outline" size={20} color="textSecondary" style={styles.editIcon} />
       </PressFeedback>
       <View style={styles.footer}>
         <View style={styles.text}>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/CardList';
+import { CardEntrance, CardList } from '../../components/CardList';
 import { DeleteDialog } from '../../components/DeleteDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -43,13 +43,15 @@ export function ConstellationListScreen({ navigation }) {
     [showFigure],
   );
   const renderCard = useCallback(
-    ({ item }) => (
-      <ConstellationCard
-        constellation={item}
-        onEdit={editConstellation}
-        onShow={showConstellation}
-        onDelete={setConstellationToDelete}
-      />
+    ({ item, index }) => (
+      <CardEntrance index={index}>
+        <ConstellationCard
+          constellation={item}
+          onEdit={editConstellation}
+          onShow={showConstellation}
+          onDelete={setConstellationToDelete}
+        />
+      </CardEntrance>
     ),
     [editConstellation, showConstellation],
   );

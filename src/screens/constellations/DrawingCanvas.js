@@ -145,7 +145,7 @@ const createStyles = ({ colors, radii }) => ({
     paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: radii.button,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.card,
     pointerEvents: 'none',
   },
   viewButtons: { marginTop: 'auto', alignSelf: 'flex-end', gap: 6 },

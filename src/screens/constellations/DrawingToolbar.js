@@ -87,7 +87,7 @@ const createStyles = ({ colors, radii }) => ({
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.card,
   },
   tool: {
     flexGrow: 1,

@@ -14,7 +14,7 @@ import { useOpeningJdUt } from '../../widgets/parts/useOpeningJdUt';
 import { DECK_IDS, createDeck } from './decks';
 import { ProgressBar } from './ProgressBar';
 
-const COVER_HEIGHT_FRACTION = 0.22;
+const COVER_HEIGHT_FRACTION = 0.26;
 
 function DeckTile({ deckId, onPress }) {
   const { t } = useTranslation('beginner');

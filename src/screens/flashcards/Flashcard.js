@@ -1,7 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
@@ -10,16 +9,61 @@ import { Chip } from '../../components/Chip';
 import { useFigureProjection } from '../../components/FigureChart';
 import { StarChart } from '../../components/StarChart';
 import { listLineStars } from '../../components/starChart/chartStars';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useTheme } from '../../components/ThemeContext';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { createCirclePath } from '../../widgets/parts/geometry';
 
-const CHART_PADDING = 48;
+const CAPTION_HEIGHT = 52;
+const CHART_PADDING = 30;
 const RING_RADIUS = 6;
-const MAGNITUDE_LIMIT = 5.5;
+const MAGNITUDE_LIMIT = 5.8;
+const NAMED_STAR_COUNT = 3;
 
-/** The figure's stars are ringed on the front; `isRevealed` adds its lines and names. */
+function UnlinedFigure({ projection, constellation: { id, lines } }) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
+  const { colors } = useTheme();
+  const points = listLineStars(lines).map(projection.projectStar);
+  return (
+    <StarChart
+      label={t('hiddenChart', { starCount: points.length, clue: constellationNotes[id].finding })}
+      projection={projection}
+      magnitudeLimit={MAGNITUDE_LIMIT}
+      hasConstellationLines={false}
+      hasMilkyWay={false}
+    >
+      <Path
+        d={points.map((point) => createCirclePath(point, RING_RADIUS)).join('')}
+        fill={colors.constellation}
+        fillOpacity={0.12}
+        stroke={colors.constellation}
+        strokeOpacity={0.55}
+        strokeWidth={0.8}
+      />
+    </StarChart>
+  );
+}
+
+function RevealedFigure({ projection, constellation: { name, lines } }) {
+  const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
+  const markers = listLineStars(lines)
+    .sort((a, b) => a.mag - b.mag)
+    .slice(0, NAMED_STAR_COUNT)
+    .map((star) => ({ point: projection.projectStar(star), label: star.name }));
+  return (
+    <StarChart
+      label={t('revealedChart', { name })}
+      projection={projection}
+      magnitudeLimit={MAGNITUDE_LIMIT}
+      lines={lines}
+      lineColor="accentText"
+      markers={markers}
+      hasMilkyWay={false}
+    />
+  );
+}
+
+/** The figure's stars are ringed at first; `isRevealed` shows its lines, neighbours and names. */
 export const Flashcard = memo(function Flashcard({
   constellationId,
   isCurrent,
@@ -29,77 +73,50 @@ export const Flashcard = memo(function Flashcard({
   height,
 }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
-  const styles = useStyles(createStyles);
-  const { colors } = useTheme();
-  const { name, meaning, lines } = getConstellation(constellationId);
-  const projection = useFigureProjection({ lines, width, height, padding: CHART_PADDING });
-  const stars = listLineStars(lines);
-  const label = isRevealed
-    ? t('revealedChart', { name })
-    : t('hiddenChart', {
-        starCount: stars.length,
-        clue: constellationNotes[constellationId].finding,
-      });
+  const constellation = getConstellation(constellationId);
+  const { name, meaning, lines } = constellation;
+  const projection = useFigureProjection({
+    lines,
+    width,
+    height: height - CAPTION_HEIGHT,
+    padding: CHART_PADDING,
+  });
+  const Figure = isRevealed ? RevealedFigure : UnlinedFigure;
 
   return (
     <Card aria-hidden={!isCurrent} style={[styles.card, { width, height }]}>
-      <StarChart
-        label={label}
-        projection={projection}
-        magnitudeLimit={Math.max(MAGNITUDE_LIMIT, ...stars.map(({ mag }) => mag))}
-        lines={isRevealed ? lines : undefined}
-        hasConstellationLines={false}
-        hasStarNames={isRevealed}
-      >
-        {!isRevealed && (
-          <Path
-            d={stars
-              .map((star) => createCirclePath(projection.projectStar(star), RING_RADIUS))
-              .join('')}
-            fill={colors.constellation}
-            fillOpacity={0.12}
-            stroke={colors.constellation}
-            strokeOpacity={0.5}
-            strokeWidth={0.8}
-          />
-        )}
-      </StarChart>
+      <Figure projection={projection} constellation={constellation} />
       {isRepeated && !isRevealed && (
         <Chip tone="amber" icon="refresh" label={t('repeated')} style={styles.repeated} />
       )}
-      {isRevealed && (
-        <LinearGradient
-          colors={[`${colors.background}00`, `${colors.background}e6`]}
-          locations={[0, 0.55]}
-          style={styles.caption}
+      <View style={styles.caption}>
+        <AppText
+          role="heading"
+          variant={isRevealed ? 'title' : 'subtitle'}
+          maxFontSizeMultiplier={1.15}
         >
-          <View style={styles.names}>
-            <AppText role="heading" variant="title">
-              {name}
-            </AppText>
-            {meaning !== name && (
-              <AppText variant="caption" color="constellation">
-                {meaning}
-              </AppText>
-            )}
-          </View>
-        </LinearGradient>
-      )}
+          {isRevealed ? name : t('question')}
+        </AppText>
+        {isRevealed && meaning !== name && (
+          <AppText variant="caption" color="textSecondary" style={styles.meaning}>
+            {meaning}
+          </AppText>
+        )}
+      </View>
     </Card>
   );
 });
 
-const createStyles = ({ colors, radii }) => ({
-  card: { padding: 0, borderRadius: radii.sheet, backgroundColor: colors.nightSky },
-  repeated: { position: 'absolute', top: 14, left: 14 },
-  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  names: {
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  repeated: { position: 'absolute', top: 12, left: 12 },
+  caption: {
+    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 10,
-    paddingHorizontal: 18,
-    paddingTop: 14,
-    paddingBottom: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
   },
+  meaning: { flexShrink: 1, marginTop: 6 },
 });

@@ -18,9 +18,6 @@ export function QuestionPanel({ choiceIds, onGuess }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
   return (
     <View role="group" aria-label={t('question')} style={styles.question}>
-      <AppText role="heading" variant="subtitle" isCentered>
-        {t('question')}
-      </AppText>
       {choiceIds.map((id) => (
         <Button
           key={id}

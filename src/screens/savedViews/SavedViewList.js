@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/CardList';
+import { CardEntrance, CardList } from '../../components/CardList';
 import { DeleteDialog } from '../../components/DeleteDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
@@ -59,7 +59,11 @@ export function SavedViewList() {
     [navigateToSkyView],
   );
   const renderRow = useCallback(
-    ({ item }) => <SavedViewRow view={item} onOpen={openView} onDelete={setViewToDelete} />,
+    ({ item, index }) => (
+      <CardEntrance index={index}>
+        <SavedViewRow view={item} onOpen={openView} onDelete={setViewToDelete} />
+      </CardEntrance>
+    ),
     [openView],
   );
   const countCaption = (

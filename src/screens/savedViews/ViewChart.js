@@ -4,7 +4,7 @@ import { Rect } from 'react-native-svg';
 import { DEG_TO_RAD, applyRefraction, clampValue } from '../../astronomy';
 import { computeMoonAppearance } from '../../astronomy/moonAppearance';
 import { MoonFigure } from '../../components/MoonDisc';
-import { SkyGradient } from '../../components/SkyGradient';
+import { SkyGradient, computeSkyHexColor } from '../../components/SkyGradient';
 import { StarChartFigure } from '../../components/StarChart';
 import { createHorizonProjection } from '../../components/starChart/chartProjection';
 import { SvgPicture } from '../../components/SvgPicture';
@@ -16,7 +16,7 @@ import { computeViewSky } from './viewSky';
 
 // A narrower chart would hold no stars, and a wider one no recognizable figure.
 const FOV_RANGE_DEG = [30, 70];
-const MAGNITUDE_LIMIT = 4.6;
+const MAGNITUDE_LIMIT = 4.2;
 const LUMINARY_RADIUS = 7;
 const PLANET_RADIUS = 1.8;
 const LUMINARY_IDS = ['sun', 'moon'];
@@ -24,7 +24,7 @@ const LUMINARY_IDS = ['sun', 'moon'];
 /** A small picture of a saved view: its sky colour, stars, Sun, Moon, planets and horizon. */
 export const ViewChart = memo(function ViewChart({ view, width, height, style }) {
   const gradientId = useSvgId('sky');
-  const { place, azDeg, altDeg } = view;
+  const { place, azDeg, altDeg, layers } = view;
   const { time, sun, sunAltitudeDeg, limitingMagnitude, visibleBodies } = computeViewSky(view);
   const fovDeg = clampValue(view.fovDeg, ...FOV_RANGE_DEG);
   const projection = createHorizonProjection({
@@ -64,19 +64,20 @@ export const ViewChart = memo(function ViewChart({ view, width, height, style })
         <SunFigure {...projectBody(sun)} radius={LUMINARY_RADIUS} />
       )}
       <StarChartFigure
-        projection={projection}
+        projection={layers.ground === false ? { ...projection, zenith: null } : projection}
         magnitudeLimit={Math.min(MAGNITUDE_LIMIT, limitingMagnitude)}
         markers={planetMarkers}
         hasBackground={false}
         hasCompass={false}
         hasMilkyWay={isDark}
-        hasConstellationLines={isDark}
+        hasConstellationLines={isDark && layers.constellationLines !== false}
       >
         {moon && projection.containsPoint(projectBody(moon)) && (
           <MoonFigure
             {...projectBody(moon)}
             {...computeMoonAppearance(time, place)}
             radius={LUMINARY_RADIUS}
+            shadowHexColor={computeSkyHexColor(sunAltitudeDeg)}
           />
         )}
       </StarChartFigure>

@@ -16,7 +16,7 @@ import { MAGNITUDE_LIMIT_RANGE } from '../../store/settingsSlice';
 import { useAppStore } from '../../store/StoreContext';
 import { formatMagnitude } from '../../utils/formatSky';
 
-const ORION_VIEW = { height: 168, raDeg: 83, decDeg: 0, fovDeg: 23 };
+const ORION_VIEW = { height: 168, raDeg: 89, decDeg: 0, fovDeg: 23 };
 const MAGNITUDE_STEP = 0.1;
 
 export function MagnitudeCard() {
@@ -45,6 +45,7 @@ export function MagnitudeCard() {
           projection={projection}
           magnitudeLimit={magLimit}
           hasConstellationLines={false}
+          hasMilkyWay={false}
         />
         <Chip
           label={t('starCount', { starCount: getBrightStars(magLimit).length })}

@@ -16,7 +16,7 @@ import { formatYear } from '../../utils/formatTime';
 import { PurchaseResultBanner } from '../pro/PurchaseResultBanner';
 import { SettingsRow } from './SettingsGroup';
 
-const PICTURED_SITE_ID = 'callanish';
+const PICTURED_SITE_ID = 'ahu-akivi';
 
 export function ProSection() {
   const { t } = useTranslation('settings');

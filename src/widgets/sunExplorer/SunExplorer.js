@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { normalizeSignedDegrees } from '../../astronomy';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { formatSeasonName } from '../../content/horizonMarkers';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { findDetent } from '../parts/detents';
@@ -90,8 +89,11 @@ export function SunExplorer({ place, onOpenSky }) {
           onDayChange={setDayIndex}
         />
         <WidgetPanel>
-          <Headline value={timeText} caption={dateText} testID="widget-headline">
-            {season && <Chip tone="amber" label={formatSeasonName(season.id, place)} />}
+          <Headline
+            value={dateText}
+            caption={season ? `${timeText} · ${formatSeasonName(season.id, place)}` : timeText}
+            testID="widget-headline"
+          >
             <PlayButton isPlaying={hourAngle.isPlaying} onPress={hourAngle.togglePlayback} />
           </Headline>
           <DayReadouts solarDay={solarDay} place={place} />
