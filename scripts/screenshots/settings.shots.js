@@ -1,0 +1,22 @@
+import { getButton } from '../../e2e/support/app';
+import { setScrubber } from '../../e2e/support/widgets';
+import { defineScreenshot } from './defineScreenshot';
+
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+defineScreenshot(
+  'settings',
+  { tab: 'Settings', location: 'blocked', network: 'offline', settings: { headingOffsetDeg: 12 } },
+  async (page, capture) => {
+    await capture('top');
+    await setScrubber(page, 'Faintest stars', 0);
+    await capture('town');
+    await getButton(page, 'Use my location').click();
+    await page.getByRole('button', { name: /^Restore purchase/ }).click();
+    await scrollToTop(getButton(page, 'Use my location'));
+    await capture('failures');
+    await scrollToTop(page.getByText(/^Version/));
+    await capture('about');
+    await page.getByRole('button', { name: /^Data credits/ }).click();
+  },
+);
