@@ -13,6 +13,7 @@ import {
   getNameField,
 } from './support/beginner';
 import { chooseSearchResult, expectSkyDirection } from './support/pointMode';
+import { pinchOut } from './support/widgets';
 
 const KETTLE_RECORDS = indexRecords({ userConstellations: [createUserConstellation()] });
 const EMPTY_LIST_TITLE = 'What do you see up there?';
@@ -119,6 +120,17 @@ test('a pan carries the editor’s stars with the pointer', async ({ page }) => 
   await dragPointer(page, start, end, 30);
   await page.mouse.click(end.x, end.y);
   await expect(page.getByText('Tap another star to join it to Betelgeuse.')).toBeVisible();
+});
+
+test('a pinch spreads the editor’s stars and draws nothing', async ({ page }) => {
+  await openApp(page, { route: 'ConstellationEditor' });
+  const rigel = (await centerEditorOnOrion(page))('rigel');
+  const getLabelY = async () =>
+    (await page.getByTestId('drawing-chart').getByText('Mintaka').last().boundingBox()).y;
+  const initialDistance = rigel.y - (await getLabelY());
+  await pinchOut(page, rigel.y);
+  await expect.poll(getLabelY).toBeLessThan(rigel.y - 2 * initialDistance);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
 test('a name with emoji, right-to-left text, markup and placeholders stays text', async ({

@@ -28,6 +28,20 @@ export async function dragFinger(page, points) {
   await session.detach();
 }
 
+/** Spreads two fingers along the page row `y`, from 70 to 250 points apart. */
+export async function pinchOut(page, y = 250) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, xs) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x, id) => ({ id, x, y })),
+    });
+  await sendTouches('touchStart', [160, 230]);
+  for (let offset = 10; offset <= 120; offset += 10)
+    await sendTouches('touchMove', [160 - offset / 2, 230 + offset]);
+  await sendTouches('touchEnd', []);
+}
+
 /** Drags through `points`, each [x, y] in the canvas units of the drag surface `testId`. */
 export async function dragCanvas(page, testId, points) {
   const box = await page.getByTestId(testId).boundingBox();
