@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import { createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
+import { getLocalDateTime } from '../utils/localTime';
 import { resolveSitePreset } from './sitePresets';
-import { getSitePlace, getSites, getSkylineAltitude } from './sites';
+import { getSite, getSitePlace, getSites, getSkylineAltitude } from './sites';
 import { computeObjectState } from './skyObjects';
 
 const NOW_JD_UT = 2461389.38;
@@ -77,6 +78,17 @@ test('free sites link only to free dates', () => {
       ),
     );
   expect(presets.filter(({ jd }) => !(jd > FREE_START_JD))).toEqual([]);
+});
+
+test('the Teotihuacan alignments open on dates that their labels name', () => {
+  const site = getSite('teotihuacan');
+  const dates = site.alignments.map((alignment) =>
+    getLocalDateTime(resolveSitePreset(site, alignment).jd, site),
+  );
+  expect(dates).toMatchObject([
+    { month: 8, day: 12 },
+    { month: 2, day: 11 },
+  ]);
 });
 
 describe.each(getSites())('$id', (site) => {
