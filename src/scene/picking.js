@@ -73,17 +73,32 @@ function rankTargets(frame, point, radiusPt) {
     .sort((first, second) => computeScore(first) - computeScore(second));
 }
 
-function findLabelledObjectId({ labels }, { x, y }) {
-  const touchArea = createRectangle(x, y, 0, 2 * DIRECT_HIT_RADIUS_PT);
-  const label = labels.find(({ rectangle }) => hasOverlap(touchArea, [rectangle]));
+// A ray cast is slow, so callers apply this last, and only until a target passes.
+const isInOpenSky = (frame, direction) => !frame.isOccluded?.(direction);
+
+/** A disc can show beside a stone that hides its centre, so a `point` on the disc also counts. */
+function isTargetVisible(frame, { direction, distancePt }, point) {
+  return (
+    isInOpenSky(frame, direction) ||
+    (distancePt === 0 && isInOpenSky(frame, unprojectPoint(frame.view, point)))
+  );
+}
+
+function findLabelledObjectId(frame, point) {
+  const touchArea = createRectangle(point.x, point.y, 0, 2 * DIRECT_HIT_RADIUS_PT);
+  const label = frame.labels.find(
+    ({ rectangle, candidate }) =>
+      hasOverlap(touchArea, [rectangle]) &&
+      (candidate.isOverlay || isInOpenSky(frame, unprojectPoint(frame.view, point))),
+  );
   return label && getSkyObject(label.candidate.id)?.id;
 }
 
 /** Returns the id of the object, or of the label's object, under a tap; null on empty sky. */
 export function findTappedObjectId(frame, point) {
-  const target = rankTargets(frame, point, TAP_RADIUS_PT).find(
-    ({ isFaint, distancePt }) => !isFaint || distancePt <= DIRECT_HIT_RADIUS_PT,
-  );
+  const target = rankTargets(frame, point, TAP_RADIUS_PT)
+    .filter(({ isFaint, distancePt }) => !isFaint || distancePt <= DIRECT_HIT_RADIUS_PT)
+    .find((candidate) => isTargetVisible(frame, candidate, point));
   if (target?.distancePt <= DIRECT_HIT_RADIUS_PT && !target.isFaint) return target.id;
   return findLabelledObjectId(frame, point) ?? target?.id ?? null;
 }
@@ -91,5 +106,8 @@ export function findTappedObjectId(frame, point) {
 /** Returns the id of the most prominent object near the centre of the view, or null. */
 export function findCenterObjectId(frame) {
   const center = { x: frame.view.width / 2, y: frame.view.height / 2 };
-  return rankTargets(frame, center, CENTER_RADIUS_PT).find(({ isFaint }) => !isFaint)?.id ?? null;
+  const target = rankTargets(frame, center, CENTER_RADIUS_PT).find(
+    (candidate) => !candidate.isFaint && isTargetVisible(frame, candidate, center),
+  );
+  return target?.id ?? null;
 }

@@ -1,7 +1,7 @@
 import { createTestScene } from '../../test/createTestScene';
 import { parseJulianDay } from '../../test/time';
 import { projectDirection } from './camera/projection';
-import { findTappedObjectId } from './picking';
+import { findCenterObjectId, findTappedObjectId } from './picking';
 import { getApparentDirection } from './skyState';
 
 const SIRIUS_ID = 'star:32349';
@@ -35,4 +35,32 @@ test('a tap on the name of a constellation selects it', async () => {
   const frame = await drawSky('2026-12-14T23:30Z', 165, 35);
   const { x, y } = frame.labels.find(({ candidate }) => candidate.text === 'Orion');
   expect(findTappedObjectId(frame, { x: x + 3, y })).toBe('constellation:Ori');
+});
+
+describe('at Newgrange', () => {
+  async function drawSiriusFrom(viewpointId) {
+    const jd = parseJulianDay('2026-12-15T01:35Z');
+    const preset = { placeId: 'newgrange', viewpointId, jd, azDeg: 180, altDeg: 19.5, fovDeg: 80 };
+    return (await createTestScene({ preset })).drawFrame();
+  }
+
+  test.each([
+    ['overview', SIRIUS_ID],
+    ['chamber', null],
+  ])('a tap toward Sirius from the %s selects %s', async (viewpointId, expectedId) => {
+    expect(tapNearSirius(await drawSiriusFrom(viewpointId))).toBe(expectedId);
+  });
+
+  test.each([
+    ['overview', SIRIUS_ID],
+    ['chamber', null],
+  ])('the centre of the view from the %s rests on %s', async (viewpointId, expectedId) => {
+    expect(findCenterObjectId(await drawSiriusFrom(viewpointId))).toBe(expectedId);
+  });
+
+  test('a label that the chamber hides cannot be tapped', async () => {
+    const frame = await drawSiriusFrom('chamber');
+    const { x, y } = frame.labels.find(({ candidate }) => candidate.text === 'Sirius');
+    expect(findTappedObjectId(frame, { x: x + 3, y })).toBeNull();
+  });
 });

@@ -15,4 +15,5 @@ export const RENDER_ORDER = {
   ground: 10,
   overlayShapes: 20,
   overlayLabels: 21,
+  fade: 22,
 };

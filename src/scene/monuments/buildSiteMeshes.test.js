@@ -1,8 +1,8 @@
-import { computeHitDistanceM } from '../../../test/monumentRays';
 import { computeDotProduct, convertHorizontalToVector } from '../../astronomy';
 import { getMonumentLayout } from '../../content/monumentLayouts';
 import { getSitePlace, getSites, getSkylineAltitude } from '../../content/sites';
 import { buildSiteMeshes } from './buildSiteMeshes';
+import { computeHitDistanceM } from './rayCast';
 import { buildSkylineMesh } from './skylineMesh';
 
 const SOUTH = [0, -1, 0];

@@ -7,6 +7,7 @@ import { computeSiteLighting } from './lighting';
 import { resolveMaterial } from './materials';
 import { computeBounds } from './meshMath';
 import { createNoiseTexture } from './noiseTexture';
+import { computeHitDistanceM } from './rayCast';
 import { createShadowMaps } from './shadowMaps';
 import { createGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
 import { buildSkylineMesh } from './skylineMesh';
@@ -87,6 +88,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
   const objects = createSiteObjects(uniforms);
   const bounds = new Box3();
   let layout = null;
+  let meshes = null;
+  let opaqueMeshes = [];
   let depthBitCount = null;
   let previous = {};
 
@@ -101,7 +104,7 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
 
   function loadSite(site) {
     layout = getMonumentLayout(site.id);
-    const meshes = buildSiteMeshes(layout);
+    meshes = buildSiteMeshes(layout);
     assignGeometries(objects, meshes, buildSkylineMesh(layout, site.skyline));
     const { minimum, maximum } = computeBounds(meshes.monument.positions);
     bounds.set(new Vector3(...minimum), new Vector3(...maximum));
@@ -131,10 +134,10 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
       const hasChanged = (...names) => names.some((name) => state[name] !== previous[name]);
       if (hasChanged('site')) loadSite(state.site);
       if (hasChanged('site', 'viewpointId', 'isBuilt')) {
-        replaceGeometry(
-          objects.conditionalParts,
-          createGeometry(buildConditionalMesh(layout, state)),
-        );
+        const conditionalMesh = buildConditionalMesh(layout, state);
+        const { ground, landscape, monument } = meshes;
+        opaqueMeshes = [ground, landscape, state.isBuilt ? monument : conditionalMesh];
+        replaceGeometry(objects.conditionalParts, createGeometry(conditionalMesh));
         updateVisibility(objects, state.isBuilt);
       }
       if (hasChanged('site', 'isBuilt')) shadowMaps.setBounds(bounds);
@@ -144,6 +147,10 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
       if (shadowMaps.scheduleRendering(uniforms.uLightDirection.value)) requestFrame();
       previous = state;
     },
+
+    /** Returns the distance along a ray to the nearest opaque surface, or Infinity. */
+    computeHitDistanceM: (origin, direction) =>
+      Math.min(...opaqueMeshes.map((mesh) => computeHitDistanceM(mesh, origin, direction))),
 
     dispose() {
       Object.values(objects).forEach(({ geometry, material }) => {

@@ -3,22 +3,31 @@ import { Group } from 'three';
 import { countYearsUntilBuilt, getPlaceSite, getViewpoint } from '../../content/siteViews';
 import { createSiteRenderer } from './createSiteRenderer';
 import { createEyeTransition } from './eyeTransition';
+import { createFadeMesh } from './fadeMesh';
 
-/** The scene layer of the viewed site. It holds no GL resources while no site is shown. */
+/**
+ * The scene layer of the viewed site. It holds no GL resources while no site is shown. At a site it
+ * sets `frame.isOccluded(direction)`, which tells whether a surface hides that part of the sky.
+ */
 export function createMonumentLayer({ uniforms, requestFrame }) {
   const object = new Group();
   const eye = createEyeTransition();
+  const fade = createFadeMesh();
   let siteRenderer = null;
   let shownSite = null;
 
   function dispose() {
-    siteRenderer?.dispose();
+    if (!siteRenderer) return;
+    siteRenderer.dispose();
+    fade.object.geometry.dispose();
+    fade.object.material.dispose();
     siteRenderer = null;
     shownSite = null;
     object.clear();
   }
 
-  function update({ inputs, sky, deltaMs, isMotionReduced }) {
+  function update(frame) {
+    const { inputs, sky, deltaMs, isMotionReduced } = frame;
     const site = getPlaceSite(inputs.place);
     if (!site || !inputs.layers.ground) {
       dispose();
@@ -26,18 +35,25 @@ export function createMonumentLayer({ uniforms, requestFrame }) {
     }
     if (!siteRenderer) {
       siteRenderer = createSiteRenderer({ uniforms, requestFrame });
-      object.add(siteRenderer.object);
+      object.add(siteRenderer.object, fade.object);
     }
     const viewpoint = getViewpoint(site, inputs.viewpointId);
+    const { computeHitDistanceM } = siteRenderer;
     eye.advanceTime(deltaMs);
-    eye.setTarget(viewpoint.position, { isAnimated: site === shownSite && !isMotionReduced });
+    eye.setTarget(viewpoint.position, {
+      isAnimated: site === shownSite && !isMotionReduced,
+      computeHitDistanceM,
+    });
+    fade.setOpacity(eye.getFadeOpacity());
     if (eye.isMoving()) requestFrame();
     shownSite = site;
+    const eyePosition = eye.getPosition();
+    frame.isOccluded = (direction) => computeHitDistanceM(eyePosition, direction) < Infinity;
     siteRenderer.update({
       site,
       sky,
       viewpointId: viewpoint.id,
-      eyePosition: eye.getPosition(),
+      eyePosition,
       isBuilt: countYearsUntilBuilt(site, inputs.jdUt) === 0,
     });
   }

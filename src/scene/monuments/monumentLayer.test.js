@@ -1,3 +1,5 @@
+import { Raycaster, Vector3 } from 'three';
+
 import { AMESBURY } from '../../../test/places';
 import { computeSeparationDeg, convertToJulianDay } from '../../astronomy';
 import { getSite, getSitePlace } from '../../content/sites';
@@ -95,6 +97,41 @@ describe('changing viewpoint', () => {
     requestFrame.mockClear();
     updateLayer({ viewpointId: 'centre' });
     expect(requestFrame).not.toHaveBeenCalled();
+  });
+
+  test.each(['stonehenge', 'newgrange'].map(getSite))(
+    'at $id never shows the eye passing through the monument',
+    (site) => {
+      const { updateLayer, getObject, getUniform } = createTestLayer();
+      const place = getSitePlace(site.id);
+      updateLayer({ place });
+      getObject('monument').geometry.computeBoundingSphere();
+      const crossedViewpointIds = [];
+
+      for (const { id: viewpointId } of [...site.viewpoints.slice(1), site.viewpoints[0]]) {
+        for (let frameIndex = 0; frameIndex <= 21; frameIndex += 1) {
+          const start = new Vector3(...getUniform('uEyePosition'));
+          updateLayer({ place, viewpointId, deltaMs: EYE_TRANSITION_DURATION_MS / 20 });
+          const step = new Vector3(...getUniform('uEyePosition')).sub(start);
+          const isBlack = getObject('fade').material.uniforms.fadeOpacity.value > 0.98;
+          if (isBlack || step.length() === 0) continue;
+          const raycaster = new Raycaster(start, step.clone().normalize(), 0, step.length());
+          const hits = raycaster.intersectObject(getObject('monument'));
+          if (hits.length > 0) crossedViewpointIds.push(viewpointId);
+        }
+      }
+
+      expect(crossedViewpointIds).toEqual([]);
+    },
+  );
+
+  test('into a chamber ends with the view clear', () => {
+    const { updateLayer, getObject } = createTestLayer();
+    const place = getSitePlace('newgrange');
+    updateLayer({ place });
+    updateLayer({ place, viewpointId: 'chamber' });
+    updateLayer({ place, viewpointId: 'chamber', deltaMs: EYE_TRANSITION_DURATION_MS });
+    expect(getObject('fade').visible).toBe(false);
   });
 
   test('is immediate with reduced motion', () => {

@@ -1,0 +1,45 @@
+import { Box3, Ray, Vector3 } from 'three';
+
+import { computeBounds } from './meshMath';
+
+// A mesh is built part by part, so consecutive triangles are neighbours and share a small box.
+const INDICES_PER_CHUNK = 3 * 96;
+
+const chunkBoxesByMesh = new WeakMap();
+
+function getChunkIndices(indices, chunkIndex) {
+  return indices.subarray(chunkIndex * INDICES_PER_CHUNK, (chunkIndex + 1) * INDICES_PER_CHUNK);
+}
+
+function computeChunkBoxes({ positions, indices }) {
+  return Array.from({ length: Math.ceil(indices.length / INDICES_PER_CHUNK) }, (_, chunkIndex) => {
+    const chunk = getChunkIndices(indices, chunkIndex);
+    // A part's vertices are consecutive too, and each is shared by several triangles.
+    const vertices = positions.subarray(3 * Math.min(...chunk), 3 * Math.max(...chunk) + 3);
+    const { minimum, maximum } = computeBounds(vertices);
+    return new Box3(new Vector3(...minimum), new Vector3(...maximum));
+  });
+}
+
+/** Returns the distance along a ray to the nearest front face of `mesh`, or Infinity. */
+export function computeHitDistanceM(mesh, origin, direction) {
+  if (!chunkBoxesByMesh.has(mesh)) chunkBoxesByMesh.set(mesh, computeChunkBoxes(mesh));
+  const { positions, indices } = mesh;
+  const ray = new Ray(new Vector3(...origin), new Vector3(...direction));
+  const [a, b, c, hit] = Array.from({ length: 4 }, () => new Vector3());
+  let distanceM = Infinity;
+
+  chunkBoxesByMesh.get(mesh).forEach((box, chunkIndex) => {
+    if (!ray.intersectsBox(box)) return;
+    const chunk = getChunkIndices(indices, chunkIndex);
+    for (let index = 0; index < chunk.length; index += 3) {
+      a.fromArray(positions, 3 * chunk[index]);
+      b.fromArray(positions, 3 * chunk[index + 1]);
+      c.fromArray(positions, 3 * chunk[index + 2]);
+      if (ray.intersectTriangle(a, b, c, true, hit)) {
+        distanceM = Math.min(distanceM, hit.distanceTo(ray.origin));
+      }
+    }
+  });
+  return distanceM;
+}
