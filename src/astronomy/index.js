@@ -51,7 +51,13 @@ export { computeLunarNodeLongitude } from './moonTheory';
 export { AU_KM, BODY_RADII_KM, EARTH_RADIUS_KM } from './physicalConstants';
 export { computeObliquity, computePrecessionMatrix } from './precession';
 export { applyRefraction, computeRefraction, removeRefraction } from './refraction';
-export { findAltitudeCrossings, findRiseSet, findStarRiseSet, findTransit } from './riseSet';
+export {
+  findAltitudeCrossings,
+  findRiseSet,
+  findStarRiseSet,
+  findStarTransit,
+  findTransit,
+} from './riseSet';
 export { BODY_NAMES, PLANET_NAMES, computeAstrometricPositions } from './solarSystem';
 export {
   computeStarDirection,

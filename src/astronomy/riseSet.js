@@ -61,11 +61,21 @@ export function findAltitudeCrossings(body, altitudeDeg, startJdUt, observer) {
   );
 }
 
+function findTrackTransit(track, interval) {
+  // The east coordinate falls through zero at upper transit.
+  return findFirstCrossings((jdUt) => track(jdUt)[0], interval).setJdUt;
+}
+
 /** Returns the jdUt of the next upper meridian transit, which can be below the horizon. */
 export function findTransit(body, startJdUt, observer) {
   const interval = createSearchInterval(startJdUt, TRANSIT_SEARCH_DAYS);
-  // The east coordinate falls through zero at upper transit.
-  return findBodyCrossings(body, interval, observer, (position) => position[0]).setJdUt;
+  return findTrackTransit(createBodyTracks([body], interval, observer)[body], interval);
+}
+
+/** Like findTransit, for a star. */
+export function findStarTransit(star, startJdUt, observer) {
+  const track = createStarTrack(star, startJdUt, observer);
+  return findTrackTransit(track, createSearchInterval(startJdUt));
 }
 
 /** Returns the first { riseJdUt, setJdUt } of a star. The set can precede the rise. */

@@ -16,6 +16,8 @@ import {
   createAstronomicalTime,
   findRiseSet,
   findStarRiseSet,
+  findStarTransit,
+  findTransit,
   normalizeVector,
   scaleVector,
   transformVector,
@@ -147,6 +149,13 @@ export function computeObjectState(id, time, observer) {
   return { ...convertVectorToHorizontal(direction), direction, magnitude };
 }
 
+/** Returns a star without motion at the position that a catalogue object has at `jdUt`. */
+function createFixedStar(object, jdUt) {
+  const { jdTt } = createAstronomicalTime(jdUt);
+  const { raDeg, decDeg } = convertVectorToEquatorial(computeCatalogDirection(object, jdTt));
+  return { raJ2000: raDeg, decJ2000: decDeg };
+}
+
 function findSkylineRiseSet(track, discName, startJdUt, place) {
   function computePosition(jdUt) {
     const position = track(jdUt);
@@ -177,9 +186,16 @@ export function findObjectRiseSet(id, startJdUt, observer) {
       observer,
     );
   }
-  const { jdTt } = createAstronomicalTime(startJdUt);
-  const { raDeg, decDeg } = convertVectorToEquatorial(computeCatalogDirection(object, jdTt));
-  const star = { raJ2000: raDeg, decJ2000: decDeg };
+  const star = createFixedStar(object, startJdUt);
   if (!hasSkyline) return findStarRiseSet(star, startJdUt, observer);
   return findSkylineRiseSet(createStarTrack(star, startJdUt, observer), null, startJdUt, observer);
+}
+
+/** Returns the jdUt of the object's next upper transit; null for a pole, which does not move. */
+export function findObjectTransit(id, startJdUt, observer) {
+  const object = getSkyObject(id);
+  if (object.kind === 'pole') return null;
+  return BODY_KINDS.includes(object.kind)
+    ? findTransit(id, startJdUt, observer)
+    : findStarTransit(createFixedStar(object, startJdUt), startJdUt, observer);
 }

@@ -1,5 +1,5 @@
 import { i18n } from '../localization/i18n';
-import { formatCompassPoint, formatDegrees } from '../utils/formatSky';
+import { formatAzimuth, formatCompassPoint, formatDegrees } from '../utils/formatSky';
 import { formatMarkerText, listMarkersInView } from './labels/horizonAnnotations';
 
 /** Returns the direction of view and the names drawn in `frame`, as text for a screen reader. */
@@ -7,7 +7,7 @@ export function describeView(frame) {
   const { azDeg, altDeg, fovDeg } = frame.view;
   const direction = i18n.t('sky:view.direction', {
     compassPoint: formatCompassPoint(azDeg),
-    azimuth: formatDegrees(Math.round(azDeg) % 360),
+    azimuth: formatAzimuth(azDeg),
     altitude: formatDegrees(altDeg),
     fieldOfView: formatDegrees(fovDeg),
   });

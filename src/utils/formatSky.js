@@ -14,6 +14,10 @@ export const formatMagnitude = (magnitude) => formatNumber(magnitude, 1);
 export const formatDegrees = (degrees, fractionDigits = 0) =>
   `${formatNumber(degrees, fractionDigits)}°`;
 
+/** Never "360°": an azimuth that rounds to north is 0°. */
+export const formatAzimuth = (azimuthDeg, fractionDigits = 0) =>
+  formatDegrees(Number(azimuthDeg.toFixed(fractionDigits)) % 360, fractionDigits);
+
 /** The nearest of 16 compass points, such as "SSE". */
 export function formatCompassPoint(azimuthDeg) {
   const index = Math.round((azimuthDeg / 360) * COMPASS_POINT_COUNT);

@@ -32,7 +32,7 @@ function ObjectCard({ objectId, canFollow }) {
   const jdUt = useThrottledStoreValue(selectJdUt);
   const place = useAppStore(selectViewedPlace);
   const selectObject = useAppStore((state) => state.selectObject);
-  const { name, type, figures } = buildObjectInfo(objectId, jdUt, place);
+  const { name, type, figures, events } = buildObjectInfo(objectId, jdUt, place);
 
   return (
     <Card testID="info-card" style={styles.card}>
@@ -50,11 +50,23 @@ function ObjectCard({ objectId, canFollow }) {
       </View>
       <View style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <View key={label} accessible>
+          <View key={label} accessible style={styles.figure}>
             <AppText variant="small" color="textSecondary">
               {label}
             </AppText>
             <AppText variant="figure">{value}</AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.figures}>
+        {events.map(({ label, value }) => (
+          <View key={label ?? value} accessible style={[styles.figure, styles.event]}>
+            {label && (
+              <AppText variant="small" color="textSecondary">
+                {label}
+              </AppText>
+            )}
+            <AppText variant="captionFigure">{value}</AppText>
           </View>
         ))}
       </View>
@@ -75,7 +87,7 @@ export function InfoCard({ canFollow = true }) {
 
 const createStyles = ({ colors, convertColor }) => ({
   card: {
-    gap: 10,
+    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: 12,
     backgroundColor: convertColor('#07080de8'),
@@ -83,5 +95,7 @@ const createStyles = ({ colors, convertColor }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   activeButton: { backgroundColor: colors.accentTint, borderColor: colors.accent },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  figure: { minWidth: '31%' },
+  event: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
 });

@@ -5,11 +5,17 @@ import { getSkyline } from '../../content/sites';
 import {
   computeObjectState,
   findObjectRiseSet,
+  findObjectTransit,
   formatStarDesignation,
   getSkyObject,
 } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
-import { formatCompassPoint, formatDegrees, formatMagnitude } from '../../utils/formatSky';
+import {
+  formatAzimuth,
+  formatCompassPoint,
+  formatDegrees,
+  formatMagnitude,
+} from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
 
 const t = i18n.getFixedT(null, 'sky', 'info');
@@ -27,28 +33,34 @@ export function formatObjectType({ kind, record }, { illuminatedFraction }) {
   });
 }
 
-/** Returns the next rise and set, earlier first. A second day covers the Moon's 25-hour cycle. */
-function listRiseSetFigures({ id, record }, jdUt, place, isAboveHorizon) {
+/** Formats a map of translation key to jdUt, earliest first. It leaves out absent events. */
+function formatEventTimes(eventTimes, place) {
+  return Object.entries(eventTimes)
+    .filter(([, eventJdUt]) => eventJdUt !== null)
+    .sort(([, firstJdUt], [, secondJdUt]) => firstJdUt - secondJdUt)
+    .map(([key, eventJdUt]) => ({ label: t(key), value: formatClockTime(eventJdUt, place) }));
+}
+
+/** Returns the next rise, transit and set. A second day covers the Moon's 25-hour cycle. */
+function listEvents({ id, record }, jdUt, place, isAboveHorizon) {
   const firstDay = findObjectRiseSet(id, jdUt, place);
+  const highest = findObjectTransit(id, jdUt, place);
   if (firstDay.riseJdUt === null && firstDay.setJdUt === null) {
     // The Sun, Moon and planets change declination, so "never" would be wrong for them.
     const key = `${isAboveHorizon ? 'alwaysUp' : 'alwaysDown'}.${record ? 'fixed' : 'body'}`;
-    return [{ label: t('riseAndSet'), value: t(key) }];
+    return [{ value: t(key) }, ...(isAboveHorizon ? formatEventTimes({ highest }, place) : [])];
   }
-  return ['riseJdUt', 'setJdUt']
-    .map((field) => ({
-      field,
-      eventJdUt: firstDay[field] ?? findObjectRiseSet(id, jdUt + 1, place)[field],
-    }))
-    .filter(({ eventJdUt }) => eventJdUt !== null)
-    .sort((first, second) => first.eventJdUt - second.eventJdUt)
-    .map(({ field, eventJdUt }) => ({
-      label: t(field === 'riseJdUt' ? 'rises' : 'sets'),
-      value: formatClockTime(eventJdUt, place),
-    }));
+  const findEvent = (field) => firstDay[field] ?? findObjectRiseSet(id, jdUt + 1, place)[field];
+  return formatEventTimes(
+    { rises: findEvent('riseJdUt'), highest, sets: findEvent('setJdUt') },
+    place,
+  );
 }
 
-/** Returns the text of the info card: { name, type, figures: [{ label, value }] }. */
+/**
+ * Returns the text of the info card: { name, type, figures, events }. A figure or event is
+ * { label, value }, and an event such as "Never sets" has no label.
+ */
 export function buildObjectInfo(objectId, jdUt, place) {
   const object = getSkyObject(objectId);
   const state = computeObjectState(objectId, createAstronomicalTime(jdUt), place);
@@ -57,16 +69,12 @@ export function buildObjectInfo(objectId, jdUt, place) {
     { label: t('altitude'), value: formatDegrees(altitudeDeg, 1) },
     {
       label: t('azimuth'),
-      value: `${formatDegrees(state.azimuthDeg, 1)} ${formatCompassPoint(state.azimuthDeg)}`,
+      value: `${formatAzimuth(state.azimuthDeg, 1)} ${formatCompassPoint(state.azimuthDeg)}`,
     },
-    ...listRiseSetFigures(
-      object,
-      jdUt,
-      place,
-      computeSkylineClearance(state, getSkyline(place)) > 0,
-    ),
   ];
   if (state.magnitude !== null)
     figures.unshift({ label: t('magnitude'), value: formatMagnitude(state.magnitude) });
-  return { name: object.name, type: formatObjectType(object, state), figures };
+  const isAboveHorizon = computeSkylineClearance(state, getSkyline(place)) > 0;
+  const events = listEvents(object, jdUt, place, isAboveHorizon);
+  return { name: object.name, type: formatObjectType(object, state), figures, events };
 }

@@ -1,13 +1,13 @@
-import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
+import { Body, DefineStar, Observer, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
 import { AMESBURY, TROMSO } from '../../../test/places';
 import { parseJulianDay } from '../../../test/time';
 import { buildObjectInfo } from './objectInfo';
 
 const ISO_TIME = '2026-12-14T11:00Z';
 
-function getFigures(objectId, place = AMESBURY) {
-  const { figures } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), place);
-  return Object.fromEntries(figures.map(({ label, value }) => [label, value]));
+function getFigures(objectId) {
+  const { figures, events } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY);
+  return Object.fromEntries([...figures, ...events].map(({ label, value }) => [label, value]));
 }
 
 test.each([
@@ -25,7 +25,8 @@ test.each([
   ['star:30438', 'Never rises', AMESBURY],
   ['sun', 'Down all day', TROMSO],
 ])('%s without a rise or set reads "%s"', (objectId, expectedText, place) => {
-  expect(getFigures(objectId, place)['Rise and set']).toBe(expectedText);
+  const { events } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), place);
+  expect(events[0].value).toBe(expectedText);
 });
 
 test('a constellation has no magnitude', () => {
@@ -37,4 +38,24 @@ test('the next sunset agrees with astronomy-engine to a minute', () => {
   const expected = SearchRiseSet(Body.Sun, observer, -1, new Date(ISO_TIME), 1).date;
   const actual = new Date(`2026-12-14T${getFigures('sun').Sets}Z`);
   expect(Math.abs(actual - expected)).toBeLessThan(60_000);
+});
+
+test.each([
+  ['moon', Body.Moon],
+  ['saturn', Body.Saturn],
+  ['star:91262', Body.Star1],
+])('the time at which %s is highest agrees with astronomy-engine to a minute', (objectId, body) => {
+  // Vega, from the Hipparcos catalogue.
+  DefineStar(Body.Star1, 18.615649, 38.783692, 25);
+  const observer = new Observer(AMESBURY.lat, AMESBURY.lon, 0);
+  const expected = SearchHourAngle(body, observer, 0, new Date(ISO_TIME)).time.date;
+  const actual = new Date(`2026-12-14T${getFigures(objectId).Highest}Z`);
+  expect(Math.abs(actual - expected)).toBeLessThan(60_000);
+});
+
+test.each([
+  ['a star that never rises', 'star:30438'],
+  ['the celestial pole', 'pole:north'],
+])('%s has no highest time', (_, objectId) => {
+  expect(getFigures(objectId)).not.toHaveProperty('Highest');
 });
