@@ -1,7 +1,5 @@
 import { Box3, Ray, Vector3 } from 'three';
 
-import { computeBounds } from './meshMath';
-
 // A mesh is built part by part, so consecutive triangles are neighbours and share a small box.
 const INDICES_PER_CHUNK = 3 * 96;
 
@@ -16,8 +14,7 @@ function computeChunkBoxes({ positions, indices }) {
     const chunk = getChunkIndices(indices, chunkIndex);
     // A part's vertices are consecutive too, and each is shared by several triangles.
     const vertices = positions.subarray(3 * Math.min(...chunk), 3 * Math.max(...chunk) + 3);
-    const { minimum, maximum } = computeBounds(vertices);
-    return new Box3(new Vector3(...minimum), new Vector3(...maximum));
+    return new Box3().setFromArray(vertices);
   });
 }
 
