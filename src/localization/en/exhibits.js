@@ -10,7 +10,7 @@ export const exhibits = {
     orbitLabel: 'Earth’s place in its orbit',
     dragHint: 'Drag Earth',
     notToScale: 'Not to scale',
-    orbitShape: 'A near circle, seen aslant',
+    orbitShape: 'A near circle, side view',
     globeTitle: 'With the Sun on the left',
     domeTitle: 'The Sun’s path at {{latitude}}',
     sunlightDescription: 'Earth half in sunlight, beside the Sun’s path across the sky on this day',
@@ -109,7 +109,7 @@ export const exhibits = {
       thirteen: 'Turn a wheel to a day numbered 13',
       zero: 'Roll the k’in drum to the shell for zero',
       birthday: 'Find your Maya birthday',
-      wayeb: 'Spin to Wayeb, the five red days',
+      wayeb: 'Spin to Wayeb, the five unlucky days',
     },
   },
   standstill: {

@@ -63,6 +63,8 @@ export function MayaCalendarWidget() {
     [animateTo, setValue],
   );
 
+  const stopOnNearestDay = useCallback(() => startInertia(0), [startInertia]);
+
   function handleDragStart(point) {
     draggedGearRef.current = findGearAtPoint(point);
     // A touch stops the wheels.
@@ -99,7 +101,10 @@ export function MayaCalendarWidget() {
           caption={formatCivilDate(dayCount)}
           testID="widget-headline"
         >
-          <PlayButton isPlaying={isPlaying} onPress={togglePlayback} />
+          <PlayButton
+            isPlaying={isPlaying}
+            onPress={isPlaying ? stopOnNearestDay : togglePlayback}
+          />
         </Headline>
         <DateJumps
           getTodayDayCount={getTodayDayCount}

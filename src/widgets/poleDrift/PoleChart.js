@@ -18,9 +18,9 @@ import { FIRST_YEAR, LAST_YEAR, computePoleDirection, getStarName } from './pole
 const FOV_DEG = 68;
 const PATH_SEGMENT_COUNT = 100;
 const TRAIL_YEARS = 3000;
-// No charted star's proper motion is visible over this interval.
-const STAR_EPOCH_STEP_YEARS = 500;
-const STAR_REDRAW_DELAY_MS = 120;
+// Vega's proper motion over this interval is under one canvas unit.
+const STAR_EPOCH_STEP_YEARS = 2000;
+const STAR_REDRAW_DELAY_MS = 250;
 
 function useDebouncedValue(value, delayMs) {
   const [debouncedValue, setDebouncedValue] = useState(value);
@@ -45,11 +45,9 @@ function createChartProjection(sky, starEpochYear) {
 
 export function PoleChart({ sky, year, state, starName }) {
   const { colors } = useTheme();
-  // Redrawing the stars costs more than a frame, so it waits until the finger slows down.
-  const starEpochYear = useDebouncedValue(
-    Math.round(year / STAR_EPOCH_STEP_YEARS) * STAR_EPOCH_STEP_YEARS,
-    STAR_REDRAW_DELAY_MS,
-  );
+  // Redrawing the stars costs more than a frame, so it waits until `year` stops changing.
+  const settledYear = useDebouncedValue(year, STAR_REDRAW_DELAY_MS);
+  const starEpochYear = Math.round(settledYear / STAR_EPOCH_STEP_YEARS) * STAR_EPOCH_STEP_YEARS;
   const projection = useMemo(() => createChartProjection(sky, starEpochYear), [sky, starEpochYear]);
   const pathPoints = useMemo(() => {
     const { projectDirection } = createChartProjection(sky, 2000);
@@ -109,13 +107,29 @@ const PoleMarker = memo(function PoleMarker() {
   );
 });
 
+const MilkyWay = memo(function MilkyWay({ sky }) {
+  return (
+    <StarChartFigure
+      projection={createChartProjection(sky, 2000)}
+      magnitudeLimit={-Infinity}
+      hasConstellationLines={false}
+    />
+  );
+});
+
 const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
   const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
   const { colors } = useTheme();
   const lines = sky.landmarks.flatMap(({ star }) => getConstellation(star.constellationId).lines);
   return (
     <>
-      <StarChartFigure projection={projection} lines={lines} />
+      <MilkyWay sky={sky} />
+      <StarChartFigure
+        projection={projection}
+        lines={lines}
+        hasBackground={false}
+        hasMilkyWay={false}
+      />
       <Path
         d={createLinePath(pathPoints)}
         fill="none"

@@ -121,6 +121,7 @@ const createStyles = ({ colors, convertColor }) => ({
     justifyContent: 'space-around',
     gap: 2,
     paddingVertical: 6,
+    paddingLeft: 6,
     paddingRight: 12,
   },
   panel: { paddingBottom: 4 },
