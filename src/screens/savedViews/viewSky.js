@@ -16,7 +16,7 @@ export function computeViewSky({ jd, place, layers }) {
   const sunAltitudeDeg = layers.daylight === false ? ASTRONOMICAL_DARKNESS_DEG : sun.altitudeDeg;
   const limitingMagnitude = computeLimitingMagnitude(sunAltitudeDeg);
   const visibleBodies = BODIES_BY_PROMINENCE.map((id) => ({ id, ...bodyStates[id] })).filter(
-    (body) => isAboveHorizon(body) && body.magnitude < limitingMagnitude,
+    (body) => isAboveHorizon(body, place) && body.magnitude < limitingMagnitude,
   );
   return { time, sun, sunAltitudeDeg, limitingMagnitude, visibleBodies };
 }

@@ -20,7 +20,7 @@ export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, 
   function describeStatus() {
     if (!isObjectPresent(objectId, time.jdUt))
       return { status: t('absent'), color: 'textSecondary' };
-    if (!isAboveHorizon(state)) {
+    if (!isAboveHorizon(state, place)) {
       return {
         status: formatNextRise(objectId, time.jdUt, place),
         detail: t('belowHorizon'),

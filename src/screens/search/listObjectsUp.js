@@ -33,9 +33,9 @@ export function listObjectsUp(time, observer) {
       ? {
           id,
           magnitude: computeFigureMagnitude(record.lines),
-          isUp: state.altitudeDeg > MIN_FIGURE_ALTITUDE_DEG,
+          isUp: state.altitudeDeg > MIN_FIGURE_ALTITUDE_DEG && isAboveHorizon(state, observer),
         }
-      : { id, magnitude: state.magnitude, isUp: isAboveHorizon(state) };
+      : { id, magnitude: state.magnitude, isUp: isAboveHorizon(state, observer) };
   }
 
   return Object.entries(SECTION_FILTERS)

@@ -8,6 +8,7 @@ import {
   createAstronomicalTime,
 } from '../../astronomy';
 import { listLineStars } from '../../components/starChart/chartStars';
+import { getSkylineAltitude } from '../../content/sites';
 import {
   computeFigureCenter,
   computeObjectState,
@@ -46,12 +47,13 @@ function computeFieldOfView({ kind, record }, jdTt, viewport) {
  */
 export function computeObjectCamera(objectId, time, observer, viewport) {
   const state = computeObjectState(objectId, time, observer);
-  if (isAboveHorizon(state)) {
+  if (isAboveHorizon(state, observer)) {
     const fovDeg = computeFieldOfView(getSkyObject(objectId), time.jdTt, viewport);
     return { azDeg: state.azimuthDeg, altDeg: applyRefraction(state.altitudeDeg), fovDeg };
   }
   const { riseJdUt } = findObjectRiseSet(objectId, time.jdUt, observer);
   const riseTime = createAstronomicalTime(riseJdUt ?? time.jdUt);
   const azDeg = computeObjectState(objectId, riseTime, observer).azimuthDeg;
-  return { azDeg, altDeg: HORIZON_VIEW_ALTITUDE_DEG, fovDeg: DEFAULT_FOV_DEG };
+  const altDeg = getSkylineAltitude(observer, azDeg) + HORIZON_VIEW_ALTITUDE_DEG;
+  return { azDeg, altDeg, fovDeg: DEFAULT_FOV_DEG };
 }

@@ -1,4 +1,6 @@
 import { applyRefraction } from '../../astronomy';
+import { computeSkylineClearance } from '../../astronomy/horizonEvents';
+import { getSkyline } from '../../content/sites';
 import { findObjectRiseSet, getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
 import { formatClockTime } from '../../utils/formatTime';
@@ -6,12 +8,9 @@ import { formatDirection } from '../tonight/formatTonight';
 
 const t = i18n.getFixedT(null, 'search');
 
-// The almanac's definition of rising, which findObjectRiseSet also uses.
-const HORIZON_ALTITUDE_DEG = -34 / 60;
-
-/** Takes a result of computeObjectState. */
-export function isAboveHorizon({ altitudeDeg, angularRadiusDeg = 0 }) {
-  return altitudeDeg + angularRadiusDeg > HORIZON_ALTITUDE_DEG;
+/** Takes a result of computeObjectState. At a site, the horizon is its skyline. */
+export function isAboveHorizon(state, place) {
+  return computeSkylineClearance(state, getSkyline(place)) > 0;
 }
 
 /** "SE 33°", from a result of computeObjectState. */

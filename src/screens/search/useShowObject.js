@@ -43,7 +43,10 @@ export function useShowObject(origin, place) {
       const { name } = getSkyObject(objectId);
       if (!isObjectPresent(objectId, jdUt)) {
         state.showNotice(t('notices.absent', { name }), 'warning');
-      } else if (origin !== 'point' && !isAboveHorizon(computeObjectState(objectId, time, place))) {
+      } else if (
+        origin !== 'point' &&
+        !isAboveHorizon(computeObjectState(objectId, time, place), place)
+      ) {
         const { outcome, clockTime } = findNextRise(objectId, jdUt, place);
         state.showNotice(t(`notices.${outcome}`, { name, clockTime }), 'warning');
       }

@@ -1,7 +1,5 @@
 import { applyRefraction, createAstronomicalTime } from '../../astronomy';
-import { computeSkylineClearance } from '../../astronomy/horizonEvents';
 import { getConstellation } from '../../content/constellations';
-import { getSkyline } from '../../content/sites';
 import {
   computeObjectState,
   findObjectRiseSet,
@@ -17,6 +15,7 @@ import {
   formatMagnitude,
 } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
+import { isAboveHorizon } from '../search/objectStatus';
 
 const t = i18n.getFixedT(null, 'sky', 'info');
 
@@ -42,13 +41,13 @@ function formatEventTimes(eventTimes, place) {
 }
 
 /** Returns the next rise, transit and set. A second day covers the Moon's 25-hour cycle. */
-function listEvents({ id, record }, jdUt, place, isAboveHorizon) {
+function listEvents({ id, record }, jdUt, place, isUp) {
   const firstDay = findObjectRiseSet(id, jdUt, place);
   const highest = findObjectTransit(id, jdUt, place);
   if (firstDay.riseJdUt === null && firstDay.setJdUt === null) {
     // The Sun, Moon and planets change declination, so "never" would be wrong for them.
-    const key = `${isAboveHorizon ? 'alwaysUp' : 'alwaysDown'}.${record ? 'fixed' : 'body'}`;
-    return [{ value: t(key) }, ...(isAboveHorizon ? formatEventTimes({ highest }, place) : [])];
+    const key = `${isUp ? 'alwaysUp' : 'alwaysDown'}.${record ? 'fixed' : 'body'}`;
+    return [{ value: t(key) }, ...(isUp ? formatEventTimes({ highest }, place) : [])];
   }
   const findEvent = (field) => firstDay[field] ?? findObjectRiseSet(id, jdUt + 1, place)[field];
   return formatEventTimes(
@@ -74,7 +73,6 @@ export function buildObjectInfo(objectId, jdUt, place) {
   ];
   if (state.magnitude !== null)
     figures.unshift({ label: t('magnitude'), value: formatMagnitude(state.magnitude) });
-  const isAboveHorizon = computeSkylineClearance(state, getSkyline(place)) > 0;
-  const events = listEvents(object, jdUt, place, isAboveHorizon);
+  const events = listEvents(object, jdUt, place, isAboveHorizon(state, place));
   return { name: object.name, type: formatObjectType(object, state), figures, events };
 }

@@ -23,7 +23,9 @@ export function useGuideTarget(objectId) {
     const realSun = computeObjectState('sun', createAstronomicalTime(getNowJdUt()), homePlace);
     return {
       name: getSkyObject(objectId).name,
-      riseText: isAboveHorizon(state) ? null : formatNextRise(objectId, jdUt, viewedPlace),
+      riseText: isAboveHorizon(state, viewedPlace)
+        ? null
+        : formatNextRise(objectId, jdUt, viewedPlace),
       isSafe: objectId !== 'sun' && !isNearSun(state.direction, realSun),
     };
   }, [objectId, jdUt, viewedPlace, homePlace, getNowJdUt]);
