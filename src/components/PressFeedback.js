@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
@@ -6,14 +8,21 @@ const SPRING_CONFIG = { duration: 160, dampingRatio: 0.8 };
 const DISABLED_STYLE = { opacity: 0.45 };
 
 /** The base of every control: a button that shrinks to `pressedScale` while it is held. */
-export function PressFeedback({ pressedScale = 0.95, style, ...pressableProps }) {
+export function PressFeedback({ pressedScale = 0.95, style, onPress, ...pressableProps }) {
+  const navigation = useContext(NavigationContext);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  // A screen still takes touches during its transition, so a double tap would navigate twice.
+  function handlePress(event) {
+    if (!navigation || navigation.isFocused()) onPress?.(event);
+  }
 
   return (
     <ScalablePressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
       style={[style, pressableProps.disabled && DISABLED_STYLE, scaleStyle]}
