@@ -5,17 +5,20 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../components/ThemeContext';
+import { selectViewedPlace } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 
 const VALIDITY_RADIUS_DAYS = 1 / 24;
 
-/** Says what to look for in the sky of `jdUt`, and hides while another time is shown. */
+/** Says what to look for in the sky of `jdUt`, and hides at another time or place. */
 export function PresetCaption({ caption, jdUt }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isDismissed, setIsDismissed] = useState(false);
   const isCurrent = useAppStore((state) => Math.abs(state.jdUt - jdUt) < VALIDITY_RADIUS_DAYS);
-  if (isDismissed || !isCurrent) return null;
+  const place = useAppStore(selectViewedPlace);
+  const [captionPlaceName] = useState(place.name);
+  if (isDismissed || !isCurrent || place.name !== captionPlaceName) return null;
 
   return (
     <Card style={styles.card}>
