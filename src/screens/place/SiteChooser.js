@@ -5,19 +5,20 @@ import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { getSitePlace, getSites } from '../../content/sites';
 import { getSiteThumbnail } from '../../content/siteThumbnails';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useProAction } from '../../navigation/useProAction';
 import { isItemLocked } from '../../store/accessPolicy';
 import { useAppStore } from '../../store/StoreContext';
 
 export function SiteChooser({ onSelect }) {
   const styles = useStyles(createStyles);
   const entitlement = useAppStore((state) => state.entitlement);
-  const { navigateToPro } = useAppNavigation();
+  const runAfterPurchase = useProAction();
 
   return (
     <ListCard>
       {getSites().map((site) => {
         const isLocked = isItemLocked(site, entitlement);
+        const selectSite = () => onSelect(getSitePlace(site.id));
         return (
           <ListRow
             key={site.id}
@@ -26,7 +27,9 @@ export function SiteChooser({ onSelect }) {
             leading={<ThemedImage source={getSiteThumbnail(site.id)} style={styles.thumbnail} />}
             trailing={isLocked && <ProChip />}
             hasChevron={!isLocked}
-            onPress={() => (isLocked ? navigateToPro() : onSelect(getSitePlace(site.id)))}
+            onPress={
+              isLocked ? () => runAfterPurchase(selectSite, { siteId: site.id }) : selectSite
+            }
           />
         );
       })}

@@ -18,7 +18,7 @@ import { StarTrailHero } from './StarTrailHero';
 
 const HERO_HEIGHT_FRACTION = 0.33;
 
-/** `route.params.target`, { name, params } or { preset }, opens as soon as Pro is unlocked. */
+/** `route.params.target`, which navigateToPro describes, opens as soon as Pro is unlocked. */
 export function ProScreen({ navigation, route }) {
   const { t } = useTranslation('pro');
   const styles = useStyles(createStyles);
@@ -31,7 +31,8 @@ export function ProScreen({ navigation, route }) {
 
   const openTarget = useEffectEvent(() => {
     if (target?.preset) navigateToSkyView(target.preset, { shouldReplace: true });
-    else if (target) navigation.replace(target.name, target.params);
+    else if (target?.name) navigation.replace(target.name, target.params);
+    else if (target) navigation.goBack();
   });
 
   useEffect(() => {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { IconButton } from '../../../components/IconButton';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useProAction } from '../../../navigation/useProAction';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
-import { selectViewedPlace } from '../../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
 import { formatYear } from '../../../utils/formatTime';
 
@@ -13,18 +12,15 @@ import { formatYear } from '../../../utils/formatTime';
 export function TimeLimitPrompt({ onNavigate }) {
   const { t } = useTranslation('time');
   const store = useAppStoreApi();
-  const { navigateToPro } = useAppNavigation();
+  const runAfterPurchase = useProAction();
   const reachedTimeLimit = useAppStore((state) => state.reachedTimeLimit);
   const dismissTimeLimit = useAppStore((state) => state.dismissTimeLimit);
   if (!reachedTimeLimit) return null;
 
   function openProScreen() {
-    const state = store.getState();
-    const { requestedJdUt, viewpointId, camera } = state;
+    const { requestedJdUt, travelToTime } = store.getState();
     onNavigate?.();
-    navigateToPro({
-      preset: { ...camera, jd: requestedJdUt, place: selectViewedPlace(state), viewpointId },
-    });
+    runAfterPurchase(() => travelToTime(requestedJdUt));
   }
 
   const isFreeLimit = reachedTimeLimit === 'free';
