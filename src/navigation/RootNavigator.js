@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { useTheme } from '../components/ThemeContext';
-import { useAppStore } from '../store/StoreContext';
+import { useAppStore, useAppStoreApi } from '../store/StoreContext';
 import { STACK_ROUTES, TAB_ROUTES, WELCOME_ROUTE } from './routes';
 import { TabBar } from './TabBar';
 
@@ -17,6 +17,8 @@ const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
 // From iOS 26, a swipe anywhere goes back by default, which competes with sliders and widgets.
 const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
+// These screens show a sky of their own, and suspend that of the Sky tab while they are open.
+const STACKED_SKY_ROUTE_NAMES = ['SkyView', 'Story'];
 
 function MainTabs() {
   return (
@@ -31,6 +33,7 @@ function MainTabs() {
 /** Until a home place is set, Welcome stands in for the tabs: no tab renders without a place. */
 export function RootNavigator({ onReady }) {
   const { colors } = useTheme();
+  const store = useAppStoreApi();
   const navigationRef = useNavigationContainerRef();
   const hasHomePlace = useAppStore((state) => state.settings.place !== null);
   const navigationTheme = useMemo(
@@ -38,12 +41,19 @@ export function RootNavigator({ onReady }) {
     [colors],
   );
 
+  function resumeSkyTab({ routes }) {
+    if (!routes.some(({ name }) => STACKED_SKY_ROUTE_NAMES.includes(name))) {
+      store.getState().resumeSkyView();
+    }
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => onReady(navigationRef)}
+      onStateChange={resumeSkyTab}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {hasHomePlace ? (

@@ -14,7 +14,10 @@ export function useAppNavigation() {
   const isSkyRoute = SKY_ROUTE_NAMES.includes(useRoute().name);
 
   return useMemo(() => {
-    /** `target`, { name, params } or { preset }, is what the Pro screen opens after a purchase. */
+    /**
+     * `target`, { name, params } or { preset }, is what the Pro screen opens after a purchase. A
+     * target with neither a name nor a preset is the calling screen.
+     */
     function navigateToPro(target) {
       navigation.navigate('Pro', { target });
     }
@@ -29,6 +32,7 @@ export function useAppNavigation() {
      * `shouldReplace`, it takes the calling stack screen's position in the stack.
      */
     function navigateToSkyView(preset, { shouldReplace = false } = {}) {
+      if (!isSkyRoute) store.getState().suspendSkyView();
       const isApplied = store.getState().applySkyPreset(preset, { isAnimated: isSkyRoute });
       if (!isApplied) {
         navigateToPro({ preset });

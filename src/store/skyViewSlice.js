@@ -13,6 +13,15 @@ const EMPTY_ANNOTATIONS = {
   layerOverrides: {},
 };
 
+const SUSPENDED_FIELD_NAMES = [
+  ...Object.keys(EMPTY_ANNOTATIONS),
+  'visitedPlace',
+  'viewpointId',
+  'camera',
+  'isLive',
+  'playback',
+];
+
 /** The place of a sky preset: its site, its own place, or else `homePlace`. */
 export function getPresetPlace(preset, homePlace) {
   return preset.placeId ? getSitePlace(preset.placeId) : (preset.place ?? homePlace);
@@ -31,12 +40,21 @@ export function createSkyViewSlice({ set, get }) {
     };
   }
 
+  /** Ends any animation of the time, and applies the range of the place that is now viewed. */
+  function limitTimeForPlace() {
+    const state = get();
+    if (state.isLive) state.returnToNow({ isAnimated: false });
+    else state.openEventTime(selectTargetJdUt(state), { isAnimated: false });
+  }
+
   return {
     ...EMPTY_ANNOTATIONS,
     visitedPlace: null,
     viewpointId: null,
     camera: getDefaultCamera(null),
     cameraRequest: null,
+    /** The Sky tab's state while a stack screen shows another sky, or null. */
+    suspendedSkyView: null,
 
     saveCamera: (camera) => set({ camera }),
     selectObject: (selectedObjectId) => set({ selectedObjectId, isFollowing: false }),
@@ -87,14 +105,30 @@ export function createSkyViewSlice({ set, get }) {
       if (isPlaceLocked(place, state.entitlement)) return;
       set({ ...EMPTY_ANNOTATIONS, ...createPlaceState(place) });
       state.requestCamera(getDefaultCamera(place), { isAnimated: false });
-      // The time range depends on the place, so the time is limited again.
-      if (!state.isLive) state.openEventTime(selectTargetJdUt(state), { isAnimated: false });
+      limitTimeForPlace();
     },
 
     returnHome: () => get().visitPlace(get().settings.place),
 
+    /** Saves the Sky tab's state for resumeSkyView. Until then, further calls change nothing. */
+    suspendSkyView() {
+      const state = get();
+      if (state.suspendedSkyView) return;
+      const fields = Object.fromEntries(SUSPENDED_FIELD_NAMES.map((name) => [name, state[name]]));
+      set({ suspendedSkyView: { ...fields, jdUt: selectTargetJdUt(state) } });
+    },
+
+    resumeSkyView() {
+      const { suspendedSkyView, requestCamera } = get();
+      if (!suspendedSkyView) return;
+      set({ ...suspendedSkyView, timeTransition: null, suspendedSkyView: null });
+      requestCamera(suspendedSkyView.camera, { isAnimated: false });
+      limitTimeForPlace();
+    },
+
     /** The home sky at the present time: the state at launch and after an error. */
     resetSkyView() {
+      set({ suspendedSkyView: null });
       get().returnToNow({ isAnimated: false });
       if (get().settings.place) get().returnHome();
     },

@@ -42,3 +42,28 @@ test('the user can turn off a layer that a preset turned on', async () => {
   await store.getState().setLayerVisibility('ecliptic', false);
   expect(selectLayers(store.getState()).ecliptic).toBe(false);
 });
+
+test('resuming undoes every preset since the first suspension', async () => {
+  const { store } = await createTestStore();
+  const { suspendSkyView, resumeSkyView, applySkyPreset, selectObject } = store.getState();
+  selectObject('saturn');
+  const { jdUt, camera } = store.getState();
+
+  for (const placeId of ['giza', 'stonehenge']) {
+    suspendSkyView();
+    applySkyPreset({ ...PRESET, placeId, highlight: ['sun'], layers: { daylight: false } });
+  }
+  resumeSkyView();
+
+  expect(store.getState()).toEqual(
+    expect.objectContaining({
+      jdUt,
+      camera,
+      isLive: true,
+      visitedPlace: null,
+      selectedObjectId: 'saturn',
+      highlightIds: [],
+      layerOverrides: {},
+    }),
+  );
+});

@@ -28,6 +28,7 @@ export function StoryScreen({ route }) {
     [story, step, store],
   );
 
+  useLayoutEffect(() => store.getState().suspendSkyView(), [store]);
   useLayoutEffect(
     () => playStep(presets, { store, controller, isAnimated }),
     [presets, store, controller, isAnimated],
