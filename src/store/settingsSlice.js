@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isPlaceLocked } from './accessPolicy';
 import { PLACE_SCHEMA } from './placeSchema';
 
 export const MAGNITUDE_LIMIT_RANGE = { minimum: 4, maximum: 6.5 };
@@ -58,6 +59,7 @@ export function createSettingsSlice({ set, get, records }) {
     },
 
     setHomePlace(place) {
+      if (isPlaceLocked(place, get().entitlement)) return;
       get().updateSettings({ place });
       get().returnHome();
     },

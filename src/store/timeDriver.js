@@ -1,6 +1,7 @@
 import { computeEasedFraction } from '../utils/easing';
-import { getLocalDateTime } from '../utils/localTime';
+import { getLocalDateTime, getYearStartJdUt } from '../utils/localTime';
 import { interpolateTime } from '../utils/timeTravel';
+import { getEarliestYear } from './accessPolicy';
 import { selectViewedPlace } from './selectors';
 
 const SHORT_TRANSITION = { maxDays: 0.1, durationMs: 350 };
@@ -30,7 +31,10 @@ function createPlaybackRun(state) {
 }
 
 function createTransitionRun(store, isMotionReduced) {
-  const { timeTransition } = store.getState();
+  const { timeTransition, entitlement } = store.getState();
+  const place = selectViewedPlace(store.getState());
+  // The season takes its own path, which can overshoot either end by up to half a year.
+  const earliestJdUt = getYearStartJdUt(getEarliestYear(entitlement), place);
   const { startJdUt, endJdUt } = timeTransition;
   const isShort = Math.abs(endJdUt - startJdUt) < SHORT_TRANSITION.maxDays;
   const durationMs =
@@ -41,8 +45,8 @@ function createTransitionRun(store, isMotionReduced) {
     if (isMotionReduced || fraction >= 1) {
       store.setState({ jdUt: endJdUt, timeTransition: null });
     } else {
-      const easedFraction = computeEasedFraction(fraction);
-      store.setState({ jdUt: interpolateTime(startJdUt, endJdUt, easedFraction) });
+      const jdUt = interpolateTime(startJdUt, endJdUt, computeEasedFraction(fraction));
+      store.setState({ jdUt: Math.max(jdUt, earliestJdUt) });
     }
   };
 }
