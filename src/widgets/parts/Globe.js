@@ -48,11 +48,7 @@ export function Globe({
     <G transform={`translate(${x} ${y})`}>
       {renderAxisEnd(-nearPoleOffset)}
       <GlobeSurface {...{ radius, axisX, axisY, axisZ, facingLongitudeDeg }} />
-      <G transform={`rotate(${sunAngleDeg})`} fill={palette.night} fillOpacity={0.27}>
-        {TWILIGHT_OFFSETS.map((offset) => (
-          <Path key={offset} d={createNightPath(radius + 0.4, sunDirection[2] + offset)} />
-        ))}
-      </G>
+      <NightSide radius={radius} sunAngleDeg={sunAngleDeg} sunDepth={sunDirection[2]} />
       {parallel && (
         <G fill="none" strokeLinecap="round">
           <Path d={parallel.visiblePath} stroke={palette.constellation} strokeWidth={1} />
@@ -63,6 +59,17 @@ export function Globe({
     </G>
   );
 }
+
+const NightSide = memo(function NightSide({ radius, sunAngleDeg, sunDepth }) {
+  const { night } = usePalette(COLORS);
+  return (
+    <G transform={`rotate(${sunAngleDeg})`} fill={night} fillOpacity={0.27}>
+      {TWILIGHT_OFFSETS.map((offset) => (
+        <Path key={offset} d={createNightPath(radius + 0.4, sunDepth + offset)} />
+      ))}
+    </G>
+  );
+});
 
 const GlobeSurface = memo(function GlobeSurface({
   radius,
