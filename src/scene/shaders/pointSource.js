@@ -21,7 +21,7 @@ void emitPointSource(vec3 direction, float magnitude, vec3 color, float opacity)
   float extinctionMag = extinctionStrength * 0.11 * (1.0 / (abs(direction.z) + 0.07) - 0.93);
   float visibility = 1.0 - smoothstep(-0.7, 0.6, magnitude - limitingMagnitude);
   // The second term keeps Venus smaller than the Sun when both are up.
-  float twilightLossMag = 0.33 * (6.5 - limitingMagnitude) + max(-0.8 - limitingMagnitude, 0.0);
+  float twilightLossMag = 0.33 * (6.5 - limitingMagnitude) + 1.5 * max(-0.8 - limitingMagnitude, 0.0);
   float drawnMagnitude = magnitude + extinctionMag + twilightLossMag - zoomGainMag;
 
   float brightness = max(6.5 - drawnMagnitude, 0.0);

@@ -108,6 +108,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     float separation = distance(viewDirection, uLightDirection);
     float eyeVisibility = textureLod(uNearShadowMap, (uNearShadowMatrix * vec4(uGlarePosition, 1.0)).xyz, 0.0);
     float falloff = 0.34 * exp(-30.0 * separation) + 0.11 * exp(-8.0 * separation);
+    falloff += 0.25 * exp(-90.0 * separation);
     return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility;
   }
 
