@@ -37,7 +37,7 @@ function createStepSchema(site) {
     targetId: v.optional(v.string()),
     highlight: v.optional(v.array(v.string())),
     markers: v.optional(v.array(v.string())),
-    markerLabelAltitudeDeg: v.optional(v.number()),
+    markerAltitudeDeg: v.optional(v.number()),
     landmarks: v.optional(
       v.array(
         v.strictObject({ label: v.string(), position: v.pipe(v.array(v.number()), v.length(3)) }),

@@ -23,8 +23,13 @@ function createLandmarkMarker({ label, position }, eyePosition) {
     id: `landmark:${label}`,
     kind: 'landmark',
     label,
+    hasShortLine: true,
     ...convertVectorToHorizontal(direction),
   };
+}
+
+function raiseMarker(marker, altitudeDeg) {
+  return altitudeDeg === undefined ? marker : { ...marker, altitudeDeg, hasShortLine: true };
 }
 
 /**
@@ -42,19 +47,17 @@ export function resolveStepPresets({ placeId }, step, nowJdUt) {
     const moment = { ...step.moment, ...overrides.moment };
     const camera = { ...step.camera, ...overrides.camera };
     const description = { placeId, viewpointId, moment, camera, markers, highlight, layers };
-    const preset = resolveSkyPreset(description, { nowJdUt });
-    const labelAltitudeDeg = step.markerLabelAltitudeDeg;
-    return {
-      ...preset,
-      markers: preset.markers.map((marker) => ({ ...marker, labelAltitudeDeg })),
-    };
+    return resolveSkyPreset(description, { nowJdUt });
   }
 
   const freeView = resolvePreset({});
+  const horizonMarkers = freeView.markers.map((marker) =>
+    raiseMarker(marker, step.markerAltitudeDeg),
+  );
   const landmarkMarkers = landmarks.map((landmark) => createLandmarkMarker(landmark, eyePosition));
   return {
     start: { ...resolvePreset(opening), layers: playerLayers },
-    end: { ...freeView, layers: playerLayers, markers: [...freeView.markers, ...landmarkMarkers] },
+    end: { ...freeView, layers: playerLayers, markers: [...horizonMarkers, ...landmarkMarkers] },
     freeView,
   };
 }

@@ -1,7 +1,7 @@
 // Each function appends to `overlay`, which is { shapes, labels, reservedRectangles }.
 import { clampValue, convertHorizontalToVector } from '../../astronomy';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
-import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
+import { isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { createRectangle, hasOverlap } from './labelLayout';
 import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
@@ -13,7 +13,9 @@ const COMPASS_CHIP_COLOR = [0, 0, 0];
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
 const MARKER_LINE_LENGTH_PT = 78;
-const LANDMARK_LINE_LENGTH_PT = 34;
+const SHORT_MARKER_LINE_LENGTH_PT = 34;
+// An amber line is otherwise invisible against a sunrise.
+const LINE_SHADOW_STYLE = { color: [0, 0, 0], opacity: 0.5 };
 
 const COMPASS_POINTS = [0, 45, 90, 135, 180, 225, 270, 315].map((azimuthDeg) => ({
   text: formatCompassPoint(azimuthDeg),
@@ -68,12 +70,6 @@ export function listMarkersInView({ inputs, view }) {
     .filter(({ point }) => isPointInView(view, point));
 }
 
-/** The optional `labelAltitudeDeg` lifts the chip clear of a monument. */
-function computeLineLengthPt(view, { kind, altitudeDeg, labelAltitudeDeg = altitudeDeg }) {
-  const minimumLengthPt = kind === 'landmark' ? LANDMARK_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
-  return Math.max(minimumLengthPt, convertAngleToPoints(view, labelAltitudeDeg - altitudeDeg));
-}
-
 /** Adds a chip above each marker, raised until it is clear of the others, on a dashed line. */
 export function addMarkers(frame, overlay) {
   const chips = [];
@@ -85,19 +81,21 @@ export function addMarkers(frame, overlay) {
     const height = run.height + CHIP_PADDING_PT;
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
-    let y = point.y - computeLineLengthPt(frame.view, marker) - height / 2;
+    const offsetPt = marker.hasShortLine ? SHORT_MARKER_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
+    let y = point.y - offsetPt - height / 2;
     while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
       y -= height + CHIP_SPACING_PT;
     }
     const lineLengthPt = point.y - y - height / 2;
-    overlay.shapes.push({
+    const line = {
       type: SHAPE_TYPES.dashedLine,
       x: point.x,
       y: point.y - lineLengthPt / 2,
       width: 1,
       height: lineLengthPt,
       color,
-    });
+    };
+    overlay.shapes.push({ ...line, ...LINE_SHADOW_STYLE, x: line.x + line.width }, line);
     chips.push({ type: SHAPE_TYPES.chip, x, y, width, height, color });
     addCenteredLabel(overlay, run, x, y, createRectangle(x, y, width, height));
   }

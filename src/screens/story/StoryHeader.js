@@ -11,6 +11,9 @@ import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
 import { ProgressSegments } from '../learn/ProgressSegments';
 
+// Hexadecimal alpha from top to bottom. The long tail leaves no visible edge on a bright sky.
+const SCRIM_ALPHAS = ['a6', '99', '66', '2e', '0d', '00'];
+
 export function StoryHeader({ story, stepIndex }) {
   const { t } = useTranslation('stories');
   const { colors } = useTheme();
@@ -25,7 +28,7 @@ export function StoryHeader({ story, stepIndex }) {
   return (
     <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
       <LinearGradient
-        colors={[`${colors.background}b3`, `${colors.background}80`, `${colors.background}00`]}
+        colors={SCRIM_ALPHAS.map((alpha) => colors.background + alpha)}
         style={styles.scrim}
       />
       <ProgressSegments
@@ -49,7 +52,7 @@ export function StoryHeader({ story, stepIndex }) {
 
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: -56, left: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: -80, left: 0, pointerEvents: 'none' },
   segment: { flex: 1, height: 3, backgroundColor: `${colors.text}47` },
   row: { flexDirection: 'row', gap: 8 },
   title: { flex: 1, paddingTop: 7 },

@@ -11,14 +11,16 @@ import { Sheet } from '../../../components/Sheet';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles } from '../../../components/ThemeContext';
 import { getNight, resolveNightPreset } from '../../../content/nights';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { selectTargetJdUt, selectViewedPlace } from '../../../store/selectors';
 import { getPresetPlace } from '../../../store/skyViewSlice';
 import { useAppStore } from '../../../store/StoreContext';
+import { MINUTES_PER_DAY } from '../../../utils/localTime';
 import { SourceList } from '../../learn/SourceList';
 
 // A caption describes one moment, and totality lasts only minutes.
-const VALIDITY_RADIUS_DAYS = 2 / 1440;
+const VALIDITY_RADIUS_DAYS = 2 / MINUTES_PER_DAY;
+// One duration for time and camera keeps a magnified Sun or Moon in frame while it moves.
+const VIEW_TRANSITION = { isAnimated: true, durationMs: 1800 };
 
 /**
  * The caption, the views and the note of a famous night. It hides at any other place, and gives way
@@ -27,7 +29,7 @@ const VALIDITY_RADIUS_DAYS = 2 / 1440;
 export function NightPanel({ nightId, isHidden }) {
   const { t } = useTranslation('stories');
   const styles = useStyles(createStyles);
-  const { navigateToSkyView } = useAppNavigation();
+  const applySkyPreset = useAppStore((state) => state.applySkyPreset);
   const [viewIndex, setViewIndex] = useState(0);
   const [isNoteVisible, setIsNoteVisible] = useState(false);
   const night = getNight(nightId);
@@ -46,7 +48,7 @@ export function NightPanel({ nightId, isHidden }) {
 
   function showView(index) {
     setViewIndex(index);
-    navigateToSkyView(resolveNightPreset(night, night.views[index]));
+    applySkyPreset(resolveNightPreset(night, night.views[index]), VIEW_TRANSITION);
   }
 
   const { caption } = night.views[viewIndex];
