@@ -17,6 +17,7 @@ const PARAMS_BY_ROUTE_NAME = {
   ...Object.fromEntries(ROUTES.map(({ name }) => [name, {}])),
   SiteDetail: { siteId: 'stonehenge' },
   Lesson: { lessonId: 'seasons' },
+  Story: { storyId: 'stonehenge' },
   Flashcards: { deckId: 'easiest' },
 };
 const SOUTH_POLE = { ...SYDNEY, name: 'South Pole', lat: -90 };
