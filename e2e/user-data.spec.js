@@ -209,3 +209,11 @@ test('the 201st view is refused with a message that leads to the list', async ({
   await getButton(page, 'Show saved views').click();
   await expect(page.getByRole('button', { name: /^View 200,/ })).toBeVisible();
 });
+
+test('the cells of a long list touch, so that it mounts only the rows nearby', async ({ page }) => {
+  const records = indexRecords({ savedViews: createSavedViews(2) });
+  await openApp(page, { ...SAVED_VIEWS_OPTIONS, records });
+  const cells = page.getByTestId('saved-view-list').locator('> div > div');
+  const [first, second] = await Promise.all([0, 1].map((index) => cells.nth(index).boundingBox()));
+  expect(second.y).toBe(first.y + first.height);
+});

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StaggeredEntrance } from './StaggeredEntrance';
 import { SCREEN_PADDING } from './theme';
@@ -12,12 +12,17 @@ export function CardEntrance({ index, children }) {
   return <StaggeredEntrance index={index}>{children}</StaggeredEntrance>;
 }
 
+// Not a `gap` style: if the edge of FlatList's window falls between two cells, it mounts every row
+// from there to that end of the list. A separator is part of its cell.
+const RowSeparator = () => <View style={styles.separator} />;
+
 /** A FlatList of cards with charts. Each chart holds a bitmap, so few are mounted at a time. */
 export function CardList(listProps) {
   return (
     <FlatList
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={4}
+      ItemSeparatorComponent={RowSeparator}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
@@ -27,5 +32,6 @@ export function CardList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
+  separator: { height: CARD_GAP },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
 });

@@ -3,7 +3,7 @@ export const settings = {
     heading: 'Night sky',
     magnitude: 'Faintest stars',
     magnitudeValue: 'Magnitude {{magnitude}}',
-    starCount: '{{starCount, number}} stars in the whole sky',
+    starCount: '{{starCount, number}} stars in all',
     preview: 'The stars around Orion down to magnitude {{magnitude}}',
     brightEnd: 'Town',
     faintEnd: 'Dark countryside',

@@ -22,7 +22,7 @@ export const userData = {
     fullTitle: 'No room for another view',
     fullMessage:
       'You have {{maxViewCount}} saved views, the most that Thuban keeps. Delete one to make room.',
-    showList: 'Show saved views',
+    showList: 'Open list',
     emptyTitle: 'Keep a sky you love',
     emptyMessage:
       'Tap the bookmark in the sky to save the place, the moment and the direction. One tap here brings it all back.',

@@ -19,7 +19,7 @@ const SNAP_RADIUS = 36;
 const DEFAULT_POINTS_PER_DEGREE = 9;
 const POINTS_PER_DEGREE_RANGE = [3.5, 60];
 // The part of the smallest supported chart that the controls leave clear.
-const FIT_OPTIONS = { width: 250, height: 290, padding: 12, minFovDeg: 20 };
+const FIT_OPTIONS = { width: 236, height: 280, padding: 12, minFovDeg: 20 };
 // Camera moves do not depend on the chart's size, so they are computed on this one.
 const UNIT_SIZE = { width: 2, height: 2 };
 const UNIT_CENTER = { x: 1, y: 1 };

@@ -14,12 +14,14 @@ import { useOpeningJdUt } from '../../widgets/parts/useOpeningJdUt';
 import { DECK_IDS, createDeck } from './decks';
 import { ProgressBar } from './ProgressBar';
 
-const COVER_HEIGHT_FRACTION = 0.26;
+// Two rows of covers share the window's height with this much text and spacing.
+const TEXT_HEIGHT = 440;
+const MIN_COVER_HEIGHT = 136;
 
 function DeckTile({ deckId, onPress }) {
   const { t } = useTranslation('beginner');
   const width = useCardWidth(2);
-  const height = Math.round(useWindowDimensions().height * COVER_HEIGHT_FRACTION);
+  const height = Math.max(MIN_COVER_HEIGHT, (useWindowDimensions().height - TEXT_HEIGHT) / 2);
   const nowJdUt = useOpeningJdUt();
   const place = useAppStore((state) => state.settings.place);
   const knownIds = useAppStore((state) => state.knownConstellationIds);

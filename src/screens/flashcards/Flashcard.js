@@ -17,8 +17,12 @@ import { createCirclePath } from '../../widgets/parts/geometry';
 const CAPTION_HEIGHT = 52;
 const CHART_PADDING = 30;
 const RING_RADIUS = 6;
-const MAGNITUDE_LIMIT = 5.8;
+const MIN_MAGNITUDE_LIMIT = 5.8;
 const NAMED_STAR_COUNT = 3;
+
+/** Faint enough to include every star of the figure. */
+const computeMagnitudeLimit = (lines) =>
+  Math.max(MIN_MAGNITUDE_LIMIT, ...listLineStars(lines).map(({ mag }) => mag));
 
 function UnlinedFigure({ projection, constellation: { id, lines } }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'flashcards' });
@@ -28,7 +32,7 @@ function UnlinedFigure({ projection, constellation: { id, lines } }) {
     <StarChart
       label={t('hiddenChart', { starCount: points.length, clue: constellationNotes[id].finding })}
       projection={projection}
-      magnitudeLimit={MAGNITUDE_LIMIT}
+      magnitudeLimit={computeMagnitudeLimit(lines)}
       hasConstellationLines={false}
       hasMilkyWay={false}
     >
@@ -54,7 +58,7 @@ function RevealedFigure({ projection, constellation: { name, lines } }) {
     <StarChart
       label={t('revealedChart', { name })}
       projection={projection}
-      magnitudeLimit={MAGNITUDE_LIMIT}
+      magnitudeLimit={computeMagnitudeLimit(lines)}
       lines={lines}
       lineColor="accentText"
       markers={markers}

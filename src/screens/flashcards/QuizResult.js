@@ -75,6 +75,6 @@ export function QuizResult({ quiz: { constellationIds, missedIds }, onPractise, 
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 18, marginBottom: 0 },
+  heading: { marginTop: 18, marginBottom: CARD_GAP },
   columns: { gap: CARD_GAP },
 });

@@ -67,7 +67,7 @@ export function SavedViewList() {
     [openView],
   );
   const countCaption = (
-    <AppText variant="caption" color="textSecondary" isCentered>
+    <AppText variant="caption" color="textSecondary" isCentered style={styles.count}>
       {t('count', { viewCount: savedViews.length, maxViewCount: MAX_SAVED_VIEW_COUNT })}
     </AppText>
   );
@@ -91,6 +91,7 @@ export function SavedViewList() {
 }
 
 const styles = StyleSheet.create({
+  count: { marginTop: 12 },
   illustration: { padding: 0, marginBottom: 4 },
   bookmark: { position: 'absolute', top: -5, right: 14 },
 });

@@ -69,7 +69,7 @@ export const ViewChart = memo(function ViewChart({ view, width, height, style })
         markers={planetMarkers}
         hasBackground={false}
         hasCompass={false}
-        hasMilkyWay={isDark}
+        hasMilkyWay={false}
         hasConstellationLines={isDark && layers.constellationLines !== false}
       >
         {moon && projection.containsPoint(projectBody(moon)) && (

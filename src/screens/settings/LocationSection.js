@@ -32,16 +32,16 @@ export function LocationSection() {
           subtitle={`${formatCoordinates(place)} · ${t(`location.sources.${place.source}`)}`}
         />
         <SettingsRow
+          icon="map-outline"
+          title={t('place:welcome.choosePlace')}
+          onPress={() => navigation.navigate('PlacePicker')}
+        />
+        <SettingsRow
           icon="navigate-outline"
           title={t(isLocating ? 'place:locating' : 'place:useLocation')}
           hasChevron={false}
           disabled={isLocating}
           onPress={handleLocatePress}
-        />
-        <SettingsRow
-          icon="map-outline"
-          title={t('place:welcome.choosePlace')}
-          onPress={() => navigation.navigate('PlacePicker')}
         />
       </SettingsGroup>
       {failureStatus && <LocationFailureCard status={failureStatus} />}
