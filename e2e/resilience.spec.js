@@ -1,0 +1,126 @@
+import { successHandlers } from '../dev/apiHandlers';
+import { routeApiToHandlers } from './support/api';
+import { expect, getButton, openApp, openTab, test } from './support/app';
+import { openLesson } from './support/lessons';
+import { chooseSearchResult, expectSkyDirection } from './support/pointMode';
+
+const BUY_LABEL = 'Buy for $9.99';
+
+const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+const getTimeButton = (page) => getRow(page, 'Change date and time');
+
+/** Both clicks arrive before the app can render the result of the first. */
+function clickTwice(locator) {
+  return locator.evaluate((element) => {
+    element.click();
+    element.click();
+  });
+}
+
+/** react-native-web derives AppState from the page's visibility. */
+function setVisibility(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+// The other specs run with reduced motion.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+test('a double tap opens or closes one screen', async ({ page }) => {
+  await openApp(page, { tab: 'Explore' });
+  await clickTwice(getRow(page, 'Stonehenge'));
+  await clickTwice(getButton(page, 'View sky here'));
+  await expect(getTimeButton(page)).toBeVisible();
+
+  await clickTwice(getButton(page, 'Back'));
+  await expect(getButton(page, 'View sky here')).toBeVisible();
+  await clickTwice(getButton(page, 'Back'));
+
+  await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+});
+
+test('a tab change pauses playback at the time that it had reached', async ({ page }) => {
+  await openApp(page, { tab: 'Sky' });
+  await getButton(page, 'Play').click();
+  await expect(getTimeButton(page)).not.toHaveAccessibleName(/21:\d\d/);
+
+  await openTab(page, 'Tonight');
+  await openTab(page, 'Sky');
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getTimeButton(page)).not.toHaveAccessibleName(/21:\d\d/);
+});
+
+test('the Sky tab keeps its own view after a story that was closed as it played', async ({
+  page,
+}) => {
+  await openApp(page, { tab: 'Sky' });
+  await chooseSearchResult(page, 'polaris', 'Polaris');
+  await openTab(page, 'Explore');
+  await page.getByRole('radio', { name: 'Stories' }).click();
+  await getRow(page, 'Giza under Thuban').click();
+  await getButton(page, 'Next').click();
+
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Sky');
+
+  await expect(getButton(page, 'Change place, now Amesbury')).toBeVisible();
+  await expect(getTimeButton(page)).toHaveAccessibleName(/14 December 2026/);
+  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/facing N .*altitude 52°/);
+  await expect(page.getByTestId('info-card')).toContainText('Polaris');
+});
+
+test('a purchase that is confirmed in the background opens the locked story', async ({ page }) => {
+  await routeApiToHandlers(page, successHandlers);
+  await page.route(/entitlement\/verify$/, async (route) => {
+    await setVisibility(page, 'hidden');
+    await route.fallback();
+  });
+  await openApp(page, { tab: 'Explore' });
+  await page.getByRole('radio', { name: 'Stories' }).click();
+  await getRow(page, 'The serpent of light').click();
+
+  await clickTwice(getButton(page, BUY_LABEL));
+  await page.getByTestId('story-card').waitFor();
+  await setVisibility(page, 'visible');
+
+  await getButton(page, 'Close').click();
+  await expect(getRow(page, 'The serpent of light')).not.toHaveAccessibleName(/Pro/);
+});
+
+test('offline, only purchase and the ephemeris check need a connection', async ({
+  page,
+  baseURL,
+}) => {
+  // The preview loads from baseURL what a phone has in its bundle.
+  const blockedUrls = [];
+  await page.route(
+    (url) => url.origin !== baseURL,
+    (route) => {
+      blockedUrls.push(route.request().url());
+      return route.abort();
+    },
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await openApp(page);
+
+  await getButton(page, 'Check against our reference').click();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await chooseSearchResult(page, 'betelgeuse', 'Betelgeuse');
+  await expectSkyDirection(page, { azimuthDeg: 119, altitudeDeg: 30 }, 2);
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Learn');
+  await openLesson(page, 'pole-drift');
+  await getButton(page, 'See it in the sky').click();
+  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/Thuban/);
+  await getRow(page, 'Change place').click();
+  await page.getByRole('radio', { name: 'Site' }).click();
+  await getRow(page, 'Newgrange').click();
+  await getButton(page, 'Buy Pro').click();
+  await expect(page.getByText('Needs connection').filter({ visible: true })).toBeVisible();
+
+  expect(blockedUrls).toEqual([]);
+});
