@@ -34,10 +34,10 @@ export function createSkyScene({ controller, requestFrame }) {
     applyView(camera, view);
     updateSharedUniforms(uniforms, frame);
     for (const layer of layers) layer.update(frame);
-    controller.publishFrame(frame);
     // The info card can open on top of the object that it describes.
-    if (inputs.labelInsets.bottom > previousBottomInset) controller.revealSelection();
+    if (inputs.labelInsets.bottom > previousBottomInset) controller.requestReveal();
     previousBottomInset = inputs.labelInsets.bottom;
+    controller.publishFrame(frame);
   }
 
   function dispose() {

@@ -3,7 +3,7 @@ import { findTappedObjectId } from '../picking';
 import { getApparentDirection } from '../skyState';
 import { createCamera } from './createCamera';
 import { convertQuaternionToAngles } from './projection';
-import { computeRevealTiltDeg } from './revealSelection';
+import { computeClearingTiltDeg, computeRevealTiltDeg } from './revealSelection';
 
 const FLIGHT_DURATION_MS = 1100;
 const MODE_CHANGE_DURATION_MS = 600;
@@ -23,6 +23,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
   let tapPicker = null;
   let isExternallyOriented = false;
   let isSavePending = false;
+  let isRevealPending = false;
   let lastSeenRequest = store.getState().cameraRequest;
 
   function moveCamera(changes, durationMs) {
@@ -64,14 +65,17 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
       getApparentDirection(sky, followedObjectId),
     );
-    const pose = { azDeg: azimuthDeg, altDeg: altitudeDeg };
+    // On a small phone the info card reaches the centre of the view.
+    const tiltDeg = frame ? computeClearingTiltDeg(frame, frame.view.height / 2) : 0;
+    const pose = { azDeg: azimuthDeg, altDeg: altitudeDeg - tiltDeg };
     if (followedObjectId === previousObjectId) camera.setTarget(pose);
     else moveCamera(pose, MODE_CHANGE_DURATION_MS);
   }
 
   /** Tilts the view if the controls at the bottom cover the selected object. */
   function revealSelection() {
-    if (isExternallyOriented || followedObjectId || camera.isMoving()) return;
+    isRevealPending = false;
+    if (isExternallyOriented || followedObjectId) return;
     const tiltDeg = computeRevealTiltDeg(frame);
     if (tiltDeg === 0) return;
     moveCamera({ altDeg: frame.view.altDeg - tiltDeg }, MODE_CHANGE_DURATION_MS);
@@ -80,9 +84,13 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
 
   return {
     getCamera,
-    revealSelection,
     isMotionReduced,
     isMoving: camera.isMoving,
+
+    /** Uncovers the selected object in the next frame in which the camera rests. */
+    requestReveal() {
+      isRevealPending = true;
+    },
 
     /** Starts from the store's camera and tracks its requests. Returns the disconnect function. */
     connectStore() {
@@ -90,6 +98,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
       // A flight requested from a screen that covered the sky, such as Search, starts now.
       const isFlightPending = cameraRequest !== lastSeenRequest && cameraRequest.isAnimated;
       moveCamera({ ...pose, rollDeg: 0 }, isFlightPending ? FLIGHT_DURATION_MS : 0);
+      isRevealPending = isFlightPending;
       const unsubscribe = store.subscribe(applyCameraRequest);
       return () => {
         unsubscribe();
@@ -118,6 +127,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
 
     publishFrame(drawnFrame) {
       frame = drawnFrame;
+      if (isRevealPending && !camera.isMoving()) revealSelection();
       frameListeners.forEach((listener) => listener(frame));
     },
 
@@ -165,6 +175,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     startDrag() {
       if (dragHandler) return;
       camera.stopMotion();
+      isRevealPending = false;
       if (store.getState().isFollowing) store.getState().setFollowing(false);
     },
 

@@ -8,6 +8,8 @@ const preset = { jd: parseJulianDay('2026-12-10T23:30Z'), azDeg: 350, altDeg: 20
 const CENTER = { x: 195, y: 390 };
 
 const computeDistance = (first, second) => Math.hypot(first.x - second.x, first.y - second.y);
+const projectSirius = ({ sky, view }) =>
+  projectDirection(view, getApparentDirection(sky, 'star:32349'));
 
 test('the sky stays under a dragging finger', async () => {
   const { controller, drawFrame } = await createTestScene({ preset });
@@ -67,12 +69,24 @@ test('the view tilts when the info card opens over the selected star', async () 
   const { labelInsets, drawFrame } = await createTestScene({
     preset: { ...preset, azDeg: 152, altDeg: 35, selectedObjectId: 'star:32349' },
   });
-  const projectSirius = ({ sky, view }) =>
-    projectDirection(view, getApparentDirection(sky, 'star:32349'));
   expect(projectSirius(drawFrame()).y).toBeGreaterThan(520);
   labelInsets.bottom = 260;
   drawFrame();
   expect(projectSirius(drawFrame(1000)).y).toBeLessThan(500);
+});
+
+test.each([
+  ['after a flight to it', (state) => state.requestCamera({ azDeg: 152, altDeg: 18 })],
+  ['while it is followed', (state) => state.setFollowing(true)],
+])('the selected star is clear of a card that covers the centre %s', async (_, startMove) => {
+  const { store, labelInsets, drawFrame } = await createTestScene({
+    preset: { ...preset, selectedObjectId: 'star:32349' },
+  });
+  labelInsets.bottom = 420;
+  startMove(store.getState());
+  drawFrame();
+  drawFrame(2000);
+  expect(projectSirius(drawFrame(2000)).y).toBeLessThan(340);
 });
 
 describe('while following Sirius', () => {
