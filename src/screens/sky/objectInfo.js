@@ -40,10 +40,13 @@ function formatEventTimes(eventTimes, place) {
     .map(([key, eventJdUt]) => ({ label: t(key), value: formatClockTime(eventJdUt, place) }));
 }
 
-/** Returns the next rise, transit and set. A second day covers the Moon's 25-hour cycle. */
+/**
+ * Returns the next rise and set, and the transit of the current pass or else of the next. A second
+ * day covers the Moon's 25-hour cycle.
+ */
 function listEvents({ id, record }, jdUt, place, isUp) {
   const firstDay = findObjectRiseSet(id, jdUt, place);
-  const highest = findObjectTransit(id, jdUt, place);
+  const highest = findObjectTransit(id, isUp ? jdUt - 0.5 : jdUt, place);
   if (firstDay.riseJdUt === null && firstDay.setJdUt === null) {
     // The Sun, Moon and planets change declination, so "never" would be wrong for them.
     const key = `${isUp ? 'alwaysUp' : 'alwaysDown'}.${record ? 'fixed' : 'body'}`;

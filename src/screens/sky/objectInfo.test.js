@@ -59,3 +59,8 @@ test.each([
 ])('%s has no highest time', (_, objectId) => {
   expect(getFigures(objectId)).not.toHaveProperty('Highest');
 });
+
+test('an object that is past its highest point lists that time before its setting', () => {
+  const { events } = buildObjectInfo('sun', parseJulianDay('2026-12-14T13:00Z'), AMESBURY);
+  expect(events.map(({ label }) => label)).toEqual(['Highest', 'Sets', 'Rises']);
+});
