@@ -20,7 +20,7 @@ async function readPoleDistanceDeg(page, latitudeDeg) {
   return (Math.acos(cosine) * 180) / Math.PI;
 }
 
-test('with location denied, latitude 95 is refused and 51.18/−1.83 loads the sky', async ({
+test('acceptance 2: with location denied, latitude 95 is refused and 51.18/−1.83 loads the sky', async ({
   page,
 }) => {
   await openApp(page, { home: null, location: 'denied' });
@@ -47,7 +47,9 @@ test('a city chosen on first run is the home place after a restart', async ({ pa
   await expect(page.getByText(/Tromsø/).first()).toBeVisible();
 });
 
-test('on the free tier, the year wheel stops at 3000 BC and says why', async ({ page }) => {
+test('on the free tier, the year wheel stops at 3000 BC and says why until the sheet closes', async ({
+  page,
+}) => {
   await openApp(page, { tab: 'Sky' });
   await openTimeSheet(page);
   await enterYear(page, '2999 BC');
@@ -55,6 +57,8 @@ test('on the free tier, the year wheel stops at 3000 BC and says why', async ({ 
   await dragWheel(page, 'Year', 160);
   await expect(page.getByText(/Free time travel stops at 3000 BC/)).toBeVisible();
   await expectWheelValue(page, 'Year', '3000 BC');
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'See Pro')).toHaveCount(0);
 });
 
 test('on the free tier, the era scrubber stops at 3000 BC', async ({ page }) => {
@@ -71,7 +75,9 @@ test('on the free tier, the era scrubber stops at 3000 BC', async ({ page }) => 
   await expectWheelValue(page, 'Year', '3000 BC');
 });
 
-test('with Pro, 13,000 BC is displayed and Vega is 6.7° from the pole', async ({ page }) => {
+test('acceptance 5: with Pro, 13,000 BC is displayed and Vega is 6.7° from the pole', async ({
+  page,
+}) => {
   await openApp(page, { tab: 'Sky', pro: true });
   await openTimeSheet(page);
   await enterYear(page, '13,000 bce');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { PressFeedback } from '../../../components/PressFeedback';
@@ -26,7 +27,13 @@ import { useViewedTime } from './useViewedTime';
 export function TimeBar() {
   const styles = useStyles(createStyles);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const dismissTimeLimit = useAppStore((state) => state.dismissTimeLimit);
   useSkyClock();
+
+  function closeSheet() {
+    setIsSheetVisible(false);
+    dismissTimeLimit();
+  }
 
   return (
     <>
@@ -37,9 +44,10 @@ export function TimeBar() {
           <PlayButton />
           <NowButton />
         </View>
+        <ClockNotes />
         <TimeRuler />
       </View>
-      <TimeSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <TimeSheet isVisible={isSheetVisible} onClose={closeSheet} />
     </>
   );
 }
@@ -47,23 +55,19 @@ export function TimeBar() {
 function TimeSummaryButton({ onPress }) {
   const { t } = useTranslation('time');
   const styles = useStyles(createStyles);
-  const { clock } = useServices();
-  const [deviceTimeZone] = useState(clock.getTimeZone);
   const { jdUt, place, localTime } = useViewedTime();
   const clockTime = formatClockTime(jdUt, place);
-  const notes = [formatClockName(jdUt, place, deviceTimeZone), formatTimeUncertainty(jdUt)];
 
   return (
     <PressFeedback
       aria-label={t('changeTime', { date: formatFullDate(jdUt, place), clockTime })}
-      accessibilityHint={notes.filter(Boolean).join(', ')}
       pressedScale={0.98}
       onPress={onPress}
       style={styles.summary}
     >
       <TimeHeading
         localTime={localTime}
-        details={[formatDayMonth(jdUt, place, 'short'), clockTime, ...notes]}
+        details={[formatDayMonth(jdUt, place, 'short'), clockTime]}
         accessory={
           localTime.calendar !== 'julian' && (
             <Icon name="chevron-up" size={16} color="textSecondary" />
@@ -71,6 +75,19 @@ function TimeSummaryButton({ onPress }) {
         }
       />
     </PressFeedback>
+  );
+}
+
+/** On a line of their own, the notes do not wrap, so the bar keeps its height during playback. */
+function ClockNotes() {
+  const [deviceTimeZone] = useState(useServices().clock.getTimeZone);
+  const { jdUt, place } = useViewedTime();
+  const notes = [formatClockName(jdUt, place, deviceTimeZone), formatTimeUncertainty(jdUt)];
+  if (!notes.some(Boolean)) return null;
+  return (
+    <AppText variant="small" color="textSecondary">
+      {notes.filter(Boolean).join(' · ')}
+    </AppText>
   );
 }
 
