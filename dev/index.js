@@ -10,6 +10,8 @@ import { readDevOptions } from './options';
 
 if (Platform.OS === 'web') {
   require('@lottiefiles/dotlottie-react').setWasmUrl('/dotlottie-player.wasm');
+  // A sideways swipe, as on a flashcard, would otherwise go back in the browser's history.
+  document.documentElement.style.overscrollBehavior = 'none';
 }
 
 const options = readDevOptions();
