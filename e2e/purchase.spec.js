@@ -25,7 +25,7 @@ async function scrollPastFreeLimit(page) {
   return yearWheel;
 }
 
-test('the date wheel stops at 3000 BC and offers Pro', async ({ page }) => {
+test('acceptance 4: the date wheel stops at 3000 BC and offers Pro', async ({ page }) => {
   const yearWheel = await scrollPastFreeLimit(page);
 
   await expect(getButton(page, 'See Pro')).toBeVisible();
@@ -39,6 +39,7 @@ test('a purchase from the 3000 BC stop opens the year that was locked', async ({
   await getButton(page, BUY_LABEL).click();
 
   await expect(page.getByRole('button', { name: /^Change date and time.*3001 BC/ })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Sky', selected: true })).toBeVisible();
 });
 
 test('a purchase from a locked site opens that site', async ({ page }) => {
@@ -50,7 +51,19 @@ test('a purchase from a locked site opens that site', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Newgrange' })).toBeVisible();
 });
 
-test('Buy in airplane mode shows "Needs connection" and unlocks nothing', async ({
+test('a purchase from the place picker chooses the locked site', async ({ page }) => {
+  await openAppWithApi(page, { route: 'PlacePicker' });
+  await page.getByRole('radio', { name: 'Site' }).click();
+  await page.getByRole('button', { name: /^Newgrange/ }).click();
+
+  await getButton(page, BUY_LABEL).click();
+
+  await expect(
+    page.getByTestId('tonight').getByRole('button', { name: /Newgrange/ }),
+  ).toBeVisible();
+});
+
+test('acceptance 11: Buy in airplane mode shows "Needs connection" and unlocks nothing', async ({
   page,
   context,
 }) => {

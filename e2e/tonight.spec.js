@@ -7,7 +7,7 @@ async function enterCoordinates(page, latitude, longitude) {
   await page.getByLabel('Longitude').fill(longitude);
 }
 
-test('allowing location on a fresh install shows the Moon, planets and showers', async ({
+test('acceptance 1: allowing location on a fresh install shows the Moon, planets and showers', async ({
   page,
 }) => {
   await openApp(page, { home: null, location: '51.18,-1.83' });

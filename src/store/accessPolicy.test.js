@@ -1,11 +1,11 @@
 import { createTestStore } from '../../test/createTestStore';
+import { FREE_SITE_IDS } from '../../test/places';
 import { createRandomSkyGenerator } from '../../test/randomSky';
 import { getLocalDateTime } from '../utils/localTime';
 import { STEP_UNITS } from '../utils/timeTravel';
 import { selectViewedPlace } from './selectors';
 import { startTimeDriver } from './timeDriver';
 
-const FREE_SITE_IDS = ['stonehenge', 'giza', 'chichen-itza', 'machu-picchu', 'angkor-wat'];
 const FREE_TIER = { name: 'free', pro: false, earliestYear: -2999, earliestJdUt: 625673.5 };
 const PRO_TIER = { name: 'Pro', pro: true, earliestYear: -14999, earliestJdUt: -3757326.5 };
 const ACTION_COUNT = 1000;
