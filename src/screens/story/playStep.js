@@ -18,6 +18,8 @@ export function playStep({ start, end }, { store, controller, isAnimated }) {
   const unsubscribe = controller.subscribe(() => {
     if (controller.isMoving()) return;
     unsubscribe();
+    // After a stalled frame, the time transition lags the camera and has not reached `start`.
+    applySkyPreset(start);
     applySkyPreset(end, { isAnimated: true, durationMs: TIME_LAPSE_DURATION_MS });
   });
   return unsubscribe;

@@ -24,7 +24,7 @@ async function startStory({ isMotionReduced = false } = {}) {
     }
     return controller.getFrame();
   }
-  return { store, controller, cancelStep, drawFrames };
+  return { store, controller, cancelStep, drawFrame, drawFrames };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -53,6 +53,14 @@ test('a step that interrupts another comes to rest on its own end preset', async
   const { jd, viewpointId, markers, altDeg } = secondPresets.end;
   expect(inputs).toMatchObject({ jdUt: jd, viewpointId, markers });
   expect(view.altDeg).toBe(altDeg);
+});
+
+test('after a stalled frame, the time-lapse still begins at the start preset', async () => {
+  const { store, controller, cancelStep, drawFrame } = await startStory();
+  cancelStep();
+  playStep(secondPresets, { store, controller, isAnimated: true });
+  drawFrame(2000);
+  expect(store.getState().timeTransition.startJdUt).toBe(secondPresets.start.jd);
 });
 
 test('a cancelled step starts no time-lapse', async () => {

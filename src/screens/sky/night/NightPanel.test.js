@@ -12,7 +12,7 @@ const selectView = (name) => fireEvent.press(screen.getByRole('radio', { name })
 
 async function renderNight() {
   const { store } = await renderScreen(GuestStarPanel, { pro: true });
-  act(() => store.getState().applySkyPreset(resolveNightPreset(night, night.views[0])));
+  await act(async () => store.getState().applySkyPreset(resolveNightPreset(night, night.views[0])));
   return store;
 }
 
