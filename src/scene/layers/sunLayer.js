@@ -34,14 +34,14 @@ void main() {
   float uncovered = clamp((distance(vDiscPoint, occluder.xy) - occluder.z) / pixelSize + 0.5, 0.0, 1.0);
   float disc = min(clamp((1.0 - radius) / pixelSize + 0.5, 0.0, 1.0), uncovered);
   float limbCosine = sqrt(max(1.0 - radius * radius, 0.0));
-  vec3 limbColor = mix(vec3(1.0, 0.97, 0.86), vec3(1.0, 0.9, 0.62), horizonReddening);
-  vec3 centerColor = mix(vec3(1.0), vec3(1.0, 0.99, 0.88), horizonReddening);
+  vec3 limbColor = mix(vec3(1.0, 0.97, 0.86), vec3(1.0, 0.98, 0.84), horizonReddening);
+  vec3 centerColor = mix(vec3(1.0), vec3(1.0, 1.0, 0.95), horizonReddening);
 
   float edgeFade = 1.0 - smoothstep(0.0, quadRadius, radius);
   float glareFalloff = 0.45 + 0.6 * computeValueNoise(5.0 * vDiscPoint / max(radius, 1e-4) + 9.0);
   float glare = glareStrength * edgeFade * edgeFade / (1.0 + glareFalloff * max(radius - 1.0, 0.0));
   vec3 glareColor = mix(vec3(1.0, 0.98, 0.9), vec3(1.0, 0.88, 0.56), horizonReddening);
-  vec4 color = vec4(mix(glareColor, centerColor, sqrt(glare)), 1.0) * glare;
+  vec4 color = vec4(mix(glareColor, limbColor, 0.8 * sqrt(glare)), 1.0) * glare;
   if (coronaStrength > 0.0) {
     color += coronaStrength * vec4(computeCorona(radius) * edgeFade * uncovered, 0.8 * (1.0 - uncovered));
   }
