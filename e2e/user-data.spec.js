@@ -206,7 +206,7 @@ test('the 201st view is refused with a message that leads to the list', async ({
   });
   await getButton(page, 'Save view').click();
   await expect(page.getByText(/^You have 200 saved views/)).toBeVisible();
-  await getButton(page, 'Show saved views').click();
+  await getButton(page, 'Open list').click();
   await expect(page.getByRole('button', { name: /^View 200,/ })).toBeVisible();
 });
 
