@@ -1,5 +1,6 @@
 // Seeded properties that hold from 15,000 BC to today, at every latitude and longitude.
 import { createAstronomicalTime } from '../src/astronomy';
+import { createNight, findTonightIndex } from '../src/astronomy/night/night';
 import { listSkyObjects } from '../src/content/skyObjects';
 import { describeView } from '../src/scene/describeView';
 import { listObjectsUp } from '../src/screens/search/listObjectsUp';
@@ -8,7 +9,6 @@ import { formatNextRise } from '../src/screens/search/objectStatus';
 import { createSeasonEventPreset, listSeasonEvents } from '../src/screens/sky/events/seasonEvents';
 import { buildObjectInfo } from '../src/screens/sky/objectInfo';
 import { formatEvent, listNightNotes } from '../src/screens/tonight/formatTonight';
-import { createNight, findTonightIndex } from '../src/screens/tonight/model/night';
 import { createSkyPreset } from '../src/screens/tonight/model/skyPreset';
 import {
   formatClockName,

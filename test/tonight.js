@@ -1,4 +1,4 @@
-import { findTonightIndex } from '../src/screens/tonight/model/night';
+import { findTonightIndex } from '../src/astronomy/night/night';
 import { computeNightSummary } from '../src/screens/tonight/model/nightSummary';
 import { searchUpcomingEvents } from '../src/screens/tonight/model/upcomingEvents';
 import { parseJulianDay } from './time';

@@ -9,7 +9,7 @@ const WIDTH = 360 * PIXELS_PER_DEGREE;
 const HEIGHT = 80 * PIXELS_PER_DEGREE;
 
 // The galactic x, y and z axes in the J2000 equatorial frame.
-const GALACTIC_AXES = require('../../src/widgets/milkyWay/galacticAxes.json');
+const GALACTIC_AXES = require('../../src/astronomy/galacticAxes.json');
 
 function computeSourceOffset(column, row, { width, height, channels }) {
   const [longitudeRad, latitudeRad] = [WIDTH / 2 - column, HEIGHT / 2 - row].map(

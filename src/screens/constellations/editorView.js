@@ -3,6 +3,7 @@
 // shortens the chart.
 import { J2000_JD, RAD_TO_DEG, clampValue, convertVectorToEquatorial } from '../../astronomy';
 import { interpolateTable } from '../../astronomy/interpolation';
+import { createNight, findTonightIndex } from '../../astronomy/night/night';
 import {
   createEquatorialProjection,
   createFittedProjection,
@@ -13,7 +14,6 @@ import { computeFigureCenter } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
 import { computeDistance, computePolarAngleDeg } from '../../widgets/parts/geometry';
 import { findBestConstellations } from '../tonight/model/constellations';
-import { createNight, findTonightIndex } from '../tonight/model/night';
 
 const SNAP_RADIUS = 36;
 const DEFAULT_POINTS_PER_DEGREE = 9;

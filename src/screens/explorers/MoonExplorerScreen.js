@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import {
+  CIVIL_DARKNESS_DEG,
+  createNearestNight,
+  createNightTracks,
+} from '../../astronomy/night/night';
+import { findViewing } from '../../astronomy/night/viewing';
 import { MoonExplorer } from '../../widgets/moonExplorer/MoonExplorer';
-import { CIVIL_DARKNESS_DEG, createNearestNight, createNightTracks } from '../tonight/model/night';
 import { createSkyPreset } from '../tonight/model/skyPreset';
-import { findViewing } from '../tonight/model/viewing';
 import { ExplorerPage } from './ExplorerPage';
 
 /** The Moon can be down at the instant of a phase, so this is its best time in the nearest night. */

@@ -1,9 +1,9 @@
 import { createAstronomicalTime } from '../../astronomy';
+import { createNight, findTonightIndex } from '../../astronomy/night/night';
 import { getConstellations } from '../../content/constellations';
 import fixedDecks from '../../content/flashcardDecks.json';
 import { computeObjectState } from '../../content/skyObjects';
 import { findBestConstellations } from '../tonight/model/constellations';
-import { createNight, findTonightIndex } from '../tonight/model/night';
 
 export const DECK_IDS = ['easiest', 'tonight', 'zodiac', 'all'];
 

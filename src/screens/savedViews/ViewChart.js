@@ -3,6 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { DEG_TO_RAD, applyRefraction, clampValue } from '../../astronomy';
 import { computeMoonAppearance } from '../../astronomy/moonAppearance';
+import { CIVIL_DARKNESS_DEG } from '../../astronomy/night/night';
 import { MoonFigure } from '../../components/MoonDisc';
 import { SkyGradient, computeSkyHexColor } from '../../components/SkyGradient';
 import { StarChartFigure } from '../../components/StarChart';
@@ -11,7 +12,6 @@ import { SvgPicture } from '../../components/SvgPicture';
 import { useSvgId } from '../../components/useSvgId';
 import { SunFigure } from '../../widgets/parts/SunFigure';
 import { getBodyColor } from '../tonight/graph/skyLight';
-import { CIVIL_DARKNESS_DEG } from '../tonight/model/night';
 import { computeViewSky } from './viewSky';
 
 // A narrower chart would hold no stars, and a wider one no recognizable figure.

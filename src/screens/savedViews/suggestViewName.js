@@ -5,11 +5,11 @@ import {
   transformVector,
   transposeMatrix,
 } from '../../astronomy';
+import { CIVIL_DARKNESS_DEG } from '../../astronomy/night/night';
 import { getConstellations } from '../../content/constellations';
 import { computeFigureCenter, getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
 import { findNameError } from '../../utils/recordName';
-import { CIVIL_DARKNESS_DEG } from '../tonight/model/night';
 import { computeViewSky } from './viewSky';
 
 const t = i18n.getFixedT(null, 'userData', 'views.suggestions');

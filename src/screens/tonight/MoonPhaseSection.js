@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { listNextMoonPhases } from '../../astronomy/night/moon';
+import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { MoonDisc } from '../../components/MoonDisc';
@@ -8,7 +10,6 @@ import { PressFeedback } from '../../components/PressFeedback';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { formatDayMonth } from '../../utils/formatTime';
 import { findBodyView } from './model/eventCircumstances';
-import { computeIllumination, listNextMoonPhases } from './model/moon';
 import { Section } from './Section';
 import { useOpenSight } from './useOpenSight';
 
@@ -17,7 +18,7 @@ const DISC_SIZE = 44;
 export function MoonPhaseSection({ nowJdUt, place }) {
   const { t } = useTranslation('tonight');
   const openSight = useOpenSight();
-  const northAngleDeg = place.lat < 0 ? 180 : 0;
+  const isSouthern = place.lat < 0;
 
   return (
     <Section testID="moon-phases" title={t('moon.nextPhases')}>
@@ -33,9 +34,7 @@ export function MoonPhaseSection({ nowJdUt, place }) {
           >
             <MoonDisc
               size={DISC_SIZE}
-              illuminatedFraction={computeIllumination(phaseDeg)}
-              brightLimbAngleDeg={northAngleDeg + (phaseDeg < 180 ? 90 : 270)}
-              northAngleDeg={northAngleDeg}
+              {...computePhaseAppearance(phaseDeg, isSouthern)}
               style={styles.disc}
             />
             <AppText variant="label" isCentered>

@@ -4,6 +4,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { createAstronomicalTime } from '../../astronomy';
+import { clampTime, containsTime } from '../../astronomy/night/intervals';
+import { describeMoonPhase } from '../../astronomy/night/moon';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { MoonDisc } from '../../components/MoonDisc';
@@ -14,8 +16,6 @@ import { useSvgId } from '../../components/useSvgId';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { formatNumber } from '../../utils/formatSky';
 import { formatDarkness, formatPass } from './formatTonight';
-import { clampTime, containsTime } from './model/intervals';
-import { describeMoonPhase } from './model/moon';
 import { useOpenSight } from './useOpenSight';
 
 const DISC_WIDTH_FRACTION = 0.29;

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { findNextPlanet } from '../../astronomy/night/planets';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { PlanetPicture } from '../../components/PlanetPicture';
@@ -9,7 +10,6 @@ import { getSkyObject } from '../../content/skyObjects';
 import { formatMagnitude } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
 import { formatDirection, formatPass } from './formatTonight';
-import { findNextPlanet } from './model/planets';
 import { Section, SectionMessage } from './Section';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 

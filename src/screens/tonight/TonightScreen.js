@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { findTonightIndex } from '../../astronomy/night/night';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
@@ -10,7 +11,6 @@ import { useAppStore } from '../../store/StoreContext';
 import { ConstellationSection } from './ConstellationSection';
 import { EphemerisCheckRow } from './EphemerisCheckRow';
 import { NightCard } from './graph/NightCard';
-import { findTonightIndex } from './model/night';
 import { computeNightSummary } from './model/nightSummary';
 import { MoonPhaseSection } from './MoonPhaseSection';
 import { MoonSummary } from './MoonSummary';

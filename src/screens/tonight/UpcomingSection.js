@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HOUR_DAYS } from '../../astronomy/night/intervals';
 import { ListCard } from '../../components/Card';
 import { formatDayMonth, formatWeekday } from '../../utils/formatTime';
 import { EventPicture } from './EventPicture';
 import { formatEvent } from './formatTonight';
-import { HOUR_DAYS } from './model/intervals';
 import { UPCOMING_DAY_COUNT } from './model/upcomingEvents';
 import { Section, SectionMessage } from './Section';
 import { SightRow } from './SightRow';

@@ -1,4 +1,5 @@
 import { computeModulo } from '../../astronomy';
+import { roundTime } from '../../astronomy/night/intervals';
 import { formatSeasonName } from '../../content/horizonMarkers';
 import { getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
@@ -9,7 +10,6 @@ import {
   formatDayMonth,
   formatWeekday,
 } from '../../utils/formatTime';
-import { roundTime } from './model/intervals';
 import { computeClockChangeMinutes, hasMoonriseOnEveningDate } from './model/nightClock';
 
 const t = i18n.getFixedT(null, 'tonight');

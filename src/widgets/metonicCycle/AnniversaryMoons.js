@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
+import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
 import { createCirclePath } from '../parts/geometry';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { METONIC_YEAR_COUNT, computeIlluminatedFraction, isLitOnRight } from './metonicModel';
+import { METONIC_YEAR_COUNT } from './metonicModel';
 
 const HEIGHT = 122;
 const COLUMN_COUNT = 10;
@@ -23,8 +24,9 @@ const CENTERS = Array.from({ length: METONIC_YEAR_COUNT + 1 }, (_, index) => ({
 }));
 
 function createDaySidePath({ x, y }, phaseDeg, isSouthern) {
-  const bulge = RADIUS * (2 * computeIlluminatedFraction(phaseDeg) - 1);
-  const limbSweep = isLitOnRight(phaseDeg, isSouthern) ? 1 : 0;
+  const { illuminatedFraction, brightLimbAngleDeg } = computePhaseAppearance(phaseDeg, isSouthern);
+  const bulge = RADIUS * (2 * illuminatedFraction - 1);
+  const limbSweep = brightLimbAngleDeg < 180 ? 1 : 0;
   const terminatorSweep = bulge > 0 ? limbSweep : 1 - limbSweep;
   return (
     `M${x} ${y - RADIUS}a${RADIUS} ${RADIUS} 0 0 ${limbSweep} 0 ${2 * RADIUS}` +

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 
+import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { MoonFigure } from '../../components/MoonDisc';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
@@ -13,7 +14,6 @@ import { SunFigure } from '../parts/SunFigure';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { computeIlluminatedFraction, isLitOnRight } from './metonicModel';
 
 const HEIGHT = 184;
 const EARTH = { x: 112, y: 84 };
@@ -58,7 +58,7 @@ const Backdrop = memo(function Backdrop() {
 export function PhaseOrbit({ phaseDeg, phaseName, isSouthern, onPhaseChange }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
   const palette = usePalette(COLORS);
-  const illuminatedFraction = computeIlluminatedFraction(phaseDeg);
+  const appearance = computePhaseAppearance(phaseDeg, isSouthern);
   const [sightStart, sightEnd, moon] = [24, ORBIT_RADIUS - 17, ORBIT_RADIUS].map((radius) =>
     computePolarPoint(EARTH, radius, 180 - phaseDeg),
   );
@@ -86,14 +86,9 @@ export function PhaseOrbit({ phaseDeg, phaseName, isSouthern, onPhaseChange }) {
           {...CLOSE_UP}
           radius={92}
           fill={palette.moonlight}
-          opacity={0.2 + 0.8 * illuminatedFraction}
+          opacity={0.2 + 0.8 * appearance.illuminatedFraction}
         />
-        <MoonFigure
-          {...CLOSE_UP}
-          illuminatedFraction={illuminatedFraction}
-          brightLimbAngleDeg={isLitOnRight(phaseDeg, isSouthern) ? 90 : 270}
-          northAngleDeg={isSouthern ? 180 : 0}
-        />
+        <MoonFigure {...CLOSE_UP} {...appearance} />
       </WidgetCanvas>
     </DragSurface>
   );

@@ -1,5 +1,4 @@
 import {
-  DEG_TO_RAD,
   SYNODIC_MONTH_DAYS,
   TROPICAL_YEAR_DAYS,
   computeMoonPhase,
@@ -8,8 +7,6 @@ import {
 } from '../../astronomy';
 
 export const METONIC_YEAR_COUNT = 19;
-
-export const computeIlluminatedFraction = (phaseDeg) => (1 - Math.cos(phaseDeg * DEG_TO_RAD)) / 2;
 
 /**
  * Lists { year, phaseDeg, offsetDays } at `jdUt` and at each of the next 19 tropical years.
@@ -24,10 +21,4 @@ export function listAnniversaryPhases(jdUt) {
       (normalizeSignedDegrees(phaseDeg - firstPhaseDeg) / 360) * SYNODIC_MONTH_DAYS;
     return { year: firstYear + yearIndex, phaseDeg, offsetDays };
   });
-}
-
-/** A waxing Moon is lit on the right for a northern observer, and on the left for a southern one. */
-export function isLitOnRight(phaseDeg, isSouthern) {
-  const isWaxing = phaseDeg < 180;
-  return isWaxing !== isSouthern;
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
 
+import { computeGalacticPosition } from '../../astronomy/galacticCoordinates';
 import { StarField } from '../../components/starChart/StarField';
 import { ThemedSvgImage } from '../../components/ThemedSvgImage';
 import { getBrightStars } from '../../content/stars';
@@ -9,7 +10,6 @@ import { CANVAS_WIDTH } from '../parts/geometry';
 import { LoreFigure } from '../parts/LoreFigure';
 import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { computeGalacticPosition } from './galacticModel';
 
 const BAND_IMAGE = require('../../../assets/textures/milky-way-band.jpg');
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { computeMoonPhase, findMoonPhase, findRiseSet } from '../../astronomy';
+import { computeIlluminatedFraction } from '../../astronomy/phaseAppearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { formatMoonPhase, getMoonPhaseIndex } from '../../utils/formatMoonPhase';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { replaceLocalFields } from '../../utils/localTime';
-import { computeIlluminatedFraction } from '../metonicCycle/metonicModel';
 import { PhaseOrbit } from '../metonicCycle/PhaseOrbit';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline, Readouts } from '../parts/Readouts';

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { AppText } from '../../components/AppText';
 import { MoonDisc } from '../../components/MoonDisc';
 import { PressFeedback } from '../../components/PressFeedback';
 import { useStyles } from '../../components/ThemeContext';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
-import { computeIlluminatedFraction, isLitOnRight } from '../metonicCycle/metonicModel';
 
 const PHASES_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
@@ -26,12 +26,7 @@ export const PhasePicker = memo(function PhasePicker({ selectedIndex, isSouthern
           onPress={() => onSelect(phaseDeg)}
           style={[styles.phase, index === selectedIndex && styles.selectedPhase]}
         >
-          <MoonDisc
-            size={36}
-            illuminatedFraction={computeIlluminatedFraction(phaseDeg)}
-            brightLimbAngleDeg={isLitOnRight(phaseDeg, isSouthern) ? 90 : 270}
-            northAngleDeg={isSouthern ? 180 : 0}
-          />
+          <MoonDisc size={36} {...computePhaseAppearance(phaseDeg, isSouthern)} />
           <AppText
             variant="small"
             color={index === selectedIndex ? 'text' : 'textSecondary'}

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { convertToCalendarDate } from '../../astronomy';
+import { computeEquinoxPosition } from '../../astronomy/eclipticSectors';
 import { Chip } from '../../components/Chip';
 import { getConstellation } from '../../content/constellations';
 import { formatYear } from '../../utils/formatTime';
@@ -17,7 +18,6 @@ import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { roundEraYear } from '../poleDrift/poleDriftModel';
 import { DIAL_CENTER, ZodiacDial } from './ZodiacDial';
-import { computeEquinoxPosition } from './zodiacModel';
 
 const PYRAMID_YEAR = -2559;
 const YEARS_PER_DEGREE = 71.6;

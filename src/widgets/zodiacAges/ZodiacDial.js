@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { convertEquatorialToVector, normalizeDegrees } from '../../astronomy';
+import { ECLIPTIC_SECTORS, convertToEcliptic } from '../../astronomy/eclipticSectors';
 import { listLineStars } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { getConstellation } from '../../content/constellations';
@@ -15,7 +16,6 @@ import { SunFigure } from '../parts/SunFigure';
 import { SvgLabel } from '../parts/SvgLabel';
 import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { ECLIPTIC_SECTORS, convertToEcliptic } from './zodiacModel';
 
 const HEIGHT = 316;
 export const DIAL_CENTER = { x: 160, y: HEIGHT / 2 };

@@ -7,6 +7,7 @@ import {
   createAstronomicalTime,
   normalizeVector,
 } from '../../../astronomy';
+import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../../../astronomy/night/night';
 import { computeAltitude } from '../../../astronomy/riseSet';
 import { computeLimitingMagnitude } from '../../../astronomy/visibility';
 import { MoonFigure } from '../../../components/MoonDisc';
@@ -15,7 +16,6 @@ import { createAllSkyProjection } from '../../../components/starChart/chartProje
 import { getConstellation } from '../../../content/constellations';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatClockTime } from '../../../utils/formatTime';
-import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../model/night';
 import { getBodyColor, getSkyLight } from './skyLight';
 
 const COMPASS_MARGIN = 16;

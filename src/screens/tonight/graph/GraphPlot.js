@@ -2,13 +2,13 @@ import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { findDarkIntervals } from '../../../astronomy/night/night';
 import { SvgPicture } from '../../../components/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
 import { useSvgId } from '../../../components/useSvgId';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatTwoDigits } from '../../../utils/formatTime';
 import { SvgLabel } from '../../../widgets/parts/SvgLabel';
-import { findDarkIntervals } from '../model/night';
 import { listHourTicks } from '../model/nightClock';
 import { TWILIGHT_LEVELS, getBodyColor, getSkyLight } from './skyLight';
 

@@ -2,6 +2,15 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import {
+  HOUR_DAYS,
+  clampTime,
+  computeDurationDays,
+  containsTime,
+  roundTime,
+} from '../../../astronomy/night/intervals';
+import { findEveningTime } from '../../../astronomy/night/night';
+import { computeView } from '../../../astronomy/night/viewing';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -11,15 +20,6 @@ import { getDefaultCamera } from '../../../store/defaultCamera';
 import { formatClockTime } from '../../../utils/formatTime';
 import { useChangeHaptic } from '../../../widgets/parts/useChangeHaptic';
 import { formatDate, formatDirection } from '../formatTonight';
-import {
-  HOUR_DAYS,
-  clampTime,
-  computeDurationDays,
-  containsTime,
-  roundTime,
-} from '../model/intervals';
-import { findEveningTime } from '../model/night';
-import { computeView } from '../model/viewing';
 import { AllSkyChart } from './AllSkyChart';
 import { NightGraph } from './NightGraph';
 import { NightNotes } from './NightNotes';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
 
+import { HOUR_DAYS, containsTime } from '../../../astronomy/night/intervals';
 import { createAdjustableProps } from '../../../components/accessibility';
 import { SvgPicture } from '../../../components/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
 import { formatClockTime } from '../../../utils/formatTime';
 import { SvgLabel } from '../../../widgets/parts/SvgLabel';
-import { HOUR_DAYS, containsTime } from '../model/intervals';
 import { createGraphLayout } from './graphLayout';
 import { GraphPlot } from './GraphPlot';
 

@@ -1,6 +1,6 @@
 import { clampValue, interpolateLinear } from '../../../astronomy';
-import { computeDurationDays } from '../model/intervals';
-import { findUpIntervals } from '../model/viewing';
+import { computeDurationDays } from '../../../astronomy/night/intervals';
+import { findUpIntervals } from '../../../astronomy/night/viewing';
 
 const LABEL_WIDTH = 54;
 const LANE_HEIGHT = 15;

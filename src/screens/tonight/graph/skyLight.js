@@ -1,10 +1,10 @@
-import { computeAltitude } from '../../../astronomy/riseSet';
-import { PLANET_ART } from '../../../components/planetArt';
 import {
   ASTRONOMICAL_DARKNESS_DEG,
   CIVIL_DARKNESS_DEG,
   NAUTICAL_DARKNESS_DEG,
-} from '../model/night';
+} from '../../../astronomy/night/night';
+import { computeAltitude } from '../../../astronomy/riseSet';
+import { PLANET_ART } from '../../../components/planetArt';
 
 const DAYLIGHT = {
   name: 'day',

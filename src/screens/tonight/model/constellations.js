@@ -5,17 +5,17 @@ import {
   createAstronomicalTime,
   transformVector,
 } from '../../../astronomy';
-import { createStarTrack } from '../../../astronomy/tracks';
-import { getConstellations } from '../../../content/constellations';
-import { computeFigureCenter } from '../../../content/skyObjects';
-import { getBrightStars } from '../../../content/stars';
 import {
   CIVIL_DARKNESS_DEG,
   NAUTICAL_DARKNESS_DEG,
   findDarkIntervals,
   findEveningTime,
-} from './night';
-import { findViewing } from './viewing';
+} from '../../../astronomy/night/night';
+import { findViewing } from '../../../astronomy/night/viewing';
+import { createStarTrack } from '../../../astronomy/tracks';
+import { getConstellations } from '../../../content/constellations';
+import { computeFigureCenter } from '../../../content/skyObjects';
+import { getBrightStars } from '../../../content/stars';
 
 const CONSTELLATION_COUNT = 6;
 const MIN_CENTER_ALTITUDE_DEG = 15;

@@ -1,12 +1,12 @@
 // Builds events with the view of each from one place. A null result cannot be seen from there.
+import { HOUR_DAYS, createIntervalAround } from '../../../astronomy/night/intervals';
+import { findLunarEclipse, findSolarEclipse } from '../../../astronomy/night/localEclipses';
+import { createNearestNight } from '../../../astronomy/night/night';
+import { findPairing } from '../../../astronomy/night/pairings';
+import { describeBodies } from '../../../astronomy/night/planets';
+import { computeView } from '../../../astronomy/night/viewing';
 import { createBodyTracks } from '../../../astronomy/tracks';
-import { HOUR_DAYS, createIntervalAround } from './intervals';
-import { findLunarEclipse, findSolarEclipse } from './localEclipses';
-import { createNearestNight } from './night';
-import { findPairing } from './pairings';
-import { describeBodies } from './planets';
 import { describeRadiant } from './showers';
-import { computeView } from './viewing';
 
 const ECLIPSE_SEARCH_RADIUS_DAYS = 5 * HOUR_DAYS;
 const SUNRISE_VIEW_DELAY_DAYS = HOUR_DAYS / 6;

@@ -1,11 +1,16 @@
 // Ranks what is still to be seen tonight. A candidate is { kind, score } and the fields that its
 // sentence needs. Scores are editorial: about 50 is a bright planet, 100 a once-a-year sight.
 import { DEG_TO_RAD, computeSeparationDeg } from '../../../astronomy';
-import { HOUR_DAYS, clampTime, computeDurationDays, intersectIntervals } from './intervals';
-import { findLunarEclipse } from './localEclipses';
-import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from './night';
-import { findPairing, listPairs } from './pairings';
-import { findHighestView } from './viewing';
+import {
+  HOUR_DAYS,
+  clampTime,
+  computeDurationDays,
+  intersectIntervals,
+} from '../../../astronomy/night/intervals';
+import { findLunarEclipse } from '../../../astronomy/night/localEclipses';
+import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from '../../../astronomy/night/night';
+import { findPairing, listPairs } from '../../../astronomy/night/pairings';
+import { findHighestView } from '../../../astronomy/night/viewing';
 
 const FULL_MOON_ILLUMINATION = 0.995;
 const ECLIPSE_MIN_ILLUMINATION = 0.99;

@@ -1,12 +1,12 @@
 // The civil clock of a night, which can change its offset on the way.
 import { computeModulo, findRiseSet } from '../../../astronomy';
+import { HOUR_DAYS, computeDurationDays } from '../../../astronomy/night/intervals';
 import {
   MINUTES_PER_DAY,
   getLocalClock,
   getLocalDateTime,
   replaceLocalFields,
 } from '../../../utils/localTime';
-import { HOUR_DAYS, computeDurationDays } from './intervals';
 
 const MAX_TICK_COUNT = 8;
 

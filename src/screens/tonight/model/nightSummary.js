@@ -1,7 +1,7 @@
 import { PLANET_NAMES } from '../../../astronomy';
-import { describeDarkness, describeMoon } from './moon';
-import { createNight } from './night';
-import { describeBodies, listPlanetsAt } from './planets';
+import { describeDarkness, describeMoon } from '../../../astronomy/night/moon';
+import { createNight } from '../../../astronomy/night/night';
+import { describeBodies, listPlanetsAt } from '../../../astronomy/night/planets';
 import { listActiveShowers } from './showers';
 
 /** Returns all that Tonight shows first. It is the same at every moment of one night. */

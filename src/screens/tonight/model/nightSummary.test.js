@@ -2,8 +2,8 @@ import { computeEngineNightSummary } from '../../../../test/engineNightSummary';
 import { createRandomGenerator } from '../../../../test/random';
 import { parseJulianDay } from '../../../../test/time';
 import { computeTonight } from '../../../../test/tonight';
-import { clampTime } from './intervals';
-import { describeMoonPhase } from './moon';
+import { clampTime } from '../../../astronomy/night/intervals';
+import { describeMoonPhase } from '../../../astronomy/night/moon';
 
 const CASE_COUNT = 200;
 const MINUTE_DAYS = 1 / 1440;

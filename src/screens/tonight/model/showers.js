@@ -4,13 +4,18 @@ import {
   createAstronomicalTimeFromTt,
   findSolarLongitude,
 } from '../../../astronomy';
+import { computeTransitAltitude } from '../../../astronomy/diurnalCircle';
+import { HOUR_DAYS, intersectIntervals, sumDurationDays } from '../../../astronomy/night/intervals';
+import { NAUTICAL_DARKNESS_DEG, getNearestNightIndex } from '../../../astronomy/night/night';
+import {
+  MIN_ALTITUDE_DEG,
+  findIntervalsAbove,
+  findViewing,
+} from '../../../astronomy/night/viewing';
 import { createStarTrack } from '../../../astronomy/tracks';
 import { getMeteorShowers } from '../../../content/meteorShowers';
 import { formatTwoDigits } from '../../../utils/formatTime';
 import { getLocalDateTime } from '../../../utils/localTime';
-import { HOUR_DAYS, intersectIntervals, sumDurationDays } from './intervals';
-import { NAUTICAL_DARKNESS_DEG, getNearestNightIndex } from './night';
-import { MIN_ALTITUDE_DEG, findIntervalsAbove, findViewing } from './viewing';
 
 const PRECESSION_DEG_PER_YEAR = 0.01397;
 // The rate goes with the sine of the radiant's altitude, so here it is a third of the ZHR.
@@ -33,7 +38,7 @@ function isShowerActive({ startMD, endMD }, monthDay) {
 /** Returns the showers whose radiant culminates above MIN_ALTITUDE_DEG at `place`. */
 export function listObservableShowers(place) {
   return getMeteorShowers().filter(
-    ({ radiantDec }) => 90 - Math.abs(place.lat - radiantDec) > MIN_ALTITUDE_DEG,
+    ({ radiantDec }) => computeTransitAltitude(radiantDec, place.lat) > MIN_ALTITUDE_DEG,
   );
 }
 

@@ -8,6 +8,9 @@ import {
   createAstronomicalTime,
   normalizeSignedDegrees,
 } from '../../../astronomy';
+import { containsTime } from '../../../astronomy/night/intervals';
+import { getPairingLimit, listPairs } from '../../../astronomy/night/pairings';
+import { NAKED_EYE_PLANETS } from '../../../astronomy/night/planets';
 import { SEASON_LONGITUDES_DEG } from '../../../content/skyMoments';
 import {
   createEclipseEvent,
@@ -16,9 +19,6 @@ import {
   createSeasonEvent,
   createShowerEvent,
 } from './eventCircumstances';
-import { containsTime } from './intervals';
-import { getPairingLimit, listPairs } from './pairings';
-import { NAKED_EYE_PLANETS } from './planets';
 import { computePeakLongitude, findShowerPeak, listObservableShowers } from './showers';
 
 export const UPCOMING_DAY_COUNT = 30;

@@ -1,12 +1,8 @@
 // When and where an object is seen. A view is { jdUt, azimuthDeg, altitudeDeg }, airless.
-import { convertVectorToHorizontal } from '../../../astronomy';
-import {
-  findMaximum,
-  findPositiveIntervals,
-  findZeroCrossings,
-} from '../../../astronomy/crossings';
-import { interpolateTable } from '../../../astronomy/interpolation';
-import { computeAltitude, computeHorizonClearance } from '../../../astronomy/riseSet';
+import { findMaximum, findPositiveIntervals, findZeroCrossings } from '../crossings';
+import { interpolateTable } from '../interpolation';
+import { computeAltitude, computeHorizonClearance } from '../riseSet';
+import { convertVectorToHorizontal } from '../vectors';
 import { createIntervalAround, intersectIntervals } from './intervals';
 import { findDarkIntervals, getTrackInterval } from './night';
 

@@ -1,13 +1,11 @@
 // A night lies between two solar noons. Its index is the Julian Day of the first one at Greenwich.
-import {
-  computeEclipticPosition,
-  computeSiderealTime,
-  createAstronomicalTime,
-  normalizeSignedDegrees,
-} from '../../../astronomy';
-import { findPositiveIntervals } from '../../../astronomy/crossings';
-import { computeAltitude, computeHorizonClearance } from '../../../astronomy/riseSet';
-import { createBodyTracks } from '../../../astronomy/tracks';
+import { normalizeSignedDegrees } from '../angles';
+import { computeEclipticPosition } from '../bodies';
+import { findPositiveIntervals } from '../crossings';
+import { createAstronomicalTime } from '../deltaT';
+import { computeSiderealTime } from '../earthRotation';
+import { computeAltitude, computeHorizonClearance } from '../riseSet';
+import { createBodyTracks } from '../tracks';
 import { HOUR_DAYS, clampTime, createIntervalAround, roundTime } from './intervals';
 
 export const ASTRONOMICAL_DARKNESS_DEG = -18;

@@ -7,7 +7,7 @@ import {
   VectorFromSphere,
 } from 'astronomy-engine';
 
-import { ECLIPTIC_SECTORS, computeEquinoxPosition } from './zodiacModel';
+import { ECLIPTIC_SECTORS, computeEquinoxPosition } from './eclipticSectors';
 
 function findReferenceConstellation(longitudeDeg) {
   const ecliptic = VectorFromSphere(new Spherical(0, longitudeDeg, 1), 0);

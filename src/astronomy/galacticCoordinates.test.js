@@ -1,5 +1,5 @@
-import { getStar } from '../../content/stars';
-import { computeGalacticPosition } from './galacticModel';
+import { getStar } from '../content/stars';
+import { computeGalacticPosition } from './galacticCoordinates';
 
 test.each([
   ['Vega', getStar(91262), 67.45, 19.24],

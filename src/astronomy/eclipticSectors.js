@@ -1,13 +1,7 @@
-import {
-  DEG_TO_RAD,
-  J2000_JD,
-  computeObliquity,
-  computePrecessionMatrix,
-  convertEpochYearToJulianDay,
-  convertVectorToEquatorial,
-  normalizeDegrees,
-  transformVector,
-} from '../../astronomy';
+import { DEG_TO_RAD, normalizeDegrees } from './angles';
+import { J2000_JD, convertEpochYearToJulianDay } from './calendar';
+import { computeObliquity, computePrecessionMatrix } from './precession';
+import { convertVectorToEquatorial, transformVector } from './vectors';
 
 // The J2000 longitude at which the ecliptic enters each constellation, by the IAU boundaries.
 const ENTRY_LONGITUDES_DEG = [

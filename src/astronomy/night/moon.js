@@ -1,11 +1,7 @@
-import {
-  DEG_TO_RAD,
-  computeBodyState,
-  computeMoonPhase,
-  createAstronomicalTime,
-  findMoonPhase,
-  findPreviousMoonPhase,
-} from '../../../astronomy';
+import { computeBodyState } from '../bodies';
+import { createAstronomicalTime } from '../deltaT';
+import { computeMoonPhase, findMoonPhase, findPreviousMoonPhase } from '../longitudeEvents';
+import { computeIlluminatedFraction } from '../phaseAppearance';
 import { HOUR_DAYS, computeDurationDays, intersectIntervals, invertIntervals } from './intervals';
 import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from './night';
 import { describeBodies } from './planets';
@@ -14,16 +10,12 @@ import { findPass, findUpIntervals } from './viewing';
 const PRINCIPAL_PHASES_DEG = [0, 90, 180, 270];
 const MIN_DARK_WINDOW_DAYS = HOUR_DAYS / 4;
 
-export function computeIllumination(elongationDeg) {
-  return (1 - Math.cos(elongationDeg * DEG_TO_RAD)) / 2;
-}
-
 /** Returns the fields of describeBodies, and `illumination` (at midnight), `upIntervals`, `pass`. */
 export function describeMoon(night) {
   const [moon] = describeBodies(['moon'], night);
   return {
     ...moon,
-    illumination: computeIllumination(moon.elongationDeg),
+    illumination: computeIlluminatedFraction(moon.elongationDeg),
     upIntervals: findUpIntervals('moon', moon.track, night),
     pass: findPass('moon', moon.track, night, moon.bestView.jdUt),
   };
@@ -34,7 +26,7 @@ export function describeMoonPhase(jdUt, place) {
   const { elongationDeg } = computeBodyState('moon', createAstronomicalTime(jdUt), place);
   return {
     phaseDeg: computeMoonPhase(jdUt),
-    illumination: computeIllumination(elongationDeg),
+    illumination: computeIlluminatedFraction(elongationDeg),
     ageDays: jdUt - findPreviousMoonPhase(0, jdUt),
   };
 }

@@ -1,5 +1,5 @@
 // An interval is { startJdUt, endJdUt }. A list of intervals is disjoint and in time order.
-import { clampValue } from '../../../astronomy';
+import { clampValue } from '../angles';
 
 export const HOUR_DAYS = 1 / 24;
 

@@ -1,5 +1,5 @@
-import { computeSeparationDeg } from '../../../astronomy';
-import { findMaximum } from '../../../astronomy/crossings';
+import { findMaximum } from '../crossings';
+import { computeSeparationDeg } from '../vectors';
 import { intersectIntervals } from './intervals';
 import { computeView, findIntervalsAbove } from './viewing';
 

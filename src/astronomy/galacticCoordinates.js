@@ -1,10 +1,6 @@
-import {
-  convertEquatorialToVector,
-  convertVectorToEquatorial,
-  normalizeSignedDegrees,
-  transformVector,
-} from '../../astronomy';
+import { normalizeSignedDegrees } from './angles';
 import galacticAxes from './galacticAxes.json';
+import { convertEquatorialToVector, convertVectorToEquatorial, transformVector } from './vectors';
 
 const GALACTIC_MATRIX = galacticAxes.flat();
 

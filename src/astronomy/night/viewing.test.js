@@ -4,12 +4,12 @@ import {
   convertEngineTimeToJulianDay,
   createEngineObserver,
   createEngineTime,
-} from '../../../../test/astronomyEngine';
-import { AMESBURY, BERLIN, TEST_NOW_ISO } from '../../../../test/places';
-import { parseJulianDay } from '../../../../test/time';
-import { computeTonight } from '../../../../test/tonight';
-import { computeHorizontalPosition, createAstronomicalTime } from '../../../astronomy';
-import { computeLimitingMagnitude } from '../../../astronomy/visibility';
+} from '../../../test/astronomyEngine';
+import { AMESBURY, BERLIN, TEST_NOW_ISO } from '../../../test/places';
+import { parseJulianDay } from '../../../test/time';
+import { computeTonight } from '../../../test/tonight';
+import { computeLimitingMagnitude } from '../visibility';
+import { computeHorizontalPosition, createAstronomicalTime } from '..';
 
 const getPlanet = ({ planets }, planetId) => planets.find(({ id }) => id === planetId);
 

@@ -1,4 +1,6 @@
-import { PLANET_NAMES, computeBodyStates, createAstronomicalTime } from '../../../astronomy';
+import { computeBodyStates } from '../bodies';
+import { createAstronomicalTime } from '../deltaT';
+import { PLANET_NAMES } from '../solarSystem';
 import { createNightTracks } from './night';
 import {
   MIN_ALTITUDE_DEG,

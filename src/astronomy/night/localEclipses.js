@@ -1,8 +1,8 @@
 // Eclipses as seen from one place. `tracks` is { sun, moon }, valid throughout `interval`.
-import { computeSeparationDeg, computeVectorLength, normalizeVector } from '../../../astronomy';
-import { computeAngularRadius } from '../../../astronomy/bodies';
-import { findMaximum } from '../../../astronomy/crossings';
-import { computeLunarEclipse, computeSolarObscuration } from '../../../astronomy/eclipses';
+import { computeAngularRadius } from '../bodies';
+import { findMaximum } from '../crossings';
+import { computeLunarEclipse, computeSolarObscuration } from '../eclipses';
+import { computeSeparationDeg, computeVectorLength, normalizeVector } from '../vectors';
 import { computeView, findIntervalsAbove } from './viewing';
 
 // Below the umbral magnitude of any penumbral eclipse, which ends near -1.05.
