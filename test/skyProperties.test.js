@@ -1,15 +1,15 @@
 // Seeded properties that hold from 15,000 BC to today, at every latitude and longitude.
 import { createAstronomicalTime } from '../src/astronomy';
 import { createNight, findTonightIndex } from '../src/astronomy/night/night';
+import { computeObjectCamera } from '../src/content/objectCamera';
+import { formatNextRise } from '../src/content/objectStatus';
+import { createSightPreset } from '../src/content/sightPreset';
 import { listSkyObjects } from '../src/content/skyObjects';
 import { describeView } from '../src/scene/describeView';
 import { listObjectsUp } from '../src/screens/search/listObjectsUp';
-import { computeObjectCamera } from '../src/screens/search/objectCamera';
-import { formatNextRise } from '../src/screens/search/objectStatus';
 import { createSeasonEventPreset, listSeasonEvents } from '../src/screens/sky/events/seasonEvents';
 import { buildObjectInfo } from '../src/screens/sky/objectInfo';
 import { formatEvent, listNightNotes } from '../src/screens/tonight/formatTonight';
-import { createSkyPreset } from '../src/screens/tonight/model/skyPreset';
 import {
   formatClockName,
   formatClockTime,
@@ -114,7 +114,7 @@ describe('no value is missing or NaN', () => {
       const events = listUpcomingEvents(summary.night);
       return [
         listNightNotes(summary, 'Europe/London'),
-        events.map((event) => [formatEvent(event, place), createSkyPreset(event)]),
+        events.map((event) => [formatEvent(event, place), createSightPreset(event)]),
       ];
     });
     expect(invalidSkies).toEqual([]);

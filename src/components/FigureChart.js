@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
 
+import { listLineStars } from '../content/listLineStars';
 import { selectChartRotationDeg } from '../store/selectors';
 import { useAppStore } from '../store/StoreContext';
 import { StarChart } from './StarChart';
 import { createFittedProjection } from './starChart/chartProjection';
-import { listLineStars } from './starChart/chartStars';
 
 /** Fits the stars of `lines`. `rotationDeg` defaults to the way up of the home hemisphere. */
 export function useFigureProjection({ lines, width, height, padding, rotationDeg }) {

@@ -7,6 +7,7 @@ import {
   createAstronomicalTime,
 } from '../../astronomy';
 import { getConstellations } from '../../content/constellations';
+import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
 import {
   createAllSkyProjection,
@@ -14,7 +15,7 @@ import {
   createFittedProjection,
   createHorizonProjection,
 } from './chartProjection';
-import { listChartStars, listLineStars } from './chartStars';
+import { listChartStars } from './chartStars';
 
 const SIZE = { width: 300, height: 200 };
 const ORION_VIEW = { ...SIZE, raDeg: 84, decDeg: 0, fovDeg: 40 };

@@ -1,6 +1,7 @@
 import { DAYS_PER_JULIAN_YEAR, J2000_JD, clampValue, computeStarMotion } from '../../astronomy';
 import { interpolateTable } from '../../astronomy/interpolation';
-import { getBrightStars, getStar } from '../../content/stars';
+import { listLineStars } from '../../content/listLineStars';
+import { getBrightStars } from '../../content/stars';
 
 // [magnitudes brighter than the chart's scale magnitude, radius in points]
 const STAR_RADII = [
@@ -60,11 +61,6 @@ export function createStarProjector(projection, margin) {
     const isAboveHorizon = !zenith || zenith[0] * x + zenith[1] * y + zenith[2] * z > 0;
     return { star, x: width / 2 + right, y: height / 2 - up, isAboveHorizon };
   };
-}
-
-/** Returns the distinct stars that `lines`, [{ hipA, hipB }], join. */
-export function listLineStars(lines) {
-  return [...new Set(lines.flatMap(({ hipA, hipB }) => [hipA, hipB]))].map(getStar);
 }
 
 /**

@@ -8,9 +8,9 @@ import { FigureChart } from '../../components/FigureChart';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { PressFeedback } from '../../components/PressFeedback';
-import { listLineStars } from '../../components/starChart/chartStars';
 import { useCardWidth } from '../../components/useCardWidth';
 import { getConstellation } from '../../content/constellations';
+import { listLineStars } from '../../content/listLineStars';
 
 const CHART_HEIGHT = 176;
 

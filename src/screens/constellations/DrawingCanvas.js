@@ -6,11 +6,13 @@ import { AppText } from '../../components/AppText';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../components/ThemeContext';
+import { formatStarName } from '../../content/formatSkyObject';
+import { getStar } from '../../content/stars';
 import { selectChartRotationDeg } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { MAX_LINE_COUNT } from '../../store/userConstellationSlice';
 import { eraseLine, selectStar } from './drawing';
-import { DrawingChart, getStarName } from './DrawingChart';
+import { DrawingChart } from './DrawingChart';
 import { DrawingToolbar } from './DrawingToolbar';
 import { createCenteredView, findTappedLine, findTappedStar, zoomView } from './editorView';
 import { FindStarSheet } from './FindStarSheet';
@@ -29,7 +31,7 @@ function getHintKey({ lines, activeHip, errorCode }, isErasing) {
 const DrawingHint = memo(function DrawingHint({ drawing, isErasing }) {
   const { t } = useTranslation('userData', { keyPrefix: 'editor.hints' });
   const styles = useStyles(createStyles);
-  const star = drawing.activeHip && getStarName(drawing.activeHip);
+  const star = drawing.activeHip && formatStarName(getStar(drawing.activeHip));
   return (
     <View aria-live="polite" style={styles.hint}>
       <AppText variant="small" color={drawing.errorCode ? 'amber' : 'text'} isCentered>

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { StarChart } from '../../components/StarChart';
-import { listChartStars, listLineStars } from '../../components/starChart/chartStars';
+import { listChartStars } from '../../components/starChart/chartStars';
 import { NORMAL_THEME } from '../../components/theme';
 import { useTheme } from '../../components/ThemeContext';
-import { getSkyObject } from '../../content/skyObjects';
+import { formatStarName } from '../../content/formatSkyObject';
+import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
 import { createCirclePath } from '../../widgets/parts/geometry';
 import { ChartGestures } from './ChartGestures';
@@ -26,8 +27,6 @@ const PAN_ACTIONS = {
   panDown: { x: 0, y: -160 },
 };
 
-export const getStarName = (hip) => getSkyObject(`star:${hip}`).name;
-
 /** The editor's star chart. `onTap(projection, point)` receives chart coordinates. */
 export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, onTap }) {
   const { t } = useTranslation('userData', { keyPrefix: 'editor' });
@@ -45,7 +44,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
     point: projection.projectStar(getStar(activeHip)),
     ringRadius: ACTIVE_RING_RADIUS,
     color: NORMAL_THEME.colors.accentText,
-    label: getStarName(activeHip),
+    label: formatStarName(getStar(activeHip)),
     labelColor: 'accentText',
   };
 
@@ -54,7 +53,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
   const actions = [
     ...accessibleStars.slice(0, ACCESSIBLE_STAR_COUNT).map((point) => ({
       name: `star:${point.star.hip}`,
-      label: t('actions.selectStar', { star: getStarName(point.star.hip) }),
+      label: t('actions.selectStar', { star: formatStarName(point.star) }),
       run: () => onTap(projection, point),
     })),
     ...Object.entries(PAN_ACTIONS).map(([name, shift]) => ({

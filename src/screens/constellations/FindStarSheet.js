@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { MAX_QUERY_LENGTH, searchSkyObjects } from '../../content/search/searchSkyObjects';
 import { computeCatalogDirection, getSkyObject } from '../../content/skyObjects';
-import { MAX_QUERY_LENGTH, searchSkyObjects } from '../search/searchSkyObjects';
 import { SkyObjectPicture } from '../search/SkyObjectPicture';
 
 const CHART_TIME = createAstronomicalTimeFromTt(J2000_JD);

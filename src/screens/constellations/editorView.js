@@ -8,12 +8,13 @@ import {
   createEquatorialProjection,
   createFittedProjection,
 } from '../../components/starChart/chartProjection';
-import { listChartStars, listLineStars } from '../../components/starChart/chartStars';
+import { listChartStars } from '../../components/starChart/chartStars';
+import { findBestConstellations } from '../../content/bestConstellations';
 import { getConstellation } from '../../content/constellations';
+import { listLineStars } from '../../content/listLineStars';
 import { computeFigureCenter } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
 import { computeDistance, computePolarAngleDeg } from '../../widgets/parts/geometry';
-import { findBestConstellations } from '../tonight/model/constellations';
 
 const SNAP_RADIUS = 36;
 const DEFAULT_POINTS_PER_DEGREE = 9;

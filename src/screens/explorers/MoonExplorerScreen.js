@@ -6,8 +6,8 @@ import {
   createNightTracks,
 } from '../../astronomy/night/night';
 import { findViewing } from '../../astronomy/night/viewing';
+import { createSightPreset } from '../../content/sightPreset';
 import { MoonExplorer } from '../../widgets/moonExplorer/MoonExplorer';
-import { createSkyPreset } from '../tonight/model/skyPreset';
 import { ExplorerPage } from './ExplorerPage';
 
 /** The Moon can be down at the instant of a phase, so this is its best time in the nearest night. */
@@ -15,7 +15,7 @@ function createMoonPreset(jdUt, place) {
   const night = createNearestNight(jdUt, place);
   const { moon } = createNightTracks(['moon'], night);
   const { bestView } = findViewing(moon, night, CIVIL_DARKNESS_DEG);
-  return createSkyPreset({ objectIds: ['moon'], view: bestView });
+  return createSightPreset({ objectIds: ['moon'], view: bestView });
 }
 
 export function MoonExplorerScreen() {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { computeHorizontalPosition, createAstronomicalTime } from '../../astronomy';
+import { createSightPreset } from '../../content/sightPreset';
 import { SunExplorer } from '../../widgets/sunExplorer/SunExplorer';
-import { createSkyPreset } from '../tonight/model/skyPreset';
 import { ExplorerPage } from './ExplorerPage';
 
 const FIELD_OF_VIEW_DEG = 100;
 
 function createSunPreset(jdUt, place) {
   const position = computeHorizontalPosition('sun', createAstronomicalTime(jdUt), place);
-  const preset = createSkyPreset({ objectIds: ['sun'], view: { jdUt, ...position } });
+  const preset = createSightPreset({ objectIds: ['sun'], view: { jdUt, ...position } });
   const layers = { ...preset.layers, daylight: true, sunPath: true };
   return { ...preset, fovDeg: FIELD_OF_VIEW_DEG, layers };
 }

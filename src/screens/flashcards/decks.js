@@ -1,9 +1,9 @@
 import { createAstronomicalTime } from '../../astronomy';
 import { createNight, findTonightIndex } from '../../astronomy/night/night';
+import { findBestConstellations } from '../../content/bestConstellations';
 import { getConstellations } from '../../content/constellations';
 import fixedDecks from '../../content/flashcardDecks.json';
 import { computeObjectState } from '../../content/skyObjects';
-import { findBestConstellations } from '../tonight/model/constellations';
 
 export const DECK_IDS = ['easiest', 'tonight', 'zodiac', 'all'];
 

@@ -1,7 +1,7 @@
 import { computeBodyStates, createAstronomicalTime } from '../../astronomy';
 import { ASTRONOMICAL_DARKNESS_DEG } from '../../astronomy/night/night';
 import { computeLimitingMagnitude } from '../../astronomy/visibility';
-import { isAboveHorizon } from '../search/objectStatus';
+import { isAboveHorizon } from '../../content/objectStatus';
 
 const BODIES_BY_PROMINENCE = ['sun', 'moon', 'venus', 'jupiter', 'mars', 'saturn', 'mercury'];
 

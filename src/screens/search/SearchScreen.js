@@ -9,11 +9,11 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { SCREEN_PADDING } from '../../components/theme';
+import { MAX_QUERY_LENGTH, searchSkyObjects } from '../../content/search/searchSkyObjects';
 import { selectTargetJdUt, selectViewedPlace } from '../../store/selectors';
 import { useAppStoreApi } from '../../store/StoreContext';
 import { formatClockTime, formatFullDate } from '../../utils/formatTime';
 import { listObjectsUp } from './listObjectsUp';
-import { MAX_QUERY_LENGTH, searchSkyObjects } from './searchSkyObjects';
 import { SkyObjectList } from './SkyObjectList';
 import { useShowObject } from './useShowObject';
 

@@ -7,9 +7,9 @@ import { PlanetPicture } from '../../components/PlanetPicture';
 import { StarChart } from '../../components/StarChart';
 import { ChartMarker } from '../../components/starChart/ChartMarker';
 import { createFittedProjection } from '../../components/starChart/chartProjection';
-import { listLineStars } from '../../components/starChart/chartStars';
 import { SvgPicture } from '../../components/SvgPicture';
 import { useStyles } from '../../components/ThemeContext';
+import { listLineStars } from '../../content/listLineStars';
 import { computeCatalogDirection, getSkyObject } from '../../content/skyObjects';
 import { getStarColor } from '../../content/starColor';
 

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { formatObjectType } from '../../content/formatSkyObject';
+import { formatNextRise, formatPosition, isAboveHorizon } from '../../content/objectStatus';
 import { computeObjectState, getSkyObject, isObjectPresent } from '../../content/skyObjects';
 import { formatMagnitude } from '../../utils/formatSky';
-import { formatObjectType } from '../sky/objectInfo';
-import { formatNextRise, formatPosition, isAboveHorizon } from './objectStatus';
 import { SkyObjectPicture } from './SkyObjectPicture';
 
 /** A sky object and where it is at `time`. `alias`, the nickname searched for, is the subtitle. */

@@ -1,6 +1,6 @@
-import { listLineStars } from '../../components/starChart/chartStars';
+import { listLineStars } from '../../content/listLineStars';
+import { isAboveHorizon } from '../../content/objectStatus';
 import { computeObjectState, isObjectPresent, listSkyObjects } from '../../content/skyObjects';
-import { isAboveHorizon } from './objectStatus';
 
 const MAX_SECTION_LENGTH = 8;
 const NAKED_EYE_MAGNITUDE = 4.5;

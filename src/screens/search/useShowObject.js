@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Dimensions } from 'react-native';
 
 import { createAstronomicalTime } from '../../astronomy';
+import { computeObjectCamera } from '../../content/objectCamera';
+import { findNextRise, isAboveHorizon } from '../../content/objectStatus';
 import { computeObjectState, getSkyObject, isObjectPresent } from '../../content/skyObjects';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectTargetJdUt } from '../../store/selectors';
 import { useAppStoreApi } from '../../store/StoreContext';
-import { computeObjectCamera } from './objectCamera';
-import { findNextRise, isAboveHorizon } from './objectStatus';
 
 /** Returns the function that leaves Search and shows the chosen object in the sky over `place`. */
 export function useShowObject(origin, place) {

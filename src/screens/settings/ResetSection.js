@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
+import { formatHeadingOffset } from '../../utils/formatDirection';
 import { ResetProgressDialog } from '../learn/ResetProgressDialog';
-import { formatOffset } from '../sky/point/formatOffset';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 /** A row with nothing to reset is plain text, which keeps its explanation at full contrast. */
@@ -27,7 +27,7 @@ export function ResetSection() {
           icon="compass-outline"
           title={t('compass')}
           subtitle={t(hasOffset ? 'compassOffset' : 'noCompassOffset', {
-            offset: formatOffset(headingOffsetDeg),
+            offset: formatHeadingOffset(headingOffsetDeg),
           })}
           hasChevron={false}
           {...(hasOffset && { onPress: resetHeadingOffset })}

@@ -1,10 +1,10 @@
 import { applyRefraction, createAstronomicalTime } from '../../astronomy';
-import { getConstellation } from '../../content/constellations';
+import { formatObjectType } from '../../content/formatSkyObject';
+import { isAboveHorizon } from '../../content/objectStatus';
 import {
   computeObjectState,
   findObjectRiseSet,
   findObjectTransit,
-  formatStarDesignation,
   getSkyObject,
 } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
@@ -15,22 +15,8 @@ import {
   formatMagnitude,
 } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
-import { isAboveHorizon } from '../search/objectStatus';
 
 const t = i18n.getFixedT(null, 'sky', 'info');
-
-export function formatObjectType({ kind, record }, { illuminatedFraction }) {
-  const type = t(`types.${kind === 'deepSky' ? record.type : kind}`);
-  if (kind === 'moon')
-    return `${type} · ${t('percentLit', { percent: Math.round(100 * illuminatedFraction) })}`;
-  if (kind === 'constellation') return `${type} · ${t('meaning', { meaning: record.meaning })}`;
-  if (kind === 'star' && record.name) return `${type} · ${formatStarDesignation(record)}`;
-  if (!record?.constellationId) return type;
-  return t('typeInConstellation', {
-    type,
-    constellation: getConstellation(record.constellationId).name,
-  });
-}
 
 /** Formats a map of translation key to jdUt, earliest first. It leaves out absent events. */
 function formatEventTimes(eventTimes, place) {

@@ -7,11 +7,11 @@ import { Card, ListCard } from '../../components/Card';
 import { PressFeedback } from '../../components/PressFeedback';
 import { StarChart } from '../../components/StarChart';
 import { createFittedProjection } from '../../components/starChart/chartProjection';
-import { listLineStars } from '../../components/starChart/chartStars';
 import { SCREEN_PADDING } from '../../components/theme';
+import { findBestConstellations } from '../../content/bestConstellations';
+import { listLineStars } from '../../content/listLineStars';
+import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime } from '../../utils/formatTime';
-import { formatDirection } from './formatTonight';
-import { findBestConstellations } from './model/constellations';
 import { Section, SectionMessage } from './Section';
 import { useOpenSight } from './useOpenSight';
 

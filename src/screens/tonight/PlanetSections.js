@@ -7,9 +7,10 @@ import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { PlanetPicture } from '../../components/PlanetPicture';
 import { getSkyObject } from '../../content/skyObjects';
+import { formatDirection } from '../../utils/formatDirection';
 import { formatMagnitude } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
-import { formatDirection, formatPass } from './formatTonight';
+import { formatPass } from './formatTonight';
 import { Section, SectionMessage } from './Section';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 

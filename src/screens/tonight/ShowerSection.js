@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
+import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
-import { formatDirection } from './formatTonight';
 import { createShowerEvent } from './model/eventCircumstances';
 import { findNextShower } from './model/showers';
 import { Section, SectionMessage } from './Section';

@@ -19,11 +19,6 @@ const OVERHEAD_ALTITUDE_DEG = 72;
 const ROUNDING_STEP_MINUTES = 15;
 const MIN_SEPARATION_DEG = 0.1;
 
-/** "SE 33°" */
-export function formatDirection({ azimuthDeg, altitudeDeg }) {
-  return `${formatCompassPoint(azimuthDeg)} ${formatDegrees(altitudeDeg)}`;
-}
-
 /** "Mon 14 December", or "Mon 14 Dec" for the width 'short'. */
 export function formatDate(jdUt, place, width) {
   return t('date', {

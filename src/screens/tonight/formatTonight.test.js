@@ -2,13 +2,8 @@ import { AMESBURY, DALLAS, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/pl
 import { createRandomGenerator } from '../../../test/random';
 import { parseJulianDay } from '../../../test/time';
 import { computeTonight, listUpcomingEvents } from '../../../test/tonight';
-import {
-  formatDarkness,
-  formatDirection,
-  formatEvent,
-  formatHeadline,
-  formatPass,
-} from './formatTonight';
+import { formatDirection } from '../../utils/formatDirection';
+import { formatDarkness, formatEvent, formatHeadline, formatPass } from './formatTonight';
 import { selectHeadline } from './model/headline';
 
 function formatHeadlineAt(nowIso, place) {

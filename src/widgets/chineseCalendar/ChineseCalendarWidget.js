@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { clampValue, convertToCalendarDate } from '../../astronomy';
 import { computeYearName, listChineseMonths } from '../../astronomy/chineseCalendar';
-import { formatCalendarDay } from '../parts/formatCalendarDay';
+import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
 import { Headline, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatYear } from '../../utils/formatTime';
-import { formatCalendarDay } from '../parts/formatCalendarDay';
+import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';

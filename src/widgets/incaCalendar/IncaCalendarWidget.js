@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { DragSurface } from '../parts/DragSurface';
-import { formatCalendarDay } from '../parts/formatCalendarDay';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';

@@ -5,6 +5,7 @@ import { convertToCalendarDate } from '../../astronomy';
 import { Chip } from '../../components/Chip';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
+import { roundEraYear } from '../../utils/roundEraYear';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Readouts';
@@ -14,7 +15,6 @@ import { useGoals } from '../parts/useGoals';
 import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
-import { roundEraYear } from '../poleDrift/poleDriftModel';
 import { SIGHTINGS, computeCulmination } from './lostStarsModel';
 import { SouthernHorizon } from './SouthernHorizon';
 

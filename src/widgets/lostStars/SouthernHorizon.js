@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
-import { createStarProjector, listLineStars } from '../../components/starChart/chartStars';
+import { createStarProjector } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { getConstellation } from '../../content/constellations';
+import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
 import { CANVAS_WIDTH, createLinePath, sampleRange } from '../parts/geometry';
 import { Glow } from '../parts/Glow';

@@ -6,7 +6,7 @@ import {
   computeLongCount,
   computeTzolkinDate,
 } from '../../astronomy/mayaCalendar';
-import { formatFullDate } from '../../utils/formatTime';
+import { formatUniversalDate } from '../../utils/formatUniversalDate';
 import { listDaysOfMonth } from '../../utils/localTime';
 import { parseYear } from '../../utils/parseYear';
 
@@ -31,15 +31,12 @@ export const FAMOUS_DATES = [
   { id: 'baktun13', jdn: 2456283 },
 ].map(({ id, jdn }) => ({ id, dayCount: jdn - MAYA_EPOCH_JDN }));
 
-// A Julian Day Number is noon at Greenwich, so this place gives its calendar date.
-const PRIME_MERIDIAN = { lat: 0, lon: 0, timeZone: 'UTC' };
-
 export function convertDateToDayCount({ year, month, day }) {
   return convertToJulianDay({ year, month, day, hour: 12 }) - MAYA_EPOCH_JDN;
 }
 
 export const formatCivilDate = (dayCount, width) =>
-  formatFullDate(MAYA_EPOCH_JDN + dayCount, PRIME_MERIDIAN, width);
+  formatUniversalDate(MAYA_EPOCH_JDN + dayCount, width);
 
 /** "13.0.0.0.0" */
 export const formatLongCount = (dayCount) => computeLongCount(dayCount).join('.');

@@ -7,13 +7,14 @@ import { StarChartFigure } from '../../components/StarChart';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
 import { useTheme } from '../../components/ThemeContext';
 import { getConstellation } from '../../content/constellations';
+import { formatStarName } from '../../content/formatSkyObject';
 import { formatYear } from '../../utils/formatTime';
 import { DragHandle } from '../parts/DragHandle';
 import { CANVAS_WIDTH, createLinePath, sampleRange } from '../parts/geometry';
 import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CHART_HEIGHT, layoutStarLabel, layoutYearLabel } from './chartLayout';
-import { FIRST_YEAR, LAST_YEAR, computePoleDirection, getStarName } from './poleDriftModel';
+import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
 
 const FOV_DEG = 68;
 const PATH_SEGMENT_COUNT = 100;
@@ -146,12 +147,12 @@ const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
           <G key={star.hip}>
             <Circle cx={pathPoint.x} cy={pathPoint.y} r={5} fill="none" stroke={colors.amber} />
             <SvgLabel
-              {...layoutStarLabel(starPoint, pathPoint, getStarName(star))}
+              {...layoutStarLabel(starPoint, pathPoint, formatStarName(star))}
               size={12}
               color="text"
               hasHalo
             >
-              {getStarName(star)}
+              {formatStarName(star)}
             </SvgLabel>
             <SvgLabel {...layoutYearLabel(starPoint, pathPoint)} size={10} color="amber" hasHalo>
               {formatYear(year)}

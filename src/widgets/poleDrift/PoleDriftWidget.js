@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { convertToCalendarDate } from '../../astronomy';
 import { useStyles } from '../../components/ThemeContext';
+import { formatStarName } from '../../content/formatSkyObject';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
+import { roundEraYear } from '../../utils/roundEraYear';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { DragSurface } from '../parts/DragSurface';
 import { computeRotationDeg } from '../parts/geometry';
@@ -26,8 +28,6 @@ import {
   computePoleState,
   createPolarSky,
   evaluatePoleGoals,
-  getStarName,
-  roundEraYear,
 } from './poleDriftModel';
 import { PrecessingEarth } from './PrecessingEarth';
 
@@ -46,7 +46,7 @@ export function PoleDriftWidget() {
   const [hemisphere, setHemisphere] = useState('north');
   const sky = useMemo(() => createPolarSky(hemisphere), [hemisphere]);
   const detents = useMemo(
-    () => sky.landmarks.map(({ star, year }) => ({ value: year, label: getStarName(star) })),
+    () => sky.landmarks.map(({ star, year }) => ({ value: year, label: formatStarName(star) })),
     [sky],
   );
   const year = useWidgetValue({
@@ -68,7 +68,7 @@ export function PoleDriftWidget() {
   const goals = useGoals(t, evaluatePoleGoals(state, hemisphere));
   const yearText =
     year.value === currentYear ? t('today') : formatYear(roundEraYear(year.value, 10));
-  const starName = getStarName(state.nearestStar);
+  const starName = formatStarName(state.nearestStar);
   const starText = `${starName} · ${formatDegrees(state.distanceDeg, 1)}`;
 
   return (

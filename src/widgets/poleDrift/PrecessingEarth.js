@@ -4,12 +4,13 @@ import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { addScaledVector, normalizeVector } from '../../astronomy';
 import { useTheme } from '../../components/ThemeContext';
+import { formatStarName } from '../../content/formatSkyObject';
 import { createLinePath, createPolygonPath, sampleRange } from '../parts/geometry';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
 import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { computePoleDirection, getStarName } from './poleDriftModel';
+import { computePoleDirection } from './poleDriftModel';
 
 const WIDTH = 160;
 const HEIGHT = 136;
@@ -94,7 +95,7 @@ const AxisCone = memo(function AxisCone({ sky, view }) {
               hasHalo
               anchor={['end', 'middle', 'start'][side + 1]}
             >
-              {getStarName(star)}
+              {formatStarName(star)}
             </SvgLabel>
           </Fragment>
         );

@@ -11,8 +11,8 @@ import {
   scaleVector,
 } from '../../astronomy';
 import { computeMeanAxes } from '../../astronomy/precession';
-import { formatStarDesignation } from '../../content/skyObjects';
 import { getBrightStars, getStar } from '../../content/stars';
+import { roundEraYear } from '../../utils/roundEraYear';
 
 export const FIRST_YEAR = -14999;
 export const LAST_YEAR = 15000;
@@ -44,8 +44,6 @@ const LANDMARK_STARS = {
   ],
 };
 
-export const getStarName = (star) => star.name ?? formatStarDesignation(star);
-
 function computePoles(year, hemisphere) {
   const { equatorPole, eclipticPole } = computeMeanAxes(convertEpochYearToJulianDay(year));
   const sign = hemisphere === 'north' ? 1 : -1;
@@ -60,12 +58,6 @@ export function computePoleDistanceDeg(star, year, hemisphere) {
     computePoleDirection(year, hemisphere),
     computeStarDirection(star, convertEpochYearToJulianDay(year)),
   );
-}
-
-/** Rounds to a year whose BC or AD number is a multiple of `stepYears`, or to AD 1. */
-export function roundEraYear(year, stepYears) {
-  const eraYear = Math.round((year > 0 ? year : year - 1) / stepYears) * stepYears;
-  return eraYear > 0 ? eraYear : eraYear + 1;
 }
 
 export function findClosestApproachYear(star, nearYear, hemisphere) {

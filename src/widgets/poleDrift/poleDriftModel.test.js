@@ -8,7 +8,6 @@ import {
   createPolarSky,
   evaluatePoleGoals,
   findClosestApproachYear,
-  roundEraYear,
 } from './poleDriftModel';
 
 const skies = { north: createPolarSky('north'), south: createPolarSky('south') };
@@ -71,14 +70,4 @@ test.each([
 ])('the %s pole in year %i meets the goals %j', (hemisphere, year, expectedIds) => {
   const goals = evaluatePoleGoals(computePoleState(skies[hemisphere], year), hemisphere);
   expect(Object.keys(goals).filter((id) => goals[id])).toEqual(expectedIds);
-});
-
-test.each([
-  [-2796, -2799],
-  [-14999, -14999],
-  [-3, 1],
-  [3, 1],
-  [2104, 2100],
-])('roundEraYear rounds year %i to %i', (year, expectedYear) => {
-  expect(roundEraYear(year, 10)).toBe(expectedYear);
 });

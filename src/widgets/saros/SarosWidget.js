@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFullDate } from '../../utils/formatTime';
+import { formatUniversalDate } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
@@ -14,15 +14,14 @@ import { SAROS_MONTH_COUNT, computeNewMoon } from './sarosModel';
 import { ShadowView } from './ShadowView';
 
 const MONTH_RANGE = { minimum: 0, maximum: 3 * SAROS_MONTH_COUNT };
-// Eclipses are catalogued by their date in Universal Time.
-const PRIME_MERIDIAN = { lat: 0, lon: 0, timeZone: 'UTC' };
 
 export function SarosWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
   const month = useWidgetValue({ ...MONTH_RANGE, initialValue: 0 });
   const monthIndex = Math.round(month.value);
   const newMoon = computeNewMoon(monthIndex);
-  const date = formatFullDate(newMoon.jdUt, PRIME_MERIDIAN, 'short');
+  // Eclipses are catalogued by their date in Universal Time.
+  const date = formatUniversalDate(newMoon.jdUt, 'short');
   const caption = t('caption', { kind: t(`kinds.${newMoon.kind}`), monthIndex });
   const detents = useMemo(
     () =>

@@ -7,6 +7,7 @@ import { formatDegrees, formatLatitude, formatNumber } from '../../utils/formatS
 import { formatDayMonth } from '../../utils/formatTime';
 import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
+import { formatDayLength } from '../parts/formatDayLength';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline, HeadlineChip, Readouts } from '../parts/Readouts';
@@ -53,7 +54,7 @@ export function SeasonsWidget() {
   useChangeHaptic(event?.id);
   const dateText = formatDayMonth(date.value, place, 'short');
   const latitudeText = latitudeDeg === 0 ? formatDegrees(0) : formatLatitude(latitudeDeg, 0);
-  const dayMinutes = Math.round(60 * state.dayLengthHours);
+  const isPolarNight = state.dayLengthHours === 0;
   const viewProps = { state, tiltDeg, longitudeDeg: place.lon };
 
   function moveEarth(jdUt) {
@@ -83,16 +84,10 @@ export function SeasonsWidget() {
         </Headline>
         <Readouts
           items={[
-            {
-              label: t('dayLength'),
-              value: t('duration', {
-                hours: Math.floor(dayMinutes / 60),
-                minutes: dayMinutes % 60,
-              }),
-            },
+            { label: t('dayLength'), value: formatDayLength(state.dayLengthHours) },
             {
               label: t('noonAltitude'),
-              value: dayMinutes === 0 ? t('belowHorizon') : formatDegrees(state.noonAltitudeDeg),
+              value: isPolarNight ? t('belowHorizon') : formatDegrees(state.noonAltitudeDeg),
             },
             {
               label: t('distance'),

@@ -1,23 +1,23 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatCompassPoint, formatDegrees, formatNumber } from '../../utils/formatSky';
+import { formatBearing } from '../../utils/formatDirection';
+import { formatDegrees, formatNumber } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
+import { formatDayLength } from '../parts/formatDayLength';
 import { Readouts } from '../parts/Readouts';
 
 const MAX_STATED_SHADOW_RATIO = 50;
 
 export const DayReadouts = memo(function DayReadouts({ solarDay, place }) {
   const { t } = useTranslation('beginner');
-  const minuteCount = Math.round(60 * solarDay.dayLengthHours);
-  const duration = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
   const formatEvent = (event) => (event ? formatClockTime(event.jdUt, place) : t('sun.none'));
   return (
     <Readouts
       items={[
         { label: t('sun.sunrise'), value: formatEvent(solarDay.sunrise) },
         { label: t('sun.sunset'), value: formatEvent(solarDay.sunset) },
-        { label: t('sun.dayLength'), value: t('exhibits:seasons.duration', duration) },
+        { label: t('sun.dayLength'), value: formatDayLength(solarDay.dayLengthHours) },
       ]}
     />
   );
@@ -25,9 +25,7 @@ export const DayReadouts = memo(function DayReadouts({ solarDay, place }) {
 
 export function PositionReadouts({ sunrise, sun }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
-  const risePoint = sunrise
-    ? `${formatCompassPoint(sunrise.azimuthDeg)} ${formatDegrees(sunrise.azimuthDeg)}`
-    : t('none');
+  const risePoint = sunrise ? formatBearing(sunrise.azimuthDeg) : t('none');
   const altitude = sun.isUp ? formatDegrees(sun.altitudeDeg) : t('belowHorizon');
 
   function formatShadow() {

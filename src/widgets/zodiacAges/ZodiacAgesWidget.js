@@ -6,6 +6,7 @@ import { computeEquinoxPosition } from '../../astronomy/eclipticSectors';
 import { Chip } from '../../components/Chip';
 import { getConstellation } from '../../content/constellations';
 import { formatYear } from '../../utils/formatTime';
+import { roundEraYear } from '../../utils/roundEraYear';
 import { DragSurface } from '../parts/DragSurface';
 import { computeRotationDeg } from '../parts/geometry';
 import { GoalList } from '../parts/GoalList';
@@ -16,7 +17,6 @@ import { useGoals } from '../parts/useGoals';
 import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
-import { roundEraYear } from '../poleDrift/poleDriftModel';
 import { DIAL_CENTER, ZodiacDial } from './ZodiacDial';
 
 const PYRAMID_YEAR = -2559;

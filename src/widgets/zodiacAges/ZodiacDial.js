@@ -4,9 +4,9 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { convertEquatorialToVector, normalizeDegrees } from '../../astronomy';
 import { ECLIPTIC_SECTORS, convertToEcliptic } from '../../astronomy/eclipticSectors';
-import { listLineStars } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { getConstellation } from '../../content/constellations';
+import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
 import { DragHandle } from '../parts/DragHandle';
 import { computePolarPoint, createLinePath } from '../parts/geometry';

@@ -7,12 +7,12 @@ import { Sheet } from '../../../components/Sheet';
 import { formatSeasonName } from '../../../content/horizonMarkers';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppStoreApi } from '../../../store/StoreContext';
-import { formatCompassPoint, formatDegrees } from '../../../utils/formatSky';
+import { formatBearing } from '../../../utils/formatDirection';
 import { formatClockTime, formatDayMonth, formatYear } from '../../../utils/formatTime';
 import { getLocalDateTime } from '../../../utils/localTime';
 import { EventTiles } from './EventTiles';
-import { getMarkerGroups } from './markerGroups';
 import { MarkerControls } from './MarkerControls';
+import { getMarkerGroups } from './markerGroups';
 import { createSeasonEventPreset, listSeasonEvents } from './seasonEvents';
 
 const FAMILIAR_SOLSTICE = { month: 6, day: 21, toleranceDays: 2 };
@@ -58,7 +58,7 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
       icon: season.endsWith('Solstice') ? 'sunny' : 'contrast',
       details: [
         `${date} · ${formatClockTime(seasonEvent.jdUt, place)}`,
-        `${formatCompassPoint(azimuthDeg)} ${formatDegrees(azimuthDeg, 1)}`,
+        formatBearing(azimuthDeg, 1),
       ],
     };
   }

@@ -13,10 +13,10 @@ import { createHorizonProjection } from '../../../components/starChart/chartProj
 import { useStyles } from '../../../components/ThemeContext';
 import { computeObjectState } from '../../../content/skyObjects';
 import { useAppStoreApi } from '../../../store/StoreContext';
+import { formatHeadingOffset } from '../../../utils/formatDirection';
 import { formatCompassPoint, formatDegrees } from '../../../utils/formatSky';
 import { SkyObjectArt } from '../../search/SkyObjectPicture';
 import { computeAlignment } from './alignment';
-import { formatOffset } from './formatOffset';
 import { ReticleRing } from './ReticleRing';
 
 const CHART_HEIGHT = 340;
@@ -57,7 +57,9 @@ export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
     setErrorCode(alignment.errorCode);
     if (alignment.errorCode) return;
     saveHeadingOffset(settings.headingOffsetDeg + alignment.correctionDeg);
-    showNotice(t('done', { offset: formatOffset(store.getState().settings.headingOffsetDeg) }));
+    showNotice(
+      t('done', { offset: formatHeadingOffset(store.getState().settings.headingOffsetDeg) }),
+    );
     triggerSelectionHaptic();
     onDone();
   }

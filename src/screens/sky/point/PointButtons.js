@@ -6,8 +6,8 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useAppStore } from '../../../store/StoreContext';
 import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
+import { formatHeadingOffset } from '../../../utils/formatDirection';
 import { AlignmentSheet } from './AlignmentSheet';
-import { formatOffset } from './formatOffset';
 import { SkyChipButton } from './SkyChipButton';
 
 const selectHeadingOffsetDeg = (state) => state.settings.headingOffsetDeg;
@@ -31,7 +31,7 @@ function OffsetChip() {
   const offsetDeg = useThrottledStoreValue(selectHeadingOffsetDeg);
   const saveHeadingOffset = useAppStore((state) => state.saveHeadingOffset);
   if (offsetDeg === 0) return null;
-  const offset = formatOffset(offsetDeg);
+  const offset = formatHeadingOffset(offsetDeg);
   return (
     <SkyChipButton aria-label={t('resetOffset', { offset })} onPress={() => saveHeadingOffset(0)}>
       <AppText variant="figure" color="accentText">

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { createAstronomicalTime } from '../../../astronomy';
+import { formatNextRise, isAboveHorizon } from '../../../content/objectStatus';
 import { computeObjectState, getSkyObject } from '../../../content/skyObjects';
 import { selectJdUt, selectViewedPlace } from '../../../store/selectors';
 import { useAppStore } from '../../../store/StoreContext';
 import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
-import { formatNextRise, isAboveHorizon } from '../../search/objectStatus';
 import { isNearSun } from './sunSafety';
 
 /**

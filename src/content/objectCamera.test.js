@@ -1,12 +1,12 @@
-import { createTestStore } from '../../../test/createTestStore';
-import { AMESBURY, TEST_NOW_ISO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
-import { createAstronomicalTime } from '../../astronomy';
-import { listLineStars } from '../../components/starChart/chartStars';
-import { computeObjectState, getSkyObject } from '../../content/skyObjects';
-import { createSkyController } from '../../scene/camera/createSkyController';
-import { createView, isPointInView, projectDirection } from '../../scene/camera/projection';
+import { createTestStore } from '../../test/createTestStore';
+import { AMESBURY, TEST_NOW_ISO } from '../../test/places';
+import { parseJulianDay } from '../../test/time';
+import { createAstronomicalTime } from '../astronomy';
+import { createSkyController } from '../scene/camera/createSkyController';
+import { createView, isPointInView, projectDirection } from '../scene/camera/projection';
+import { listLineStars } from './listLineStars';
 import { computeObjectCamera } from './objectCamera';
+import { computeObjectState, getSkyObject } from './skyObjects';
 
 const VIEWPORT = { width: 390, height: 780 };
 const time = createAstronomicalTime(parseJulianDay(TEST_NOW_ISO));

@@ -1,4 +1,4 @@
-import { getSkyObject, listSkyObjects } from '../../content/skyObjects';
+import { getSkyObject, listSkyObjects } from '../skyObjects';
 import { searchSkyObjects } from './searchSkyObjects';
 
 const searchNames = (query) => searchSkyObjects(query).map((id) => getSkyObject(id).name);

@@ -4,18 +4,18 @@ import {
   convertVectorToHorizontal,
   createAstronomicalTime,
   transformVector,
-} from '../../../astronomy';
+} from '../astronomy';
 import {
   CIVIL_DARKNESS_DEG,
   NAUTICAL_DARKNESS_DEG,
   findDarkIntervals,
   findEveningTime,
-} from '../../../astronomy/night/night';
-import { findViewing } from '../../../astronomy/night/viewing';
-import { createStarTrack } from '../../../astronomy/tracks';
-import { getConstellations } from '../../../content/constellations';
-import { computeFigureCenter } from '../../../content/skyObjects';
-import { getBrightStars } from '../../../content/stars';
+} from '../astronomy/night/night';
+import { findViewing } from '../astronomy/night/viewing';
+import { createStarTrack } from '../astronomy/tracks';
+import { getConstellations } from './constellations';
+import { computeFigureCenter } from './skyObjects';
+import { getBrightStars } from './stars';
 
 const CONSTELLATION_COUNT = 6;
 const MIN_CENTER_ALTITUDE_DEG = 15;

@@ -1,6 +1,6 @@
-import { getConstellations } from '../../content/constellations';
-import { getSkyObject } from '../../content/skyObjects';
-import { getStar, getStars } from '../../content/stars';
+import { getConstellations } from '../constellations';
+import { getSkyObject } from '../skyObjects';
+import { getStar, getStars } from '../stars';
 import { computePrefixEditDistance } from './editDistance';
 import { getSearchEntries, normalizeObjectName } from './searchIndex';
 

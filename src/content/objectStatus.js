@@ -1,10 +1,10 @@
-import { applyRefraction } from '../../astronomy';
-import { computeSkylineClearance } from '../../astronomy/horizonEvents';
-import { getSkyline } from '../../content/sites';
-import { findObjectRiseSet, getSkyObject } from '../../content/skyObjects';
-import { i18n } from '../../localization/i18n';
-import { formatClockTime } from '../../utils/formatTime';
-import { formatDirection } from '../tonight/formatTonight';
+import { applyRefraction } from '../astronomy';
+import { computeSkylineClearance } from '../astronomy/horizonEvents';
+import { i18n } from '../localization/i18n';
+import { formatDirection } from '../utils/formatDirection';
+import { formatClockTime } from '../utils/formatTime';
+import { getSkyline } from './sites';
+import { findObjectRiseSet, getSkyObject } from './skyObjects';
 
 const t = i18n.getFixedT(null, 'search');
 

@@ -1,6 +1,6 @@
-import { formatStarDesignation, listSkyObjects } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
 import { normalizeSearchText } from '../../utils/searchText';
+import { formatStarDesignation, listSkyObjects } from '../skyObjects';
 
 // In code point order from α; final sigma has its own code point.
 const GREEK_LETTER_NAMES = (

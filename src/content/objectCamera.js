@@ -6,16 +6,16 @@ import {
   computeSeparationDeg,
   computeStarDirection,
   createAstronomicalTime,
-} from '../../astronomy';
-import { listLineStars } from '../../components/starChart/chartStars';
-import { getSkylineAltitude } from '../../content/sites';
+} from '../astronomy';
+import { listLineStars } from './listLineStars';
+import { isAboveHorizon } from './objectStatus';
+import { getSkylineAltitude } from './sites';
 import {
   computeFigureCenter,
   computeObjectState,
   findObjectRiseSet,
   getSkyObject,
-} from '../../content/skyObjects';
-import { isAboveHorizon } from './objectStatus';
+} from './skyObjects';
 
 // Wide enough to show the neighbouring stars by which the object is found in the real sky.
 const DEFAULT_FOV_DEG = 65;

@@ -1,9 +1,9 @@
-import { AMESBURY, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
-import { computeHorizontalPosition, createAstronomicalTime } from '../../astronomy';
-import { getConstellation, getConstellations } from '../../content/constellations';
-import { computeObjectState } from '../../content/skyObjects';
+import { AMESBURY, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../test/places';
+import { parseJulianDay } from '../../test/time';
+import { computeHorizontalPosition, createAstronomicalTime } from '../astronomy';
+import { getConstellation, getConstellations } from './constellations';
 import { createFigurePreset } from './figurePreset';
+import { computeObjectState } from './skyObjects';
 
 function createPreset(constellationId, homePlace = AMESBURY, nowIso = TEST_NOW_ISO) {
   return createFigurePreset(getConstellation(constellationId).lines, {

@@ -1,13 +1,13 @@
-import { applyRefraction, convertVectorToEquatorial } from '../../astronomy';
-import { computeTransitAltitude } from '../../astronomy/diurnalCircle';
-import { NAUTICAL_DARKNESS_DEG, createNight, findTonightIndex } from '../../astronomy/night/night';
-import { findViewing } from '../../astronomy/night/viewing';
-import { createStarTrack } from '../../astronomy/tracks';
-import { computeFigureCenter } from '../../content/skyObjects';
-import viewingPlaces from '../../content/viewingPlaces.json';
-import { i18n } from '../../localization/i18n';
-import { formatDayMonth } from '../../utils/formatTime';
-import { computeFigureFieldOfView } from '../search/objectCamera';
+import { applyRefraction, convertVectorToEquatorial } from '../astronomy';
+import { computeTransitAltitude } from '../astronomy/diurnalCircle';
+import { NAUTICAL_DARKNESS_DEG, createNight, findTonightIndex } from '../astronomy/night/night';
+import { findViewing } from '../astronomy/night/viewing';
+import { createStarTrack } from '../astronomy/tracks';
+import { i18n } from '../localization/i18n';
+import { formatDayMonth } from '../utils/formatTime';
+import { computeFigureFieldOfView } from './objectCamera';
+import { computeFigureCenter } from './skyObjects';
+import viewingPlaces from './viewingPlaces.json';
 
 const t = i18n.getFixedT(null, 'beginner', 'skyCaptions');
 
