@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -19,6 +21,26 @@ const tierZones = IMPORT_TIERS.slice(1).map((directories, index) => ({
     .map((directory) => `./src/${directory}`),
 }));
 
+/** A subdirectory of `directory` may import from no other one, except for `sharedPaths`. */
+function createFeatureZones(directory, sharedPaths) {
+  return readdirSync(`${__dirname}/${directory}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => ({
+      target: `${directory}/${name}`,
+      from: directory,
+      except: [...new Set([name, ...sharedPaths])],
+    }));
+}
+
+const featureZones = [
+  // Saved views have no screen of their own: Sky View and Explore mount these two components.
+  ...createFeatureZones('./src/screens', [
+    'savedViews/SaveViewButton.js',
+    'savedViews/SavedViewList.js',
+  ]),
+  ...createFeatureZones('./src/widgets', ['parts']),
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.venv/', '**/.expo/', '**/.cache/', '**/generated/']),
   expoConfig,
@@ -29,7 +51,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...tierZones, { target: ['./src', './index.js'], from: ['./dev', './test'] }] },
+        {
+          zones: [
+            ...tierZones,
+            ...featureZones,
+            { target: ['./src', './index.js'], from: ['./dev', './test'] },
+          ],
+        },
       ],
     },
   },

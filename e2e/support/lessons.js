@@ -1,5 +1,5 @@
 import { getLesson } from '../../src/content/lessons';
-import { CANVAS_WIDTH } from '../../src/widgets/parts/geometry';
+import { CANVAS_WIDTH } from '../../src/widgets/parts/canvasLayout';
 import { dragPointer, getButton } from './app';
 
 export const getWidget = (page) => page.getByTestId('lesson-widget');

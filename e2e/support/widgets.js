@@ -1,4 +1,4 @@
-import { CANVAS_WIDTH } from '../../src/widgets/parts/geometry';
+import { CANVAS_WIDTH } from '../../src/widgets/parts/canvasLayout';
 
 const STEPS_PER_SEGMENT = 6;
 // Resting before the release leaves the drag no velocity.

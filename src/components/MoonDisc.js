@@ -2,10 +2,10 @@ import { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-nat
 
 import { DEG_TO_RAD, clampValue, interpolateLinear } from '../astronomy';
 import { computeMoonAppearance } from '../astronomy/moonAppearance';
-import { SvgPicture } from './SvgPicture';
+import { SvgPicture } from './svg/SvgPicture';
+import { ThemedSvgImage } from './svg/ThemedSvgImage';
+import { useSvgId } from './svg/useSvgId';
 import { useTheme } from './ThemeContext';
-import { ThemedSvgImage } from './ThemedSvgImage';
-import { useSvgId } from './useSvgId';
 
 const MOON_FACE = require('../../assets/textures/moon-disc.jpg');
 

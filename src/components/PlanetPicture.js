@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { PLANET_ART } from './planetArt';
-import { SvgPicture } from './SvgPicture';
+import { SvgPicture } from './svg/SvgPicture';
+import { useSvgId } from './svg/useSvgId';
 import { useTheme } from './ThemeContext';
-import { useSvgId } from './useSvgId';
 
 const RADIUS = 50;
 const RING_ASPECT_RATIO = 0.34;

@@ -12,7 +12,7 @@ import {
 import { ChartMarker } from './starChart/ChartMarker';
 import { ChartSky } from './starChart/ChartSky';
 import { listChartStars } from './starChart/chartStars';
-import { SvgPicture } from './SvgPicture';
+import { SvgPicture } from './svg/SvgPicture';
 
 /**
  * A flat chart of the star catalogue, as SVG elements. `projection` comes from chartProjection.js;

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { ThemedSvgImage } from './svg/ThemedSvgImage';
 import { useTheme } from './ThemeContext';
-import { ThemedSvgImage } from './ThemedSvgImage';
 
 /** A decorative bundled bitmap that covers the box given by `style`, and turns red in red mode. */
 export function ThemedImage({ source, style }) {

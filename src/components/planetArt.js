@@ -98,3 +98,9 @@ export const PLANET_ART = {
     ],
   },
 };
+
+const LUMINARY_COLORS = { sun: '#ffd35c', moon: '#e4e8f4' };
+
+export function getBodyColor(body) {
+  return LUMINARY_COLORS[body] ?? PLANET_ART[body].color;
+}

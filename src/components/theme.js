@@ -19,6 +19,7 @@ const COLORS = {
   danger: '#fb7185',
   dangerTint: '#fb71851f',
   nightSky: '#0d1533',
+  canvas: '#090d1f',
   constellation: '#8fb0e8',
   userConstellation: '#f9a8d4',
 };

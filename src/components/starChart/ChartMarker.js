@@ -1,7 +1,7 @@
 import { Circle, Defs } from 'react-native-svg';
 
+import { useSvgId } from '../svg/useSvgId';
 import { useTheme } from '../ThemeContext';
-import { useSvgId } from '../useSvgId';
 import { GLOW_RADIUS_RATIO, GlowGradient } from './GlowGradient';
 
 /** A glowing dot of `radius` and a ring of `ringRadius`; each is drawn only when given. */

@@ -11,8 +11,8 @@ import {
 } from 'react-native-svg';
 
 import { getConstellations } from '../../content/constellations';
+import { useSvgId } from '../svg/useSvgId';
 import { useTheme } from '../ThemeContext';
-import { useSvgId } from '../useSvgId';
 import { ChartPath } from './ChartPath';
 import { buildLinePath, buildMilkyWayPaths } from './chartPaths';
 import { THUMBNAIL_SIZE, computeScaleMagnitude } from './chartStars';

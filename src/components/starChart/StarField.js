@@ -1,7 +1,7 @@
 import { Circle, Defs } from 'react-native-svg';
 
+import { useSvgId } from '../svg/useSvgId';
 import { useTheme } from '../ThemeContext';
-import { useSvgId } from '../useSvgId';
 import { ChartPath } from './ChartPath';
 import { STAR_CLASS_COLORS, buildStarPaths, formatDisc, getColorClassIndex } from './chartPaths';
 import { computeStarRadius } from './chartStars';

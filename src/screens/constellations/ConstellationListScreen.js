@@ -7,11 +7,11 @@ import { Card } from '../../components/Card';
 import { CardEntrance, CardList } from '../../components/CardList';
 import { DeleteDialog } from '../../components/DeleteDialog';
 import { EmptyState } from '../../components/EmptyState';
+import { ExampleDrawing } from '../../components/ExampleDrawing';
 import { Screen } from '../../components/Screen';
+import { useShowFigure } from '../../navigation/useShowFigure';
 import { useAppStore } from '../../store/StoreContext';
 import { ConstellationCard } from './ConstellationCard';
-import { ExampleDrawing } from './ExampleDrawing';
-import { useShowFigure } from './useShowFigure';
 
 const ILLUSTRATION_SIZE = 256;
 

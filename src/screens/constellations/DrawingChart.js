@@ -5,12 +5,12 @@ import { Path } from 'react-native-svg';
 
 import { StarChart } from '../../components/StarChart';
 import { listChartStars } from '../../components/starChart/chartStars';
+import { createCirclePath } from '../../components/svg/paths';
 import { NORMAL_THEME } from '../../components/theme';
 import { useTheme } from '../../components/ThemeContext';
 import { formatStarName } from '../../content/formatSkyObject';
 import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
-import { createCirclePath } from '../../widgets/parts/geometry';
 import { ChartGestures } from './ChartGestures';
 import { computeMagnitudeLimit, createViewProjection, panView } from './editorView';
 

@@ -5,10 +5,10 @@ import { J2000_JD, createAstronomicalTimeFromTt } from '../../astronomy';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { SkyObjectPicture } from '../../components/SkyObjectPicture';
 import { TextField } from '../../components/TextField';
 import { MAX_QUERY_LENGTH, searchSkyObjects } from '../../content/search/searchSkyObjects';
 import { computeCatalogDirection, getSkyObject } from '../../content/skyObjects';
-import { SkyObjectPicture } from '../search/SkyObjectPicture';
 
 const CHART_TIME = createAstronomicalTimeFromTt(J2000_JD);
 const FIXED_OBJECT_KINDS = ['star', 'constellation', 'asterism', 'deepSky'];

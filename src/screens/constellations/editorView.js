@@ -9,12 +9,12 @@ import {
   createFittedProjection,
 } from '../../components/starChart/chartProjection';
 import { listChartStars } from '../../components/starChart/chartStars';
+import { computeDistance, computePolarAngleDeg } from '../../components/svg/geometry';
 import { findBestConstellations } from '../../content/bestConstellations';
 import { getConstellation } from '../../content/constellations';
 import { listLineStars } from '../../content/listLineStars';
 import { computeFigureCenter } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
-import { computeDistance, computePolarAngleDeg } from '../../widgets/parts/geometry';
 
 const SNAP_RADIUS = 36;
 const DEFAULT_POINTS_PER_DEGREE = 9;

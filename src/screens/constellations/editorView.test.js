@@ -1,6 +1,6 @@
 import { ORION_HIPS, createStroke } from '../../../test/userRecords';
+import { computeDistance } from '../../components/svg/geometry';
 import { getStar } from '../../content/stars';
-import { computeDistance } from '../../widgets/parts/geometry';
 import {
   computeFigureRotation,
   createViewProjection,

@@ -6,10 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { SCREEN_PADDING } from '../../components/theme';
+import { useMountJdUt } from '../../components/useMountTime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppStore, useServices } from '../../store/StoreContext';
 import { formatClockName } from '../../utils/formatTime';
-import { useOpeningJdUt } from '../../widgets/parts/useOpeningJdUt';
 
 /** Shows `Explorer` for the home place. `createPreset(jdUt, place)` makes its link to Sky View. */
 export function ExplorerPage({ title, Explorer, createPreset }) {
@@ -17,7 +17,7 @@ export function ExplorerPage({ title, Explorer, createPreset }) {
   const { navigateToSkyView } = useAppNavigation();
   const { clock } = useServices();
   const place = useAppStore((state) => state.settings.place);
-  const isOtherClock = formatClockName(useOpeningJdUt(), place, clock.getTimeZone()) !== null;
+  const isOtherClock = formatClockName(useMountJdUt(), place, clock.getTimeZone()) !== null;
   const placeChip = <Chip icon="location-outline" label={place.name} style={styles.place} />;
 
   return (

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FigureChart } from '../../components/FigureChart';
 import { PictureTile, TileGrid } from '../../components/PictureTile';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useCardWidth } from '../../components/useCardWidth';
+import { useMountJdUt } from '../../components/useMountTime';
 import { getConstellation } from '../../content/constellations';
 import { useAppStore } from '../../store/StoreContext';
-import { useOpeningJdUt } from '../../widgets/parts/useOpeningJdUt';
 import { DECK_IDS, createDeck } from './decks';
-import { ProgressBar } from './ProgressBar';
 
 // Two rows of covers share the window's height with this much text and spacing.
 const TEXT_HEIGHT = 440;
@@ -22,7 +22,7 @@ function DeckTile({ deckId, onPress }) {
   const { t } = useTranslation('beginner');
   const width = useCardWidth(2);
   const height = Math.max(MIN_COVER_HEIGHT, (useWindowDimensions().height - TEXT_HEIGHT) / 2);
-  const nowJdUt = useOpeningJdUt();
+  const nowJdUt = useMountJdUt();
   const place = useAppStore((state) => state.settings.place);
   const knownIds = useAppStore((state) => state.knownConstellationIds);
   const deck = useMemo(() => createDeck(deckId, place, nowJdUt), [deckId, place, nowJdUt]);

@@ -8,11 +8,11 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useFigureProjection } from '../../components/FigureChart';
 import { StarChart } from '../../components/StarChart';
+import { createCirclePath } from '../../components/svg/paths';
 import { useTheme } from '../../components/ThemeContext';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { listLineStars } from '../../content/listLineStars';
-import { createCirclePath } from '../../widgets/parts/geometry';
 
 const CAPTION_HEIGHT = 52;
 const CHART_PADDING = 30;

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
+import { CompletionCard } from '../../components/CompletionCard';
 import { FigureChart } from '../../components/FigureChart';
 import { PictureTile } from '../../components/PictureTile';
 import { SectionHeading } from '../../components/SectionHeading';
 import { CARD_GAP, useCardWidth } from '../../components/useCardWidth';
 import { getConstellation } from '../../content/constellations';
-import { CompletionCard } from '../learn/CompletionCard';
 import { useShowConstellation } from './useShowConstellation';
 
 const CHART_HEIGHT = 124;

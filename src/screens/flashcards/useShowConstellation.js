@@ -1,5 +1,5 @@
 import { getConstellation } from '../../content/constellations';
-import { useShowFigure } from '../constellations/useShowFigure';
+import { useShowFigure } from '../../navigation/useShowFigure';
 
 /** Returns `showConstellation(id)`, which opens Sky View with one of the 88 selected. */
 export function useShowConstellation() {

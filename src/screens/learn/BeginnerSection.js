@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ExampleDrawing } from '../../components/ExampleDrawing';
 import { FigureChart } from '../../components/FigureChart';
 import { PictureTile, TileGrid } from '../../components/PictureTile';
 import { useCardWidth } from '../../components/useCardWidth';
 import { getConstellation, getConstellations } from '../../content/constellations';
 import { useAppStore } from '../../store/StoreContext';
-import { ExampleDrawing } from '../constellations/ExampleDrawing';
-import { MoonPhasePicture, SunPathPicture } from './ExplorerPictures';
+import { MoonPhasePicture, SunPathPicture } from '../../widgets/ExplorerPictures';
 
 const PICTURE_HEIGHT = 120;
 

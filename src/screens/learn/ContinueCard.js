@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CompletionCard } from '../../components/CompletionCard';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
@@ -15,7 +16,6 @@ import { getLessonThumbnail } from '../../content/lessonThumbnails';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsPro } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
-import { CompletionCard } from './CompletionCard';
 import { findNextLesson, selectHasProgress } from './courseProgress';
 
 function CourseCompletion() {

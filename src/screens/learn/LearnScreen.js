@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ResetProgressDialog } from '../../components/ResetProgressDialog';
 import { Screen } from '../../components/Screen';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { getLessons, getTopics } from '../../content/lessons';
@@ -10,7 +11,6 @@ import { useAppStore } from '../../store/StoreContext';
 import { BeginnerSection } from './BeginnerSection';
 import { ContinueCard } from './ContinueCard';
 import { countCompletedLessons, selectHasProgress } from './courseProgress';
-import { ResetProgressDialog } from './ResetProgressDialog';
 import { TopicSection } from './TopicSection';
 
 export function LearnScreen() {

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { CompletionCard } from '../../components/CompletionCard';
+import { ResetProgressDialog } from '../../components/ResetProgressDialog';
 import { getLessons } from '../../content/lessons';
 import { useAppStore } from '../../store/StoreContext';
-import { CompletionCard } from './CompletionCard';
 import { findNextLesson, isLessonComplete } from './courseProgress';
-import { ResetProgressDialog } from './ResetProgressDialog';
 
 /** Renders nothing until every prediction of `lesson` is answered. */
 export function LessonCompletion({ lesson }) {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
+import { ProgressSegments } from '../../components/ProgressSegments';
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../components/theme';
 import { getTopic } from '../../content/lessons';
 import { useAppStore } from '../../store/StoreContext';
 import { countAnswers } from './courseProgress';
-import { ProgressSegments } from './ProgressSegments';
 
 export function LessonHeader({ lesson }) {
   const { t } = useTranslation('learn');

@@ -1,6 +1,6 @@
-import { createElement, Fragment } from 'react';
+import { Fragment, createElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { SourceList } from '../../components/SourceList';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { getLesson, listLessonSections } from '../../content/lessons';
@@ -20,7 +21,6 @@ import { LessonHeader } from './LessonHeader';
 import { LessonMarkdown } from './LessonMarkdown';
 import { PredictionCard } from './PredictionCard';
 import { SkyLinkButton } from './SkyLinkButton';
-import { SourceList } from './SourceList';
 
 // On a shorter screen a fixed button would cover the widget's controls, so it scrolls instead.
 const MIN_FIXED_BUTTON_WINDOW_HEIGHT = 800;

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
+import { ProgressSegments } from '../../components/ProgressSegments';
 import { ThemedLottie } from '../../components/ThemedLottie';
 import { getTopicLessons } from '../../content/lessons';
 import { useAppStore } from '../../store/StoreContext';
 import { countCompletedLessons } from './courseProgress';
 import { LessonRow } from './LessonRow';
-import { ProgressSegments } from './ProgressSegments';
 
 const TOPIC_ANIMATIONS = {
   seasons: require('../../../assets/lottie/generated/seasons.json'),

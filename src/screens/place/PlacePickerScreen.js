@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { LocationFailureCallout } from '../../components/LocationFailureCallout';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { isLocationFailure, useDeviceLocation } from '../../components/useDeviceLocation';
 import { useAppStore } from '../../store/StoreContext';
 import { CitySearch } from './CitySearch';
 import { CoordinateForm } from './CoordinateForm';
-import { LocationFailureCard } from './LocationFailureCard';
 import { SiteChooser } from './SiteChooser';
-import { isLocationFailure, useDeviceLocation } from './useDeviceLocation';
 
 // Each source calls `onSelect(place)`.
 const PLACE_SOURCES = { coordinates: CoordinateForm, city: CitySearch, site: SiteChooser };
@@ -48,7 +48,7 @@ export function PlacePickerScreen({ navigation, route }) {
 
   return (
     <Screen title={t(`title.${mode}`)} hasBackButton>
-      {locationFailure && <LocationFailureCard status={locationFailure} />}
+      {locationFailure && <LocationFailureCallout status={locationFailure} />}
       <SegmentedControl
         label={t('sourceLabel')}
         options={Object.keys(PLACE_SOURCES).map((value) => ({

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles, useTheme } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
-import { isLocationFailure, useDeviceLocation } from './useDeviceLocation';
+import { isLocationFailure, useDeviceLocation } from '../../components/useDeviceLocation';
 
 const PICTURE_ASPECT_RATIO = 1080 / 1640;
 

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { PurchaseResultCallout } from '../../components/PurchaseResultCallout';
 import { selectIsPurchaseBusy } from '../../store/purchaseSlice';
 import { useAppStore, useAppStoreApi, useServices } from '../../store/StoreContext';
-import { PurchaseResultBanner } from './PurchaseResultBanner';
 
 // A busy button is dimmed, which would make the primary variant's dark label illegible.
 const BUSY_BUTTON_PROPS = { isBusy: true, variant: 'secondary' };
@@ -44,7 +44,7 @@ export function PurchaseActions() {
 
   return (
     <>
-      <PurchaseResultBanner status={status} message={message} />
+      <PurchaseResultCallout status={status} message={message} />
       <AppText variant="caption" color="textSecondary" isCentered style={styles.terms}>
         {t(price || isPriceLoading ? 'terms' : 'priceUnavailable')}
       </AppText>

@@ -12,11 +12,11 @@ import Svg, {
   Text,
 } from 'react-native-svg';
 
+import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
 import { getStar } from '../../content/stars';
 import { formatYear } from '../../utils/formatTime';
-import { computeStarTrails, POLE_STAR_HIP, TRAIL_YEAR } from './starTrails';
+import { POLE_STAR_HIP, TRAIL_YEAR, computeStarTrails } from './starTrails';
 
 // The celestial pole is at the origin. The ground extends below the sky and the view box, so that
 // antialiasing leaves no line at the bottom edge.

@@ -5,13 +5,13 @@ import { DEG_TO_RAD, applyRefraction, clampValue } from '../../astronomy';
 import { computeMoonAppearance } from '../../astronomy/moonAppearance';
 import { CIVIL_DARKNESS_DEG } from '../../astronomy/night/night';
 import { MoonFigure } from '../../components/MoonDisc';
-import { SkyGradient, computeSkyHexColor } from '../../components/SkyGradient';
+import { getBodyColor } from '../../components/planetArt';
 import { StarChartFigure } from '../../components/StarChart';
 import { createHorizonProjection } from '../../components/starChart/chartProjection';
-import { SvgPicture } from '../../components/SvgPicture';
-import { useSvgId } from '../../components/useSvgId';
-import { SunFigure } from '../../widgets/parts/SunFigure';
-import { getBodyColor } from '../tonight/graph/skyLight';
+import { SkyGradient, computeSkyHexColor } from '../../components/svg/SkyGradient';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgPicture } from '../../components/svg/SvgPicture';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { computeViewSky } from './viewSky';
 
 // A narrower chart would hold no stars, and a wider one no recognizable figure.

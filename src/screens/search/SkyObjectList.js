@@ -1,10 +1,10 @@
 import { Keyboard, SectionList, View } from 'react-native';
 
 import { SectionHeading } from '../../components/SectionHeading';
+import { SkyObjectRow } from '../../components/SkyObjectRow';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { findMatchingAlias } from '../../content/search/searchSkyObjects';
-import { SkyObjectRow } from './SkyObjectRow';
 
 /** A virtualized list of `sections`, [{ key, title, data: object ids }], each drawn as one card. */
 export function SkyObjectList({ sections, query, time, place, onSelect, header, emptyState }) {

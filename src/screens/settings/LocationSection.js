@@ -2,10 +2,10 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LocationFailureCallout } from '../../components/LocationFailureCallout';
+import { isLocationFailure, useDeviceLocation } from '../../components/useDeviceLocation';
 import { useAppStore } from '../../store/StoreContext';
 import { formatCoordinates } from '../../utils/formatSky';
-import { LocationFailureCard } from '../place/LocationFailureCard';
-import { isLocationFailure, useDeviceLocation } from '../place/useDeviceLocation';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 export function LocationSection() {
@@ -44,7 +44,7 @@ export function LocationSection() {
           onPress={handleLocatePress}
         />
       </SettingsGroup>
-      {failureStatus && <LocationFailureCard status={failureStatus} />}
+      {failureStatus && <LocationFailureCallout status={failureStatus} />}
     </>
   );
 }

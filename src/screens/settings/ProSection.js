@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ArtCard } from '../../components/ArtCard';
 import { ListCard } from '../../components/Card';
+import { PurchaseResultCallout } from '../../components/PurchaseResultCallout';
 import { SectionHeading } from '../../components/SectionHeading';
 import { getSiteThumbnail } from '../../content/siteThumbnails';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,7 +14,6 @@ import { selectIsPurchaseBusy } from '../../store/purchaseSlice';
 import { selectIsPro } from '../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
 import { formatYear } from '../../utils/formatTime';
-import { PurchaseResultBanner } from '../pro/PurchaseResultBanner';
 import { SettingsRow } from './SettingsGroup';
 
 const PICTURED_SITE_ID = 'ahu-akivi';
@@ -57,7 +57,7 @@ export function ProSection() {
         />
       </ListCard>
       {/* A hidden tab stays mounted, and would announce the Pro screen's result a second time. */}
-      {isFocused && <PurchaseResultBanner {...purchase} />}
+      {isFocused && <PurchaseResultCallout {...purchase} />}
     </>
   );
 }

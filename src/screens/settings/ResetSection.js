@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ResetProgressDialog } from '../../components/ResetProgressDialog';
 import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
 import { formatHeadingOffset } from '../../utils/formatDirection';
-import { ResetProgressDialog } from '../learn/ResetProgressDialog';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 /** A row with nothing to reset is plain text, which keeps its explanation at full contrast. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
+import { RedModeToggle } from '../../components/RedModeToggle';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
@@ -9,7 +10,6 @@ import { AboutSection } from './AboutSection';
 import { LocationSection } from './LocationSection';
 import { MagnitudeCard } from './MagnitudeCard';
 import { ProSection } from './ProSection';
-import { RedModeToggle } from './RedModeToggle';
 import { ResetSection } from './ResetSection';
 
 function SkySection() {

@@ -2,16 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+
 import { AppText } from '../../components/AppText';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { PressFeedback } from '../../components/PressFeedback';
+import { RedModeToggle } from '../../components/RedModeToggle';
 import { Sheet } from '../../components/Sheet';
 import { useStyles } from '../../components/ThemeContext';
 import { selectLayers } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
-import { RedModeToggle } from '../settings/RedModeToggle';
 
 const LAYER_ICONS = {
   constellationLines: 'analytics-outline',

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '../../components/BackButton';
+import { SearchButton } from '../../components/SearchButton';
 import { useStyles } from '../../components/ThemeContext';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
 import { SaveViewButton } from '../savedViews/SaveViewButton';
-import { SearchButton } from '../search/SearchButton';
 import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles } from '../../components/ThemeContext';
+import { TimeHeading } from '../../components/TimeHeading';
+import { useViewedTime } from '../../components/useViewedTime';
 import { useServices } from '../../store/StoreContext';
 import {
   formatClockName,
@@ -13,8 +15,6 @@ import {
   formatDayMonth,
   formatTimeUncertainty,
 } from '../../utils/formatTime';
-import { TimeHeading } from '../sky/time/TimeHeading';
-import { useViewedTime } from '../sky/time/useViewedTime';
 
 const EDGE_MARGIN = 12;
 

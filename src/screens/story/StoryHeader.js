@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { ProgressSegments } from '../../components/ProgressSegments';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
-import { ProgressSegments } from '../learn/ProgressSegments';
 
 // Hexadecimal alpha from top to bottom. The long tail leaves no visible edge on a bright sky.
 const SCRIM_ALPHAS = ['a6', '99', '66', '2e', '0d', '00'];

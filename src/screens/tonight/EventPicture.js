@@ -4,9 +4,9 @@ import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { createAstronomicalTime } from '../../astronomy';
 import { MoonDisc, MoonFigure } from '../../components/MoonDisc';
 import { PlanetPicture } from '../../components/PlanetPicture';
-import { SvgPicture } from '../../components/SvgPicture';
+import { SvgPicture } from '../../components/svg/SvgPicture';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
 import { ShowerPicture } from './ShowerPicture';
 import { ROW_PICTURE_SIZE as SIZE } from './SightRow';
 

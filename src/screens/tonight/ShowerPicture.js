@@ -1,8 +1,8 @@
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { SvgPicture } from '../../components/SvgPicture';
+import { SvgPicture } from '../../components/svg/SvgPicture';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
 
 const CANVAS_SIZE = 40;
 // Meteors fan out from a radiant at the top right: [angle in degrees, start, end, head radius].

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
+import { SearchButton } from '../../components/SearchButton';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
-import { SearchButton } from '../search/SearchButton';
 import { formatDate } from './formatTonight';
 
 export function TonightHeader({ night }) {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { createCirclePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
-import { createCirclePath } from '../parts/geometry';
-import { GradientPath } from '../parts/GradientPath';
 import { computeJitter } from '../parts/shapes';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { COLIGNY_MONTHS } from './colignyModel';
 

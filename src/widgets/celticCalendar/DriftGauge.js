@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
 import { MoonFigure } from '../../components/MoonDisc';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
-import { sampleRange } from '../parts/geometry';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
+import { sampleRange } from '../../utils/ranges';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 64;

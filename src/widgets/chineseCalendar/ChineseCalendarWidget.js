@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { clampValue, convertToCalendarDate } from '../../astronomy';
 import { computeYearName, listChineseMonths } from '../../astronomy/chineseCalendar';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
 import { Headline, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { StepButtons } from '../parts/StepButtons';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { LanternYear } from './LanternYear';
@@ -20,7 +20,7 @@ const DRAGON_BRANCH_INDEX = 4;
 
 export function ChineseCalendarWidget() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
-  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const currentYear = convertToCalendarDate(useMountJdUt()).year;
   const { value: year, setValue: setYear } = useWidgetValue({
     ...YEAR_RANGE,
     initialValue: clampValue(currentYear, YEAR_RANGE.minimum, YEAR_RANGE.maximum),

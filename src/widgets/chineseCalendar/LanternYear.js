@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { createRectanglePath } from '../parts/shapes';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 270;

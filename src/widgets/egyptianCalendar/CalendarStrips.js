@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
 
 import { DAYS_PER_JULIAN_YEAR } from '../../astronomy';
+import { Glow } from '../../components/svg/Glow';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
-import { CANVAS_WIDTH } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS } from './egyptianModel';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { computeJitter, createRectanglePath } from '../parts/shapes';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computeNileState } from './egyptianModel';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { sampleRange } from '../../utils/ranges';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
-import { sampleRange } from '../parts/geometry';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline, Readouts } from '../parts/Readouts';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { computeJitter, createRectanglePath, createRoundedPath } from '../parts/shapes';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 184;

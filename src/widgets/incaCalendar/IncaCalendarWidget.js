@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
 
 import { DEG_TO_RAD } from '../../astronomy';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { createLinePath } from '../../components/svg/paths';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { formatDegrees } from '../../utils/formatSky';
-import { computePolarPoint, createLinePath } from '../parts/geometry';
-import { GradientPath } from '../parts/GradientPath';
 import { computeJitter, createRectanglePath } from '../parts/shapes';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 96;

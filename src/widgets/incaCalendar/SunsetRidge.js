@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { createCirclePath, createLinePath } from '../../components/svg/paths';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { DragHandle } from '../parts/DragHandle';
-import { createCirclePath, createLinePath } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
 import { createRectanglePath } from '../parts/shapes';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { DAY_INDEXES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
 

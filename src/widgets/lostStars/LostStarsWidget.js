@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { convertToCalendarDate } from '../../astronomy';
 import { Chip } from '../../components/Chip';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
@@ -10,9 +12,7 @@ import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { SIGHTINGS, computeCulmination } from './lostStarsModel';
@@ -23,7 +23,7 @@ const YEAR_RANGE = { minimum: -12000, maximum: 15000 };
 
 export function LostStarsWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
-  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const currentYear = convertToCalendarDate(useMountJdUt()).year;
   const time = useWidgetValue({ ...YEAR_RANGE, initialValue: currentYear, unitsPerSecond: 1200 });
   const [sightingId, setSightingId] = useState('cruxAthens');
   const year = time.value === currentYear ? currentYear : roundEraYear(time.value, 10);

@@ -2,16 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatDegrees, formatLatitude } from '../../utils/formatSky';
-import {
-  createLinePath,
-  createPlotProjection,
-  createPolygonPath,
-  sampleRange,
-} from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
+import { createPlotProjection } from '../parts/canvasLayout';
 import { LinePlot, PlotCursor } from '../parts/LinePlot';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import {
   FIRST_YEAR,

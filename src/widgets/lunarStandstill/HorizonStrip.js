@@ -2,14 +2,16 @@ import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { createCirclePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
+import { usePalette } from '../../components/usePalette';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
+import { sampleRange } from '../../utils/ranges';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { DragHandle } from '../parts/DragHandle';
-import { CANVAS_WIDTH, createCirclePath, sampleRange } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { MoonMarker } from './MoonMarker';
 import {

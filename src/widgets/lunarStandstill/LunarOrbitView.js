@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { normalizeVector } from '../../astronomy';
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatDegrees } from '../../utils/formatSky';
 import { DragHandle } from '../parts/DragHandle';
-import { createLinePath, createPolygonPath } from '../parts/geometry';
 import { Globe } from '../parts/Globe';
 import {
   computeCircleVector,
@@ -15,7 +16,6 @@ import {
   projectArc,
 } from '../parts/orthographicView';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { MoonMarker } from './MoonMarker';
 import { ECLIPTIC, EQUATOR } from './standstillModel';

@@ -10,6 +10,7 @@ import {
   normalizeDegrees,
   normalizeSignedDegrees,
 } from '../../astronomy';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { formatMonth } from '../../utils/formatTime';
 import { DragSurface } from '../parts/DragSurface';
@@ -18,7 +19,6 @@ import { Headline, HeadlineChip } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useDetentDrag } from '../parts/useDetentDrag';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { DeclinationPlot } from './DeclinationPlot';
@@ -57,7 +57,7 @@ export function LunarStandstillWidget() {
   const [cycleDeg, setCycleDeg] = useState(0);
   const year = useWidgetValue({
     ...YEAR_RANGE,
-    initialValue: clampValue(convertJulianDayToEpochYear(useOpeningJdUt()), FIRST_YEAR, LAST_YEAR),
+    initialValue: clampValue(convertJulianDayToEpochYear(useMountJdUt()), FIRST_YEAR, LAST_YEAR),
     unitsPerSecond: PLAYBACK_YEARS_PER_SECOND,
   });
   const nodeDragProps = useDetentDrag(year, {

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { Circle, G } from 'react-native-svg';
 
 import { MoonFigure } from '../../components/MoonDisc';
+import { Glow } from '../../components/svg/Glow';
 import { useTheme } from '../../components/ThemeContext';
-import { Glow } from '../parts/Glow';
 
 export function MoonMarker({ x, y, radius }) {
   return (

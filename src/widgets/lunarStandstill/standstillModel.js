@@ -15,7 +15,7 @@ import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { LUNAR_INCLINATION_DEG } from '../../astronomy/physicalConstants';
 import { FLAT_SKYLINE } from '../../astronomy/skyline';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import { computeCircleVector } from '../parts/orthographicView';
 
 export const FIRST_YEAR = 2022;

@@ -4,7 +4,7 @@ import {
   convertToJulianDay,
   normalizeSignedDegrees,
 } from '../../astronomy';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import {
   OBLIQUITY_DEG,
   computeMoonDeclination,

@@ -3,11 +3,13 @@ import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { computeModulo } from '../../astronomy/angles';
 import { computeHaabDate } from '../../astronomy/mayaCalendar';
-import { useSvgId } from '../../components/useSvgId';
+import { createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
+import { sampleRange } from '../../utils/ranges';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { createGearOutline } from '../parts/gearGeometry';
-import { CANVAS_WIDTH, createPolygonPath, sampleRange } from '../parts/geometry';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { MONTH_NAMES, WAYEB_INDEX } from './mayaDates';
 import { HAAB_GEAR, HAAB_PITCH_DEG, HAAB_VISIBLE_TEETH, READING_Y } from './mayaGears';
 import { MayaNumeral } from './MayaNumeral';

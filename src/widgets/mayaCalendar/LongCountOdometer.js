@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { LONG_COUNT_UNITS, computeLongCount } from '../../astronomy/mayaCalendar';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
-import { CANVAS_WIDTH } from '../parts/geometry';
-import { SvgLabel } from '../parts/SvgLabel';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { formatLongCount } from './mayaDates';
 import { MayaNumeral } from './MayaNumeral';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { clampValue, convertUnixMsToJulianDay } from '../../astronomy';
 import { MAX_MAYA_DAY_COUNT } from '../../astronomy/mayaCalendar';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useAppStore, useServices } from '../../store/StoreContext';
 import { getLocalDateTime } from '../../utils/localTime';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';

@@ -2,16 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { useSvgId } from '../../components/useSvgId';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
+import { sampleRange } from '../../utils/ranges';
 import { createGearOutline } from '../parts/gearGeometry';
-import {
-  computePolarPoint,
-  createLinePath,
-  createPolygonPath,
-  sampleRange,
-} from '../parts/geometry';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { DAY_NAMES } from './mayaDates';
 import { NAME_GEAR, NAME_GEAR_HOLE, NUMBER_GEAR, READING_Y } from './mayaGears';
 import { MayaNumeral } from './MayaNumeral';

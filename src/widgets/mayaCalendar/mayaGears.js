@@ -1,8 +1,8 @@
 // The three wheels of the Calendar Round. All mesh on one horizontal line, where the date is read.
 import { computeModulo } from '../../astronomy/angles';
 import { computeTzolkinDate } from '../../astronomy/mayaCalendar';
+import { computeDistance } from '../../components/svg/geometry';
 import { computeToothTravel } from '../parts/gearGeometry';
-import { computeDistance } from '../parts/geometry';
 
 export const GEARS_HEIGHT = 262;
 export const READING_Y = GEARS_HEIGHT / 2;

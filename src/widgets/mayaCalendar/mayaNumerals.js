@@ -1,4 +1,4 @@
-import { createCirclePath, formatPoint } from '../parts/geometry';
+import { createCirclePath, formatPoint } from '../../components/svg/paths';
 
 // As fractions of the numeral's width.
 const ROW_HEIGHT = 0.27;

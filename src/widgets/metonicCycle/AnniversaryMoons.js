@@ -4,11 +4,11 @@ import { Circle, Path } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
 import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
+import { createCirclePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
-import { createCirclePath } from '../parts/geometry';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { METONIC_YEAR_COUNT } from './metonicModel';
 

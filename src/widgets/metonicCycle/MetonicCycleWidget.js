@@ -2,19 +2,19 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { useMountJdUt } from '../../components/useMountTime';
 import { useAppStore } from '../../store/StoreContext';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { GoalList } from '../parts/GoalList';
+import { PhaseOrbit } from '../parts/PhaseOrbit';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { AnniversaryMoons } from './AnniversaryMoons';
 import { METONIC_YEAR_COUNT, listAnniversaryPhases } from './metonicModel';
-import { PhaseOrbit } from './PhaseOrbit';
 
 const PHASE_OPTIONS = {
   initialValue: 62,
@@ -28,8 +28,8 @@ const YEAR_OPTIONS = { initialValue: 1, minimum: 1, maximum: METONIC_YEAR_COUNT 
 export function MetonicCycleWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'metonic' });
   const isSouthern = useAppStore((state) => state.settings.place.lat < 0);
-  const openingJdUt = useOpeningJdUt();
-  const newMoonJdUt = useMemo(() => findPreviousMoonPhase(0, openingJdUt), [openingJdUt]);
+  const mountJdUt = useMountJdUt();
+  const newMoonJdUt = useMemo(() => findPreviousMoonPhase(0, mountJdUt), [mountJdUt]);
   const phase = useWidgetValue(PHASE_OPTIONS);
   const yearIndex = useWidgetValue(YEAR_OPTIONS);
   const anniversaries = useMemo(

@@ -4,11 +4,11 @@ import { G } from 'react-native-svg';
 
 import { computeGalacticPosition } from '../../astronomy/galacticCoordinates';
 import { StarField } from '../../components/starChart/StarField';
-import { ThemedSvgImage } from '../../components/ThemedSvgImage';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { ThemedSvgImage } from '../../components/svg/ThemedSvgImage';
 import { getBrightStars } from '../../content/stars';
-import { CANVAS_WIDTH } from '../parts/geometry';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { LoreFigure } from '../parts/LoreFigure';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const BAND_IMAGE = require('../../../assets/textures/milky-way-band.jpg');

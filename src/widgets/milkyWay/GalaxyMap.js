@@ -2,17 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
-import {
-  CANVAS_WIDTH,
-  computePolarPoint,
-  createCirclePath,
-  createLinePath,
-  sampleRange,
-} from '../parts/geometry';
-import { Glow } from '../parts/Glow';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { Glow } from '../../components/svg/Glow';
+import { createCirclePath, createLinePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
+import { sampleRange } from '../../utils/ranges';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { computeJitter, createSectorPath } from '../parts/shapes';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { UNITS_PER_DEGREE } from './BandPanorama';
 

@@ -6,14 +6,14 @@ import { computeMoonPhase, findMoonPhase, findRiseSet } from '../../astronomy';
 import { computeIlluminatedFraction } from '../../astronomy/phaseAppearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatMoonPhase, getMoonPhaseIndex } from '../../utils/formatMoonPhase';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { replaceLocalFields } from '../../utils/localTime';
-import { PhaseOrbit } from '../metonicCycle/PhaseOrbit';
+import { PhaseOrbit } from '../parts/PhaseOrbit';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline, Readouts } from '../parts/Readouts';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { PhasePicker } from './PhasePicker';
@@ -23,12 +23,12 @@ const PHASE_OPTIONS = { minimum: 0, maximum: 360, unitsPerSecond: 24, isCyclic: 
 /** The Moon's next month at `place`. `onOpenSky(jdUt)` receives the time of the chosen phase. */
 export function MoonExplorer({ place, onOpenSky }) {
   const { t } = useTranslation('beginner');
-  const openingJdUt = useOpeningJdUt();
-  const openingPhaseDeg = useMemo(() => computeMoonPhase(openingJdUt), [openingJdUt]);
-  const phase = useWidgetValue({ ...PHASE_OPTIONS, initialValue: openingPhaseDeg });
+  const mountJdUt = useMountJdUt();
+  const initialPhaseDeg = useMemo(() => computeMoonPhase(mountJdUt), [mountJdUt]);
+  const phase = useWidgetValue({ ...PHASE_OPTIONS, initialValue: initialPhaseDeg });
 
-  const isNow = phase.value === openingPhaseDeg;
-  const jdUt = isNow ? openingJdUt : findMoonPhase(phase.value, openingJdUt);
+  const isNow = phase.value === initialPhaseDeg;
+  const jdUt = isNow ? mountJdUt : findMoonPhase(phase.value, mountJdUt);
   const midnightJdUt = replaceLocalFields(jdUt, { hour: 0, minute: 0 }, place);
   const { riseJdUt, setJdUt } = useMemo(
     () => findRiseSet('moon', midnightJdUt, place),

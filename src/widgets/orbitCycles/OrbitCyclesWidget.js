@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { computeOrbitalElements } from '../../astronomy/orbitalCycles';
 import { formatDegrees } from '../../utils/formatSky';
+import { sampleRange } from '../../utils/ranges';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
-import { sampleRange } from '../parts/geometry';
 import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { AU_KM, DEG_TO_RAD } from '../../astronomy';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { formatDegrees } from '../../utils/formatSky';
-import { computePolarPoint } from '../parts/geometry';
 import { Globe } from '../parts/Globe';
 import { createSectorPath } from '../parts/shapes';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 180;

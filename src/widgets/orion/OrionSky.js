@@ -4,14 +4,15 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
 import { StarField } from '../../components/starChart/StarField';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { createLinePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { getBrightStars } from '../../content/stars';
-import { CANVAS_WIDTH, createLinePath } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { LoreFigure } from '../parts/LoreFigure';
 import { createRectanglePath } from '../parts/shapes';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import {
   CANVAS_CENTER,

@@ -1,6 +1,6 @@
 // Our own drawings. Units are degrees: x runs west from right ascension 83.5°, y south from the
 // equator. `view` is the point at the canvas's centre, the canvas units per degree and the rotation.
-import { createCirclePath } from '../parts/geometry';
+import { createCirclePath } from '../../components/svg/paths';
 import { createRoundedPath } from '../parts/shapes';
 
 const HUNTER_BODY = `-1.1,-8.6 -1.4,-8 -3.6,-8 -5,-8.7 -6.3,-10.3 -7.9,-13.8 -7.9,-15.3 -9.9,-15

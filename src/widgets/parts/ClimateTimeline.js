@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
 
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { i18n } from '../../localization/i18n';
+import { createPlotProjection } from './canvasLayout';
 import { DragHandle } from './DragHandle';
 import { DragSurface } from './DragSurface';
-import { createPlotProjection } from './geometry';
 import { LinePlot, PlotCursor } from './LinePlot';
-import { SvgLabel } from './SvgLabel';
 import { WidgetCanvas } from './WidgetCanvas';
 
 const HEIGHT = 138;

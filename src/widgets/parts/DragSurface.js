@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createAdjustableProps } from '../../components/accessibility';
-import { CANVAS_WIDTH } from './geometry';
+import { CANVAS_WIDTH } from './canvasLayout';
 
 /**
  * Makes the WidgetCanvas inside it draggable. Points are in canvas units:

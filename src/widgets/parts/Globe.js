@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { Circle, Defs, G, Line, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { RAD_TO_DEG } from '../../astronomy/angles';
-import { useSvgId } from '../../components/useSvgId';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
 import { createLandPath, createNightPath, createParallelPaths } from './globeGeometry';
-import { usePalette } from './usePalette';
 
 const COLORS = { ocean: '#2472cc', land: '#8fd08a', atmosphere: '#8cc8ff', night: '#040818' };
 const ATMOSPHERE_RADIUS_RATIO = 1.12;

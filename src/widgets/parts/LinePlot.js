@@ -1,9 +1,10 @@
 import { Fragment, memo } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
-import { createLinePath, createPlotProjection, createPolygonPath } from './geometry';
-import { SvgLabel } from './SvgLabel';
+import { createPlotProjection } from './canvasLayout';
 
 /**
  * Axes and curves inside a WidgetCanvas. `axes` is { frame: { x, y, width, height }, xDomain,

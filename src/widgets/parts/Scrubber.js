@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RangeSlider } from '../../components/RangeSlider';
 import { useStyles } from '../../components/ThemeContext';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { CANVAS_WIDTH } from './canvasLayout';
 import { computeLabelShifts, findDetent } from './detents';
-import { CANVAS_WIDTH } from './geometry';
 import { PlayButton } from './PlayButton';
-import { useChangeHaptic } from './useChangeHaptic';
 
 const NO_DETENTS = [];
 const DETENT_RADIUS = 4;

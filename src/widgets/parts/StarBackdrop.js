@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
+import { createCirclePath } from '../../components/svg/paths';
 import { useTheme } from '../../components/ThemeContext';
 import { getBrightStars } from '../../content/stars';
-import { CANVAS_WIDTH, createCirclePath } from './geometry';
+import { CANVAS_WIDTH } from './canvasLayout';
 
 const MAGNITUDE_LIMIT = 3.6;
 const UNITS_PER_DEGREE = 1.8;

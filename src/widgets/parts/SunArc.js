@@ -8,13 +8,14 @@ import {
   computeSettingHourAngle,
 } from '../../astronomy/diurnalCircle';
 import { convertHorizontalToVector, convertVectorToHorizontal } from '../../astronomy/vectors';
-import { useSvgId } from '../../components/useSvgId';
+import { createCirclePath, createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
 import { formatCompassPoint } from '../../utils/formatSky';
-import { createCirclePath, createLinePath, createPolygonPath, sampleRange } from './geometry';
+import { sampleRange } from '../../utils/ranges';
 import { createOrthographicView, projectArc } from './orthographicView';
-import { SunFigure } from './SunFigure';
-import { SvgLabel } from './SvgLabel';
-import { usePalette } from './usePalette';
 
 const COLORS = {
   zenith: '#16408f',

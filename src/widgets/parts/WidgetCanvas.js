@@ -4,9 +4,7 @@ import Svg from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
 import { useTheme } from '../../components/ThemeContext';
-import { CANVAS_WIDTH } from './geometry';
-
-export const CANVAS_COLOR = '#090d1f';
+import { CANVAS_WIDTH } from './canvasLayout';
 
 /**
  * An SVG drawing of `width` × `height` units, scaled to the width of its parent. A phone
@@ -15,8 +13,8 @@ export const CANVAS_COLOR = '#090d1f';
  * `label` describes the picture; omit it and `width` inside a DragSurface.
  */
 export function WidgetCanvas({ width = CANVAS_WIDTH, height, label, background, children }) {
-  const { convertColor } = useTheme();
-  const style = { aspectRatio: width / height, backgroundColor: convertColor(CANVAS_COLOR) };
+  const { colors } = useTheme();
+  const style = { aspectRatio: width / height, backgroundColor: colors.canvas };
   const viewBox = `0 0 ${width} ${height}`;
   const accessibilityProps = label && { accessible: true, role: 'img', 'aria-label': label };
   return (

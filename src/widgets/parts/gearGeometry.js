@@ -1,7 +1,8 @@
 // Involute spur gears. A gear is { center, toothCount, pitchRadius }; two gears mesh when their
 // pitch circles touch and pitchRadius / toothCount is equal.
 import { DEG_TO_RAD, RAD_TO_DEG } from '../../astronomy/angles';
-import { computePolarPoint, sampleRange } from './geometry';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { sampleRange } from '../../utils/ranges';
 
 // A steep pressure angle and stub teeth let 13 teeth run inside 20 without tip interference.
 const PRESSURE_ANGLE_RAD = 27 * DEG_TO_RAD;

@@ -9,8 +9,8 @@ import {
   transformVector,
   transposeMatrix,
 } from '../../astronomy/vectors';
+import { createCirclePath, createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { getCoastlines } from '../../content/coastlines';
-import { createCirclePath, createLinePath, createPolygonPath } from './geometry';
 import {
   computeCircleVector,
   createOrthographicView,

@@ -7,7 +7,7 @@ import {
   scaleVector,
   transformVector,
 } from '../../astronomy/vectors';
-import { sampleRange } from './geometry';
+import { sampleRange } from '../../utils/ranges';
 
 const ARC_STEP_DEG = 7.5;
 

@@ -1,5 +1,6 @@
+import { computePolarPoint } from '../../components/svg/geometry';
+import { formatPoint } from '../../components/svg/paths';
 import { computeHash } from '../../content/monuments/hash';
-import { computePolarPoint, formatPoint } from './geometry';
 
 /** Returns an annular sector that runs clockwise from `startDeg` through `spanDeg`, under 180°. */
 export function createSectorPath(center, { innerRadius, outerRadius, startDeg, spanDeg }) {

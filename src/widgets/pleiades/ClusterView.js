@@ -4,14 +4,15 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
+import { computeDistance } from '../../components/svg/geometry';
+import { Glow } from '../../components/svg/Glow';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { DragHandle } from '../parts/DragHandle';
-import { CANVAS_WIDTH, computeDistance } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
-import { GradientPath } from '../parts/GradientPath';
 import { computeJitter, createRectanglePath } from '../parts/shapes';
 import { GREEK_TEMPLE_PATH } from '../parts/silhouettes';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CLUSTER_STARS, NAMED_STARS, computeHazeLimit } from './pleiadesModel';
 

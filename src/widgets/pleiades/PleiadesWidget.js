@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeModulo } from '../../astronomy';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { ClusterView, findNearestStarIndex } from './ClusterView';

@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { convertToCalendarDate } from '../../astronomy';
+import { computeRotationDeg } from '../../components/svg/geometry';
 import { useStyles } from '../../components/ThemeContext';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatStarName } from '../../content/formatSkyObject';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { DragSurface } from '../parts/DragSurface';
-import { computeRotationDeg } from '../parts/geometry';
 import { GoalList } from '../parts/GoalList';
 import { Headline, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useDetentDrag } from '../parts/useDetentDrag';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
-import { CANVAS_COLOR } from '../parts/WidgetCanvas';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { CHART_CENTER } from './chartLayout';
 import { PoleChart } from './PoleChart';
@@ -42,7 +41,7 @@ const YEARS_PER_CLOCKWISE_DEGREE = { north: -25772 / 360, south: 25772 / 360 };
 export function PoleDriftWidget() {
   const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
   const styles = useStyles(createStyles);
-  const currentYear = convertToCalendarDate(useOpeningJdUt()).year;
+  const currentYear = convertToCalendarDate(useMountJdUt()).year;
   const [hemisphere, setHemisphere] = useState('north');
   const sky = useMemo(() => createPolarSky(hemisphere), [hemisphere]);
   const detents = useMemo(
@@ -108,12 +107,12 @@ export function PoleDriftWidget() {
   );
 }
 
-const createStyles = ({ colors, convertColor }) => ({
+const createStyles = ({ colors }) => ({
   row: {
     flexDirection: 'row',
     borderTopWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: convertColor(CANVAS_COLOR),
+    backgroundColor: colors.canvas,
   },
   earth: { width: '49%', justifyContent: 'center' },
   readouts: {

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { addScaledVector, normalizeVector } from '../../astronomy';
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatStarName } from '../../content/formatSkyObject';
-import { createLinePath, createPolygonPath, sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computePoleDirection } from './poleDriftModel';
 

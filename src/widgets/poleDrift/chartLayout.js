@@ -1,10 +1,10 @@
 import { clampValue } from '../../astronomy/angles';
 import {
-  CANVAS_WIDTH,
   computeDistance,
   computePolarAngleDeg,
   computePolarPoint,
-} from '../parts/geometry';
+} from '../../components/svg/geometry';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 
 export const CHART_HEIGHT = 262;
 export const CHART_CENTER = { x: CANVAS_WIDTH / 2, y: CHART_HEIGHT / 2 };

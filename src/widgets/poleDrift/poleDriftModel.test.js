@@ -1,5 +1,5 @@
 import { getBrightStars, getStar } from '../../content/stars';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import {
   FIRST_YEAR,
   LAST_YEAR,

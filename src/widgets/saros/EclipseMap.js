@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { convertToCalendarDate } from '../../astronomy';
+import { formatPoint } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { ThemedSvgImage } from '../../components/svg/ThemedSvgImage';
 import { useTheme } from '../../components/ThemeContext';
-import { ThemedSvgImage } from '../../components/ThemedSvgImage';
-import { CANVAS_WIDTH, formatPoint } from '../parts/geometry';
-import { SvgLabel } from '../parts/SvgLabel';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { SAROS_MONTH_COUNT, computeNewMoon } from './sarosModel';
 

@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { DEG_TO_RAD } from '../../astronomy';
-import { useSvgId } from '../../components/useSvgId';
-import { computePolarPoint, createPolygonPath } from '../parts/geometry';
-import { Glow } from '../parts/Glow';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { Glow } from '../../components/svg/Glow';
+import { createPolygonPath } from '../../components/svg/paths';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
 import { computeJitter } from '../parts/shapes';
-import { usePalette } from '../parts/usePalette';
 
 const RADIUS = 25;
 const CORONA_RADIUS = 70;

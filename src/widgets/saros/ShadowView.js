@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
-import { computePolarPoint, createLinePath } from '../parts/geometry';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { Glow } from '../../components/svg/Glow';
+import { createLinePath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
 import { Globe } from '../parts/Globe';
-import { Glow } from '../parts/Glow';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { EclipsedSun } from './EclipsedSun';
 

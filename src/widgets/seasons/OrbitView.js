@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
 import { normalizeVector, scaleVector } from '../../astronomy';
+import { computeDistance } from '../../components/svg/geometry';
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatMonth } from '../../utils/formatTime';
 import { DragHandle } from '../parts/DragHandle';
-import { computeDistance, createLinePath, createPolygonPath } from '../parts/geometry';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView, findCircleAngleDeg } from '../parts/orthographicView';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computeEarthAxis, computeEarthPosition, listOrbitPositions } from './seasonsModel';
 

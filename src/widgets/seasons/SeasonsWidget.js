@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { useMountJdUt } from '../../components/useMountTime';
 import { useAppStore } from '../../store/StoreContext';
 import { formatDegrees, formatLatitude, formatNumber } from '../../utils/formatSky';
 import { formatDayMonth } from '../../utils/formatTime';
@@ -12,9 +14,7 @@ import { GoalList } from '../parts/GoalList';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline, HeadlineChip, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
 import { useGoals } from '../parts/useGoals';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { OrbitView, findSolarLongitudeAtPoint } from './OrbitView';
@@ -34,14 +34,14 @@ const ADJUST_STEP_DAYS = 7;
 export function SeasonsWidget() {
   const { t } = useTranslation('exhibits', { keyPrefix: 'seasons' });
   const place = useAppStore((storeState) => storeState.settings.place);
-  const openingJdUt = useOpeningJdUt();
-  const orbitYear = useMemo(() => createOrbitYear(openingJdUt), [openingJdUt]);
+  const mountJdUt = useMountJdUt();
+  const orbitYear = useMemo(() => createOrbitYear(mountJdUt), [mountJdUt]);
   const [tiltDeg, setTiltDeg] = useState(orbitYear.obliquityDeg);
   const [latitudeDeg, setLatitudeDeg] = useState(place.lat);
   const tiltDetents = useMemo(() => [{ value: orbitYear.obliquityDeg }], [orbitYear]);
   const latitudeDetents = useMemo(() => [{ value: place.lat }], [place.lat]);
   const date = useWidgetValue({
-    initialValue: openingJdUt,
+    initialValue: mountJdUt,
     minimum: orbitYear.startJdUt,
     maximum: orbitYear.endJdUt,
     unitsPerSecond: PLAYBACK_DAYS_PER_SECOND,

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { convertEquatorialToVector } from '../../astronomy';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
-import { useSvgId } from '../../components/useSvgId';
-import { CANVAS_WIDTH, sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
 import { SunArc } from '../parts/SunArc';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computeEarthAxis } from './seasonsModel';
 

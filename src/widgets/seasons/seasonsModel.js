@@ -17,7 +17,7 @@ import {
   computeTransitAltitude,
 } from '../../astronomy/diurnalCircle';
 import { interpolateTable } from '../../astronomy/interpolation';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 
 const SEASON_NAMES = ['spring', 'summer', 'autumn', 'winter'];
 const LONGITUDE_SEGMENT_COUNT = 36;

@@ -2,7 +2,7 @@ import { Observer, SearchRiseSet } from 'astronomy-engine';
 
 import { parseJulianDay } from '../../../test/time';
 import { computeDotProduct } from '../../astronomy';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import {
   computeEarthAxis,
   computeEarthPosition,

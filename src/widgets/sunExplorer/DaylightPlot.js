@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
+import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatMonth } from '../../utils/formatTime';
+import { CANVAS_WIDTH, createPlotProjection } from '../parts/canvasLayout';
 import { findDetent } from '../parts/detents';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
-import { CANVAS_WIDTH, createPlotProjection } from '../parts/geometry';
 import { LinePlot, PlotCursor } from '../parts/LinePlot';
-import { SvgLabel } from '../parts/SvgLabel';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 96;

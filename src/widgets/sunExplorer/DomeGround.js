@@ -2,17 +2,14 @@ import { memo, useMemo } from 'react';
 import { ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { clampValue, convertHorizontalToVector } from '../../astronomy';
-import { useSvgId } from '../../components/useSvgId';
+import { computePolarPoint } from '../../components/svg/geometry';
+import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
+import { usePalette } from '../../components/usePalette';
 import { formatCompassPoint } from '../../utils/formatSky';
-import {
-  computePolarPoint,
-  createLinePath,
-  createPolygonPath,
-  sampleRange,
-} from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 import { projectGroundPoint } from '../parts/SunArc';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
 
 const COLORS = {
   grass: '#5c9e6a',

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { normalizeSignedDegrees } from '../../astronomy';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useChangeHaptic } from '../../components/useChangeHaptic';
+import { useMountJdUt } from '../../components/useMountTime';
 import { formatSeasonName } from '../../content/horizonMarkers';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
 import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
-import { useChangeHaptic } from '../parts/useChangeHaptic';
-import { useOpeningJdUt } from '../parts/useOpeningJdUt';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { DaylightPlot } from './DaylightPlot';
@@ -26,7 +26,7 @@ const NOON_SNAP_RADIUS_DEG = 2.5;
 const ADJUST_STEP_DEG = 7.5;
 
 /** The present time by day. At night there is no shadow to show, so it is mid-morning instead. */
-function computeOpeningHourAngle(solarDay, nowJdUt) {
+function computeInitialHourAngle(solarDay, nowJdUt) {
   const hourAngleDeg = normalizeSignedDegrees(360 * (nowJdUt - solarDay.noonJdUt));
   return computeSunState(solarDay, hourAngleDeg).isUp ? hourAngleDeg : MORNING_HOUR_ANGLE_DEG;
 }
@@ -39,13 +39,13 @@ function getDayKind({ sunrise, sunset, dayLengthHours }) {
 /** The Sun's day and year at `place`. `onOpenSky(jdUt)` receives the chosen moment. */
 export function SunExplorer({ place, onOpenSky }) {
   const { t } = useTranslation('beginner');
-  const openingJdUt = useOpeningJdUt();
-  const solarYear = useMemo(() => createSolarYear(openingJdUt, place), [openingJdUt, place]);
+  const mountJdUt = useMountJdUt();
+  const solarYear = useMemo(() => createSolarYear(mountJdUt, place), [mountJdUt, place]);
   const [dayIndex, setDayIndex] = useState(solarYear.todayIndex);
   const solarDay = useMemo(() => createSolarDay(solarYear, dayIndex), [solarYear, dayIndex]);
   const hourAngle = useWidgetValue({
     ...HOUR_ANGLE_OPTIONS,
-    initialValue: computeOpeningHourAngle(solarDay, openingJdUt),
+    initialValue: computeInitialHourAngle(solarDay, mountJdUt),
   });
 
   const sun = computeSunState(solarDay, hourAngle.value);

@@ -1,11 +1,11 @@
 import {
+  addVectors,
   convertHorizontalToVector,
   scaleVector,
   subtractVectors,
-  addVectors,
 } from '../../astronomy';
 import { computeDiurnalDirection } from '../../astronomy/diurnalCircle';
-import { CANVAS_WIDTH } from '../parts/geometry';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { createOrthographicView, findCircleAngleDeg } from '../parts/orthographicView';
 
 export const DOME_HEIGHT = 264;

@@ -12,7 +12,7 @@ import { computeDayLengthHours } from '../../astronomy/diurnalCircle';
 import { computeHorizonClearance } from '../../astronomy/riseSet';
 import { createBodyTracks } from '../../astronomy/tracks';
 import { convertLocalToJulianDay, getLocalDateTime } from '../../utils/localTime';
-import { sampleRange } from '../parts/geometry';
+import { sampleRange } from '../../utils/ranges';
 
 const YEAR_SEGMENT_COUNT = 73;
 

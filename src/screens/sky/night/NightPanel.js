@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { PressFeedback } from '../../../components/PressFeedback';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
+import { SourceList } from '../../../components/SourceList';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles } from '../../../components/ThemeContext';
 import { getNight, resolveNightPreset } from '../../../content/nights';
@@ -15,7 +16,6 @@ import { selectTargetJdUt, selectViewedPlace } from '../../../store/selectors';
 import { getPresetPlace } from '../../../store/skyViewSlice';
 import { useAppStore } from '../../../store/StoreContext';
 import { MINUTES_PER_DAY } from '../../../utils/localTime';
-import { SourceList } from '../../learn/SourceList';
 
 // A caption describes one moment, and totality lasts only minutes.
 const VALIDITY_RADIUS_DAYS = 2 / MINUTES_PER_DAY;

@@ -8,6 +8,7 @@ import { Callout } from '../../../components/Callout';
 import { Chip } from '../../../components/Chip';
 import { triggerSelectionHaptic } from '../../../components/haptics';
 import { PressFeedback } from '../../../components/PressFeedback';
+import { SkyObjectArt } from '../../../components/SkyObjectPicture';
 import { StarChart } from '../../../components/StarChart';
 import { createHorizonProjection } from '../../../components/starChart/chartProjection';
 import { useStyles } from '../../../components/ThemeContext';
@@ -15,7 +16,6 @@ import { computeObjectState } from '../../../content/skyObjects';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { formatHeadingOffset } from '../../../utils/formatDirection';
 import { formatCompassPoint, formatDegrees } from '../../../utils/formatSky';
-import { SkyObjectArt } from '../../search/SkyObjectPicture';
 import { computeAlignment } from './alignment';
 import { ReticleRing } from './ReticleRing';
 

@@ -6,9 +6,9 @@ import { AppText } from '../../../components/AppText';
 import { ListCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
+import { SkyObjectRow } from '../../../components/SkyObjectRow';
 import { getSkyObject } from '../../../content/skyObjects';
 import { useAppStore } from '../../../store/StoreContext';
-import { SkyObjectRow } from '../../search/SkyObjectRow';
 import { AimingStep } from './AimingStep';
 import { listAlignmentTargets } from './alignment';
 

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Polygon } from 'react-native-svg';
 
-import { SvgPicture } from '../../../components/SvgPicture';
+import { SvgPicture } from '../../../components/svg/SvgPicture';
 import { useStyles, useTheme } from '../../../components/ThemeContext';
 
 const WIDTH = 56;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
-import { SvgPicture } from '../../../components/SvgPicture';
+import { SvgPicture } from '../../../components/svg/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
 import { CENTER_RADIUS_PT } from '../../../scene/picking';
 import { getApparentDirection } from '../../../scene/skyState';

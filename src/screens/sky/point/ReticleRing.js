@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { SvgPicture } from '../../../components/SvgPicture';
+import { SvgPicture } from '../../../components/svg/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
 import { CENTER_RADIUS_PT as RADIUS } from '../../../scene/picking';
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View, useWindowDimensions } from 'react-native';
 
 import { useStyles } from '../../../components/ThemeContext';
+import { useCurrentYear, useViewedTime } from '../../../components/useViewedTime';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
 import { selectIsPro, selectTargetJdUt } from '../../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
@@ -9,7 +10,6 @@ import { formatMonth, formatTwoDigits, formatYear } from '../../../utils/formatT
 import { listDaysOfMonth, replaceLocalFields } from '../../../utils/localTime';
 import { PickerWheel } from './PickerWheel';
 import { SnappingWheel, WHEEL_ROW_HEIGHT } from './SnappingWheel';
-import { useCurrentYear, useViewedTime } from './useViewedTime';
 
 // The platform picker is a wheel on iOS only.
 const Wheel = Platform.OS === 'ios' ? PickerWheel : SnappingWheel;

@@ -8,12 +8,12 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RangeSlider } from '../../../components/RangeSlider';
 import { useTheme } from '../../../components/ThemeContext';
+import { useCurrentYear, useViewedTime } from '../../../components/useViewedTime';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
 import { selectIsPro, selectTargetJdUt } from '../../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
 import { formatYear } from '../../../utils/formatTime';
 import { convertPositionToYear, convertYearToPosition } from './eras';
-import { useCurrentYear, useViewedTime } from './useViewedTime';
 
 const SCREEN_READER_STEP_YEARS = 500;
 

@@ -8,6 +8,8 @@ import { IconButton } from '../../../components/IconButton';
 import { PressFeedback } from '../../../components/PressFeedback';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles } from '../../../components/ThemeContext';
+import { TimeHeading } from '../../../components/TimeHeading';
+import { useViewedTime } from '../../../components/useViewedTime';
 import { useAppStore, useServices } from '../../../store/StoreContext';
 import {
   formatClockName,
@@ -17,12 +19,10 @@ import {
   formatTimeUncertainty,
 } from '../../../utils/formatTime';
 import { NowButton } from './NowButton';
-import { TimeHeading } from './TimeHeading';
 import { TimeLimitPrompt } from './TimeLimitPrompt';
 import { TimeRuler } from './TimeRuler';
 import { TimeSheet } from './TimeSheet';
 import { useSkyClock } from './useSkyClock';
-import { useViewedTime } from './useViewedTime';
 
 export function TimeBar() {
   const styles = useStyles(createStyles);

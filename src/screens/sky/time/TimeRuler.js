@@ -11,10 +11,10 @@ import { createAdjustableProps } from '../../../components/accessibility';
 import { AppText } from '../../../components/AppText';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles, useTheme } from '../../../components/ThemeContext';
+import { useViewedTime } from '../../../components/useViewedTime';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { formatClockTime, formatTwoDigits } from '../../../utils/formatTime';
-import { getLocalClock, MINUTES_PER_DAY } from '../../../utils/localTime';
-import { useViewedTime } from './useViewedTime';
+import { MINUTES_PER_DAY, getLocalClock } from '../../../utils/localTime';
 
 const HOUR_WIDTH = 66;
 const TICK_MINUTES = 10;

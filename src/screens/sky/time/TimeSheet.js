@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { TimeHeading } from '../../../components/TimeHeading';
+import { useViewedTime } from '../../../components/useViewedTime';
 import { formatTimeUncertainty } from '../../../utils/formatTime';
 import { DateTimeWheels } from './DateTimeWheels';
 import { getEraName } from './eras';
 import { EraScrubber } from './EraScrubber';
 import { NowButton } from './NowButton';
 import { PlaybackControls } from './PlaybackControls';
-import { TimeHeading } from './TimeHeading';
 import { TimeLimitPrompt } from './TimeLimitPrompt';
-import { useViewedTime } from './useViewedTime';
 import { YearEntry } from './YearEntry';
 
 export function TimeSheet({ isVisible, onClose }) {

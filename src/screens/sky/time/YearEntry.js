@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
+import { useCurrentYear } from '../../../components/useViewedTime';
 import { PRO_START_YEAR } from '../../../store/accessPolicy';
 import { useAppStore } from '../../../store/StoreContext';
 import { formatYear } from '../../../utils/formatTime';
 import { parseYear } from '../../../utils/parseYear';
-import { useCurrentYear } from './useViewedTime';
 
 const MAX_TEXT_LENGTH = 24;
 

@@ -11,12 +11,13 @@ import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../../../astronomy/ni
 import { computeAltitude } from '../../../astronomy/riseSet';
 import { computeLimitingMagnitude } from '../../../astronomy/visibility';
 import { MoonFigure } from '../../../components/MoonDisc';
+import { getBodyColor } from '../../../components/planetArt';
 import { StarChart } from '../../../components/StarChart';
 import { createAllSkyProjection } from '../../../components/starChart/chartProjection';
 import { getConstellation } from '../../../content/constellations';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatClockTime } from '../../../utils/formatTime';
-import { getBodyColor, getSkyLight } from './skyLight';
+import { getSkyLight } from './skyLight';
 
 const COMPASS_MARGIN = 16;
 const MAGNITUDE_LIMIT = 3.8;

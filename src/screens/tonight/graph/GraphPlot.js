@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { findDarkIntervals } from '../../../astronomy/night/night';
-import { SvgPicture } from '../../../components/SvgPicture';
+import { getBodyColor } from '../../../components/planetArt';
+import { SvgLabel } from '../../../components/svg/SvgLabel';
+import { SvgPicture } from '../../../components/svg/SvgPicture';
+import { useSvgId } from '../../../components/svg/useSvgId';
 import { useTheme } from '../../../components/ThemeContext';
-import { useSvgId } from '../../../components/useSvgId';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatTwoDigits } from '../../../utils/formatTime';
-import { SvgLabel } from '../../../widgets/parts/SvgLabel';
 import { listHourTicks } from '../model/nightClock';
-import { TWILIGHT_LEVELS, getBodyColor, getSkyLight } from './skyLight';
+import { TWILIGHT_LEVELS, getSkyLight } from './skyLight';
 
 const PLOT_RADIUS = 8;
 const VISIBLE_BAR_HEIGHT = 5;

@@ -6,10 +6,10 @@ import { Circle, Line } from 'react-native-svg';
 
 import { HOUR_DAYS, containsTime } from '../../../astronomy/night/intervals';
 import { createAdjustableProps } from '../../../components/accessibility';
-import { SvgPicture } from '../../../components/SvgPicture';
+import { SvgLabel } from '../../../components/svg/SvgLabel';
+import { SvgPicture } from '../../../components/svg/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
 import { formatClockTime } from '../../../utils/formatTime';
-import { SvgLabel } from '../../../widgets/parts/SvgLabel';
 import { createGraphLayout } from './graphLayout';
 import { GraphPlot } from './GraphPlot';
 

@@ -4,7 +4,6 @@ import {
   NAUTICAL_DARKNESS_DEG,
 } from '../../../astronomy/night/night';
 import { computeAltitude } from '../../../astronomy/riseSet';
-import { PLANET_ART } from '../../../components/planetArt';
 
 const DAYLIGHT = {
   name: 'day',
@@ -45,15 +44,9 @@ export const TWILIGHT_LEVELS = [
   },
 ];
 
-const LUMINARY_COLORS = { sun: '#ffd35c', moon: '#e4e8f4' };
-
 /** `jdUt` must be within the night. */
 export function getSkyLight(night, jdUt) {
   if (night.isMidnightSun) return DAYLIGHT;
   const sunAltitudeDeg = computeAltitude(night.sunTrack(jdUt));
   return TWILIGHT_LEVELS.findLast((level) => sunAltitudeDeg < level.sunAltitudeDeg);
-}
-
-export function getBodyColor(body) {
-  return LUMINARY_COLORS[body] ?? PLANET_ART[body].color;
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { formatYear } from '../../../utils/formatTime';
+import { formatYear } from '../utils/formatTime';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
 
 /** The year with its Julian tag, above one line that joins the non-empty `details`. */
 export function TimeHeading({ localTime, details, accessory }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useStyles } from '../../components/ThemeContext';
+import { useStyles } from './ThemeContext';
 
 /** Decorative: the caller states the same count in text. */
 export function ProgressBar({ count, totalCount, style }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useStyles } from '../../components/ThemeContext';
+import { useStyles } from './ThemeContext';
 
 export function ProgressSegments({ label, filledCount, segmentCount, segmentStyle }) {
   const styles = useStyles(createStyles);

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { Dimensions } from 'react-native';
 
-import { createFigurePreset } from '../../content/figurePreset';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppStoreApi } from '../../store/StoreContext';
+import { createFigurePreset } from '../content/figurePreset';
+import { useAppStoreApi } from '../store/StoreContext';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Returns `showFigure(lines, presetFields)`, which opens Sky View on that figure. */
 export function useShowFigure() {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import completionAnimation from '../../../assets/lottie/generated/completion.json';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ThemedLottie } from '../../components/ThemedLottie';
+import completionAnimation from '../../assets/lottie/generated/completion.json';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { ThemedLottie } from './ThemedLottie';
 
 /** `children` are the card's actions. */
 export function CompletionCard({ title, message, children }) {

@@ -4,16 +4,17 @@ import { Circle, Path } from 'react-native-svg';
 
 import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { MoonFigure } from '../../components/MoonDisc';
-import { DragHandle } from '../parts/DragHandle';
-import { DragSurface } from '../parts/DragSurface';
-import { computePolarAngleDeg, computePolarPoint, createLinePath } from '../parts/geometry';
-import { Globe } from '../parts/Globe';
-import { Glow } from '../parts/Glow';
-import { StarBackdrop } from '../parts/StarBackdrop';
-import { SunFigure } from '../parts/SunFigure';
-import { SvgLabel } from '../parts/SvgLabel';
-import { usePalette } from '../parts/usePalette';
-import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { computePolarAngleDeg, computePolarPoint } from '../../components/svg/geometry';
+import { Glow } from '../../components/svg/Glow';
+import { createLinePath } from '../../components/svg/paths';
+import { SunFigure } from '../../components/svg/SunFigure';
+import { SvgLabel } from '../../components/svg/SvgLabel';
+import { usePalette } from '../../components/usePalette';
+import { DragHandle } from './DragHandle';
+import { DragSurface } from './DragSurface';
+import { Globe } from './Globe';
+import { StarBackdrop } from './StarBackdrop';
+import { WidgetCanvas } from './WidgetCanvas';
 
 const HEIGHT = 184;
 const EARTH = { x: 112, y: 84 };

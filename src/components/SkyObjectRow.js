@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ListRow } from '../../components/ListRow';
-import { formatObjectType } from '../../content/formatSkyObject';
-import { formatNextRise, formatPosition, isAboveHorizon } from '../../content/objectStatus';
-import { computeObjectState, getSkyObject, isObjectPresent } from '../../content/skyObjects';
-import { formatMagnitude } from '../../utils/formatSky';
+import { formatObjectType } from '../content/formatSkyObject';
+import { formatNextRise, formatPosition, isAboveHorizon } from '../content/objectStatus';
+import { computeObjectState, getSkyObject, isObjectPresent } from '../content/skyObjects';
+import { formatMagnitude } from '../utils/formatSky';
+import { AppText } from './AppText';
+import { ListRow } from './ListRow';
 import { SkyObjectPicture } from './SkyObjectPicture';
 
 /** A sky object and where it is at `time`. `alias`, the nickname searched for, is the subtitle. */

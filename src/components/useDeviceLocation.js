@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findNearestCity } from '../../content/cities';
-import { useAppStoreApi, useServices } from '../../store/StoreContext';
-import { formatCoordinates } from '../../utils/formatSky';
+import { findNearestCity } from '../content/cities';
+import { useAppStoreApi, useServices } from '../store/StoreContext';
+import { formatCoordinates } from '../utils/formatSky';
 
 /**
  * `locateDevice()` makes the phone's position the home place. It resolves to the status of the

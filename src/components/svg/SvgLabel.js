@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { Text } from 'react-native-svg';
 
-import { useTheme } from '../../components/ThemeContext';
-import { CANVAS_COLOR } from './WidgetCanvas';
+import { useTheme } from '../ThemeContext';
 
 // Half the cap height of Inter, as a fraction of the font size.
 const BASELINE_OFFSET = 0.36;
@@ -21,7 +20,7 @@ export const SvgLabel = memo(function SvgLabel({
   hasHalo,
   ...svgProps
 }) {
-  const { colors, fonts, convertColor } = useTheme();
+  const { colors, fonts } = useTheme();
   const textProps = {
     x,
     y: y + size * BASELINE_OFFSET,
@@ -36,7 +35,7 @@ export const SvgLabel = memo(function SvgLabel({
       {hasHalo && (
         <Text
           {...textProps}
-          stroke={convertColor(CANVAS_COLOR)}
+          stroke={colors.canvas}
           strokeWidth={3}
           strokeOpacity={0.75}
           strokeLinejoin="round"

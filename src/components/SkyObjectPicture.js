@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { convertVectorToEquatorial } from '../../astronomy';
-import { MoonDisc } from '../../components/MoonDisc';
-import { PlanetPicture } from '../../components/PlanetPicture';
-import { StarChart } from '../../components/StarChart';
-import { ChartMarker } from '../../components/starChart/ChartMarker';
-import { createFittedProjection } from '../../components/starChart/chartProjection';
-import { SvgPicture } from '../../components/SvgPicture';
-import { useStyles } from '../../components/ThemeContext';
-import { listLineStars } from '../../content/listLineStars';
-import { computeCatalogDirection, getSkyObject } from '../../content/skyObjects';
-import { getStarColor } from '../../content/starColor';
+import { convertVectorToEquatorial } from '../astronomy';
+import { listLineStars } from '../content/listLineStars';
+import { computeCatalogDirection, getSkyObject } from '../content/skyObjects';
+import { getStarColor } from '../content/starColor';
+import { MoonDisc } from './MoonDisc';
+import { PlanetPicture } from './PlanetPicture';
+import { StarChart } from './StarChart';
+import { ChartMarker } from './starChart/ChartMarker';
+import { createFittedProjection } from './starChart/chartProjection';
+import { SvgPicture } from './svg/SvgPicture';
+import { useStyles } from './ThemeContext';
 
 const SIZE = 44;
 const CENTER = { x: SIZE / 2, y: SIZE / 2 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAppStoreApi } from '../../store/StoreContext';
+import { useAppStoreApi } from '../store/StoreContext';
+import { ConfirmDialog } from './ConfirmDialog';
 
 /** Confirms and then removes the answers to `lesson`, or to every lesson if none is given. */
 export function ResetProgressDialog({ isVisible, lesson, onClose }) {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { useSvgId } from '../../components/useSvgId';
+import { useSvgId } from './useSvgId';
 
 /** A disc of light that fades to its edge. `fill` is a colour from the theme or a palette. */
 export function Glow({ x, y, radius, fill, opacity = 1 }) {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useTheme } from '../../components/ThemeContext';
+import { useTheme } from './ThemeContext';
 
 /**
  * Returns the theme's colours together with `hexColorsByName`, converted for red mode.

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { convertUnixMsToJulianDay } from '../../astronomy/calendar';
-import { useServices } from '../../store/StoreContext';
+import { convertUnixMsToJulianDay } from '../astronomy/calendar';
+import { useServices } from '../store/StoreContext';
 
 /** Returns the real time at which the calling component mounted. */
-export function useOpeningJdUt() {
+export function useMountJdUt() {
   const { clock } = useServices();
   const [jdUt] = useState(() => convertUnixMsToJulianDay(clock.getNowMs()));
   return jdUt;

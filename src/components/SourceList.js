@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { SectionHeading } from '../../components/SectionHeading';
+import { AppText } from './AppText';
+import { SectionHeading } from './SectionHeading';
 
 export function SourceList({ sources }) {
   const { t } = useTranslation('learn');

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { Callout } from '../../components/Callout';
+import { Callout } from './Callout';
 
 const ICONS_BY_STATUS = {
   offline: 'cloud-offline-outline',
@@ -24,7 +24,7 @@ function AnnouncedCallout({ icon, title, message }) {
 }
 
 /** Renders nothing for a status that needs no explanation. `message` is the store's own text. */
-export function PurchaseResultBanner({ status, message }) {
+export function PurchaseResultCallout({ status, message }) {
   const { t } = useTranslation('pro', { keyPrefix: 'results' });
   const icon = ICONS_BY_STATUS[status];
   if (!icon) return null;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
+import { Button } from './Button';
+import { Callout } from './Callout';
 
-export function LocationFailureCard({ status }) {
+export function LocationFailureCallout({ status }) {
   const { t } = useTranslation('place');
   return (
     <Callout icon="location-outline" message={t(`locationFailure.${status}`)}>

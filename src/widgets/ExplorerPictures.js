@@ -1,14 +1,15 @@
 import { Path, Rect } from 'react-native-svg';
 
-import { MoonFigure } from '../../components/MoonDisc';
-import { SkyGradient } from '../../components/SkyGradient';
-import { SvgPicture } from '../../components/SvgPicture';
-import { useSvgId } from '../../components/useSvgId';
-import { createLinePath, sampleRange } from '../../widgets/parts/geometry';
-import { Glow } from '../../widgets/parts/Glow';
-import { StarBackdrop } from '../../widgets/parts/StarBackdrop';
-import { SunFigure } from '../../widgets/parts/SunFigure';
-import { usePalette } from '../../widgets/parts/usePalette';
+import { MoonFigure } from '../components/MoonDisc';
+import { Glow } from '../components/svg/Glow';
+import { createLinePath } from '../components/svg/paths';
+import { SkyGradient } from '../components/svg/SkyGradient';
+import { SunFigure } from '../components/svg/SunFigure';
+import { SvgPicture } from '../components/svg/SvgPicture';
+import { useSvgId } from '../components/svg/useSvgId';
+import { usePalette } from '../components/usePalette';
+import { sampleRange } from '../utils/ranges';
+import { StarBackdrop } from './parts/StarBackdrop';
 
 const COLORS = { farHills: '#3a2c52', nearHills: '#14122a', moonlight: '#c9d6ff' };
 // As fractions of the picture: the Sun's path in winter, at an equinox and in summer.

@@ -1,5 +1,5 @@
-import { FigureChart } from '../../components/FigureChart';
-import { getSkyObject } from '../../content/skyObjects';
+import { getSkyObject } from '../content/skyObjects';
+import { FigureChart } from './FigureChart';
 
 /** The Teapot in the colour of a user's drawing. It takes the size props of FigureChart. */
 export function ExampleDrawing(chartProps) {

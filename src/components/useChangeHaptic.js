@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { triggerSelectionHaptic } from '../../components/haptics';
+import { triggerSelectionHaptic } from './haptics';
 
 /** Gives one haptic tick each time that `key` changes to a value other than undefined. */
 export function useChangeHaptic(key) {

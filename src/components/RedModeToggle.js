@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ToggleRow } from '../../components/ToggleRow';
-import { useAppStore } from '../../store/StoreContext';
+import { useAppStore } from '../store/StoreContext';
+import { ToggleRow } from './ToggleRow';
 
 export function RedModeToggle() {
   const { t } = useTranslation('sky');

@@ -1,8 +1,8 @@
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
 
-import { interpolateLinear } from '../astronomy';
-import { computeSkyColors } from '../scene/lighting';
-import { useTheme } from './ThemeContext';
+import { interpolateLinear } from '../../astronomy';
+import { computeSkyColors } from '../../scene/lighting';
+import { useTheme } from '../ThemeContext';
 
 function mixHexColor(color, otherColor = color, fraction = 0) {
   const digits = color.map((value, channel) =>

@@ -1,7 +1,7 @@
-import { selectJdUt, selectViewedPlace } from '../../../store/selectors';
-import { useAppStore } from '../../../store/StoreContext';
-import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
-import { getLocalDateTime } from '../../../utils/localTime';
+import { selectJdUt, selectViewedPlace } from '../store/selectors';
+import { useAppStore } from '../store/StoreContext';
+import { useThrottledStoreValue } from '../store/useThrottledStoreValue';
+import { getLocalDateTime } from '../utils/localTime';
 
 /** The viewed place, with the time that `selectTime` picks and its local calendar fields. */
 export function useViewedTime(selectTime = selectJdUt) {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 
+import { usePalette } from '../usePalette';
 import { Glow } from './Glow';
-import { usePalette } from './usePalette';
 
 const COLORS = { corona: '#ffb02e', photosphere: '#fff4cf', limb: '#ffd65c' };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from './IconButton';
 
 /** Opens Search. `origin` is the route parameter of SearchScreen. */
 export function SearchButton({ origin }) {

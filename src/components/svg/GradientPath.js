@@ -1,6 +1,6 @@
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useSvgId } from '../../components/useSvgId';
+import { useSvgId } from './useSvgId';
 
 /** A Path that is filled from top to bottom with the evenly spaced palette `colors`. */
 export function GradientPath({ colors, ...pathProps }) {

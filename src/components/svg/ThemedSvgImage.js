@@ -1,6 +1,6 @@
 import { Defs, Image, Mask, Rect } from 'react-native-svg';
 
-import { useTheme } from './ThemeContext';
+import { useTheme } from '../ThemeContext';
 import { useSvgId } from './useSvgId';
 
 /**
