@@ -4,7 +4,7 @@ export { calendarWidgets } from './calendarWidgets';
 export { common } from './common';
 export { cycleWidgets } from './cycleWidgets';
 export { events } from './events';
-export { exhibits } from './exhibits';
+export { widgets } from './widgets';
 export { explore } from './explore';
 export { learn } from './learn';
 export { loreWidgets } from './loreWidgets';

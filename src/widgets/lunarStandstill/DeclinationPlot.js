@@ -36,7 +36,7 @@ const projectYearPoint = createPlotProjection(YEAR_AXES);
 
 /** The Moon's declination through one month, beside its monthly limits through the whole cycle. */
 export function DeclinationPlot({ epochYear, limitDeg, cycleDeg, declinationDeg }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const { colors } = useTheme();
   const monthCurve = sampleRange(0, 360, 28, (x) =>
     projectMonthPoint({ x, y: computeMoonDeclination(limitDeg, x) }),
@@ -62,7 +62,7 @@ const createSunSeries = ({ xDomain }) =>
   }));
 
 const PlotFrames = memo(function PlotFrames() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const { colors } = useTheme();
   const northLimits = sampleRange(FIRST_YEAR, LAST_YEAR, 50, (x) => ({
     x,

@@ -47,7 +47,7 @@ export const getAzimuthAtPoint = ({ x }) => 90 + (x - CANVAS_WIDTH / 2) / UNITS_
 
 /** The eastern horizon, with each moonrise of half a month and the Sun's solstice limits. */
 export function HorizonStrip({ state, declinationDeg }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const { colors } = useTheme();
   const { limitDeg, northAzimuthDeg, southAzimuthDeg } = state;
   const [northX, southX] = [northAzimuthDeg, southAzimuthDeg].map(getAzimuthX);
@@ -86,7 +86,7 @@ function createStonePath([offsetX, height, width, hasLintel]) {
 }
 
 const Landscape = memo(function Landscape() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const palette = usePalette(COLORS);
   const sunrises = Object.entries({ juneSun: OBLIQUITY_DEG, decemberSun: -OBLIQUITY_DEG }).map(
     ([id, declinationDeg]) => ({ id, x: getAzimuthX(computeRiseAzimuth('sun', declinationDeg)) }),

@@ -84,7 +84,7 @@ const Earth = memo(function Earth() {
 });
 
 const ReferencePlanes = memo(function ReferencePlanes() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const { colors } = useTheme();
   return (
     <>

@@ -53,7 +53,7 @@ function computeYearChange(point, previousPoint) {
 }
 
 export function LunarStandstillWidget() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'standstill' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'standstill' });
   const [cycleDeg, setCycleDeg] = useState(0);
   const year = useWidgetValue({
     ...YEAR_RANGE,

@@ -23,7 +23,7 @@ const createMonthOption = (month) => ({
 
 /** Asks for a date and calls `onSubmit(dayCount)`. The entry survives closing, and is not stored. */
 export function BirthdaySheet({ isVisible, onSubmit, onClose }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'maya.birthday' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'maya.birthday' });
   const [dayText, setDayText] = useState('');
   const [month, setMonth] = useState(null);
   const [yearText, setYearText] = useState('');

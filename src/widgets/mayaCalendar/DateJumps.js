@@ -12,7 +12,7 @@ import { FAMOUS_DATES, formatCivilDate, formatLongCount } from './mayaDates';
 
 /** The Today, Birthday and Famous buttons. Each ends in `onJump(dayCount)`. */
 export const DateJumps = memo(function DateJumps({ getTodayDayCount, onJump, onBirthdayChange }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'maya' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'maya' });
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const buttonProps = { variant: 'secondary', style: styles.button };

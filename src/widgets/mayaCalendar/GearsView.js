@@ -86,7 +86,7 @@ const ReadingWindow = memo(function ReadingWindow() {
 });
 
 const WheelTags = memo(function WheelTags() {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const { colors } = useTheme();
   return WHEEL_TAGS.map(({ id, gear, x, y, width }) => (
     <Fragment key={id}>

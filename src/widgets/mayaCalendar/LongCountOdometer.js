@@ -18,7 +18,7 @@ const getDrumX = (unitIndex) => 12 + 60 * unitIndex;
 
 /** The Long Count as five drums. At a fractional `dayCount`, the drums about to change roll. */
 export function LongCountOdometer({ dayCount }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const clipId = useSvgId('drums');
   const wholeDayCount = Math.floor(dayCount);
   const nextDigits = computeLongCount(wholeDayCount + 1);
@@ -74,7 +74,7 @@ const DrumDigit = memo(function DrumDigit({ digit, y }) {
 });
 
 const DrumFrames = memo(function DrumFrames() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'maya.units' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'maya.units' });
   const { colors } = useTheme();
   const gradientId = useSvgId('drum');
   return (

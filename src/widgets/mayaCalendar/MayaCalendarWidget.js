@@ -30,7 +30,7 @@ const MAX_ANIMATED_DAY_COUNT = 12;
 const JUMP_DURATION_SECONDS = 1.3;
 
 export function MayaCalendarWidget() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'maya' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'maya' });
   const { clock } = useServices();
   const place = useAppStore((state) => state.settings.place);
   const getTodayDayCount = useCallback(

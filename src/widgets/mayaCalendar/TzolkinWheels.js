@@ -54,7 +54,7 @@ function WheelBody({ gear, outlines, innerColor, outerColor, edgeColor }) {
 
 /** The ring of 20 day names, with Imix on the reading line. */
 export const NameWheel = memo(function NameWheel() {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const palette = usePalette(COLORS);
   const { center, toothCount } = NAME_GEAR;
   const pitchDeg = 360 / toothCount;

@@ -48,7 +48,7 @@ const GoalSummary = memo(function GoalSummary({
   isExpanded,
   onExpandedChange,
 }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const styles = useStyles(createStyles);
   return (
     <PressFeedback

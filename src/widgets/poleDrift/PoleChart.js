@@ -121,7 +121,7 @@ const MilkyWay = memo(function MilkyWay({ sky }) {
 });
 
 const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'poleDrift' });
   const { colors } = useTheme();
   const lines = sky.landmarks.flatMap(({ star }) => getConstellation(star.constellationId).lines);
   return (

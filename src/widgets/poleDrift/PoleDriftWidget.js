@@ -39,7 +39,7 @@ const ADJUST_STEP_YEARS = 500;
 const YEARS_PER_CLOCKWISE_DEGREE = { north: -25772 / 360, south: 25772 / 360 };
 
 export function PoleDriftWidget() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'poleDrift' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'poleDrift' });
   const styles = useStyles(createStyles);
   const currentYear = convertToCalendarDate(useMountJdUt()).year;
   const [hemisphere, setHemisphere] = useState('north');

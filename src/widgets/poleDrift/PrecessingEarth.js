@@ -33,7 +33,7 @@ function createEarthView(sky) {
 }
 
 export function PrecessingEarth({ sky, year, pole }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const { colors } = useTheme();
   const view = useMemo(() => createEarthView(sky), [sky]);
   const tip = view.projectVector(pole);

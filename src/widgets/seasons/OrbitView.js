@@ -77,7 +77,7 @@ function MonthLabels({ orbitYear, earthPoint }) {
 }
 
 const OrbitBackground = memo(function OrbitBackground({ orbitYear }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const { colors } = useTheme();
   const orbitPoints = listOrbitPositions(orbitYear, ORBIT_SEGMENT_COUNT).map(VIEW.projectVector);
   const monthBoundaries = orbitYear.monthLongitudesDeg.map((longitudeDeg) =>

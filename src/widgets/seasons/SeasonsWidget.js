@@ -32,7 +32,7 @@ const SNAP_RADIUS_DAYS = 3.5;
 const ADJUST_STEP_DAYS = 7;
 
 export function SeasonsWidget() {
-  const { t } = useTranslation('exhibits', { keyPrefix: 'seasons' });
+  const { t } = useTranslation('widgets', { keyPrefix: 'seasons' });
   const place = useAppStore((storeState) => storeState.settings.place);
   const mountJdUt = useMountJdUt();
   const orbitYear = useMemo(() => createOrbitYear(mountJdUt), [mountJdUt]);

@@ -23,7 +23,7 @@ const VIEWER_ELEVATION_DEG = 10;
 
 /** Earth in close-up with sunlight from the left, beside the Sun's path at `latitudeDeg`. */
 export function SunlightView({ state, tiltDeg, latitudeDeg, latitudeText, longitudeDeg }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const { convertToView } = createOrthographicView({
     viewerDirection: convertEquatorialToVector(
       state.solarLongitudeDeg + VIEWER_OFFSET_DEG,
@@ -56,7 +56,7 @@ export function SunlightView({ state, tiltDeg, latitudeDeg, latitudeText, longit
 }
 
 const SunlightBackground = memo(function SunlightBackground({ latitudeText }) {
-  const { t } = useTranslation('exhibits');
+  const { t } = useTranslation('widgets');
   const { colors } = useTheme();
   const gradientId = useSvgId('sunlight');
   const arrows = sampleRange(-32, 32, 4, (dy) => `M7 ${GLOBE.y + dy}h15m-4 -3l4 3l-4 3`);

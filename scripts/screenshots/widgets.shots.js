@@ -2,7 +2,7 @@ import { getButton } from '../../e2e/support/app';
 import { dragCanvas, getLessonOptions, setScrubber } from '../../e2e/support/widgets';
 import { defineScreenshot } from './defineScreenshot';
 
-defineScreenshot('exhibit-seasons', getLessonOptions('seasons'), async (page, capture) => {
+defineScreenshot('widget-seasons', getLessonOptions('seasons'), async (page, capture) => {
   await capture('today');
   // prettier-ignore
   await dragCanvas(page, 'seasons-orbit', [[286, 90], [160, 30], [30, 87]]);
@@ -19,7 +19,7 @@ defineScreenshot('exhibit-seasons', getLessonOptions('seasons'), async (page, ca
   await page.getByRole('button', { name: /of 4 done/ }).click();
 });
 
-defineScreenshot('exhibit-pole', getLessonOptions('pole-drift'), async (page, capture) => {
+defineScreenshot('widget-pole', getLessonOptions('pole-drift'), async (page, capture) => {
   await capture('today');
   await setScrubber(page, 'Year', 0.407);
   await capture('thuban');
@@ -31,7 +31,7 @@ defineScreenshot('exhibit-pole', getLessonOptions('pole-drift'), async (page, ca
   await setScrubber(page, 'Year', 0.57);
 });
 
-defineScreenshot('exhibit-maya', getLessonOptions('maya-calendar'), async (page, capture) => {
+defineScreenshot('widget-maya', getLessonOptions('maya-calendar'), async (page, capture) => {
   await capture('today');
   await getButton(page, 'Famous dates').click();
   await capture('famous-dates');
@@ -47,7 +47,7 @@ defineScreenshot('exhibit-maya', getLessonOptions('maya-calendar'), async (page,
   await getButton(page, 'Turn the wheels').click();
 });
 
-defineScreenshot('exhibit-moon', getLessonOptions('lunar-standstill'), async (page, capture) => {
+defineScreenshot('widget-moon', getLessonOptions('lunar-standstill'), async (page, capture) => {
   await capture('today');
   await setScrubber(page, 'Year', 0.122);
   // prettier-ignore

@@ -1,4 +1,4 @@
-export const exhibits = {
+export const widgets = {
   play: 'Play',
   pause: 'Pause',
   goals: {
