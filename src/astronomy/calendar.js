@@ -3,6 +3,7 @@
 
 export const J2000_JD = 2451545;
 export const GREGORIAN_START_JD = 2299160.5;
+export const MINUTES_PER_DAY = 1440;
 export const SECONDS_PER_DAY = 86400;
 export const DAYS_PER_JULIAN_YEAR = 365.25;
 
@@ -86,7 +87,12 @@ export function convertEpochYearToJulianDay(epochYear) {
 }
 
 export function convertJulianDayToEpochYear(jd) {
-  return 2000 + (jd - J2000_JD) / DAYS_PER_JULIAN_YEAR;
+  return 2000 + computeJulianYears(jd);
+}
+
+/** Returns Julian years since J2000.0. */
+export function computeJulianYears(jd) {
+  return (jd - J2000_JD) / DAYS_PER_JULIAN_YEAR;
 }
 
 /** Returns Julian centuries since J2000.0. */

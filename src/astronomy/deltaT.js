@@ -1,13 +1,13 @@
 // ΔT = TT − UT1, from Stephenson, Morrison and Hohenkerk (Table S15, 2020 edition).
-import { clampValue } from './angles';
 import { SECONDS_PER_DAY, convertJulianDayToEpochYear } from './calendar';
 import earthRotation from './generated/earthRotation.json';
+import { computeRamp, computeSmoothstep } from './interpolation';
 import { evaluatePolynomial } from './polynomials';
 
 const SPLINE_SEGMENTS = earthRotation.deltaTSegments;
 const SPLINE_START_YEAR = SPLINE_SEGMENTS[0].startYear;
 const SPLINE_END_YEAR = SPLINE_SEGMENTS[SPLINE_SEGMENTS.length - 1].endYear;
-const BLEND_DURATION_YEARS = 800;
+const BLEND_START_YEAR = SPLINE_START_YEAR - 800;
 const TIDAL_SECONDS_PER_CENTURY_SQUARED = 32.5;
 
 // Measured ΔT has stayed within 0.3 s of the spline's last value, so it is held until this year.
@@ -41,8 +41,7 @@ export function computeDeltaT(jdUt) {
   if (year >= SPLINE_START_YEAR) {
     return evaluateSpline(year);
   }
-  const proximity = clampValue(1 - (SPLINE_START_YEAR - year) / BLEND_DURATION_YEARS, 0, 1);
-  const offsetWeight = proximity * proximity * (3 - 2 * proximity);
+  const offsetWeight = computeSmoothstep(computeRamp(year, BLEND_START_YEAR, SPLINE_START_YEAR));
   return evaluateLongTermParabola(year) + SPLINE_START_OFFSET_SECONDS * offsetWeight;
 }
 

@@ -9,6 +9,8 @@ import { multiplyMatrices } from './vectors';
 const ROTATION_AT_J2000_TURNS = 0.779057273264;
 const EXCESS_ROTATION_TURNS_PER_DAY = 0.00273781191135448;
 
+export const SIDEREAL_RATE_DEG_PER_DAY = 360.98564736629;
+
 /** Returns Greenwich mean sidereal time in degrees. */
 export function computeSiderealTime(time) {
   const days = time.jdUt - J2000_JD;

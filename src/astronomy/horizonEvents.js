@@ -1,14 +1,15 @@
 import { DEG_TO_RAD } from './angles';
+import { MINUTES_PER_DAY, SECONDS_PER_DAY } from './calendar';
 import { computeDiurnalDirection } from './diurnalCircle';
 import { computeAngularRadius } from './bodies';
 import { findRoot } from './findRoot';
 import { applyRefraction } from './refraction';
 import { interpolateSkyline } from './skyline';
 import { createBodyTracks } from './tracks';
-import { computeVectorLength, convertVectorToHorizontal, scaleVector } from './vectors';
+import { computeVectorLength, convertVectorToHorizontal } from './vectors';
 
-const TOLERANCE_DAYS = 0.1 / 86400;
-const MINIMUM_STEP_DAYS = 5 / 1440;
+const TOLERANCE_DAYS = 0.1 / SECONDS_PER_DAY;
+const MINIMUM_STEP_DAYS = 5 / MINUTES_PER_DAY;
 // The sky turns 361° a day. Twice that bounds the closing rate on skyline slopes of up to 60°.
 const MAXIMUM_CLEARANCE_RATE_DEG_PER_DAY = 722;
 const TRANSIT_STEP_DAYS = 0.25;
@@ -18,18 +19,20 @@ const MEAN_DISCS = {
   moon: { angularRadiusDeg: 0.259, parallaxDeg: 0.9507 },
 };
 
-/** Returns a body's computePosition for the searches below, valid for 30 h from startJdUt. */
-export function createBodyPositionFunction(body, startJdUt, observer) {
-  const interval = { startJdUt, endJdUt: startJdUt + 1 + TRANSIT_STEP_DAYS };
-  const track = createBodyTracks([body], interval, observer)[body];
+/** Converts `track` to a computePosition for the searches below. Without `body` it is a point. */
+export function createTrackPositionFunction(track, body = null) {
   return (jdUt) => {
     const position = track(jdUt);
-    const distanceAu = computeVectorLength(position);
-    const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
-      scaleVector(position, 1 / distanceAu),
-    );
-    return { azimuthDeg, altitudeDeg, angularRadiusDeg: computeAngularRadius(body, distanceAu) };
+    const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(position);
+    const angularRadiusDeg = body ? computeAngularRadius(body, computeVectorLength(position)) : 0;
+    return { azimuthDeg, altitudeDeg, angularRadiusDeg };
   };
+}
+
+/** Returns the computePosition of `body`, valid for 30 h from `startJdUt`. */
+export function createBodyPositionFunction(body, startJdUt, observer) {
+  const interval = { startJdUt, endJdUt: startJdUt + 1 + TRANSIT_STEP_DAYS };
+  return createTrackPositionFunction(createBodyTracks([body], interval, observer)[body], body);
 }
 
 /** Returns the apparent altitude of the upper limb above the skyline, in degrees. */

@@ -1,3 +1,15 @@
+import { clampValue } from './angles';
+
+/** Returns 0 at `start`, 1 at `end`, and a linear ramp between them. */
+export function computeRamp(value, start, end) {
+  return clampValue((value - start) / (end - start), 0, 1);
+}
+
+/** Maps `fraction` in [0, 1] to [0, 1], with zero slope at both ends. */
+export function computeSmoothstep(fraction) {
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
 /**
  * Interpolates column `columnIndex` of `rows` linearly at `x`. Each row is [x, ...values], in
  * ascending x. Outside the table the result is that of the nearest row.

@@ -1,15 +1,13 @@
 import { SearchMoonPhase } from 'astronomy-engine';
 import { convertEngineTimeToJulianDay, createEngineTime } from '../../test/astronomyEngine';
 import { REFERENCE_ERAS, getRowSeasonName, readEraRows } from '../../test/referenceTables';
-import { convertToCalendarDate } from './calendar';
+import { MINUTES_PER_DAY, convertToCalendarDate } from './calendar';
 import {
   findMoonPhase,
   findPreviousMoonPhase,
   findSeasonEvents,
   findSolarLongitude,
 } from './longitudeEvents';
-
-const MINUTES_PER_DAY = 1440;
 
 test.each(REFERENCE_ERAS)('seasons are within 10 minutes from $startYear to $endYear', (era) => {
   for (const row of readEraRows('seasons', era)) {

@@ -3,7 +3,7 @@
 import { DEG_TO_RAD, RAD_TO_DEG, normalizeSignedDegrees } from './angles';
 import { computeEclipticPositions } from './bodies';
 import { createAstronomicalTime } from './deltaT';
-import { computeSiderealTime } from './earthRotation';
+import { SIDEREAL_RATE_DEG_PER_DAY, computeSiderealTime } from './earthRotation';
 import {
   AU_KM,
   BODY_RADII_KM,
@@ -25,7 +25,6 @@ const SUN_RADIUS = BODY_RADII_KM.sun / EARTH_RADIUS_KM;
 const MOON_RADIUS = BODY_RADII_KM.moon / EARTH_RADIUS_KM;
 const POLAR_RADIUS = Math.sqrt(1 - EARTH_ECCENTRICITY_SQUARED);
 const SAMPLE_INTERVAL_DAYS = 1 / 24;
-const ROTATION_DEG_PER_DAY = 360.9856;
 const TRACK_SEGMENT_COUNT = 24;
 
 function convertToPosition({ raDeg, decDeg, distanceAu }) {
@@ -86,7 +85,9 @@ export function computeLunarShadow(newMoonJdUt) {
     );
     return {
       lat: Math.atan(Math.tan(decDeg * DEG_TO_RAD) / POLAR_RADIUS) * RAD_TO_DEG,
-      lon: normalizeSignedDegrees(raDeg - siderealTimeDeg - elapsedDays * ROTATION_DEG_PER_DAY),
+      lon: normalizeSignedDegrees(
+        raDeg - siderealTimeDeg - elapsedDays * SIDEREAL_RATE_DEG_PER_DAY,
+      ),
     };
   }
 

@@ -1,12 +1,8 @@
 // Extremes of the angle between two bodies. An interval is { startJdUt, endJdUt }.
+import { computeBodyStates, computeEclipticPositions } from './bodies';
 import { findMaximum } from './crossings';
-import {
-  computeBodyStates,
-  computeEclipticPosition,
-  computeSeparationDeg,
-  convertEquatorialToVector,
-  createAstronomicalTime,
-} from './index';
+import { createAstronomicalTime } from './deltaT';
+import { computeSeparationDeg, convertEquatorialToVector } from './vectors';
 
 /**
  * Returns the jdUt in `interval` at which `observer` sees the two `bodies` closest together. For
@@ -24,9 +20,10 @@ export function findClosestApproach(bodies, interval, observer) {
 export function findGreatestLunarEclipse(interval) {
   function computeGeocentricElongation(jdUt) {
     const { jdTt } = createAstronomicalTime(jdUt);
-    const directions = ['sun', 'moon']
-      .map((body) => computeEclipticPosition(body, jdTt))
-      .map(({ raDeg, decDeg }) => convertEquatorialToVector(raDeg, decDeg));
+    const { sun, moon } = computeEclipticPositions(['sun', 'moon'], jdTt);
+    const directions = [sun, moon].map(({ raDeg, decDeg }) =>
+      convertEquatorialToVector(raDeg, decDeg),
+    );
     return computeSeparationDeg(...directions);
   }
   return findMaximum(computeGeocentricElongation, [interval]).jdUt;

@@ -1,7 +1,6 @@
 import { parseJulianDay } from '../../test/time';
+import { MINUTES_PER_DAY } from './calendar';
 import { findClosestApproach, findGreatestLunarEclipse } from './separationEvents';
-
-const MINUTES_PER_DAY = 1440;
 
 const createInterval = (jdUt) => ({ startJdUt: jdUt - 0.37, endJdUt: jdUt + 0.63 });
 

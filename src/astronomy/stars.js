@@ -1,7 +1,7 @@
 // A star is { raJ2000, decJ2000 } in degrees, with optional pmRa (μα·cos δ) and pmDec in mas/yr,
 // parallaxMas and radialVelocityKmS.
 import { ARCSEC_TO_RAD } from './angles';
-import { DAYS_PER_JULIAN_YEAR, J2000_JD } from './calendar';
+import { computeJulianYears } from './calendar';
 import { computeSkyMatrix } from './earthRotation';
 import {
   addScaledVector,
@@ -33,7 +33,7 @@ export function computeStarMotion(star) {
 /** Returns the star's direction at `jdTt` as a unit vector in the J2000 equatorial frame. */
 export function computeStarDirection(star, jdTt) {
   const { position, velocityPerYear } = computeStarMotion(star);
-  const elapsedYears = (jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR;
+  const elapsedYears = computeJulianYears(jdTt);
   return normalizeVector(addScaledVector(position, velocityPerYear, elapsedYears));
 }
 

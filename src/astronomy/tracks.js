@@ -1,7 +1,11 @@
 // A track is a function from jdUt to an object's airless ENU position over one or two days. It
 // costs a few microseconds a call, so searches run on tracks and not on the full theory.
 import { createAstronomicalTime } from './deltaT';
-import { computeHorizonMatrix, computeSiderealTime } from './earthRotation';
+import {
+  SIDEREAL_RATE_DEG_PER_DAY,
+  computeHorizonMatrix,
+  computeSiderealTime,
+} from './earthRotation';
 import { computeEarthOrientation, computeObserverOffset } from './observerFrame';
 import { createSolarSystem } from './solarSystem';
 import { computeStarPosition } from './stars';
@@ -11,8 +15,6 @@ import {
   subtractVectors,
   transformVector,
 } from './vectors';
-
-const SIDEREAL_RATE_DEG_PER_DAY = 360.98564736629;
 
 // These counts keep the interpolation error under 15″ over two days.
 const MOON_SAMPLE_COUNT = 5;

@@ -10,12 +10,8 @@ import {
 import { listLineStars } from './listLineStars';
 import { isAboveHorizon } from './objectStatus';
 import { getSkylineAltitude } from './sites';
-import {
-  computeFigureCenter,
-  computeObjectState,
-  findObjectRiseSet,
-  getSkyObject,
-} from './skyObjects';
+import { findObjectRiseSet } from './skyObjectEvents';
+import { computeFigureCenter, computeObjectState, getSkyObject } from './skyObjects';
 
 // Wide enough to show the neighbouring stars by which the object is found in the real sky.
 const DEFAULT_FOV_DEG = 65;

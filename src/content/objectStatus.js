@@ -4,7 +4,8 @@ import { i18n } from '../localization/i18n';
 import { formatDirection } from '../utils/formatDirection';
 import { formatClockTime } from '../utils/formatTime';
 import { getSkyline } from './sites';
-import { findObjectRiseSet, getSkyObject } from './skyObjects';
+import { findObjectRiseSet } from './skyObjectEvents';
+import { getSkyObject } from './skyObjects';
 
 const t = i18n.getFixedT(null, 'search');
 

@@ -3,17 +3,11 @@ import { formatCompassPoint } from '../utils/formatSky';
 import { convertJulianDayToEpochYear } from '../astronomy';
 import { getLocalDateTime } from '../utils/localTime';
 import { computeArcPoint } from './monuments/paths';
-import { getSite } from './sites';
 
 const FACING_ID_PATTERN = /^facing:(\d+)$/;
 
 // The scene asks on every frame and compares positions by identity.
 const facingViewpoints = {};
-
-/** Returns the site record of `place`, or undefined if `place` is not a site. */
-export function getPlaceSite(place) {
-  return place?.source === 'site' ? getSite(place.id) : undefined;
-}
 
 /** Returns the id of the viewpoint from which the monument stands beside `azimuthDeg`. */
 export function getFacingViewpointId(azimuthDeg) {

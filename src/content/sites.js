@@ -18,6 +18,9 @@ import stonehenge from './sites/stonehenge.json';
 import taosi from './sites/taosi.json';
 import teotihuacan from './sites/teotihuacan.json';
 
+/** The id of each site's first viewpoint. */
+export const DEFAULT_VIEWPOINT_ID = 'overview';
+
 const SITES = [
   stonehenge,
   giza,
@@ -59,6 +62,11 @@ export function getSite(siteId) {
   return SITES_BY_ID.get(siteId);
 }
 
+/** Returns the site record of `place`, or undefined if `place` is not a site. */
+export function getPlaceSite(place) {
+  return place?.source === 'site' ? getSite(place.id) : undefined;
+}
+
 /** Returns the site's Place, or undefined for an unknown id. */
 export function getSitePlace(siteId) {
   return PLACES_BY_ID.get(siteId);
@@ -71,6 +79,5 @@ export function getSkylineAltitude(place, azimuthDeg) {
 
 /** Returns the place's [azimuthDeg, apparentAltitudeDeg] profile; flat if it is not a site. */
 export function getSkyline(place) {
-  const site = place.source === 'site' ? getSite(place.id) : undefined;
-  return site?.skyline ?? FLAT_SKYLINE;
+  return getPlaceSite(place)?.skyline ?? FLAT_SKYLINE;
 }

@@ -1,10 +1,11 @@
 import {
   BODY_NAMES,
+  MINUTES_PER_DAY,
+  SECONDS_PER_DAY,
   computeDeltaTUncertainty,
   convertToJulianDay,
   createAstronomicalTime,
   findSolarLongitudeInYear,
-  SECONDS_PER_DAY,
 } from '../astronomy';
 import {
   computeSkylineClearance,
@@ -13,7 +14,7 @@ import {
   findSkylineEvent,
 } from '../astronomy/horizonEvents';
 import { findClosestApproach, findGreatestLunarEclipse } from '../astronomy/separationEvents';
-import { convertLocalToJulianDay, getLocalDateTime, MINUTES_PER_DAY } from '../utils/localTime';
+import { convertLocalToJulianDay, getLocalDateTime } from '../utils/localTime';
 import { getSkyline } from './sites';
 import { computeObjectState } from './skyObjects';
 

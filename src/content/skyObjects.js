@@ -1,40 +1,30 @@
 // One interface to everything in the sky that has an id: 'venus', 'star:32349', 'constellation:Ori',
 // 'asterism:big-dipper', 'deepSky:M45', 'shower:GEM', 'supernova:1054' and 'pole:north'.
 import {
-  DAYS_PER_JULIAN_YEAR,
-  J2000_JD,
   addScaledVector,
   addVectors,
   computeBodyState,
+  computeJulianYears,
   computePrecessionMatrix,
   computeSkyMatrix,
   computeStarDirection,
   computeStarMotion,
-  computeVectorLength,
-  convertVectorToEquatorial,
   convertVectorToHorizontal,
-  createAstronomicalTime,
-  findRiseSet,
-  findStarRiseSet,
-  findStarTransit,
-  findTransit,
   normalizeVector,
   scaleVector,
   transformVector,
 } from '../astronomy';
-import { computeAngularRadius } from '../astronomy/bodies';
-import { findSkylineEvent } from '../astronomy/horizonEvents';
-import { createBodyTracks, createStarTrack } from '../astronomy/tracks';
 import { getAsterisms } from './asterisms';
 import { getConstellation, getConstellations } from './constellations';
 import { getDeepSkyObjects } from './deepSkyObjects';
 import { getMeteorShowers } from './meteorShowers';
 import objectNames from './objectNames.json';
-import { getSkyline } from './sites';
 import { getNamedStars, getStar } from './stars';
 import { computeSupernovaMagnitude, getSupernovae } from './supernovae';
 
 const BODY_KINDS = ['sun', 'moon', 'planet'];
+const CRAB_NEBULA_ID = 'deepSky:M1';
+const CRAB_SUPERNOVA_ID = 'supernova:1054';
 
 const motionSumsByLines = new WeakMap();
 let namedObjects = null;
@@ -93,6 +83,11 @@ export function getSkyObject(id) {
   return star ? createStarObject(star) : undefined;
 }
 
+/** Returns true for the Sun, the Moon and the planets, which have no catalogue record. */
+export function isSolarSystemBody({ kind }) {
+  return BODY_KINDS.includes(kind);
+}
+
 function sumStarMotions(lines) {
   const hips = new Set(lines.flatMap(({ hipA, hipB }) => [hipA, hipB]));
   const motions = [...hips].map((hip) => computeStarMotion(getStar(hip)));
@@ -106,7 +101,7 @@ function sumStarMotions(lines) {
 export function computeFigureCenter(lines, jdTt) {
   if (!motionSumsByLines.has(lines)) motionSumsByLines.set(lines, sumStarMotions(lines));
   const { position, velocityPerYear } = motionSumsByLines.get(lines);
-  const elapsedYears = (jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR;
+  const elapsedYears = computeJulianYears(jdTt);
   return normalizeVector(addScaledVector(position, velocityPerYear, elapsedYears));
 }
 
@@ -122,11 +117,10 @@ export function computeCatalogDirection({ kind, record }, jdTt) {
 
 /** Returns false for a supernova outside its outburst, and for the Crab Nebula before 1054. */
 export function isObjectPresent(id, jdUt) {
-  if (id === 'deepSky:M1')
-    return (
-      jdUt > getSkyObject('supernova:1054').record.peakJd &&
-      !isObjectPresent('supernova:1054', jdUt)
-    );
+  if (id === CRAB_NEBULA_ID) {
+    const { peakJd } = getSkyObject(CRAB_SUPERNOVA_ID).record;
+    return jdUt > peakJd && !isObjectPresent(CRAB_SUPERNOVA_ID, jdUt);
+  }
   const { kind, record } = getSkyObject(id);
   return kind !== 'supernova' || computeSupernovaMagnitude(record, jdUt) !== null;
 }
@@ -137,7 +131,7 @@ export function isObjectPresent(id, jdUt) {
  */
 export function computeObjectState(id, time, observer) {
   const object = getSkyObject(id);
-  if (BODY_KINDS.includes(object.kind)) return computeBodyState(id, time, observer);
+  if (isSolarSystemBody(object)) return computeBodyState(id, time, observer);
   const direction = transformVector(
     computeSkyMatrix(time, observer),
     computeCatalogDirection(object, time.jdTt),
@@ -147,55 +141,4 @@ export function computeObjectState(id, time, observer) {
       ? computeSupernovaMagnitude(object.record, time.jdUt)
       : (object.record.mag ?? null);
   return { ...convertVectorToHorizontal(direction), direction, magnitude };
-}
-
-/** Returns a star without motion at the position that a catalogue object has at `jdUt`. */
-function createFixedStar(object, jdUt) {
-  const { jdTt } = createAstronomicalTime(jdUt);
-  const { raDeg, decDeg } = convertVectorToEquatorial(computeCatalogDirection(object, jdTt));
-  return { raJ2000: raDeg, decJ2000: decDeg };
-}
-
-function findSkylineRiseSet(track, discName, startJdUt, place) {
-  function computePosition(jdUt) {
-    const position = track(jdUt);
-    const angularRadiusDeg = discName
-      ? computeAngularRadius(discName, computeVectorLength(position))
-      : 0;
-    return { ...convertVectorToHorizontal(position), angularRadiusDeg };
-  }
-  const findEvent = (event) =>
-    findSkylineEvent(event, computePosition, getSkyline(place), startJdUt);
-  return { riseJdUt: findEvent('rise'), setJdUt: findEvent('set') };
-}
-
-/**
- * Returns { riseJdUt, setJdUt } in the 24 hours after `startJdUt`; null for an absent event. At a
- * site they are the first and last gleam over its skyline, as the scene draws them.
- */
-export function findObjectRiseSet(id, startJdUt, observer) {
-  const object = getSkyObject(id);
-  const hasSkyline = observer.source === 'site';
-  if (BODY_KINDS.includes(object.kind)) {
-    if (!hasSkyline) return findRiseSet(id, startJdUt, observer);
-    const tracks = createBodyTracks([id], { startJdUt, endJdUt: startJdUt + 1 }, observer);
-    return findSkylineRiseSet(
-      tracks[id],
-      object.kind === 'planet' ? null : id,
-      startJdUt,
-      observer,
-    );
-  }
-  const star = createFixedStar(object, startJdUt);
-  if (!hasSkyline) return findStarRiseSet(star, startJdUt, observer);
-  return findSkylineRiseSet(createStarTrack(star, startJdUt, observer), null, startJdUt, observer);
-}
-
-/** Returns the jdUt of the object's next upper transit; null for a pole, which does not move. */
-export function findObjectTransit(id, startJdUt, observer) {
-  const object = getSkyObject(id);
-  if (object.kind === 'pole') return null;
-  return BODY_KINDS.includes(object.kind)
-    ? findTransit(id, startJdUt, observer)
-    : findStarTransit(createFixedStar(object, startJdUt), startJdUt, observer);
 }

@@ -1,6 +1,6 @@
 import { applyRefraction, createAstronomicalTime, normalizeDegrees } from '../astronomy';
 import { createHorizonMarkers } from './horizonMarkers';
-import { getSite, getSitePlace } from './sites';
+import { DEFAULT_VIEWPOINT_ID, getSite, getSitePlace } from './sites';
 import { resolveMoment } from './skyMoments';
 import { computeObjectState } from './skyObjects';
 
@@ -29,7 +29,7 @@ function resolveCamera(camera, viewpoint, jdUt, place) {
  */
 export function resolveSkyPreset(description, { homePlace, nowJdUt } = {}) {
   const { moment, camera = {}, markers = [], ...presetFields } = description;
-  const { placeId, viewpointId = 'overview' } = description;
+  const { placeId, viewpointId = DEFAULT_VIEWPOINT_ID } = description;
   const place = placeId ? getSitePlace(placeId) : (description.place ?? homePlace);
   if (!place) {
     throw new RangeError(

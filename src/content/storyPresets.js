@@ -1,4 +1,4 @@
-import { convertVectorToHorizontal, normalizeVector, subtractVectors } from '../astronomy';
+import { convertVectorToHorizontal, subtractVectors } from '../astronomy';
 import { getSite } from './sites';
 import { getViewpoint } from './siteViews';
 import { resolveSkyPreset } from './skyPresets';
@@ -18,7 +18,7 @@ const PLAYER_LAYERS = {
 };
 
 function createLandmarkMarker({ label, position }, eyePosition) {
-  const direction = normalizeVector(subtractVectors(position, eyePosition));
+  const direction = subtractVectors(position, eyePosition);
   return {
     id: `landmark:${label}`,
     kind: 'landmark',

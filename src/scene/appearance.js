@@ -1,10 +1,10 @@
 // Rules for what is drawn and how large, shared by the layers, the labels and picking.
 import { RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
+import { computeRamp } from '../astronomy/interpolation';
 import { getDeepSkyObjects } from '../content/deepSkyObjects';
 import { getSkylineAltitude } from '../content/sites';
 import { isObjectPresent } from '../content/skyObjects';
 import { convertAngleToPoints } from './camera/projection';
-import { computeRamp } from './lighting';
 import { memoizeLastCall } from './memoizeLastCall';
 
 // At true scale in a wide view the Moon is 4 points across, too small to show its phase.

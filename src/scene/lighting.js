@@ -1,5 +1,5 @@
 import { clampValue, interpolateLinear, scaleVector } from '../astronomy';
-import { interpolateTable } from '../astronomy/interpolation';
+import { computeRamp, interpolateTable } from '../astronomy/interpolation';
 import { computeLimitingMagnitude } from '../astronomy/visibility';
 import { parseHexColor } from './colors';
 
@@ -54,11 +54,6 @@ const TOTALITY_COLORS = [
   '#000000',
   '#343a5c',
 ].map(parseHexColor);
-
-/** Returns 0 at `start`, 1 at `end`, and a linear ramp between them. */
-export function computeRamp(value, start, end) {
-  return clampValue((value - start) / (end - start), 0, 1);
-}
 
 export function computeSkyColors(sunAltitudeDeg, eclipseDarkening = 0, moonlightFraction = 0) {
   const colors = { moonGlow: scaleVector(MOON_GLOW_COLOR, moonlightFraction) };

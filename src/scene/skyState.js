@@ -1,12 +1,11 @@
 import {
   BODY_NAMES,
-  DAYS_PER_JULIAN_YEAR,
   DEG_TO_RAD,
-  J2000_JD,
   PLANET_NAMES,
   RAD_TO_DEG,
   applyRefraction,
   computeBodyStates,
+  computeJulianYears,
   computeSkyMatrix,
   computeStarDirection,
   createAstronomicalTime,
@@ -66,7 +65,7 @@ export function computeSkyState(jdUt, place, hasDaylight) {
   const { equatorPole, eclipticPole, equinox } = computeMeanAxes(time.jdTt);
   return {
     time,
-    elapsedYears: (time.jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR,
+    elapsedYears: computeJulianYears(time.jdTt),
     skyMatrix,
     inverseSkyMatrix: transposeMatrix(skyMatrix),
     equatorPole: transformVector(skyMatrix, equatorPole),

@@ -1,9 +1,7 @@
-import { getSitePlace } from '../content/sites';
+import { DEFAULT_VIEWPOINT_ID, getSitePlace } from '../content/sites';
 import { isPlaceLocked, isSkyLocked } from './accessPolicy';
 import { getDefaultCamera } from './defaultCamera';
 import { selectTargetJdUt, selectViewedPlace } from './selectors';
-
-const DEFAULT_VIEWPOINT_ID = 'overview';
 
 const EMPTY_ANNOTATIONS = {
   selectedObjectId: null,

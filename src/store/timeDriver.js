@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '../astronomy';
 import { computeEasedFraction } from '../utils/easing';
 import { getLocalDateTime, getYearStartJdUt } from '../utils/localTime';
 import { interpolateTime } from '../utils/timeTravel';
@@ -9,10 +10,10 @@ const TRANSITION_DURATION_MS = 1100;
 // A stalled frame does not make playback skip ahead.
 const MAX_FRAME_DURATION_MS = 250;
 
-const DAYS_PER_SECOND = { minute: 2 / 1440, hour: 0.5 / 24, day: 4 };
+const DAYS_PER_SECOND = { minute: 2 / MINUTES_PER_DAY, hour: 0.5 / 24, day: 4 };
 const YEARS_PER_SECOND = { year: 3, century: 250 };
 
-/** Returns `advance(elapsedSeconds)`, which moves the time on from where playback began. */
+/** Returns `advancePlayback(elapsedSeconds)`, which sets the time relative to `state.jdUt`. */
 function createPlaybackRun(state) {
   const { stepUnit, direction } = state.playback;
   const startYear = getLocalDateTime(state.jdUt, selectViewedPlace(state)).year;

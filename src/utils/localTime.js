@@ -1,4 +1,5 @@
 import {
+  MINUTES_PER_DAY,
   computeModulo,
   convertJulianDayToUnixMs,
   convertToCalendarDate,
@@ -6,8 +7,6 @@ import {
   getDaysInMonth,
 } from '../astronomy';
 import { getPlaceTimeZone, getZoneOffsetMinutes } from './timeZone';
-
-export const MINUTES_PER_DAY = 1440;
 
 // Absorbs the rounding error of a Julian Day (about 40 µs), so that 21:00 is not read as 20:59.
 const ROUNDING_TOLERANCE_DAYS = 1e-7;

@@ -1,21 +1,16 @@
 import {
+  MINUTES_PER_DAY,
+  TROPICAL_YEAR_DAYS,
   computeEclipticPosition,
   computeSiderealTime,
   createAstronomicalTime,
   findSolarLongitude,
   normalizeSignedDegrees,
 } from '../astronomy';
-import {
-  getLocalClock,
-  getLocalDateTime,
-  getYearStartJdUt,
-  MINUTES_PER_DAY,
-  replaceLocalFields,
-} from './localTime';
+import { getLocalClock, getLocalDateTime, getYearStartJdUt, replaceLocalFields } from './localTime';
 
 export const STEP_UNITS = ['minute', 'hour', 'day', 'year', 'century'];
 
-const TROPICAL_YEAR_DAYS = 365.2422;
 const MAX_CLOCK_CHANGE_MINUTES = 180;
 
 function computeSunHourAngle(jdUt, place) {

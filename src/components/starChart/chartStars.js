@@ -1,4 +1,4 @@
-import { DAYS_PER_JULIAN_YEAR, J2000_JD, clampValue, computeStarMotion } from '../../astronomy';
+import { clampValue, computeJulianYears, computeStarMotion } from '../../astronomy';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { listLineStars } from '../../content/listLineStars';
 import { getBrightStars } from '../../content/stars';
@@ -38,7 +38,7 @@ export function computeStarRadius(magnitude, scaleMagnitude) {
  */
 export function createStarProjector(projection, margin) {
   const { width, height, scale, matrix, zenith } = projection;
-  const elapsedYears = (projection.jdTt - J2000_JD) / DAYS_PER_JULIAN_YEAR;
+  const elapsedYears = computeJulianYears(projection.jdTt);
   const maxRight = width / 2 + margin;
   const maxUp = height / 2 + margin;
 

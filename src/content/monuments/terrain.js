@@ -1,4 +1,5 @@
 import { DEG_TO_RAD } from '../../astronomy/angles';
+import { computeSmoothstep } from '../../astronomy/interpolation';
 
 /**
  * Returns getHeightM(eastM, northM) for a layout's `ground`. Each of `ground.levels`, in order,
@@ -28,8 +29,8 @@ export function createHeightFunction({ height: baseHeightM = 0, levels = [] }) {
       const outsideM =
         radiusRatio > 1 ? Math.hypot(offsetEast, offsetNorth) * (1 - 1 / radiusRatio) : 0;
       if (outsideM < ellipse.falloff) {
-        const weight = 1 - outsideM / ellipse.falloff;
-        heightM += (ellipse.height - heightM) * weight * weight * (3 - 2 * weight);
+        const weight = computeSmoothstep(1 - outsideM / ellipse.falloff);
+        heightM += (ellipse.height - heightM) * weight;
       }
     }
     return heightM;

@@ -1,9 +1,9 @@
 import moonImage from '../../../assets/textures/moon.jpg';
 import { transformVector, transposeMatrix } from '../../astronomy';
+import { computeRamp } from '../../astronomy/interpolation';
 import { computeLunarAxes } from '../../astronomy/lunarOrientation';
 import { createFrameMatrix } from '../../astronomy/precession';
 import { computeMoonOpacity } from '../appearance';
-import { computeRamp } from '../lighting';
 import { loadTexture } from '../loadTexture';
 import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
 import { RENDER_ORDER } from '../renderOrder';

@@ -1,9 +1,9 @@
 import { Group, Points } from 'three';
 import { DEG_TO_RAD, PLANET_NAMES, computeDotProduct } from '../../astronomy';
+import { computeRamp } from '../../astronomy/interpolation';
 import { getSupernovae } from '../../content/supernovae';
 import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { PLANET_COLORS } from '../colors';
-import { computeRamp } from '../lighting';
 import { createPlanetDiscBatch } from '../meshes/planetDiscBatch';
 import { createGeometry, createSkyMesh } from '../meshes/skyMesh';
 import { RENDER_ORDER } from '../renderOrder';

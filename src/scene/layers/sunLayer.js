@@ -1,6 +1,6 @@
 import { DEG_TO_RAD, scaleVector } from '../../astronomy';
+import { computeRamp } from '../../astronomy/interpolation';
 import { computeSkylineClearanceDeg } from '../appearance';
-import { computeRamp } from '../lighting';
 import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
 import { RENDER_ORDER } from '../renderOrder';
 import { VALUE_NOISE_GLSL } from '../shaders/noise';

@@ -1,6 +1,7 @@
 import { Group } from 'three';
 
-import { countYearsUntilBuilt, getPlaceSite, getViewpoint } from '../../content/siteViews';
+import { getPlaceSite } from '../../content/sites';
+import { countYearsUntilBuilt, getViewpoint } from '../../content/siteViews';
 import { createSiteRenderer } from './createSiteRenderer';
 import { createEyeTransition } from './eyeTransition';
 import { createFadeMesh } from './fadeMesh';

@@ -19,6 +19,7 @@ export function computeNoiseVector(x, y) {
   const row = Math.floor(y);
   let weightX = x - column;
   let weightY = y - row;
+  // computeSmoothstep, inlined because this runs for every vertex when a site opens.
   weightX *= weightX * (3 - 2 * weightX);
   weightY *= weightY * (3 - 2 * weightY);
   const lowerRow = (row & INDEX_MASK) * TABLE_SIZE;

@@ -1,12 +1,8 @@
 import { applyRefraction, createAstronomicalTime } from '../../astronomy';
 import { formatObjectType } from '../../content/formatSkyObject';
 import { isAboveHorizon } from '../../content/objectStatus';
-import {
-  computeObjectState,
-  findObjectRiseSet,
-  findObjectTransit,
-  getSkyObject,
-} from '../../content/skyObjects';
+import { findObjectRiseSet, findObjectTransit } from '../../content/skyObjectEvents';
+import { computeObjectState, getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
 import {
   formatAzimuth,

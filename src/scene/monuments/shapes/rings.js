@@ -1,5 +1,8 @@
 import { computeHash } from '../../../content/monuments/hash';
+import { createRectangle } from '../../../content/monuments/paths';
 import { computeNoiseVector } from '../noise';
+
+const UNIT_SQUARE = createRectangle(1, 1);
 
 const unitRingCache = new Map();
 
@@ -28,13 +31,6 @@ export function createScaledRings(unitRing, sections) {
 export function createRoundRings(sections, pointCount, squareness = 0) {
   return createScaledRings(getUnitRing(pointCount, squareness), sections);
 }
-
-const UNIT_SQUARE = [
-  [-0.5, 0.5],
-  [0.5, 0.5],
-  [0.5, -0.5],
-  [-0.5, -0.5],
-];
 
 export function createSquareRings(sections) {
   return createScaledRings(UNIT_SQUARE, sections);

@@ -1,12 +1,13 @@
 import {
+  MINUTES_PER_DAY,
   clampValue,
   convertJulianDayToEpochYear,
   normalizeSignedDegrees,
 } from '../../../astronomy';
 import { createHorizonMarkers, parseMarkerId } from '../../../content/horizonMarkers';
-import { getFacingViewpointId, getPlaceSite, getViewpoint } from '../../../content/siteViews';
+import { getPlaceSite } from '../../../content/sites';
+import { getFacingViewpointId, getViewpoint } from '../../../content/siteViews';
 import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from '../../../content/skyMoments';
-import { MINUTES_PER_DAY } from '../../../utils/localTime';
 import { listMarkerIds } from './markerGroups';
 
 const OPEN_HORIZON_VIEW = { altDeg: 10, fovDeg: 60 };

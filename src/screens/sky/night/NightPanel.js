@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MINUTES_PER_DAY } from '../../../astronomy';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -15,7 +16,6 @@ import { getNight, resolveNightPreset } from '../../../content/nights';
 import { selectTargetJdUt, selectViewedPlace } from '../../../store/selectors';
 import { getPresetPlace } from '../../../store/skyViewSlice';
 import { useAppStore } from '../../../store/StoreContext';
-import { MINUTES_PER_DAY } from '../../../utils/localTime';
 
 // A caption describes one moment, and totality lasts only minutes.
 const VALIDITY_RADIUS_DAYS = 2 / MINUTES_PER_DAY;

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { computeModulo } from '../../../astronomy';
+import { MINUTES_PER_DAY, computeModulo } from '../../../astronomy';
 import { createAdjustableProps } from '../../../components/accessibility';
 import { AppText } from '../../../components/AppText';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
@@ -14,7 +14,7 @@ import { useStyles, useTheme } from '../../../components/ThemeContext';
 import { useViewedTime } from '../../../components/useViewedTime';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { formatClockTime, formatTwoDigits } from '../../../utils/formatTime';
-import { MINUTES_PER_DAY, getLocalClock } from '../../../utils/localTime';
+import { getLocalClock } from '../../../utils/localTime';
 
 const HOUR_WIDTH = 66;
 const TICK_MINUTES = 10;

@@ -1,12 +1,7 @@
 // The civil clock of a night, which can change its offset on the way.
-import { computeModulo, findRiseSet } from '../../../astronomy';
+import { MINUTES_PER_DAY, computeModulo, findRiseSet } from '../../../astronomy';
 import { HOUR_DAYS, computeDurationDays } from '../../../astronomy/night/intervals';
-import {
-  MINUTES_PER_DAY,
-  getLocalClock,
-  getLocalDateTime,
-  replaceLocalFields,
-} from '../../../utils/localTime';
+import { getLocalClock, getLocalDateTime, replaceLocalFields } from '../../../utils/localTime';
 
 const MAX_TICK_COUNT = 8;
 
