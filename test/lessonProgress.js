@@ -1,6 +1,6 @@
 import { TEST_NOW_ISO } from './places';
 
-/** Returns a progress record in which the first `answerCount` predictions are answered rightly. */
+/** Returns a progress record in which the first `answerCount` predictions are answered correctly. */
 export function createLessonProgress(
   lesson,
   { answerCount = lesson.predictions.length, updatedAt = TEST_NOW_ISO } = {},

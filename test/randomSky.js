@@ -1,14 +1,13 @@
 import { getSitePlace, getSites } from '../src/content/sites';
-import { KIRITIMATI, TEST_NOW_ISO } from './places';
+import { KIRITIMATI } from './places';
 import { createRandomGenerator } from './random';
-import { parseJulianDay } from './time';
+import { TEST_NOW_JD_UT } from './time';
 
 // 2 January 15,000 BC, which is within the date range at every longitude.
 const EARLIEST_JD_UT = -3757325.5;
-const NOW_JD_UT = parseJulianDay(TEST_NOW_ISO);
 
 // The ends of the range, Julian Day 0, 1 January AD 1, the calendar reform and 1 January 1970.
-const BOUNDARY_TIMES_JD_UT = [EARLIEST_JD_UT, NOW_JD_UT, 0, 1721423.5, 2299160.5, 2440587.5];
+const BOUNDARY_TIMES_JD_UT = [EARLIEST_JD_UT, TEST_NOW_JD_UT, 0, 1721423.5, 2299160.5, 2440587.5];
 
 const createPlace = ([lat, lon]) => ({
   id: 'manual',
@@ -43,7 +42,7 @@ export function createRandomSkyGenerator(seed) {
     getRandomJdUt: () =>
       getRandomNumber() < 0.25
         ? getRandomElement(BOUNDARY_TIMES_JD_UT)
-        : getRandomNumber(EARLIEST_JD_UT, NOW_JD_UT),
+        : getRandomNumber(EARLIEST_JD_UT, TEST_NOW_JD_UT),
     getRandomPlace: () =>
       getRandomElement([
         getRandomElement(BOUNDARY_PLACES),

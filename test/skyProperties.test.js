@@ -19,12 +19,10 @@ import {
 import { getLocalDateTime } from '../src/utils/localTime';
 import { createSeasonAnchor, findSeasonTime, shiftTime } from '../src/utils/timeTravel';
 import { createTestScene } from './createTestScene';
-import { TEST_NOW_ISO } from './places';
 import { createRandomSkyGenerator, listRandomSkies } from './randomSky';
-import { parseJulianDay } from './time';
+import { TEST_NOW_JD_UT } from './time';
 import { computeTonight, listUpcomingEvents } from './tonight';
 
-const NOW_JD_UT = parseJulianDay(TEST_NOW_ISO);
 const VIEWPORT = { width: 390, height: 780 };
 const ALL_MARKER_GROUPS = { sun: true, moon: true, today: true };
 // The last two alternatives match an unfilled placeholder and a missing translation's key.
@@ -46,7 +44,7 @@ function listInvalidSkies(skies, computeValues) {
 function listRandomNights(seed, count) {
   const { getRandomNumber, getRandomPlace } = createRandomSkyGenerator(seed);
   return Array.from({ length: count }, () => ({
-    jdUt: NOW_JD_UT + getRandomNumber(0, 3650),
+    jdUt: TEST_NOW_JD_UT + getRandomNumber(0, 3650),
     place: getRandomPlace(),
   }));
 }
@@ -76,7 +74,7 @@ describe('no value is missing or NaN', () => {
 
   test.each(['rise', 'set'])('in a season event at sun%s or its markers', (event) => {
     const invalidSkies = listInvalidSkies(listRandomSkies(3, 40), ({ jdUt, place }) => {
-      const context = { place, nowJdUt: NOW_JD_UT, markerGroups: ALL_MARKER_GROUPS };
+      const context = { place, nowJdUt: TEST_NOW_JD_UT, markerGroups: ALL_MARKER_GROUPS };
       return listSeasonEvents(event, place, jdUt).map((seasonEvent) =>
         createSeasonEventPreset(seasonEvent, context),
       );
@@ -139,7 +137,7 @@ test('Tonight never describes a night that has ended, and skips none', () => {
 test('a second tap on a season event changes nothing', () => {
   const isUnstable = ({ jdUt, place }) =>
     listSeasonEvents('rise', place, jdUt).some((first) => {
-      const { jd } = createSeasonEventPreset(first, { place, nowJdUt: NOW_JD_UT });
+      const { jd } = createSeasonEventPreset(first, { place, nowJdUt: TEST_NOW_JD_UT });
       const events = listSeasonEvents('rise', place, jd);
       const second = events.find(({ season }) => season === first.season);
       return Math.abs(second.jdUt - first.jdUt) > 1e-4;

@@ -39,7 +39,7 @@ function computeFigureMagnitude(objectId) {
   const lines = getSkyObject(objectId).record?.lines;
   if (!lines) return null;
   const magnitudes = lines.flatMap(({ hipA, hipB }) => [getStar(hipA).mag, getStar(hipB).mag]);
-  return magnitudes.sort((a, b) => a - b)[lines.length];
+  return magnitudes.sort((first, second) => first - second)[lines.length];
 }
 
 /** Returns { isAboveHorizon, isInFrame, isBrightEnough, occluder } for an object in a sky preset. */

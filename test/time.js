@@ -1,3 +1,5 @@
+import { TEST_NOW_ISO } from './places';
+
 const UNIX_EPOCH_JD = 2440587.5;
 const MS_PER_DAY = 86_400_000;
 
@@ -5,3 +7,5 @@ const MS_PER_DAY = 86_400_000;
 export function parseJulianDay(isoText) {
   return UNIX_EPOCH_JD + Date.parse(isoText) / MS_PER_DAY;
 }
+
+export const TEST_NOW_JD_UT = parseJulianDay(TEST_NOW_ISO);

@@ -10,7 +10,7 @@ const ATLAS_WIDTH_PX = 512;
 const SUPERSAMPLING = 8;
 const MINIMUM_KERNING_PX = 0.3;
 const CHARACTERS = [
-  ...Array.from({ length: 95 }, (unused, index) => String.fromCharCode(32 + index)),
+  ...Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index)),
   ...'áéíóúñöüÖ·°′″−–’αβγδεζηθικλμνξοπρστυφχψω',
 ];
 

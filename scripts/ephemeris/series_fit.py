@@ -96,21 +96,21 @@ def fit_series(
     generator = np.random.default_rng(0)
     subset = generator.choice(len(time), SOLVER_SAMPLE_COUNT, p=density / density.sum())
 
-    def solve(terms: list[Term], targets: ComplexArray, threshold: float = 0) -> list[Term]:
+    def fit_terms(terms: list[Term], targets: ComplexArray, threshold: float = 0) -> list[Term]:
         return solve_amplitudes(terms, time[subset], targets[subset], is_real, threshold)
 
     terms = [Term(0, np.zeros(secular_degree + 1, dtype=np.complex128))]
     while True:
-        terms = solve(terms, values)
+        terms = fit_terms(terms, values)
         residual = values - evaluate_terms(terms, time, is_real)
         previous_term_count = len(terms)
         for _ in range(TERMS_PER_JOINT_SOLUTION):
             amplitude = np.zeros(AMPLITUDE_DEGREE + 1, dtype=np.complex128)
-            candidate = solve([Term(find_peak_frequency(time, residual), amplitude)], residual)
+            candidate = fit_terms([Term(find_peak_frequency(time, residual), amplitude)], residual)
             contribution = evaluate_terms(candidate, time, is_real)
             if np.std(contribution) < minimum_rms:
                 break
             terms += candidate
             residual -= contribution
         if len(terms) == previous_term_count:
-            return solve(solve(terms, values, minimum_rms), values)
+            return fit_terms(fit_terms(terms, values, minimum_rms), values)

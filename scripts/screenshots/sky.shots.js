@@ -1,10 +1,7 @@
 import { getButton } from '../../e2e/support/app';
-import {
-  applyRefraction,
-  createAstronomicalTime,
-  findAltitudeCrossings,
-} from '../../src/astronomy';
+import { applyRefraction, createAstronomicalTime } from '../../src/astronomy';
 import { createHorizonMarkers } from '../../src/content/horizonMarkers';
+import { resolveMoment } from '../../src/content/skyMoments';
 import { computeObjectState } from '../../src/content/skyObjects';
 import { AMESBURY, BABYLON, BURGOS, DALLAS, JAMAICA, KAIFENG, SYDNEY } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
@@ -23,8 +20,13 @@ function createCenteredPreset(objectId, jd, place, fovDeg) {
 }
 
 function createDuskPreset(sunAltitudeDeg, azDeg) {
-  const { setJdUt } = findAltitudeCrossings('sun', sunAltitudeDeg, WINTER_NOON_JD, AMESBURY);
-  return { jd: setJdUt, azDeg, altDeg: 19, fovDeg: 80 };
+  const moment = { event: 'set', altitudeDeg: applyRefraction(sunAltitudeDeg) };
+  return {
+    jd: resolveMoment(moment, AMESBURY, WINTER_NOON_JD).jdUt,
+    azDeg,
+    altDeg: 19,
+    fovDeg: 80,
+  };
 }
 
 const NIGHT_PRESET = { jd: WINTER_NIGHT_JD, azDeg: 163, altDeg: 27, fovDeg: 90 };

@@ -31,7 +31,7 @@ function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
     previousValue = value;
     value = nextValue;
   }
-  return samples.sort((a, b) => a.jdUt - b.jdUt);
+  return samples.sort((first, second) => first.jdUt - second.jdUt);
 }
 
 /** Returns each zero of `computeValue` in the interval as { jdUt, isAscending }, in time order. */

@@ -1,8 +1,9 @@
-import { Observer, SearchLocalSolarEclipse } from 'astronomy-engine';
+import { SearchLocalSolarEclipse } from 'astronomy-engine';
+import { convertEngineTimeToJulianDay, createEngineObserver } from '../../test/astronomyEngine';
 import { DALLAS, JAMAICA, NEW_YORK } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
 import { computeLunarEclipse, computeSolarObscuration } from './eclipses';
-import { J2000_JD, computeBodyStates, createAstronomicalTime } from '.';
+import { computeBodyStates, createAstronomicalTime } from '.';
 
 const ALBUQUERQUE = { lat: 35.08, lon: -106.65, elevationM: 0 };
 
@@ -16,8 +17,8 @@ test.each([
   ['partial', '2024-04-01', NEW_YORK],
   ['annular', '2023-10-01', ALBUQUERQUE],
 ])('the obscuration of a %s solar eclipse agrees with astronomy-engine', (kind, date, place) => {
-  const expected = SearchLocalSolarEclipse(new Date(date), new Observer(place.lat, place.lon, 0));
-  const bodies = computeSunAndMoon(J2000_JD + expected.peak.time.ut, place);
+  const expected = SearchLocalSolarEclipse(new Date(date), createEngineObserver(place));
+  const bodies = computeSunAndMoon(convertEngineTimeToJulianDay(expected.peak.time), place);
   expect(expected.kind).toBe(kind);
   expect(computeSolarObscuration(...bodies)).toBeCloseTo(expected.obscuration, 2);
 });

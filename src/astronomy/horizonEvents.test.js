@@ -1,7 +1,7 @@
 import { SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
 
 import {
-  convertEngineTimeToJulianDay,
+  computeErrorSeconds,
   createEngineObserver,
   createEngineTime,
   getEngineBody,
@@ -14,15 +14,12 @@ import {
   findMeridianCrossing,
   findSkylineEvent,
 } from './horizonEvents';
-import { SECONDS_PER_DAY } from './index';
 import { FLAT_SKYLINE } from './skyline';
 
 const START_JD_UT = parseJulianDay('2024-04-20T00:00:00Z');
 const ENGINE_OBSERVER = createEngineObserver(GREENWICH);
 
-const createTrack = (body) => createBodyPositionFunction(body, START_JD_UT, GREENWICH);
-const computeErrorSeconds = (jdUt, engineTime) =>
-  Math.abs(jdUt - convertEngineTimeToJulianDay(engineTime)) * SECONDS_PER_DAY;
+const createPositionFunction = (body) => createBodyPositionFunction(body, START_JD_UT, GREENWICH);
 
 test.each([
   ['sun', 'rise'],
@@ -37,13 +34,13 @@ test.each([
     createEngineTime(START_JD_UT),
     1,
   );
-  const jdUt = findSkylineEvent(event, createTrack(body), FLAT_SKYLINE, START_JD_UT);
+  const jdUt = findSkylineEvent(event, createPositionFunction(body), FLAT_SKYLINE, START_JD_UT);
   expect(computeErrorSeconds(jdUt, expectedTime)).toBeLessThan(10);
 });
 
 test('the meridian crossing matches astronomy-engine', () => {
   const expected = SearchHourAngle('Moon', ENGINE_OBSERVER, 0, createEngineTime(START_JD_UT));
-  const jdUt = findMeridianCrossing(createTrack('moon'), START_JD_UT);
+  const jdUt = findMeridianCrossing(createPositionFunction('moon'), START_JD_UT);
   expect(computeErrorSeconds(jdUt, expected.time)).toBeLessThan(5);
 });
 
@@ -53,12 +50,15 @@ test.each(['rise', 'set'])('a peak that hides the Sun at noon does not change it
     [180, 60],
     [230, 0],
   ];
-  const findEvent = (profile) => findSkylineEvent(event, createTrack('sun'), profile, START_JD_UT);
+  const findEvent = (profile) =>
+    findSkylineEvent(event, createPositionFunction('sun'), profile, START_JD_UT);
   expect(findEvent(skyline)).toBeCloseTo(findEvent(FLAT_SKYLINE), 5);
 });
 
 test('there is no sunrise below a skyline that is higher than the noon Sun', () => {
-  expect(findSkylineEvent('rise', createTrack('sun'), [[0, 55]], START_JD_UT)).toBeNull();
+  expect(
+    findSkylineEvent('rise', createPositionFunction('sun'), [[0, 55]], START_JD_UT),
+  ).toBeNull();
 });
 
 test.each([23.44, -23.44])('there is no gleam at 70° N and declination %d°', (declinationDeg) => {

@@ -18,7 +18,6 @@ export {
 } from './bodies';
 export {
   DAYS_PER_JULIAN_YEAR,
-  GREGORIAN_START_JD,
   J2000_JD,
   MINUTES_PER_DAY,
   SECONDS_PER_DAY,
@@ -50,23 +49,12 @@ export {
   findSolarLongitudeInYear,
 } from './longitudeEvents';
 export { computeLunarNodeLongitude } from './moonTheory';
-export { AU_KM, BODY_RADII_KM, EARTH_RADIUS_KM } from './physicalConstants';
+export { AU_KM } from './physicalConstants';
 export { computeObliquity, computePrecessionMatrix } from './precession';
-export { applyRefraction, computeRefraction, removeRefraction } from './refraction';
-export {
-  findAltitudeCrossings,
-  findRiseSet,
-  findStarRiseSet,
-  findStarTransit,
-  findTransit,
-} from './riseSet';
+export { applyRefraction, removeRefraction } from './refraction';
+export { findRiseSet, findStarRiseSet, findStarTransit, findTransit } from './riseSet';
 export { BODY_NAMES, PLANET_NAMES, computeAstrometricPositions } from './solarSystem';
-export {
-  computeStarDirection,
-  computeStarHorizontalPosition,
-  computeStarMotion,
-  computeStarPosition,
-} from './stars';
+export { computeStarDirection, computeStarMotion, computeStarPosition } from './stars';
 export {
   addScaledVector,
   addVectors,

@@ -39,26 +39,11 @@ function findFirstCrossings(computeValue, interval) {
   };
 }
 
-function findBodyCrossings(body, interval, observer, computeValueAtPosition) {
-  const track = createBodyTracks([body], interval, observer)[body];
-  return findFirstCrossings((jdUt) => computeValueAtPosition(track(jdUt)), interval);
-}
-
 /** Returns the first { riseJdUt, setJdUt }. The set can precede the rise. */
 export function findRiseSet(body, startJdUt, observer) {
-  return findBodyCrossings(body, createSearchInterval(startJdUt), observer, (position) =>
-    computeHorizonClearance(position, body),
-  );
-}
-
-/** Returns { riseJdUt, setJdUt }, when the airless centre first climbs and sinks past an altitude. */
-export function findAltitudeCrossings(body, altitudeDeg, startJdUt, observer) {
-  return findBodyCrossings(
-    body,
-    createSearchInterval(startJdUt),
-    observer,
-    (position) => computeAltitude(position) - altitudeDeg,
-  );
+  const interval = createSearchInterval(startJdUt);
+  const track = createBodyTracks([body], interval, observer)[body];
+  return findFirstCrossings((jdUt) => computeHorizonClearance(track(jdUt), body), interval);
 }
 
 function findTrackTransit(track, interval) {

@@ -2,13 +2,11 @@
 // parallaxMas and radialVelocityKmS.
 import { ARCSEC_TO_RAD } from './angles';
 import { computeJulianYears } from './calendar';
-import { computeSkyMatrix } from './earthRotation';
 import {
   addScaledVector,
   computeCrossProduct,
   convertEquatorialToVector,
   convertVectorToEquatorial,
-  convertVectorToHorizontal,
   normalizeVector,
   scaleVector,
   transformVector,
@@ -41,10 +39,4 @@ export function computeStarDirection(star, jdTt) {
 export function computeStarPosition(star, jdTt) {
   const direction = computeStarDirection(star, jdTt);
   return convertVectorToEquatorial(transformVector(computePrecessionMatrix(jdTt), direction));
-}
-
-/** Returns the airless { azimuthDeg, altitudeDeg }, without annual aberration (at most 21″). */
-export function computeStarHorizontalPosition(star, time, observer) {
-  const direction = computeStarDirection(star, time.jdTt);
-  return convertVectorToHorizontal(transformVector(computeSkyMatrix(time, observer), direction));
 }

@@ -3,7 +3,9 @@ import { createEngineObserver, createEngineTime } from '../../test/astronomyEngi
 import { computeErrorArcmin, readReferenceTable } from '../../test/referenceTables';
 import { convertEpochYearToJulianDay } from './calendar';
 import { createAstronomicalTime } from './deltaT';
-import { computeStarHorizontalPosition, computeStarPosition } from './stars';
+import { computeSkyMatrix } from './earthRotation';
+import { computeStarPosition } from './stars';
+import { convertEquatorialToVector, convertVectorToHorizontal, transformVector } from './vectors';
 
 const VEGA_HIP = 91262;
 const CATALOG_ROWS = readReferenceTable('star_catalog');
@@ -32,7 +34,7 @@ test('Vega is the pole star again around AD 14,000', () => {
   expect(computeStarPosition(getReferenceStar(VEGA_HIP), jdTt).decDeg).toBeGreaterThan(83);
 });
 
-test('a fixed direction has the altitude and azimuth that astronomy-engine gives it', () => {
+test('the sky matrix gives a star the altitude and azimuth of astronomy-engine', () => {
   const jdUt = 2461415.3;
   const observer = { lat: -33.87, lon: 151.21, elevationM: 0 };
   const engineArguments = [createEngineTime(jdUt), createEngineObserver(observer)];
@@ -40,10 +42,9 @@ test('a fixed direction has the altitude and azimuth that astronomy-engine gives
   const { ra, dec } = Equator(Body.Star1, ...engineArguments, true, true);
   const { azimuth, altitude } = Horizon(...engineArguments, ra, dec);
 
-  const { azimuthDeg, altitudeDeg } = computeStarHorizontalPosition(
-    { raJ2000: 100, decJ2000: -16 },
-    createAstronomicalTime(jdUt),
-    observer,
+  const skyMatrix = computeSkyMatrix(createAstronomicalTime(jdUt), observer);
+  const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(
+    transformVector(skyMatrix, convertEquatorialToVector(100, -16)),
   );
 
   expect(computeErrorArcmin([azimuthDeg, altitudeDeg], [azimuth, altitude])).toBeLessThan(0.6);

@@ -1,14 +1,17 @@
 import { SYDNEY, TROMSO } from '../../test/places';
-import { parseJulianDay } from '../../test/time';
+import { TEST_NOW_JD_UT } from '../../test/time';
 import { createHorizonMarkers, listExtremeMarkerIds } from './horizonMarkers';
 import { getSitePlace, getSites } from './sites';
 import { findSeasonSunEvent } from './skyMoments';
 
-const NOW_JD_UT = parseJulianDay('2026-12-14T21:10:00Z');
 const MIDSUMMER_2500_BC_JD_UT = 808492.66;
 
 const createMarkers = (markerIds, place) =>
-  createHorizonMarkers(markerIds, { place, jdUt: MIDSUMMER_2500_BC_JD_UT, nowJdUt: NOW_JD_UT });
+  createHorizonMarkers(markerIds, {
+    place,
+    jdUt: MIDSUMMER_2500_BC_JD_UT,
+    nowJdUt: TEST_NOW_JD_UT,
+  });
 
 test('today’s marker states its distance from the ancient one', () => {
   expect(

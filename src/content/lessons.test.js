@@ -1,6 +1,6 @@
-import { AMESBURY, TEST_NOW_ISO } from '../../test/places';
+import { AMESBURY } from '../../test/places';
 import { computeTargetVisibility, FULL_VISIBILITY } from '../../test/skyVisibility';
-import { parseJulianDay } from '../../test/time';
+import { TEST_NOW_JD_UT } from '../../test/time';
 import {
   SYNODIC_MONTH_DAYS,
   applyRefraction,
@@ -20,7 +20,7 @@ import { resolveSkyPreset } from './skyPresets';
 function resolveSkyLink(skyLink) {
   const preset = resolveSkyPreset(skyLink, {
     homePlace: AMESBURY,
-    nowJdUt: parseJulianDay(TEST_NOW_ISO),
+    nowJdUt: TEST_NOW_JD_UT,
   });
   const place = preset.placeId ? getSitePlace(preset.placeId) : (preset.place ?? AMESBURY);
   return { preset, place };
@@ -40,7 +40,7 @@ test('the five topics hold 17 lessons, numbered from 1', () => {
   expect(orders).toEqual(['123', '123', '12345', '123', '123']);
 });
 
-test('no answer position is right more than 40% of the time', () => {
+test('no choice index is correct in 40% of the predictions', () => {
   const indexes = getLessons().flatMap(({ predictions }) =>
     predictions.map(({ correctIndex }) => correctIndex),
   );
@@ -75,8 +75,11 @@ describe.each(getLessons())('$id', (lesson) => {
     expect(bodyMd).not.toMatch(/^(# |###|[-*+>] |\d+[.)] )|[`|[\]]/m);
   });
 
-  test('has a thumbnail and at least two sources', () => {
+  test('has a thumbnail', () => {
     expect(getLessonThumbnail(lesson.id)).toBeDefined();
+  });
+
+  test('has at least two sources', () => {
     expect(
       lesson.sources.filter(({ title, publisher }) => title && publisher).length,
     ).toBeGreaterThan(1);
@@ -85,10 +88,13 @@ describe.each(getLessons())('$id', (lesson) => {
   test('shows each prediction once, in order, after the introduction', () => {
     const [, ...sections] = listLessonSections(lesson);
     expect(sections.flatMap((section) => section.predictions)).toEqual(predictions);
+  });
+
+  test('has distinct prediction ids', () => {
     expect(new Set(predictions.map(({ id }) => id)).size).toBe(predictions.length);
   });
 
-  test('has right answers in at least two positions', () => {
+  test('has at least two different values of correctIndex', () => {
     expect(new Set(predictions.map(({ correctIndex }) => correctIndex)).size).toBeGreaterThan(1);
   });
 
@@ -104,6 +110,10 @@ describe.each(getLessons())('$id', (lesson) => {
   test('its sky link shows its target', () => {
     const { preset, place } = resolveSkyLink(skyLink);
     expect(computeTargetVisibility(skyLink.targetId, preset, place)).toEqual(FULL_VISIBILITY);
+  });
+
+  test('its sky link highlights only known objects', () => {
+    const { preset } = resolveSkyLink(skyLink);
     expect((preset.highlight ?? []).filter((objectId) => !getSkyObject(objectId))).toEqual([]);
   });
 

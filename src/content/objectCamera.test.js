@@ -1,6 +1,6 @@
 import { createTestStore } from '../../test/createTestStore';
-import { AMESBURY, TEST_NOW_ISO } from '../../test/places';
-import { parseJulianDay } from '../../test/time';
+import { AMESBURY } from '../../test/places';
+import { TEST_NOW_JD_UT } from '../../test/time';
 import { createAstronomicalTime } from '../astronomy';
 import { createSkyController } from '../scene/camera/createSkyController';
 import { createView, isPointInView, projectDirection } from '../scene/camera/projection';
@@ -9,7 +9,7 @@ import { computeObjectCamera } from './objectCamera';
 import { computeObjectState, getSkyObject } from './skyObjects';
 
 const VIEWPORT = { width: 390, height: 780 };
-const time = createAstronomicalTime(parseJulianDay(TEST_NOW_ISO));
+const time = createAstronomicalTime(TEST_NOW_JD_UT);
 
 test('the camera for Pegasus holds all of its stars on a portrait screen', () => {
   const view = createView(

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
+import { TEST_NOW_JD_UT } from '../../test/time';
 import { createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
 import { getLocalDateTime } from '../utils/localTime';
 import { resolveSitePreset } from './sitePresets';
 import { getSite, getSitePlace, getSites, getSkylineAltitude } from './sites';
 import { computeObjectState } from './skyObjects';
 
-const NOW_JD_UT = 2461389.38;
 const FREE_START_JD = 625673.5;
 
 const TEXT = v.pipe(v.string(), v.nonEmpty());
@@ -74,7 +74,7 @@ test('free sites link only to free dates', () => {
     .filter(({ pro }) => !pro)
     .flatMap((site) =>
       [...site.alignments, ...site.suggestedDates].map((entry) =>
-        resolveSitePreset(site, entry, NOW_JD_UT),
+        resolveSitePreset(site, entry, TEST_NOW_JD_UT),
       ),
     );
   expect(presets.filter(({ jd }) => !(jd > FREE_START_JD))).toEqual([]);
@@ -96,12 +96,15 @@ describe.each(getSites())('$id', (site) => {
     const viewpointIds = site.viewpoints.map(({ id }) => id);
     const { issues = [] } = v.safeParse(createSiteSchema(viewpointIds), site);
     expect(issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`)).toEqual([]);
-    expect(viewpointIds[0]).toBe('overview');
+  });
+
+  test('lists its overview first', () => {
+    expect(site.viewpoints[0].id).toBe('overview');
   });
 
   test('has a skyline in strictly ascending azimuth', () => {
     const azimuths = site.skyline.map(([azimuthDeg]) => azimuthDeg);
-    expect(azimuths).toEqual([...new Set(azimuths)].sort((a, b) => a - b));
+    expect(azimuths).toEqual([...new Set(azimuths)].sort((first, second) => first - second));
   });
 
   // The loosest claims, the Station Stones and Callanish's west row, miss by about 3°.

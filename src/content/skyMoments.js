@@ -44,11 +44,11 @@ function computeMeanMidnight(noonJdUt, place) {
 function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place) {
   const startJdUt = computeMeanMidnight(noonJdUt, place);
   const computeDiscPosition = createPositionFunction(objectId, startJdUt, place);
-  const computeCentrePosition = (jdUt) => ({ ...computeDiscPosition(jdUt), angularRadiusDeg: 0 });
+  const computeCenterPosition = (jdUt) => ({ ...computeDiscPosition(jdUt), angularRadiusDeg: 0 });
   const [computePosition, skyline] =
     altitudeDeg === undefined
       ? [computeDiscPosition, getSkyline(place)]
-      : [computeCentrePosition, [[0, altitudeDeg]]];
+      : [computeCenterPosition, [[0, altitudeDeg]]];
 
   const eventJdUt =
     event === 'transit'
@@ -106,7 +106,7 @@ function resolveInCalendarYear(moment, referenceJdUt, place) {
   const yearEndJd = convertToJulianDay({ year: year + 1, month: 1, day: 1 });
   if (later.jdUt < yearEndJd - YEAR_END_MARGIN_DAYS) return later;
   const occurrences = [resolveInTropicalYear(moment, year - 1, place), later].sort(
-    (a, b) => Math.abs(a.jdUt - referenceJdUt) - Math.abs(b.jdUt - referenceJdUt),
+    (first, second) => Math.abs(first.jdUt - referenceJdUt) - Math.abs(second.jdUt - referenceJdUt),
   );
   return (
     occurrences.find(({ jdUt }) => getLocalDateTime(jdUt, place).year === year) ?? occurrences[0]

@@ -1,6 +1,6 @@
 import { AMESBURY, SYDNEY, TROMSO } from '../../test/places';
 import { createRandomGenerator } from '../../test/random';
-import { parseJulianDay } from '../../test/time';
+import { TEST_NOW_JD_UT, parseJulianDay } from '../../test/time';
 import {
   applyRefraction,
   computeHorizontalPosition,
@@ -14,7 +14,6 @@ import { getLocalDateTime } from '../utils/localTime';
 import { getSitePlace } from './sites';
 import { findSeasonSunEvent, resolveMoment, SEASON_LONGITUDES_DEG } from './skyMoments';
 
-const NOW_JD_UT = parseJulianDay('2026-12-14T21:10:00Z');
 const [JUNE, DECEMBER] = ['juneSolstice', 'decemberSolstice'];
 
 const getMidyearJdUt = (year) => convertToJulianDay({ year, month: 7, day: 1 });
@@ -102,7 +101,7 @@ describe('the occurrence of a season', () => {
       const first = findSeasonSunEvent(
         request,
         place,
-        getRandomNumber(getMidyearJdUt(-14999), NOW_JD_UT),
+        getRandomNumber(getMidyearJdUt(-14999), TEST_NOW_JD_UT),
       );
       expect(findSeasonSunEvent(request, place, first.jdUt)).toEqual(first);
     }
@@ -136,14 +135,16 @@ describe('the occurrence of a season', () => {
     ['21 December 2026', AMESBURY],
     ['22 December 2026', SYDNEY],
   ])('falls on the civil date, %s', (expectedDate, place) => {
-    expect(formatFullDate(findSunrise(DECEMBER, place, NOW_JD_UT).jdUt, place)).toBe(expectedDate);
+    expect(formatFullDate(findSunrise(DECEMBER, place, TEST_NOW_JD_UT).jdUt, place)).toBe(
+      expectedDate,
+    );
   });
 
   test.each([
     [JUNE, 'alwaysUp', '21 June 2026'],
     [DECEMBER, 'alwaysDown', '21 December 2026'],
   ])('in Tromsø the %s Sun is %s', (season, expectedOutcome, expectedDate) => {
-    const { outcome, jdUt } = findSunrise(season, TROMSO, NOW_JD_UT);
+    const { outcome, jdUt } = findSunrise(season, TROMSO, TEST_NOW_JD_UT);
     expect([outcome, formatFullDate(jdUt, TROMSO)]).toEqual([expectedOutcome, expectedDate]);
   });
 });
@@ -159,7 +160,7 @@ describe('resolveMoment', () => {
     ['an hour alone', { hour: 23 }, '2026-12-14T23:00:00Z'],
     ['offsets', { hour: 23, offsetDays: -2, offsetMinutes: 15 }, '2026-12-12T23:15:00Z'],
   ])('resolves %s', (_, moment, expectedIso) => {
-    expect(resolveMoment(moment, AMESBURY, NOW_JD_UT).jdUt).toBeCloseTo(
+    expect(resolveMoment(moment, AMESBURY, TEST_NOW_JD_UT).jdUt).toBeCloseTo(
       parseJulianDay(expectedIso),
       6,
     );

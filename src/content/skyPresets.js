@@ -33,7 +33,7 @@ export function resolveSkyPreset(description, { homePlace, nowJdUt } = {}) {
   const place = placeId ? getSitePlace(placeId) : (description.place ?? homePlace);
   if (!place) {
     throw new RangeError(
-      `description needs a site's placeId, a place or homePlace, got placeId ${placeId}`,
+      `description must have a known placeId, a place or a homePlace, got placeId ${placeId}`,
     );
   }
   const viewpoint = getSite(placeId)?.viewpoints.find(({ id }) => id === viewpointId);

@@ -50,9 +50,13 @@ test('every Bayer designation is one letter and an optional index', () => {
   expect(getStars().filter(({ bayer }) => bayer && !/^\p{L}\d*$/u.test(bayer))).toEqual([]);
 });
 
-test('the 88 constellations and the asterisms join catalogue stars only', () => {
-  const lines = [...getConstellations(), ...getAsterisms()].flatMap((figure) => figure.lines);
+test('there are 88 constellations', () => {
   expect(getConstellations()).toHaveLength(88);
+});
+
+test('the constellations and the asterisms join catalogue stars only', () => {
+  const lines = [...getConstellations(), ...getAsterisms()].flatMap((figure) => figure.lines);
+
   expect(lines.filter(({ hipA, hipB }) => !getStar(hipA) || !getStar(hipB))).toEqual([]);
 });
 

@@ -1,13 +1,12 @@
 import * as v from 'valibot';
 
-import { TEST_NOW_ISO } from '../../test/places';
 import { STORY_FRAMES } from '../../test/skyFrames';
 import {
   computeTargetVisibility,
   FULL_VISIBILITY,
   isDirectionInFrame,
 } from '../../test/skyVisibility';
-import { parseJulianDay } from '../../test/time';
+import { TEST_NOW_JD_UT } from '../../test/time';
 import { applyRefraction, computeHorizontalPosition, createAstronomicalTime } from '../astronomy';
 import { isSkyLocked } from '../store/accessPolicy';
 import { formatFullDate } from '../utils/formatTime';
@@ -16,8 +15,6 @@ import { countYearsUntilBuilt, getViewpoint } from './siteViews';
 import { getStories, getStory } from './stories';
 import { resolveStepPresets } from './storyPresets';
 import { getStoryThumbnail } from './storyThumbnails';
-
-const NOW_JD_UT = parseJulianDay(TEST_NOW_ISO);
 
 // The length limits are four lines of caption and two of footnote on the smallest phone.
 function createStepSchema(site) {
@@ -67,7 +64,7 @@ describe.each(getStories())('$id', (story) => {
   });
 
   describe.each(story.steps)('step index %#', (step) => {
-    const { start, end } = resolveStepPresets(story, step, NOW_JD_UT);
+    const { start, end } = resolveStepPresets(story, step, TEST_NOW_JD_UT);
     const objectIds = [step.targetId, ...(step.highlight ?? [])].filter(Boolean);
 
     test('matches the schema', () => {
@@ -105,7 +102,7 @@ describe.each(getStories())('$id', (story) => {
 describe('the last step at Stonehenge', () => {
   const story = getStory('stonehenge');
   const place = getSitePlace('stonehenge');
-  const { jd } = resolveStepPresets(story, story.steps.at(-1), NOW_JD_UT).end;
+  const { jd } = resolveStepPresets(story, story.steps.at(-1), TEST_NOW_JD_UT).end;
 
   test('is on the solstice of 2500 BC', () => {
     expect(formatFullDate(jd, place)).toBe('14 July 2500 BC (Julian)');

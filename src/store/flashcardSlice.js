@@ -5,7 +5,7 @@ const PROGRESS_SCHEMA = v.object({ knownIds: v.array(v.string()) });
 
 export function createFlashcardSlice({ set, get, records }) {
   return {
-    /** The constellations that were named at first sight when they last came up. */
+    /** The constellations whose first answer was correct in the latest quiz that included them. */
     knownConstellationIds: records.read(RECORD_NAME, PROGRESS_SCHEMA)?.knownIds ?? [],
 
     setConstellationKnown(constellationId, isKnown) {

@@ -7,7 +7,7 @@ export function createNoticeSlice({ set, get }) {
     showNotice: (message, tone = 'success') => set({ notice: { message, tone } }),
     dismissNotice: () => set({ notice: null }),
 
-    /** Adds a banner in front of the others, and returns the function that removes it. */
+    /** Makes `hostId` the topmost notice banner. Returns the function that unregisters it. */
     registerNoticeHost(hostId) {
       set({ noticeHostIds: [...get().noticeHostIds, hostId] });
       return () => set({ noticeHostIds: get().noticeHostIds.filter((id) => id !== hostId) });

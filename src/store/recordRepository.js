@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'thuban:';
 // A record whose key holds unreadable text continues under that key plus this suffix.

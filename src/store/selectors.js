@@ -2,7 +2,7 @@ export const selectJdUt = (state) => state.jdUt;
 export const selectIsPro = (state) => state.entitlement.pro;
 export const selectViewedPlace = (state) => state.visitedPlace ?? state.settings.place;
 
-/** The time at which the sky will rest: the end of the running transition, if there is one. */
+/** The `endJdUt` of the running time transition, or `jdUt` if there is none. */
 export const selectTargetJdUt = (state) => state.timeTransition?.endJdUt ?? state.jdUt;
 
 /** Returns a new object on each call: in a component, wrap it in zustand's `useShallow`. */

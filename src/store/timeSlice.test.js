@@ -1,6 +1,6 @@
 import { createTestStore } from '../../test/createTestStore';
-import { AMESBURY, NEW_YORK, TEST_NOW_ISO } from '../../test/places';
-import { parseJulianDay } from '../../test/time';
+import { AMESBURY, NEW_YORK } from '../../test/places';
+import { TEST_NOW_JD_UT, parseJulianDay } from '../../test/time';
 import { computeHorizontalPosition, createAstronomicalTime } from '../astronomy';
 import { convertLocalToJulianDay, getLocalDateTime } from '../utils/localTime';
 import { selectTargetJdUt, selectViewedPlace } from './selectors';
@@ -142,7 +142,7 @@ describe('time driver', () => {
     const store = await createDrivenStore();
     store.getState().returnToNow();
     jest.advanceTimersByTime(2000);
-    expect(store.getState().jdUt).toBeCloseTo(parseJulianDay(TEST_NOW_ISO), 7);
+    expect(store.getState().jdUt).toBeCloseTo(TEST_NOW_JD_UT, 7);
   });
 
   test('no frame is requested after a transition ends', async () => {

@@ -7,9 +7,9 @@ export function createRecordId(clock) {
   return `${Math.round(clock.getNowMs()).toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 }
 
-function compareNewestFirst(a, b) {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? 1 : -1;
-  return a.id < b.id ? 1 : -1;
+function compareNewestFirst(first, second) {
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? 1 : -1;
+  return first.id < second.id ? 1 : -1;
 }
 
 /**

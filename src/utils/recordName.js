@@ -5,7 +5,7 @@ const MAX_NAME_CODE_UNIT_COUNT = 15 * MAX_NAME_LENGTH;
 // Joined parts, variation selectors, skin tones and tags extend the emoji before them.
 const EMOJI_EXTENSION_PATTERN = /\u200d.|\ufe0f|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/gu;
 const FLAG_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}/gu;
-// Zero-width characters and direction marks, which keyboards and pasting add unseen.
+// Zero-width characters and direction marks, which keyboards and pasted text can contain.
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0f/g;
 
 /** Returns the form in which a typed name is stored: composed, trimmed, with single spaces. */

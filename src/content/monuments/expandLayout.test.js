@@ -18,10 +18,14 @@ test('a ring runs clockwise from north', () => {
   ]);
 });
 
-test('a row starts at its position and a grid is centred on it', () => {
+test('a row starts at its position', () => {
   const row = { ...BOX, at: [5, 0], row: { count: 2, step: [2, 0] } };
+  expect(listOrigins([row]).map(([eastM]) => eastM)).toEqual([5, 7]);
+});
+
+test('a grid is centred on its position', () => {
   const grid = { ...BOX, at: [5, 0], grid: { counts: [2, 1], step: [2, 0] } };
-  expect(listOrigins([row, grid]).map(([eastM]) => eastM)).toEqual([5, 7, 4, 6]);
+  expect(listOrigins([grid]).map(([eastM]) => eastM)).toEqual([4, 6]);
 });
 
 test('in a group that faces east, forward is east and right is south', () => {

@@ -5,7 +5,7 @@ const ELLIPSE_POINT_COUNT = 24;
 const THIN_POST_WIDTH_M = 0.5;
 const ROUND_SHAPES = ['column', 'mound', 'ellipsoid', 'tree', 'mountain'];
 
-const findMaximum = (rows, columnIndex) => Math.max(...rows.map((row) => row[columnIndex]));
+const findColumnMaximum = (rows, columnIndex) => Math.max(...rows.map((row) => row[columnIndex]));
 
 function createLocalFootprint(part) {
   if (part.shape === 'wall') return { ...createPartPath(part), widthM: part.thickness };
@@ -24,7 +24,10 @@ function createLocalFootprint(part) {
 export function createOutline(part) {
   if (part.outline) return part.outline;
   if (part.sections) {
-    const [width, depth] = [findMaximum(part.sections, 1), findMaximum(part.sections, 2)];
+    const [width, depth] = [
+      findColumnMaximum(part.sections, 1),
+      findColumnMaximum(part.sections, 2),
+    ];
     return createEllipse(width, depth, ELLIPSE_POINT_COUNT);
   }
   const [width, depth] = part.size;

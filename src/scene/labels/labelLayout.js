@@ -68,11 +68,13 @@ function findBestPlacement(candidate, { bounds, listStarRectangles }, occupiedRe
 /** Returns { placement, opacity }, or null for a label that is not drawn in this frame. */
 function placeLabel(candidate, previous, options, occupiedRectangles) {
   const fadeStep = options.deltaMs / FADE_DURATION_MS;
-  const kept = previous?.run === candidate.run ? createPlacement(candidate, previous.offset) : null;
-  if (kept && !hasOverlap(kept.rectangle, occupiedRectangles)) {
+  const previousPlacement =
+    previous?.run === candidate.run ? createPlacement(candidate, previous.offset) : null;
+  if (previousPlacement && !hasOverlap(previousPlacement.rectangle, occupiedRectangles)) {
     const opacity =
-      previous.opacity + (isInside(kept.rectangle, options.bounds) ? fadeStep : -fadeStep);
-    if (opacity > 0) return { placement: kept, opacity: Math.min(opacity, 1) };
+      previous.opacity +
+      (isInside(previousPlacement.rectangle, options.bounds) ? fadeStep : -fadeStep);
+    if (opacity > 0) return { placement: previousPlacement, opacity: Math.min(opacity, 1) };
   }
   const placement = findBestPlacement(candidate, options, occupiedRectangles);
   return placement ? { placement, opacity: Math.min(fadeStep, 1) } : null;

@@ -15,11 +15,11 @@ const NIGHT_PRESET = {
 };
 
 function countOverlaps(rectangles) {
-  const areDisjoint = (a, b) =>
-    Math.min(a.right, b.right) <= Math.max(a.left, b.left) ||
-    Math.min(a.bottom, b.bottom) <= Math.max(a.top, b.top);
-  return rectangles.flatMap((a, index) =>
-    rectangles.slice(index + 1).filter((b) => !areDisjoint(a, b)),
+  const areDisjoint = (first, second) =>
+    Math.min(first.right, second.right) <= Math.max(first.left, second.left) ||
+    Math.min(first.bottom, second.bottom) <= Math.max(first.top, second.top);
+  return rectangles.flatMap((first, index) =>
+    rectangles.slice(index + 1).filter((second) => !areDisjoint(first, second)),
   ).length;
 }
 

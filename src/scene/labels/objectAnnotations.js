@@ -9,6 +9,7 @@ import { getTextRun } from './textRuns';
 const POLE_IDS = ['pole:north', 'pole:south'];
 const MINIMUM_RING_RADIUS_PT = 13;
 const RING_MARGIN_PT = 7;
+const LABEL_GAP_PT = 3;
 const BELOW_SKYLINE_OPACITY = 0.55;
 
 /** Returns 0 for a constellation or an asterism, which is emphasized by its lines instead. */
@@ -54,7 +55,7 @@ export function addObjectRings(frame, overlay) {
       text: object.name,
       run,
       ...point,
-      gapPt: radiusPt && radiusPt + 3,
+      gapPt: radiusPt > 0 ? radiusPt + LABEL_GAP_PT : 0,
       isOverlay: true,
       isExtended: object.kind === 'deepSky',
     });

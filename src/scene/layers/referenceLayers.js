@@ -15,7 +15,7 @@ import { createLineBatch } from '../meshes/lineBatch';
 function listAngles(startDeg, endDeg, stepDeg) {
   return Array.from(
     { length: (endDeg - startDeg) / stepDeg },
-    (unused, index) => startDeg + index * stepDeg,
+    (_, index) => startDeg + index * stepDeg,
   );
 }
 

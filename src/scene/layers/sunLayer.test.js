@@ -1,16 +1,13 @@
-import { Observer, SearchLocalSolarEclipse } from 'astronomy-engine';
+import { SearchLocalSolarEclipse } from 'astronomy-engine';
+import { convertEngineTimeToJulianDay, createEngineObserver } from '../../../test/astronomyEngine';
 import { createTestScene } from '../../../test/createTestScene';
 import { BURGOS } from '../../../test/places';
-import { J2000_JD } from '../../astronomy';
 import { createSunLayer } from './sunLayer';
 
 test('the drawn Moon covers the Sun in a total eclipse near the horizon', async () => {
-  const eclipse = SearchLocalSolarEclipse(
-    new Date('2026-08-01'),
-    new Observer(BURGOS.lat, BURGOS.lon, 0),
-  );
+  const eclipse = SearchLocalSolarEclipse(new Date('2026-08-01'), createEngineObserver(BURGOS));
   expect(eclipse.kind).toBe('total');
-  const jd = J2000_JD + eclipse.peak.time.ut;
+  const jd = convertEngineTimeToJulianDay(eclipse.peak.time);
   const { drawFrame } = await createTestScene({
     preset: { jd, place: BURGOS, azDeg: 283, altDeg: 8, fovDeg: 30 },
   });

@@ -57,10 +57,10 @@ test('the smooth normals of a part and of its mirror image point outward', () =>
 
 test.each([
   ['through the window', 61, 1.5, false],
-  ['below its sill', 61, 0.9, true],
-  ['above its head', 61, 2.1, true],
-  ['beside it', 70, 1.5, true],
-])('a ray %s of a curved wall', (_, azimuthDeg, heightM, isBlocked) => {
+  ['below the window sill', 61, 0.9, true],
+  ['above the window head', 61, 2.1, true],
+  ['beside the window', 70, 1.5, true],
+])('a ray %s (%d°, %d m) hits a curved wall: %s', (_, azimuthDeg, heightM, isBlocked) => {
   const openings = [{ at: 61, width: 1, sill: 1, height: 1 }];
   const mesh = buildPart({
     shape: 'wall',

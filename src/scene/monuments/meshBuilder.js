@@ -34,9 +34,9 @@ export function createMeshBuilder() {
     }
   }
 
-  function addTriangle(a, b, c) {
-    if (part.isMirrored) indices.push(a, c, b);
-    else indices.push(a, b, c);
+  function addTriangle(first, second, third) {
+    if (part.isMirrored) indices.push(first, third, second);
+    else indices.push(first, second, third);
   }
 
   function addCaps(firstRingStart, lastRingStart, pointCount) {
@@ -94,8 +94,8 @@ export function createMeshBuilder() {
     addFaces(points, triangles) {
       const firstVertex = positions.length / 3;
       addVertices(points);
-      triangles.forEach(([a, b, c]) =>
-        addTriangle(firstVertex + a, firstVertex + b, firstVertex + c),
+      triangles.forEach(([first, second, third]) =>
+        addTriangle(firstVertex + first, firstVertex + second, firstVertex + third),
       );
     },
 

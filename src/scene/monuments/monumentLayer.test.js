@@ -62,7 +62,7 @@ test.each([
 test.each([
   ['north-shaft', true],
   ['overview', false],
-])('a shaft line at Giza from %s: %s', (viewpointId, isVisible) => {
+])('from %s at Giza, the visibility of the shaft line is %s', (viewpointId, isVisible) => {
   const { updateLayer, getObject } = createTestLayer();
   updateLayer({ place: getSitePlace('giza'), viewpointId });
   expect(getObject('conditionalParts').visible).toBe(isVisible);
@@ -71,7 +71,7 @@ test.each([
 test.each([
   [16, true],
   [24, false],
-])('logarithmic depth with %i depth bits: %s', (bitCount, isExpected) => {
+])('with %i depth bits, HAS_LOG_DEPTH is %s', (bitCount, isExpected) => {
   const { updateLayer, getObject } = createTestLayer();
   updateLayer();
   getObject('ground').onBeforeRender({ getContext: () => ({ getParameter: () => bitCount }) });
@@ -148,7 +148,7 @@ describe('direct light', () => {
     ['ten minutes after first gleam', STONEHENGE_FIRST_GLEAM_JD + 10 * MINUTE_DAYS, true],
     ['at midnight under a full Moon', FULL_MOON_JD, true],
     ['at midnight at new Moon', NEW_MOON_JD, false],
-  ])('%s', (_, jdUt, isLit) => {
+  ])('%s (JD %d), isLit is %s', (_, jdUt, isLit) => {
     const { updateLayer, getUniform } = createTestLayer();
     updateLayer({ jdUt });
     expect(getUniform('uDirectColor')[0] > 0).toBe(isLit);

@@ -6,7 +6,7 @@ test.each([
   [0, 120, -0.16, -14.93, 41.0643],
   [-80, -120, 68.78, -72, 54.6982],
 ])(
-  'the field at latitude %d, longitude %d',
+  'the field at latitude %d, longitude %d matches NOAA',
   (lat, lon, declinationDeg, dipDeg, strengthMicrotesla) => {
     expect(computeGeomagneticField({ lat, lon, elevationM: 0 }, Date.UTC(2025, 0, 1))).toEqual({
       declinationDeg: expect.closeTo(declinationDeg),

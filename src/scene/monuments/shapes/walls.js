@@ -52,14 +52,14 @@ function listOpenings({ openings = [], arc, height: wallHeight }, length) {
   return openings
     .flatMap(({ at, count = 1, spacing = 0, width, topWidth = width, sill = 0, height }) =>
       Array.from({ length: count }, (_, index) => ({
-        centre: convertToDistance(at + index * spacing),
+        center: convertToDistance(at + index * spacing),
         width,
         topWidth,
         sill,
         head: Math.min(sill + (height ?? wallHeight), wallHeight),
       })),
     )
-    .sort((first, second) => first.centre - second.centre);
+    .sort((first, second) => first.center - second.center);
 }
 
 export function addWall(builder, part) {
@@ -81,16 +81,20 @@ export function addWall(builder, part) {
 
   function addSpan(start, end, lowerZ, upperZ) {
     if (end <= start || upperZ <= lowerZ) return;
-    const corners = stations.map(({ distance }) => distance).filter((at) => at > start && at < end);
+    const corners = stations
+      .map(({ distance }) => distance)
+      .filter((distance) => distance > start && distance < end);
     builder.addLoft(
-      [start, ...corners, end].map((at) => createCrossSection(at, at, lowerZ, upperZ)),
+      [start, ...corners, end].map((distance) =>
+        createCrossSection(distance, distance, lowerZ, upperZ),
+      ),
     );
   }
 
   let solidStart = 0;
-  listOpenings(part, length).forEach(({ centre, width, topWidth, sill, head }) => {
-    const start = clampValue(centre - width / 2, 0, length);
-    const end = clampValue(centre + width / 2, 0, length);
+  listOpenings(part, length).forEach(({ center, width, topWidth, sill, head }) => {
+    const start = clampValue(center - width / 2, 0, length);
+    const end = clampValue(center + width / 2, 0, length);
     addSpan(solidStart, start, -footing, height);
     addSpan(start, end, -footing, sill);
     addSpan(start, end, head, height);

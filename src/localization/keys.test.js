@@ -1,0 +1,71 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import * as namespaces from './en';
+
+const SOURCE_DIRECTORY = path.resolve(__dirname, '..');
+const BLOCK_COMMENT_PATTERN = /\/\*.*?\*\//gs;
+// The scope of a `t` that a file receives as an argument.
+const ANY_SCOPE = '${scope}';
+// Groups: the namespace and the key prefix, both optional.
+const SCOPE_PATTERN =
+  /(?:useTranslation\(|getFixedT\(null, )(?:'(\w+)')?(?:, (?:\{ keyPrefix: )?'([\w.]+)')?/g;
+// Groups: the literal key of t(key), or both keys of t(condition ? key : otherKey).
+const CALL_PATTERN =
+  /\bt\(\s*(?:[^,;()?`]+ \? )?['`]([^'`]+)['`](?:\s+: ['`]([^'`]+)['`])?\s*[,)]/g;
+
+/** Returns the 'namespace:path' of each string in `resources`. */
+function listResourceKeys(resources, prefix) {
+  return Object.entries(resources).flatMap(([name, value]) =>
+    typeof value === 'string' ? prefix + name : listResourceKeys(value, `${prefix}${name}.`),
+  );
+}
+
+/** Returns the 'namespace:keyPrefix.' of each `t` that `source` creates, and that of `i18n.t`. */
+function listScopes(source) {
+  const scopes = [...source.matchAll(SCOPE_PATTERN)].map(([, namespace = 'common', keyPrefix]) =>
+    keyPrefix ? `${namespace}:${keyPrefix}.` : `${namespace}:`,
+  );
+  if (source.includes('i18n.t(')) scopes.push('common:');
+  return scopes.length > 0 ? scopes : [ANY_SCOPE];
+}
+
+/** A `${…}` placeholder matches any text. A key also matches its plural form and its members. */
+function createKeyPattern(qualifiedKey) {
+  const parts = qualifiedKey.split(/\$\{.*?\}/).map((part) => part.replaceAll('.', '\\.'));
+  return new RegExp(`^${parts.join('.+')}(_other|\\..+)?$`);
+}
+
+const RESOURCE_KEYS = Object.entries(namespaces).flatMap(([namespace, resources]) =>
+  listResourceKeys(resources, `${namespace}:`),
+);
+
+function listMissingKeys(source) {
+  const hasResource = (key) =>
+    (key.includes(':') ? [''] : listScopes(source))
+      .map((scope) => createKeyPattern(scope + key))
+      .some((pattern) => RESOURCE_KEYS.some((resourceKey) => pattern.test(resourceKey)));
+  const code = source.replace(BLOCK_COMMENT_PATTERN, '');
+  const keys = [...code.matchAll(CALL_PATTERN)].flatMap(([, ...groups]) => groups);
+  return keys.filter((key) => key !== undefined && !hasResource(key));
+}
+
+test('the check reports each form of missing key', () => {
+  const source = [
+    "const { t } = useTranslation('time', { keyPrefix: 'months' });",
+    "t('long.0'); t(`short.${index}`); t('common:close');",
+    "t('long.12'); t(`narrow.${index}`); t(isLong ? 'long.1' : 'brief.1'); t('sky:close');",
+  ].join('\n');
+  expect(listMissingKeys(source)).toEqual(['long.12', 'narrow.${index}', 'brief.1', 'sky:close']);
+});
+
+test('every literal key in the source has an English string', () => {
+  const missingKeys = fs
+    .readdirSync(SOURCE_DIRECTORY, { recursive: true })
+    .filter((filePath) => filePath.endsWith('.js') && !filePath.endsWith('.test.js'))
+    .flatMap((filePath) => {
+      const source = fs.readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8');
+      return listMissingKeys(source).map((key) => `${filePath}: ${key}`);
+    });
+  expect(missingKeys).toEqual([]);
+});
