@@ -1,8 +1,7 @@
 const lookUpTimeZone = require('@photostructure/tz-lookup');
 
 const { resolveSourcePath } = require('./files');
-
-const roundCoordinate = (degrees) => Number(degrees.toFixed(2));
+const { roundDecimals } = require('./positions');
 
 /**
  * The source's zones predate several zone changes, and the boundary look-up errs near borders.
@@ -32,8 +31,8 @@ function buildCities() {
   const rows = cities.map(({ city, region, lat, lng, timeZone }) => [
     city,
     regions.indexOf(region),
-    roundCoordinate(lat),
-    roundCoordinate(lng),
+    roundDecimals(lat, 2),
+    roundDecimals(lng, 2),
     timeZones.indexOf(timeZone),
   ]);
   return { regions, timeZones, rows };

@@ -6,6 +6,7 @@ const { buildConstellations } = require('./constellations');
 const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
 const { buildGlyphAtlas } = require('./glyphAtlas');
+const { writeMilkyWayBand } = require('./milkyWayBand');
 const { buildStars, packStars } = require('./stars');
 const { writeTextures } = require('./textures');
 
@@ -15,5 +16,5 @@ writeJson('src/content/generated/constellations.json', buildConstellations(stars
 writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
 writeJson('src/content/generated/coastlines.json', buildCoastlines());
-writeTextures().then(writeChartArt);
+writeTextures().then(writeChartArt).then(writeMilkyWayBand);
 buildGlyphAtlas().then((atlas) => writeJson('src/scene/labels/generated/glyphAtlas.json', atlas));

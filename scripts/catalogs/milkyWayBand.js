@@ -1,5 +1,4 @@
 // Resamples the Milky Way texture along the galactic equator, for the Milky Way lesson.
-// Usage: node scripts/catalogs/milkyWayBand.js
 const sharp = require('sharp');
 const { resolveProjectPath } = require('./files');
 
@@ -45,4 +44,4 @@ async function writeMilkyWayBand() {
     .toFile(resolveProjectPath('assets/textures/milky-way-band.jpg'));
 }
 
-writeMilkyWayBand();
+module.exports = { writeMilkyWayBand };
