@@ -1,5 +1,6 @@
 import { dragPointer, expect, getButton, openApp, restartApp, test } from './support/app';
-import { answerFlashcard } from './support/beginner';
+import { answerFlashcard } from './support/flashcards';
+import { getSky } from './support/sky';
 import { dragCanvas, getHeadline } from './support/widgets';
 
 const EASIEST_DECK_OPTIONS = { route: 'Flashcards', params: { deckId: 'easiest' } };
@@ -66,7 +67,7 @@ test('the Sun explorer drags to midsummer noon and opens it in the sky', async (
   await expect(getReadout(page, 'Sun’s height: 62°')).toBeVisible();
 
   await getButton(page, 'See it in the sky').click();
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/180°, altitude 62°/);
+  await expect(getSky(page)).toHaveAccessibleName(/180°, altitude 62°/);
 });
 
 test('dragging the Moon opposite the Sun gives the full Moon of 24 December 2026', async ({

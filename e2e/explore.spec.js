@@ -2,6 +2,7 @@ import { resolveSkyPreset } from '../src/content/skyPresets';
 import { getStory } from '../src/content/stories';
 import { NIGHT_FRAMES, STORY_FRAMES } from '../test/skyFrames';
 import { expect, getButton, openApp, test } from './support/app';
+import { getSky } from './support/sky';
 
 const FREE_SITE_TITLES = [
   'Stonehenge',
@@ -13,7 +14,6 @@ const FREE_SITE_TITLES = [
 
 const getCard = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 const getTimeButton = (page) => page.getByTestId('time-bar').getByRole('button').first();
-const getSky = (page) => page.getByTestId('sky-canvas');
 
 async function jumpToEvent(page, name) {
   await getButton(page, 'Events').click();

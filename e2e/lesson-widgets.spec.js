@@ -1,17 +1,11 @@
 import { expect, getButton, openApp, test } from './support/app';
-import {
-  dragCanvas,
-  dragFinger,
-  getHeadline,
-  getLessonOptions,
-  setScrubber,
-} from './support/widgets';
+import { getScrollOffset } from './support/lessons';
+import { dragFinger } from './support/touch';
+import { dragCanvas, getHeadline, getLessonOptions, setScrubber } from './support/widgets';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
 const openLesson = (page, lessonId) => openApp(page, getLessonOptions(lessonId));
-const getScrollOffset = (page) =>
-  page.getByTestId('lesson-scroll').evaluate((element) => element.scrollTop);
 
 // Each path starts upward, the direction that would scroll the page.
 // prettier-ignore

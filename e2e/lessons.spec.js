@@ -5,10 +5,11 @@ import { GOAL_SOLUTIONS } from './support/goalSolutions';
 import {
   answerPrediction,
   getLessonRow,
+  getScrollOffset,
   getWidget,
   openLesson,
-  runActions,
 } from './support/lessons';
+import { runActions } from './support/widgetActions';
 import { getLessonOptions } from './support/widgets';
 
 const PLEIADES = getLesson('pleiades');
@@ -17,13 +18,11 @@ const [PREDICTION] = PLEIADES.predictions;
 test('acceptance 12: an answer shows feedback, is saved, and the sky link opens and returns', async ({
   page,
 }) => {
-  const getScrollOffset = () =>
-    page.getByTestId('lesson-scroll').evaluate((node) => node.scrollTop);
   await openApp(page, { tab: 'Learn' });
   await openLesson(page, 'pleiades');
   await answerPrediction(page, PREDICTION);
   await expect(page.getByText(PREDICTION.explanation)).toBeVisible();
-  const scrollOffset = await getScrollOffset();
+  const scrollOffset = await getScrollOffset(page);
   expect(scrollOffset).toBeGreaterThan(0);
 
   await getButton(page, 'See it in the sky').click();
@@ -33,7 +32,7 @@ test('acceptance 12: an answer shows feedback, is saved, and the sky link opens 
 
   await getButton(page, 'Back').click();
   await expect(page.getByText(PREDICTION.question)).toBeInViewport();
-  expect(await getScrollOffset()).toBe(scrollOffset);
+  expect(await getScrollOffset(page)).toBe(scrollOffset);
 
   await restartApp(page);
   await expect(getLessonRow(page, 'pleiades')).toHaveAccessibleName(/1 of 3 predictions answered/);

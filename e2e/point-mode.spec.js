@@ -1,13 +1,8 @@
 import { NEW_YORK } from '../test/places';
 import { dragPointer, expect, getButton, openApp, openTab, restartApp, test } from './support/app';
-import {
-  chooseSearchResult,
-  enterPointMode,
-  expectSkyDirection,
-  getObjectRow,
-  getSensorListenerCount,
-  setSensorState,
-} from './support/pointMode';
+import { enterPointMode, getSensorListenerCount, setSensorState } from './support/pointMode';
+import { chooseSearchResult, getObjectRow } from './support/search';
+import { expectSkyDirection, getSky } from './support/sky';
 
 // The magnetic declination at the default home, Amesbury, is 0.7° east, so a compass heading of 350°
 // is shown as 351°. At the default time Betelgeuse is at azimuth 118.8°, altitude 30.1°.
@@ -90,7 +85,7 @@ test('silent sensors end Point mode with a message, and dragging pans again', as
   await expect(page.getByRole('alert')).toContainText('The motion sensors are not answering');
 
   await dragPointer(page, { x: 200, y: 350 }, { x: 200, y: 480 });
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/altitude [4-9]\d°/);
+  await expect(getSky(page)).toHaveAccessibleName(/altitude [4-9]\d°/);
 });
 
 test('the sensors stop on another tab and start again on return', async ({ page }) => {

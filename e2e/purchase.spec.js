@@ -2,7 +2,8 @@ import { createDelayedHandlers, serverErrorHandlers, successHandlers } from '../
 import { convertToJulianDay } from '../src/astronomy/calendar';
 import { routeApiToHandlers } from './support/api';
 import { apiUrl } from './support/apiConfig';
-import { dragPointer, expect, getButton, openApp, restartApp, test } from './support/app';
+import { expect, getButton, openApp, restartApp, test } from './support/app';
+import { dragWheel, openTimeSheet } from './support/time';
 
 const BUY_LABEL = 'Buy for $9.99';
 const CHECK_LABEL = 'Check against our reference';
@@ -17,11 +18,10 @@ async function openAppWithApi(page, options) {
 async function scrollPastFreeLimit(page) {
   const jd = convertToJulianDay({ year: -2998, month: 6, day: 1, hour: 0 });
   await openAppWithApi(page, { preset: { jd, azDeg: 0, altDeg: 30, fovDeg: 70 } });
-  await page.getByRole('button', { name: /^Change date and time/ }).click();
+  await openTimeSheet(page);
   const yearWheel = page.getByRole('slider', { name: 'Year' });
   await yearWheel.hover();
-  const { x, y, width } = await yearWheel.boundingBox();
-  await dragPointer(page, { x: x + width / 2, y: y + 10 }, { x: x + width / 2, y: y + 160 });
+  await dragWheel(page, 'Year', 150);
   return yearWheel;
 }
 

@@ -2,7 +2,8 @@ import { successHandlers } from '../dev/apiHandlers';
 import { routeApiToHandlers } from './support/api';
 import { expect, getButton, openApp, openTab, test } from './support/app';
 import { openLesson } from './support/lessons';
-import { chooseSearchResult, expectSkyDirection } from './support/pointMode';
+import { chooseSearchResult } from './support/search';
+import { expectSkyDirection, getSky } from './support/sky';
 
 const BUY_LABEL = 'Buy for $9.99';
 
@@ -68,7 +69,7 @@ test('the Sky tab keeps its own view after a story that was closed as it played'
 
   await expect(getButton(page, 'Change place, now Amesbury')).toBeVisible();
   await expect(getTimeButton(page)).toHaveAccessibleName(/14 December 2026/);
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/facing N .*altitude 52°/);
+  await expect(getSky(page)).toHaveAccessibleName(/facing N .*altitude 52°/);
   await expect(page.getByTestId('info-card')).toContainText('Polaris');
 });
 
@@ -115,7 +116,7 @@ test('offline, only purchase and the ephemeris check need a connection', async (
   await openTab(page, 'Learn');
   await openLesson(page, 'pole-drift');
   await getButton(page, 'See it in the sky').click();
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/Thuban/);
+  await expect(getSky(page)).toHaveAccessibleName(/Thuban/);
   await getRow(page, 'Change place').click();
   await page.getByRole('radio', { name: 'Site' }).click();
   await getRow(page, 'Newgrange').click();

@@ -1,10 +1,6 @@
 import { expect, getButton, openApp, test } from './support/app';
-import {
-  chooseSearchResult,
-  expectSkyDirection,
-  openSearch,
-  typeSearchQuery,
-} from './support/pointMode';
+import { chooseSearchResult, openSearch, typeSearchQuery } from './support/search';
+import { expectSkyDirection } from './support/sky';
 
 // Expected positions and times are those of astronomy-engine for the default home and time.
 test('from the sky, a nickname flies the view to its object', async ({ page }) => {

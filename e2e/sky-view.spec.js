@@ -1,12 +1,11 @@
 import { parseJulianDay } from '../test/time';
 import { dragPointer, expect, getButton, openApp, openTab, restartApp, test } from './support/app';
 import { countRenders, startRenderCounters } from './support/renderCounters';
-import { pinchOut } from './support/widgets';
+import { getSky } from './support/sky';
+import { pinchOut } from './support/touch';
 
 // Sirius is at the centre of this view from Amesbury.
 const preset = { jd: parseJulianDay('2026-12-14T23:30Z'), azDeg: 152.5, altDeg: 18, fovDeg: 70 };
-
-const getSky = (page) => page.getByTestId('sky-canvas');
 
 async function openSky(page, options) {
   await openApp(page, { preset, ...options });
@@ -20,7 +19,7 @@ async function readView(page) {
 }
 
 async function countIdleFrames(page) {
-  return (await countRenders(page, () => page.waitForTimeout(1500))).drawCallsByFrame.length;
+  return (await countRenders(page, () => page.waitForTimeout(1500))).frames.length;
 }
 
 test('a drag to the left and down turns the view to the right and up', async ({ page }) => {
@@ -78,10 +77,10 @@ test('a pan commits React only for the screen reader text, at under 3 Hz', async
   await startRenderCounters(page);
   await openSky(page);
   const startMs = Date.now();
-  const { drawCallsByFrame, commitCount } = await countRenders(page, () =>
+  const { frames, commitCount } = await countRenders(page, () =>
     dragPointer(page, { x: 350, y: 250 }, { x: 50, y: 250 }, 40),
   );
-  expect(drawCallsByFrame.length).toBeGreaterThan(15);
+  expect(frames.length).toBeGreaterThan(15);
   expect(commitCount).toBeLessThanOrEqual(2 + (3 * (Date.now() - startMs)) / 1000);
 });
 
@@ -98,9 +97,9 @@ test('playback at a site with every layer takes at most 25 draw calls', async ({
       highlight: ['constellation:Ori', 'moon'],
     },
   });
-  const { drawCallsByFrame } = await countRenders(page, async () => {
+  const { frames } = await countRenders(page, async () => {
     await getButton(page, 'Play').click();
-    await page.waitForFunction(() => window.renderCounters.drawCallsByFrame.length > 8);
+    await page.waitForFunction(() => window.renderCounters.frames.length > 8);
   });
-  expect(Math.max(...drawCallsByFrame)).toBeLessThanOrEqual(25);
+  expect(Math.max(...frames.map(({ drawCallCount }) => drawCallCount))).toBeLessThanOrEqual(25);
 });

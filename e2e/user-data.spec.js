@@ -5,22 +5,30 @@ import {
   createUserConstellation,
   indexRecords,
 } from '../test/userRecords';
-import { dragPointer, expect, getButton, openApp, openTab, restartApp, test } from './support/app';
+import {
+  clickButton,
+  dragPointer,
+  expect,
+  getButton,
+  openApp,
+  openTab,
+  restartApp,
+  test,
+} from './support/app';
+import { chooseSearchResult } from './support/search';
+import { expectSkyDirection, getSky } from './support/sky';
+import { pinchOut } from './support/touch';
 import {
   SAVED_VIEWS_OPTIONS,
   centerEditorOnOrion,
   drawInOrion,
   getNameField,
-} from './support/beginner';
-import { chooseSearchResult, expectSkyDirection } from './support/pointMode';
-import { pinchOut } from './support/widgets';
+} from './support/userData';
 
 const KETTLE_RECORDS = indexRecords({ userConstellations: [createUserConstellation()] });
 const EMPTY_LIST_TITLE = 'What do you see up there?';
 
-const getSky = (page) => page.getByRole('img', { name: /facing/ });
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function openMyConstellations(page) {
   await openTab(page, 'Learn');

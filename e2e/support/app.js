@@ -73,6 +73,15 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Unlike getButton, accepts a RegExp or a part of the name. */
+export function clickButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+export function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }

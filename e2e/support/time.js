@@ -11,9 +11,9 @@ export async function enterYear(page, text) {
   await getButton(page, 'Go').click();
 }
 
-/** Drags the wheel named `name` down by `distance` points, toward earlier values. */
-export async function dragWheel(page, name, distance) {
+/** Drags the wheel named `name` down by `distancePt` points, toward earlier values. */
+export async function dragWheel(page, name, distancePt) {
   const box = await page.getByRole('slider', { name, exact: true }).boundingBox();
   const start = { x: box.x + box.width / 2, y: box.y + 10 };
-  await dragPointer(page, start, { x: start.x, y: start.y + distance });
+  await dragPointer(page, start, { x: start.x, y: start.y + distancePt });
 }

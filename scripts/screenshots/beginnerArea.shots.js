@@ -1,5 +1,5 @@
 import { getButton } from '../../e2e/support/app';
-import { answerFlashcard } from '../../e2e/support/beginner';
+import { answerFlashcard } from '../../e2e/support/flashcards';
 import { dragCanvas } from '../../e2e/support/widgets';
 import { SYDNEY, TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';

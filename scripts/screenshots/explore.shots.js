@@ -1,4 +1,4 @@
-import { getButton } from '../../e2e/support/app';
+import { clickButton, getButton, scrollToTop } from '../../e2e/support/app';
 import { resolveSkyPreset } from '../../src/content/skyPresets';
 import { TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';
@@ -8,9 +8,7 @@ const ANCIENT_STONEHENGE = resolveSkyPreset({
   moment: { year: -2499, month: 3, day: 1, hour: 21 },
 });
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const openEvents = (page) => getButton(page, 'Events').click();
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 defineScreenshot('explore-sites', { tab: 'Explore' }, async (page, capture) => {
   await capture('free');

@@ -1,18 +1,16 @@
 import { getButton } from '../../e2e/support/app';
 import { GOAL_SOLUTIONS } from '../../e2e/support/goalSolutions';
-import {
-  answerPrediction,
-  getLessonRow,
-  openLesson,
-  runActions,
-  selectTab,
-} from '../../e2e/support/lessons';
+import { answerPrediction, getLessonRow, openLesson } from '../../e2e/support/lessons';
+import { runActions, createTabAction } from '../../e2e/support/widgetActions';
 import { getLesson, getLessons, getTopicLessons, getTopics } from '../../src/content/lessons';
 import { createCompletedRecords } from '../../test/lessonProgress';
 import { defineScreenshot } from './defineScreenshot';
 
 // Figures that no goal leads to.
-const EXTRA_STATES = { orion: [[selectTab('Lakota')]], 'milky-way': [[selectTab('Llama')]] };
+const EXTRA_STATES = {
+  orion: [[createTabAction('Lakota')]],
+  'milky-way': [[createTabAction('Llama')]],
+};
 
 const scrollToCenter = (locator) =>
   locator.evaluate((node) => node.scrollIntoView({ block: 'center' }));

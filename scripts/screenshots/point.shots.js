@@ -1,10 +1,6 @@
 import { getButton } from '../../e2e/support/app';
-import {
-  chooseSearchResult,
-  enterPointMode,
-  getObjectRow,
-  setSensorState,
-} from '../../e2e/support/pointMode';
+import { enterPointMode, setSensorState } from '../../e2e/support/pointMode';
+import { chooseSearchResult, getObjectRow } from '../../e2e/support/search';
 import { defineScreenshot } from './defineScreenshot';
 
 const BETELGEUSE_POSE = '118,31,8';

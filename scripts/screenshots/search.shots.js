@@ -1,4 +1,4 @@
-import { getObjectRow, openSearch, typeSearchQuery } from '../../e2e/support/pointMode';
+import { getObjectRow, openSearch, typeSearchQuery } from '../../e2e/support/search';
 import { defineScreenshot } from './defineScreenshot';
 
 defineScreenshot('search', { tab: 'Sky' }, async (page, capture) => {

@@ -1,8 +1,6 @@
-import { getButton } from '../../e2e/support/app';
+import { getButton, scrollToTop } from '../../e2e/support/app';
 import { setScrubber } from '../../e2e/support/widgets';
 import { defineScreenshot } from './defineScreenshot';
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 defineScreenshot(
   'settings',

@@ -1,4 +1,5 @@
 import { expect, getButton } from '../../e2e/support/app';
+import { getSky } from '../../e2e/support/sky';
 import { getNights } from '../../src/content/nights';
 import { getStories } from '../../src/content/stories';
 import { defineScreenshot } from './defineScreenshot';
@@ -9,7 +10,7 @@ const createSectionOptions = (section) => ({
 });
 
 async function waitForSky(page) {
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/°/);
+  await expect(getSky(page)).toHaveAccessibleName(/°/);
 }
 
 defineScreenshot('list-stories', createSectionOptions('stories'));

@@ -1,5 +1,5 @@
 import { getButton } from '../../e2e/support/app';
-import { SAVED_VIEWS_OPTIONS, drawInOrion, getNameField } from '../../e2e/support/beginner';
+import { SAVED_VIEWS_OPTIONS, drawInOrion, getNameField } from '../../e2e/support/userData';
 import { getSitePlace } from '../../src/content/sites';
 import { getSkyObject } from '../../src/content/skyObjects';
 import { resolveSkyPreset } from '../../src/content/skyPresets';

@@ -2,14 +2,13 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { getButton, openApp, test } from '../../e2e/support/app';
+import { convertToPagePoint, openLesson } from '../../e2e/support/lessons';
 import {
-  convertToPagePoint,
-  openLesson,
   runActions,
-  selectTab,
-  setSlider,
-  tapCanvas,
-} from '../../e2e/support/lessons';
+  createTabAction,
+  createSliderAction,
+  createTapAction,
+} from '../../e2e/support/widgetActions';
 import { getLessons } from '../../src/content/lessons';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/thumbnails/lessons');
@@ -20,18 +19,22 @@ const HIDDEN_TEXT_CSS = 'svg text { display: none }';
 
 /** The part of each widget to keep, in canvas units, after `actions`. The default is its top. */
 const CROPS = {
-  seasons: { y: 4, actions: [tapCanvas(232, 128)] },
+  seasons: { y: 4, actions: [createTapAction(232, 128)] },
   'orbit-cycles': { y: 10 },
-  'ice-ages': { y: 20, actions: [tapCanvas(255, 244)] },
+  'ice-ages': { y: 20, actions: [createTapAction(255, 244)] },
   'pole-drift': { y: 20 },
   'zodiac-ages': { y: 14, hasText: true },
-  'lost-stars': { y: 40, width: 256, actions: [selectTab('Cross: Britain'), setSlider(0.2)] },
+  'lost-stars': {
+    y: 40,
+    width: 256,
+    actions: [createTabAction('Cross: Britain'), createSliderAction(0.2)],
+  },
   'maya-calendar': { y: 44, hasText: true },
-  'egyptian-calendar': { y: 15, actions: [setSlider(0.48)] },
+  'egyptian-calendar': { y: 15, actions: [createSliderAction(0.48)] },
   'chinese-calendar': { y: 5, hasText: true },
   'inca-calendar': { y: 36 },
   'celtic-calendar': { x: 20, y: 16, width: 240, hasText: true },
-  'metonic-cycle': { x: 30, y: 12, width: 290, actions: [tapCanvas(160, 120)] },
+  'metonic-cycle': { x: 30, y: 12, width: 290, actions: [createTapAction(160, 120)] },
   pleiades: { x: 20, y: 42, width: 270 },
   orion: { y: 78 },
   'milky-way': { y: 10 },

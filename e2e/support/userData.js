@@ -1,5 +1,4 @@
 import { J2000_JD } from '../../src/astronomy';
-import constellationNotes from '../../src/content/constellationNotes.json';
 import { getConstellation } from '../../src/content/constellations';
 import { computeFigureCenter } from '../../src/content/skyObjects';
 import { getStar } from '../../src/content/stars';
@@ -8,7 +7,7 @@ import {
   createViewProjection,
 } from '../../src/screens/constellations/editorView';
 import { ORION_HIPS } from '../../test/userRecords';
-import { expect, getButton } from './app';
+import { getButton } from './app';
 
 export const SAVED_VIEWS_OPTIONS = {
   route: 'Tabs',
@@ -34,21 +33,4 @@ export async function drawInOrion(page, starNames = Object.keys(ORION_HIPS)) {
   const locateStar = await centerEditorOnOrion(page);
   for (const { x, y } of starNames.map(locateStar)) await page.mouse.click(x + 8, y - 6);
   return locateStar;
-}
-
-/** Answers the current flashcard, which it identifies by the clue. Resolves to the card's name. */
-export async function answerFlashcard(page, { isCorrect = true } = {}) {
-  const choices = page.getByRole('group', { name: 'Which constellation is this?' });
-  await expect(choices).toBeVisible();
-  const label = await page.getByRole('img', { name: /Clue:/ }).getAttribute('aria-label');
-  const [id] = Object.entries(constellationNotes).find(([, { finding }]) =>
-    label.endsWith(finding),
-  );
-  const { name } = getConstellation(id);
-  const choiceNames = await choices.getByRole('button').allTextContents();
-  await getButton(
-    page,
-    choiceNames.find((choiceName) => (choiceName === name) === isCorrect),
-  ).click();
-  return name;
 }

@@ -1,5 +1,6 @@
 import { dragPointer, expect, getButton, openApp, openTab, restartApp, test } from './support/app';
-import { chooseSearchResult } from './support/pointMode';
+import { chooseSearchResult } from './support/search';
+import { getSky } from './support/sky';
 import { dragWheel, enterYear, openTimeSheet } from './support/time';
 
 const getWheel = (page, name) => page.getByRole('slider', { name, exact: true });
@@ -33,7 +34,7 @@ test('acceptance 2: with location denied, latitude 95 is refused and 51.18/−1.
   await getButton(page, 'Use this place').click();
   await openTab(page, 'Sky');
   // Cetus, at right ascension 2 h, is due south at 21:10 in mid-December.
-  await expect(page.getByTestId('sky-canvas')).toHaveAccessibleName(/Cetus/i);
+  await expect(getSky(page)).toHaveAccessibleName(/Cetus/i);
 });
 
 test('a city chosen on first run is the home place after a restart', async ({ page }) => {
