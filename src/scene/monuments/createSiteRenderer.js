@@ -149,8 +149,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     },
 
     /** Returns the distance along a ray to the nearest opaque surface, or Infinity. */
-    computeHitDistanceM: (origin, direction) =>
-      Math.min(...opaqueMeshes.map((mesh) => computeHitDistanceM(mesh, origin, direction))),
+    computeHitDistanceM: (...ray) =>
+      Math.min(...opaqueMeshes.map((mesh) => computeHitDistanceM(mesh, ...ray))),
 
     dispose() {
       Object.values(objects).forEach(({ geometry, material }) => {

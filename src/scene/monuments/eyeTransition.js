@@ -23,7 +23,8 @@ function interpolatePosition(start, end, fraction) {
 function isArcClear(positions, computeHitDistanceM) {
   return positions.slice(1).every((position, index) => {
     const step = subtractVectors(position, positions[index]);
-    return computeHitDistanceM(positions[index], normalizeVector(step)) > computeVectorLength(step);
+    const lengthM = computeVectorLength(step);
+    return computeHitDistanceM(positions[index], normalizeVector(step), lengthM) > lengthM;
   });
 }
 
@@ -51,7 +52,7 @@ export function createEyeTransition() {
     isMoving: () => progress < 1,
     getFadeOpacity: () => (arc ? 0 : Math.min(1, 2.2 * Math.min(progress, 1 - progress))),
 
-    /** `computeHitDistanceM(origin, direction)` casts a ray against the site's surfaces. */
+    /** `computeHitDistanceM(origin, direction, maxDistanceM)` casts a ray against the site's surfaces. */
     setTarget(position, { isAnimated, computeHitDistanceM }) {
       if (position === target) return;
       start = getPosition();

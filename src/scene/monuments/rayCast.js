@@ -18,8 +18,11 @@ function computeChunkBoxes({ positions, indices }) {
   });
 }
 
-/** Returns the distance along a ray to the nearest front face of `mesh`, or Infinity. */
-export function computeHitDistanceM(mesh, origin, direction) {
+/**
+ * Returns the distance along a ray to the nearest front face of `mesh`, or Infinity. Faces beyond
+ * `maxDistanceM` can be missed.
+ */
+export function computeHitDistanceM(mesh, origin, direction, maxDistanceM = Infinity) {
   if (!chunkBoxesByMesh.has(mesh)) chunkBoxesByMesh.set(mesh, computeChunkBoxes(mesh));
   const { positions, indices } = mesh;
   const ray = new Ray(new Vector3(...origin), new Vector3(...direction));
@@ -27,7 +30,7 @@ export function computeHitDistanceM(mesh, origin, direction) {
   let distanceM = Infinity;
 
   chunkBoxesByMesh.get(mesh).forEach((box, chunkIndex) => {
-    if (!ray.intersectsBox(box)) return;
+    if (!ray.intersectsBox(box) || box.distanceToPoint(ray.origin) > maxDistanceM) return;
     const chunk = getChunkIndices(indices, chunkIndex);
     for (let index = 0; index < chunk.length; index += 3) {
       a.fromArray(positions, 3 * chunk[index]);
