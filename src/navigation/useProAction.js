@@ -8,6 +8,7 @@ import { useAppNavigation } from './useAppNavigation';
 /**
  * Returns `runAfterPurchase(action, params)` for a lock within the calling screen. It opens the Pro
  * screen, which a purchase closes again; `action` then runs. Without a purchase it is discarded.
+ * The calling component must stay mounted, so it cannot be the content of a sheet.
  */
 export function useProAction() {
   const store = useAppStoreApi();

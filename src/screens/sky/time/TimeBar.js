@@ -10,7 +10,8 @@ import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles } from '../../../components/ThemeContext';
 import { TimeHeading } from '../../../components/TimeHeading';
 import { useViewedTime } from '../../../components/useViewedTime';
-import { useAppStore, useServices } from '../../../store/StoreContext';
+import { useProAction } from '../../../navigation/useProAction';
+import { useAppStore, useAppStoreApi, useServices } from '../../../store/StoreContext';
 import {
   formatClockName,
   formatClockTime,
@@ -27,17 +28,24 @@ import { useSkyClock } from './useSkyClock';
 export function TimeBar() {
   const styles = useStyles(createStyles);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const dismissTimeLimit = useAppStore((state) => state.dismissTimeLimit);
+  const store = useAppStoreApi();
+  const runAfterPurchase = useProAction();
   useSkyClock();
 
   function closeSheet() {
     setIsSheetVisible(false);
-    dismissTimeLimit();
+    store.getState().dismissTimeLimit();
+  }
+
+  function openProScreen() {
+    const { requestedJdUt, travelToTime } = store.getState();
+    closeSheet();
+    runAfterPurchase(() => travelToTime(requestedJdUt));
   }
 
   return (
     <>
-      {!isSheetVisible && <TimeLimitPrompt />}
+      {!isSheetVisible && <TimeLimitPrompt onUnlock={openProScreen} />}
       <View testID="time-bar" style={styles.bar}>
         <View style={styles.row}>
           <TimeSummaryButton onPress={() => setIsSheetVisible(true)} />
@@ -47,7 +55,7 @@ export function TimeBar() {
         <ClockNotes />
         <TimeRuler />
       </View>
-      <TimeSheet isVisible={isSheetVisible} onClose={closeSheet} />
+      <TimeSheet isVisible={isSheetVisible} onClose={closeSheet} onUnlock={openProScreen} />
     </>
   );
 }

@@ -3,25 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { IconButton } from '../../../components/IconButton';
-import { useProAction } from '../../../navigation/useProAction';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
-import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
+import { useAppStore } from '../../../store/StoreContext';
 import { formatYear } from '../../../utils/formatTime';
 
-/** Says why time has stopped. `onNavigate` runs before the Pro screen opens. */
-export function TimeLimitPrompt({ onNavigate }) {
+/** Says why time has stopped. At the free limit, its button calls `onUnlock`. */
+export function TimeLimitPrompt({ onUnlock }) {
   const { t } = useTranslation('time');
-  const store = useAppStoreApi();
-  const runAfterPurchase = useProAction();
   const reachedTimeLimit = useAppStore((state) => state.reachedTimeLimit);
   const dismissTimeLimit = useAppStore((state) => state.dismissTimeLimit);
   if (!reachedTimeLimit) return null;
-
-  function openProScreen() {
-    const { requestedJdUt, travelToTime } = store.getState();
-    onNavigate?.();
-    runAfterPurchase(() => travelToTime(requestedJdUt));
-  }
 
   const isFreeLimit = reachedTimeLimit === 'free';
   const years = { freeYear: formatYear(FREE_START_YEAR), proYear: formatYear(PRO_START_YEAR) };
@@ -31,7 +22,7 @@ export function TimeLimitPrompt({ onNavigate }) {
       message={t(`limit.${reachedTimeLimit}`, years)}
       action={
         isFreeLimit ? (
-          <Button variant="pill" label={t('limit.unlock')} onPress={openProScreen} />
+          <Button variant="pill" label={t('limit.unlock')} onPress={onUnlock} />
         ) : (
           <IconButton icon="close" label={t('common:dismiss')} onPress={dismissTimeLimit} />
         )

@@ -14,7 +14,7 @@ import { PlaybackControls } from './PlaybackControls';
 import { TimeLimitPrompt } from './TimeLimitPrompt';
 import { YearEntry } from './YearEntry';
 
-export function TimeSheet({ isVisible, onClose }) {
+export function TimeSheet({ isVisible, onClose, onUnlock }) {
   return (
     <Sheet
       isVisible={isVisible}
@@ -24,7 +24,7 @@ export function TimeSheet({ isVisible, onClose }) {
       action={<NowButton />}
       onClose={onClose}
     >
-      <TimeControls onClose={onClose} />
+      <TimeControls onUnlock={onUnlock} />
     </Sheet>
   );
 }
@@ -36,7 +36,7 @@ function EraHeading() {
   return <TimeHeading localTime={localTime} details={details} />;
 }
 
-function TimeControls({ onClose }) {
+function TimeControls({ onUnlock }) {
   const { t } = useTranslation('time');
   const [isEnteringYear, setIsEnteringYear] = useState(false);
 
@@ -45,7 +45,7 @@ function TimeControls({ onClose }) {
   return (
     <>
       {/* First, so that the sheet grows upward and no control moves under the finger. */}
-      <TimeLimitPrompt onNavigate={onClose} />
+      <TimeLimitPrompt onUnlock={onUnlock} />
       <EraScrubber />
       <DateTimeWheels />
       <PlaybackControls>
