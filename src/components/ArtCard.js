@@ -1,17 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { PressFeedback } from './PressFeedback';
 import { ProChip } from './ProChip';
-import { useStyles, useTheme } from './ThemeContext';
+import { Scrim } from './Scrim';
+import { useStyles } from './ThemeContext';
 import { ThemedImage } from './ThemedImage';
 
 /** A button with its title over a picture: the bitmap `image`, or an `art` element that fills it. */
 export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const label = [title, subtitle, isLocked && t('pro')].filter(Boolean).join(', ');
 
@@ -19,11 +18,7 @@ export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
     <PressFeedback aria-label={label} pressedScale={0.98} onPress={onPress} style={styles.card}>
       <View aria-hidden style={styles.art}>
         {art ?? <ThemedImage source={image} style={StyleSheet.absoluteFill} />}
-        <LinearGradient
-          colors={[`${colors.background}00`, `${colors.background}a6`, `${colors.background}e0`]}
-          locations={[0.4, 0.74, 1]}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim opacities={[0, 0.65, 0.88]} locations={[0.4, 0.74, 1]} />
       </View>
       <AppText variant="subtitle">{title}</AppText>
       <AppText variant="caption">{subtitle}</AppText>

@@ -29,7 +29,7 @@ export function Callout({
   );
 }
 
-const createStyles = ({ colors, radii, convertColor }) => ({
+const createStyles = ({ colors, radii }) => ({
   callout: {
     gap: 10,
     paddingHorizontal: 12,
@@ -37,7 +37,7 @@ const createStyles = ({ colors, radii, convertColor }) => ({
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.amberBorder,
-    backgroundColor: convertColor('#1f1a0ef2'),
+    backgroundColor: colors.amberPanel,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1 },

@@ -19,7 +19,7 @@ export function IconButton({ icon, label, isActive, style, ...pressableProps }) 
   );
 }
 
-const createStyles = ({ colors, convertColor }) => ({
+const createStyles = ({ colors }) => ({
   button: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
@@ -30,5 +30,5 @@ const createStyles = ({ colors, convertColor }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  active: { borderColor: colors.accent, backgroundColor: convertColor('#06291fd9') },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentOverlay },
 });

@@ -6,7 +6,7 @@ import { useTheme } from './ThemeContext';
 /** Marks a locked item. Its dark fill keeps it legible over a picture. */
 export function ProChip({ style }) {
   const { t } = useTranslation();
-  const { convertColor } = useTheme();
-  const fillStyle = { backgroundColor: convertColor('#1f1806e6') };
+  const { colors } = useTheme();
+  const fillStyle = { backgroundColor: colors.amberOverlay };
   return <Chip tone="amber" icon="lock-closed" label={t('pro')} style={[fillStyle, style]} />;
 }

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { addOpacity } from '../utils/hexColor';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldTrackerContext } from './FormScrollView';
 import { Icon } from './Icon';
@@ -50,7 +51,7 @@ export function TextField({
             autoCorrect={false}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={`${colors.textSecondary}c0`}
+            placeholderTextColor={addOpacity(colors.textSecondary, 0.75)}
             selectionColor={colors.accent}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { formatHexColor, parseHexColor } from '../utils/hexColor';
 import { useTheme } from './ThemeContext';
 import { useIsScreenActive } from './useIsScreenActive';
 
@@ -10,14 +11,7 @@ const PAINT_TYPES = ['fl', 'st'];
 
 /** `channels` is a Lottie colour: red, green, blue and alpha from 0 to 1. */
 function convertChannels(channels, convertColor) {
-  const digits = channels.map((value) =>
-    Math.round(255 * value)
-      .toString(16)
-      .padStart(2, '0'),
-  );
-  return convertColor(`#${digits.join('')}`)
-    .match(/\w\w/g)
-    .map((pair) => parseInt(pair, 16) / 255);
+  return parseHexColor(convertColor(formatHexColor(channels)));
 }
 
 function convertPaints(animation, convertColor) {

@@ -1,3 +1,5 @@
+import { formatHexColor, parseHexColor } from '../utils/hexColor';
+
 const COLORS = {
   background: '#07080d',
   card: '#14151b',
@@ -5,6 +7,7 @@ const COLORS = {
   selected: '#383940',
   hairline: '#ffffff1a',
   overlay: '#05060ab8',
+  panel: '#07080de6',
   backdrop: '#000000b3',
   text: '#fafafa',
   textSecondary: '#a1a1aa',
@@ -12,10 +15,13 @@ const COLORS = {
   accentText: '#34d399',
   accentTint: '#10b98124',
   accentBorder: '#10b98166',
+  accentOverlay: '#06291fd9',
   onAccent: '#03130d',
   amber: '#fbbf24',
   amberTint: '#fbbf241f',
   amberBorder: '#fbbf2459',
+  amberOverlay: '#1f1806e6',
+  amberPanel: '#1f1a0ef2',
   danger: '#fb7185',
   dangerTint: '#fb71851f',
   nightSky: '#0d1533',
@@ -35,6 +41,7 @@ const RED_MODE_OVERRIDES = {
   raised: '#1d0403',
   selected: '#300705',
   hairline: '#ff241938',
+  panel: '#000000e6',
   text: '#ff2419',
   textSecondary: '#f02218',
   accent: '#f02218',
@@ -60,16 +67,9 @@ export const SCREEN_PADDING = 16;
 
 /** Maps '#rrggbb' or '#rrggbbaa' to the red of the same luma, and keeps the alpha digits. */
 function convertToRed(hexColor) {
-  const luma = LUMA_WEIGHTS.reduce((sum, weight, index) => {
-    const digits = hexColor.slice(1 + 2 * index, 3 + 2 * index);
-    return sum + weight * parseInt(digits, 16);
-  }, 0);
-  const channels = RED_MODE_CHANNEL_GAINS.map((gain) =>
-    Math.round(gain * luma)
-      .toString(16)
-      .padStart(2, '0'),
-  );
-  return `#${channels.join('')}${hexColor.slice(7)}`;
+  const channels = parseHexColor(hexColor);
+  const luma = LUMA_WEIGHTS.reduce((sum, weight, index) => sum + weight * channels[index], 0);
+  return formatHexColor(RED_MODE_CHANNEL_GAINS.map((gain) => gain * luma)) + hexColor.slice(7);
 }
 
 export const NORMAL_THEME = {

@@ -1,9 +1,5 @@
 import { NORMAL_THEME } from '../components/theme';
-
-/** Converts '#rrggbb' to display-space [red, green, blue], each in [0, 1]. */
-export function parseHexColor(hex) {
-  return [1, 3, 5].map((offset) => parseInt(hex.slice(offset, offset + 2), 16) / 255);
-}
+import { parseHexColor } from '../utils/hexColor';
 
 /** Colours of the annotations drawn over the sky. Shaders apply the red-mode conversion. */
 export const ANNOTATION_COLORS = {

@@ -1,7 +1,7 @@
 import { clampValue, interpolateLinear, scaleVector } from '../astronomy';
 import { computeRamp, interpolateTable } from '../astronomy/interpolation';
 import { computeLimitingMagnitude } from '../astronomy/visibility';
-import { parseHexColor } from './colors';
+import { parseHexColor } from '../utils/hexColor';
 
 const NIGHT_SUN_ALTITUDE_DEG = -18;
 const TOTALITY_SUN_ALTITUDE_DEG = -6.5;

@@ -2,20 +2,18 @@ import { Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { interpolateLinear } from '../../astronomy';
 import { computeSkyColors } from '../../scene/lighting';
+import { formatHexColor } from '../../utils/hexColor';
 import { useTheme } from '../ThemeContext';
 
-function mixHexColor(color, otherColor = color, fraction = 0) {
-  const digits = color.map((value, channel) =>
-    Math.round(255 * interpolateLinear(value, otherColor[channel], fraction))
-      .toString(16)
-      .padStart(2, '0'),
+function mixHexColor(color, otherColor, fraction) {
+  return formatHexColor(
+    color.map((value, channel) => interpolateLinear(value, otherColor[channel], fraction)),
   );
-  return `#${digits.join('')}`;
 }
 
 /** Returns the colour of the sky halfway up, as '#rrggbb'. */
 export const computeSkyHexColor = (sunAltitudeDeg) =>
-  mixHexColor(computeSkyColors(sunAltitudeDeg).middle);
+  formatHexColor(computeSkyColors(sunAltitudeDeg).middle);
 
 /**
  * Defines the SVG paint `id`: Sky View's colours from `horizonY` up to `zenithY`.
@@ -27,8 +25,8 @@ export function SkyGradient({ id, horizonY, zenithY, sunAltitudeDeg, sunwardFrac
   const stops = [
     [0, mixHexColor(colors.horizonOpposite, colors.horizonSunward, sunwardFraction)],
     [0.14, mixHexColor(colors.bandOpposite, colors.bandSunward, sunwardFraction)],
-    [0.42, mixHexColor(colors.middle)],
-    [1, mixHexColor(colors.zenith)],
+    [0.42, formatHexColor(colors.middle)],
+    [1, formatHexColor(colors.zenith)],
   ];
   return (
     <Defs>

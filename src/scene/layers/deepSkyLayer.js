@@ -1,6 +1,6 @@
 import { DEG_TO_RAD, clampValue, convertEquatorialToVector } from '../../astronomy';
+import { parseHexColor } from '../../utils/hexColor';
 import { listVisibleDeepSkyObjects } from '../appearance';
-import { parseHexColor } from '../colors';
 import { createQuadBatch } from '../meshes/skyMesh';
 import { RENDER_ORDER } from '../renderOrder';
 import { VALUE_NOISE_GLSL } from '../shaders/noise';

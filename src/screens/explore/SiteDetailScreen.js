@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +9,10 @@ import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Scrim } from '../../components/Scrim';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SCREEN_PADDING } from '../../components/theme';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { resolveSitePreset } from '../../content/sitePresets';
 import { getSite, getSitePlace } from '../../content/sites';
@@ -30,7 +30,6 @@ const HERO_HEIGHT = 250;
 export function SiteDetailScreen({ route }) {
   const { t } = useTranslation('explore');
   const styles = useStyles(createStyles);
-  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   const { navigateToSkyView } = useAppNavigation();
   const getNowJdUt = useAppStore((state) => state.getNowJdUt);
@@ -47,11 +46,7 @@ export function SiteDetailScreen({ route }) {
       <Animated.ScrollView showsVerticalScrollIndicator={false} onScroll={handleScroll}>
         <View style={{ height: HERO_HEIGHT + insets.top }}>
           <ThemedImage source={getSiteThumbnail(site.id)} style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={[`${background}00`, background]}
-            locations={[0.6, 0.99]}
-            style={StyleSheet.absoluteFill}
-          />
+          <Scrim locations={[0.6, 0.99]} />
         </View>
         <View style={styles.content}>
           <View>

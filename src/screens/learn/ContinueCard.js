@@ -1,6 +1,5 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,8 +7,9 @@ import { Card } from '../../components/Card';
 import { CompletionCard } from '../../components/CompletionCard';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
+import { Scrim } from '../../components/Scrim';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { getLessons } from '../../content/lessons';
 import { getLessonThumbnail } from '../../content/lessonThumbnails';
@@ -36,7 +36,6 @@ function CourseCompletion() {
 export function ContinueCard() {
   const { t } = useTranslation('learn');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const { navigateToItem } = useAppNavigation();
   const lesson = useAppStore((state) => findNextLesson(getLessons(), state));
   const hasProgress = useAppStore(selectHasProgress);
@@ -52,11 +51,7 @@ export function ContinueCard() {
       <Card style={styles.card}>
         <View>
           <ThemedImage source={getLessonThumbnail(lesson.id)} style={styles.picture} />
-          <LinearGradient
-            colors={[`${colors.card}00`, colors.card]}
-            locations={[0.7, 1]}
-            style={StyleSheet.absoluteFill}
-          />
+          <Scrim color="card" locations={[0.7, 1]} />
         </View>
         <View style={styles.footer}>
           <View style={styles.text}>

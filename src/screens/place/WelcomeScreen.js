@@ -1,12 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Scrim } from '../../components/Scrim';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { isLocationFailure, useDeviceLocation } from '../../components/useDeviceLocation';
 
@@ -15,7 +15,6 @@ const PICTURE_ASPECT_RATIO = 1080 / 1640;
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('place');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const pictureHeight = useWindowDimensions().width / PICTURE_ASPECT_RATIO;
   const { isLocating, locateDevice } = useDeviceLocation();
@@ -32,10 +31,7 @@ export function WelcomeScreen({ navigation }) {
           source={require('../../../assets/thumbnails/welcome.jpg')}
           style={[styles.picture, { height: pictureHeight }]}
         />
-        <LinearGradient
-          colors={[`${colors.background}00`, colors.background]}
-          style={styles.fade}
-        />
+        <Scrim style={styles.fade} />
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1} style={styles.name}>
           {t('common:appName')}
         </AppText>

@@ -85,12 +85,12 @@ export function InfoCard({ canFollow = true }) {
   );
 }
 
-const createStyles = ({ colors, convertColor }) => ({
+const createStyles = ({ colors }) => ({
   card: {
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: 12,
-    backgroundColor: convertColor('#07080de8'),
+    backgroundColor: colors.panel,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },

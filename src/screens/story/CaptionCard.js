@@ -71,7 +71,7 @@ const createStyles = ({ colors }) => ({
     borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: `${colors.background}e6`,
+    backgroundColor: colors.panel,
   },
   clock: { marginLeft: 'auto' },
   scrollArea: { flexGrow: 0 },

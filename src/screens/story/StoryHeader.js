@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,16 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ProgressSegments } from '../../components/ProgressSegments';
+import { Scrim } from '../../components/Scrim';
 import { SCREEN_PADDING } from '../../components/theme';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useStyles } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
+import { addOpacity } from '../../utils/hexColor';
 
-// Hexadecimal alpha from top to bottom. The long tail leaves no visible edge on a bright sky.
-const SCRIM_ALPHAS = ['a6', '99', '66', '2e', '0d', '00'];
+// From top to bottom. The long tail leaves no visible edge on a bright sky.
+const SCRIM_OPACITIES = [0.65, 0.6, 0.4, 0.18, 0.05, 0];
 
 export function StoryHeader({ story, stepIndex }) {
   const { t } = useTranslation('stories');
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -27,10 +27,7 @@ export function StoryHeader({ story, stepIndex }) {
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
-      <LinearGradient
-        colors={SCRIM_ALPHAS.map((alpha) => colors.background + alpha)}
-        style={styles.scrim}
-      />
+      <Scrim opacities={SCRIM_OPACITIES} style={styles.scrim} />
       <ProgressSegments
         label={t('progress', { number: stepIndex + 1, total: steps.length })}
         filledCount={stepIndex + 1}
@@ -53,7 +50,7 @@ export function StoryHeader({ story, stepIndex }) {
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: -80, left: 0, pointerEvents: 'none' },
-  segment: { flex: 1, height: 3, backgroundColor: `${colors.text}47` },
+  segment: { flex: 1, height: 3, backgroundColor: addOpacity(colors.text, 0.28) },
   row: { flexDirection: 'row', gap: 8 },
   title: { flex: 1, paddingTop: 7 },
 });

@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { createAstronomicalTime } from '../../astronomy';
+import { Scrim } from '../../components/Scrim';
 import { StarChart } from '../../components/StarChart';
 import { createHorizonProjection } from '../../components/starChart/chartProjection';
 import { useTheme } from '../../components/ThemeContext';
@@ -39,12 +39,13 @@ export const SkyBackdrop = memo(function SkyBackdrop({ night, hasStars }) {
           style={styles.stars}
         />
       )}
-      <LinearGradient
-        colors={[`${colors.nightSky}00`, `${colors.nightSky}c0`]}
+      <Scrim
+        color="nightSky"
+        opacities={[0, 0.75]}
         locations={TEXT_MASK_LOCATIONS}
         style={styles.fade}
       />
-      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+      <Scrim style={styles.fade} />
     </View>
   );
 });

@@ -8,6 +8,7 @@ import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { useAppStore } from '../../store/StoreContext';
+import { addOpacity } from '../../utils/hexColor';
 import { ConstellationSection } from './ConstellationSection';
 import { EphemerisCheckRow } from './EphemerisCheckRow';
 import { NightCard } from './graph/NightCard';
@@ -84,6 +85,6 @@ const createStyles = ({ colors }) => ({
     top: 0,
     left: 0,
     right: 0,
-    backgroundColor: `${colors.nightSky}f0`,
+    backgroundColor: addOpacity(colors.nightSky, 0.94),
   },
 });

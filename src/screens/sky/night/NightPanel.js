@@ -85,7 +85,7 @@ export function NightPanel({ nightId, isHidden }) {
 }
 
 const createStyles = ({ colors }) => ({
-  card: { gap: 2, padding: 6, paddingTop: 4, backgroundColor: `${colors.background}e6` },
+  card: { gap: 2, padding: 6, paddingTop: 4, backgroundColor: colors.panel },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

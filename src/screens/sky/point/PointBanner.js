@@ -41,7 +41,7 @@ const createStyles = ({ colors, radii }) => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: `${colors.background}e6`,
+    backgroundColor: colors.panel,
   },
   warning: { borderColor: colors.amberBorder },
   text: { flex: 1 },

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import Svg, { Path } from 'react-native-svg';
 import { MINUTES_PER_DAY, computeModulo } from '../../../astronomy';
 import { createAdjustableProps } from '../../../components/accessibility';
 import { AppText } from '../../../components/AppText';
+import { Scrim } from '../../../components/Scrim';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles, useTheme } from '../../../components/ThemeContext';
 import { useViewedTime } from '../../../components/useViewedTime';
@@ -56,8 +56,8 @@ export function TimeRuler() {
           </AppText>
         ))}
       </Animated.View>
-      <LinearGradient
-        colors={['ff', '00', '00', 'ff'].map((alpha) => colors.background + alpha)}
+      <Scrim
+        opacities={[1, 0, 0, 1]}
         locations={[0, 0.2, 0.8, 1]}
         start={[0, 0]}
         end={[1, 0]}
