@@ -1,11 +1,15 @@
 import { useState } from 'react';
 
-import { convertUnixMsToJulianDay } from '../astronomy/calendar';
-import { useServices } from '../store/StoreContext';
+import { convertToCalendarDate } from '../astronomy';
+import { useAppStore } from '../store/StoreContext';
 
 /** Returns the real time at which the calling component mounted. */
 export function useMountJdUt() {
-  const { clock } = useServices();
-  const [jdUt] = useState(() => convertUnixMsToJulianDay(clock.getNowMs()));
+  const getNowJdUt = useAppStore((state) => state.getNowJdUt);
+  const [jdUt] = useState(getNowJdUt);
   return jdUt;
+}
+
+export function useMountYear() {
+  return convertToCalendarDate(useMountJdUt()).year;
 }

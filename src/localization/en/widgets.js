@@ -1,6 +1,4 @@
 export const widgets = {
-  play: 'Play',
-  pause: 'Pause',
   goals: {
     pending: 'Try this · {{reachedCount}} of {{goalCount}} done',
     reached: 'Got it · {{reachedCount}} of {{goalCount}} done',

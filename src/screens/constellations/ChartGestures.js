@@ -1,7 +1,8 @@
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useStableCallback } from '../../components/useStableCallback';
 import { panView, zoomView } from './editorView';
 
 const DRAG_THRESHOLD = 10;
@@ -38,10 +39,6 @@ const GestureLayer = memo(function GestureLayer({ size, onViewChange, onMovingCh
 
 /** Pan, pinch and tap over a chart of `size`. `onViewChange` is a React state setter. */
 export function ChartGestures({ onTap, ...layerProps }) {
-  const onTapRef = useRef(onTap);
-  useLayoutEffect(() => {
-    onTapRef.current = onTap;
-  });
-  const handleTap = useCallback((point) => onTapRef.current(point), []);
+  const handleTap = useStableCallback(onTap);
   return <GestureLayer {...layerProps} onTap={handleTap} />;
 }

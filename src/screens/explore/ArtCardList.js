@@ -1,30 +1,24 @@
-import { FlatList, StyleSheet } from 'react-native';
-
 import { ArtCard } from '../../components/ArtCard';
-import { StaggeredEntrance } from '../../components/StaggeredEntrance';
-import { SCREEN_PADDING } from '../../components/theme';
+import { CardEntrance, CardList } from '../../components/CardList';
 import { isItemLocked } from '../../store/accessPolicy';
 import { useAppStore } from '../../store/StoreContext';
+
+// FlatList's default, in screen heights. A picture costs less than the charts of other card lists.
+const WINDOW_SIZE = 21;
 
 /** `items` have `id` and `pro`. getCardProps(item) returns the other props of the item's ArtCard. */
 export function ArtCardList({ items, getCardProps }) {
   const entitlement = useAppStore((state) => state.entitlement);
   return (
-    <FlatList
+    <CardList
       data={items}
       extraData={entitlement}
-      initialNumToRender={6}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      windowSize={WINDOW_SIZE}
       renderItem={({ item, index }) => (
-        <StaggeredEntrance index={index}>
+        <CardEntrance index={index}>
           <ArtCard isLocked={isItemLocked(item, entitlement)} {...getCardProps(item)} />
-        </StaggeredEntrance>
+        </CardEntrance>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
-});

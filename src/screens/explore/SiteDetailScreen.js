@@ -9,8 +9,9 @@ import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Paragraphs } from '../../components/Paragraphs';
 import { Scrim } from '../../components/Scrim';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Section } from '../../components/Section';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
@@ -57,9 +58,7 @@ export function SiteDetailScreen({ route }) {
               {t('builtCaption', { region: site.region, year: formatYear(site.builtYear) })}
             </AppText>
           </View>
-          {site.description.split('\n\n').map((paragraph) => (
-            <AppText key={paragraph}>{paragraph}</AppText>
-          ))}
+          <Paragraphs text={site.description} />
 
           <Section title={t('alignments')}>
             <Card style={styles.planCard}>
@@ -114,16 +113,6 @@ export function SiteDetailScreen({ route }) {
   );
 }
 
-function Section({ title, children }) {
-  const styles = useStyles(createStyles);
-  return (
-    <View>
-      <SectionHeading>{title}</SectionHeading>
-      <View style={styles.section}>{children}</View>
-    </View>
-  );
-}
-
 function Footnote({ children }) {
   const styles = useStyles(createStyles);
   return (
@@ -136,7 +125,6 @@ function Footnote({ children }) {
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: 14, marginTop: -28, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
-  section: { gap: 8 },
   planCard: { padding: 0 },
   footnote: { marginHorizontal: 4 },
   footer: {

@@ -1,12 +1,11 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ArtCard } from '../../components/ArtCard';
 import { ListCard } from '../../components/Card';
 import { PurchaseResultCallout } from '../../components/PurchaseResultCallout';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Section } from '../../components/Section';
 import { getSiteThumbnail } from '../../content/siteThumbnails';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PRO_START_YEAR } from '../../store/accessPolicy';
@@ -36,8 +35,7 @@ export function ProSection() {
 
   return (
     <>
-      <View>
-        <SectionHeading>{t('common:pro')}</SectionHeading>
+      <Section title={t('common:pro')}>
         <ArtCard
           title={t('pro:title')}
           subtitle={isPro ? t('pro.owned') : t('pro.offer', { year: formatYear(PRO_START_YEAR) })}
@@ -45,7 +43,7 @@ export function ProSection() {
           isLocked={!isPro}
           onPress={() => navigateToPro()}
         />
-      </View>
+      </Section>
       <ListCard>
         <SettingsRow
           icon="cloud-download-outline"

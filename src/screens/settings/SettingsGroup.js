@@ -1,16 +1,13 @@
-import { View } from 'react-native';
-
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Section } from '../../components/Section';
 
 export function SettingsGroup({ title, children }) {
   return (
-    <View>
-      <SectionHeading>{title}</SectionHeading>
+    <Section title={title}>
       <ListCard>{children}</ListCard>
-    </View>
+    </Section>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListCard } from '../../components/Card';
 import { RedModeToggle } from '../../components/RedModeToggle';
 import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Section } from '../../components/Section';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { AboutSection } from './AboutSection';
 import { LocationSection } from './LocationSection';
@@ -16,10 +16,9 @@ function SkySection() {
   const { t } = useTranslation('settings');
   return (
     <>
-      <View>
-        <SectionHeading>{t('sky.heading')}</SectionHeading>
+      <Section title={t('sky.heading')}>
         <MagnitudeCard />
-      </View>
+      </Section>
       <ListCard>
         <RedModeToggle />
       </ListCard>
@@ -33,9 +32,9 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.Settings')}>
-      {SECTIONS.map((Section, index) => (
+      {SECTIONS.map((SectionContent, index) => (
         <StaggeredEntrance key={index} index={index} style={styles.section}>
-          <Section />
+          <SectionContent />
         </StaggeredEntrance>
       ))}
     </Screen>

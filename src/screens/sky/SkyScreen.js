@@ -12,12 +12,13 @@ import { EventsButton } from './events/EventsButton';
 import { InfoCard } from './InfoCard';
 import { LayersButton } from './LayersButton';
 import { NightPanel } from './night/NightPanel';
-import { PlaceChip, ReturnHomeButton } from './PlaceChip';
+import { PlaceButton } from './PlaceButton';
 import { CorrectionButtons, PointButton } from './point/PointButtons';
 import { PointMessages } from './point/PointMessages';
 import { Reticle } from './point/Reticle';
 import { usePointMode } from './point/usePointMode';
 import { PresetCaption } from './PresetCaption';
+import { ReturnHomeButton } from './ReturnHomeButton';
 import { SiteControls } from './site/SiteControls';
 import { TimeBar } from './time/TimeBar';
 
@@ -46,7 +47,7 @@ export function SkyScreen({ route }) {
         onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}
       >
         <View style={styles.row}>
-          {isStackRoute ? <BackButton /> : <PlaceChip />}
+          {isStackRoute ? <BackButton /> : <PlaceButton />}
           <View style={[styles.row, styles.trailing]}>
             <PointButton pointMode={pointMode} />
             <EventsButton />
@@ -55,7 +56,7 @@ export function SkyScreen({ route }) {
           </View>
         </View>
         <View style={styles.row}>
-          {isStackRoute && <PlaceChip />}
+          {isStackRoute && <PlaceButton />}
           <ReturnHomeButton />
           <View style={[styles.row, styles.trailing]}>
             {pointMode.isActive && <CorrectionButtons pointMode={pointMode} />}

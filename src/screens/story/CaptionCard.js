@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,28 +6,22 @@ import { AppText } from '../../components/AppText';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles } from '../../components/ThemeContext';
 import { TimeHeading } from '../../components/TimeHeading';
-import { useViewedTime } from '../../components/useViewedTime';
-import { useServices } from '../../store/StoreContext';
-import {
-  formatClockName,
-  formatClockTime,
-  formatDayMonth,
-  formatTimeUncertainty,
-} from '../../utils/formatTime';
+import { useClockNotes, useViewedTime } from '../../components/useViewedTime';
+import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 
 const EDGE_MARGIN = 12;
 
 function StoryTime() {
   const { t } = useTranslation('stories');
   const styles = useStyles(createStyles);
-  const [deviceTimeZone] = useState(useServices().clock.getTimeZone);
   const { jdUt, place, localTime } = useViewedTime();
+  const clockNotes = useClockNotes(jdUt, place);
   const date = formatDayMonth(jdUt, place, 'short');
 
   return (
     <TimeHeading
       localTime={localTime}
-      details={[formatClockName(jdUt, place, deviceTimeZone), formatTimeUncertainty(jdUt)]}
+      details={clockNotes}
       accessory={
         <AppText variant="captionFigure" style={styles.clock}>
           {t('dateAndTime', { date, clockTime: formatClockTime(jdUt, place) })}

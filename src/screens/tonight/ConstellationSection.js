@@ -4,39 +4,29 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card, ListCard } from '../../components/Card';
+import { FigureChart } from '../../components/FigureChart';
 import { PressFeedback } from '../../components/PressFeedback';
-import { StarChart } from '../../components/StarChart';
-import { createFittedProjection } from '../../components/starChart/chartProjection';
 import { SCREEN_PADDING } from '../../components/theme';
 import { findBestConstellations } from '../../content/bestConstellations';
-import { listLineStars } from '../../content/listLineStars';
 import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime } from '../../utils/formatTime';
-import { Section, SectionMessage } from './Section';
+import { SectionMessage, TonightSection } from './TonightSection';
 import { useOpenSight } from './useOpenSight';
 
 const CHART_LAYOUT = { width: 136, height: 120, padding: 14 };
 const MAGNITUDE_LIMIT = 4.5;
 
-function ConstellationCard({ constellation: { id, record, view, bestView }, place }) {
+function ConstellationCard({ constellation: { id, record, view, bestView } }) {
   const { t } = useTranslation('tonight');
   const openSight = useOpenSight();
-  // South is up for an observer who faces the equator from the southern hemisphere.
-  const rotationDeg = place.lat < 0 ? 180 : 0;
-  const stars = listLineStars(record.lines);
+
   return (
     <PressFeedback
       accessibilityHint={t('openHint')}
       onPress={() => openSight({ objectIds: [id], view: bestView })}
     >
       <Card style={styles.card}>
-        <StarChart
-          projection={createFittedProjection({ ...CHART_LAYOUT, stars, rotationDeg })}
-          lines={record.lines}
-          magnitudeLimit={MAGNITUDE_LIMIT}
-          hasConstellationLines={false}
-          hasMilkyWay={false}
-        />
+        <FigureChart {...CHART_LAYOUT} lines={record.lines} magnitudeLimit={MAGNITUDE_LIMIT} />
         <View style={styles.text}>
           <AppText variant="label">{record.name}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -53,7 +43,7 @@ export const ConstellationSection = memo(function ConstellationSection({ night }
   const { jdUt, constellations } = findBestConstellations(night);
   const caption = jdUt && t('atTime', { time: formatClockTime(jdUt, night.place) });
   return (
-    <Section testID="constellations" title={t('constellations.title')} caption={caption}>
+    <TonightSection testID="constellations" title={t('constellations.title')} caption={caption}>
       {constellations.length === 0 ? (
         <ListCard>
           <SectionMessage>{t('constellations.empty')}</SectionMessage>
@@ -66,15 +56,11 @@ export const ConstellationSection = memo(function ConstellationSection({ night }
           contentContainerStyle={styles.cards}
         >
           {constellations.map((constellation) => (
-            <ConstellationCard
-              key={constellation.id}
-              constellation={constellation}
-              place={night.place}
-            />
+            <ConstellationCard key={constellation.id} constellation={constellation} />
           ))}
         </ScrollView>
       )}
-    </Section>
+    </TonightSection>
   );
 });
 

@@ -10,7 +10,7 @@ import { PressFeedback } from '../../components/PressFeedback';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { formatDayMonth } from '../../utils/formatTime';
 import { findBodyView } from './model/eventCircumstances';
-import { Section } from './Section';
+import { TonightSection } from './TonightSection';
 import { useOpenSight } from './useOpenSight';
 
 const DISC_SIZE = 44;
@@ -21,7 +21,7 @@ export function MoonPhaseSection({ nowJdUt, place }) {
   const isSouthern = place.lat < 0;
 
   return (
-    <Section testID="moon-phases" title={t('moon.nextPhases')}>
+    <TonightSection testID="moon-phases" title={t('moon.nextPhases')}>
       <Card style={styles.card}>
         {listNextMoonPhases(nowJdUt).map(({ phaseDeg, jdUt }) => (
           <PressFeedback
@@ -46,7 +46,7 @@ export function MoonPhaseSection({ nowJdUt, place }) {
           </PressFeedback>
         ))}
       </Card>
-    </Section>
+    </TonightSection>
   );
 }
 

@@ -11,8 +11,8 @@ import { formatDirection } from '../../utils/formatDirection';
 import { formatMagnitude } from '../../utils/formatSky';
 import { formatClockTime } from '../../utils/formatTime';
 import { formatPass } from './formatTonight';
-import { Section, SectionMessage } from './Section';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
+import { SectionMessage, TonightSection } from './TonightSection';
 
 function PlanetRow({ planet, place }) {
   const { t } = useTranslation('tonight');
@@ -51,7 +51,7 @@ function PlanetSection({ period, jdUt, listedPlanets, summary }) {
   }
 
   return (
-    <Section
+    <TonightSection
       testID={`${period}-planets`}
       title={t(`planets.${period}.title`)}
       caption={t('positionsAt', { time: formatClockTime(jdUt, place) })}
@@ -62,7 +62,7 @@ function PlanetSection({ period, jdUt, listedPlanets, summary }) {
         ))}
         {listedPlanets.length === 0 && <SectionMessage>{formatEmptyMessage()}</SectionMessage>}
       </ListCard>
-    </Section>
+    </TonightSection>
   );
 }
 
@@ -71,11 +71,11 @@ export const PlanetSections = memo(function PlanetSections({ summary }) {
   const { night, eveningPlanets, dawnPlanets } = summary;
   if (night.isMidnightSun) {
     return (
-      <Section title={t('planets.title')}>
+      <TonightSection title={t('planets.title')}>
         <ListCard>
           <SectionMessage>{t('planets.midnightSun')}</SectionMessage>
         </ListCard>
-      </Section>
+      </TonightSection>
     );
   }
   return (

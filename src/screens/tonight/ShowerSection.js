@@ -7,9 +7,9 @@ import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { createShowerEvent } from './model/eventCircumstances';
 import { findNextShower } from './model/showers';
-import { Section, SectionMessage } from './Section';
 import { ShowerPicture } from './ShowerPicture';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
+import { SectionMessage, TonightSection } from './TonightSection';
 
 const PEAK_KEYS = { '-1': 'showers.peakPast', 0: 'showers.peakTonight', 1: 'showers.peakAhead' };
 const NEAR_PEAK_NIGHT_COUNT = 2;
@@ -67,7 +67,7 @@ export const ShowerSection = memo(function ShowerSection({ summary: { night, sho
   const { t } = useTranslation('tonight');
   const isEmpty = showers.length === 0;
   return (
-    <Section
+    <TonightSection
       testID="meteor-showers"
       title={t('showers.title')}
       caption={!isEmpty && t('showers.caption')}
@@ -79,6 +79,6 @@ export const ShowerSection = memo(function ShowerSection({ summary: { night, sho
         {isEmpty && <SectionMessage>{t('showers.none')}</SectionMessage>}
         {isEmpty && <NextShowerRow night={night} />}
       </ListCard>
-    </Section>
+    </TonightSection>
   );
 });

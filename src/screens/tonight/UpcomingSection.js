@@ -7,8 +7,8 @@ import { formatDayMonth, formatWeekday } from '../../utils/formatTime';
 import { EventPicture } from './EventPicture';
 import { formatEvent } from './formatTonight';
 import { UPCOMING_DAY_COUNT } from './model/upcomingEvents';
-import { Section, SectionMessage } from './Section';
 import { SightRow } from './SightRow';
+import { SectionMessage, TonightSection } from './TonightSection';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
 // An eclipse or a pairing is still worth seeing just after its listed time.
@@ -34,7 +34,7 @@ export function UpcomingSection({ night, nowJdUt }) {
     ({ jdUt }) => jdUt + EVENT_RETENTION_DAYS > nowJdUt,
   );
   return (
-    <Section
+    <TonightSection
       testID="upcoming-events"
       title={t('upcoming.title')}
       caption={t('upcoming.range', { dayCount: UPCOMING_DAY_COUNT })}
@@ -46,6 +46,6 @@ export function UpcomingSection({ night, nowJdUt }) {
           <EventRow key={`${event.objectIds}-${event.jdUt}`} event={event} place={night.place} />
         ))}
       </ListCard>
-    </Section>
+    </TonightSection>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { clampValue, convertToCalendarDate } from '../../astronomy';
+import { clampValue } from '../../astronomy';
 import { computeYearName, listChineseMonths } from '../../astronomy/chineseCalendar';
-import { useMountJdUt } from '../../components/useMountTime';
+import { useMountYear } from '../../components/useMountTime';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
 import { Headline, Readouts } from '../parts/Readouts';
@@ -20,7 +20,7 @@ const DRAGON_BRANCH_INDEX = 4;
 
 export function ChineseCalendarWidget() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
-  const currentYear = convertToCalendarDate(useMountJdUt()).year;
+  const currentYear = useMountYear();
   const { value: year, setValue: setYear } = useWidgetValue({
     ...YEAR_RANGE,
     initialValue: clampValue(currentYear, YEAR_RANGE.minimum, YEAR_RANGE.maximum),

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PlayButton } from '../../components/PlayButton';
 import { formatYear } from '../../utils/formatTime';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';

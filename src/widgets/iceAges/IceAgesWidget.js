@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PlayButton } from '../../components/PlayButton';
 import { sampleRange } from '../../utils/ranges';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline, Readouts } from '../parts/Readouts';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

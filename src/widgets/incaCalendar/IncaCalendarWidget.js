@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';

@@ -1,10 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { convertToCalendarDate } from '../../astronomy';
 import { Chip } from '../../components/Chip';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
-import { useMountJdUt } from '../../components/useMountTime';
+import { useMountYear } from '../../components/useMountTime';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
@@ -23,7 +22,7 @@ const YEAR_RANGE = { minimum: -12000, maximum: 15000 };
 
 export function LostStarsWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
-  const currentYear = convertToCalendarDate(useMountJdUt()).year;
+  const currentYear = useMountYear();
   const time = useWidgetValue({ ...YEAR_RANGE, initialValue: currentYear, unitsPerSecond: 1200 });
   const [sightingId, setSightingId] = useState('cruxAthens');
   const year = time.value === currentYear ? currentYear : roundEraYear(time.value, 10);

@@ -1,14 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { clampValue, convertUnixMsToJulianDay } from '../../astronomy';
+import { clampValue } from '../../astronomy';
 import { MAX_MAYA_DAY_COUNT } from '../../astronomy/mayaCalendar';
+import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
-import { useAppStore, useServices } from '../../store/StoreContext';
+import { useAppStore } from '../../store/StoreContext';
 import { getLocalDateTime } from '../../utils/localTime';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
@@ -31,12 +31,11 @@ const JUMP_DURATION_SECONDS = 1.3;
 
 export function MayaCalendarWidget() {
   const { t } = useTranslation('widgets', { keyPrefix: 'maya' });
-  const { clock } = useServices();
+  const getNowJdUt = useAppStore((state) => state.getNowJdUt);
   const place = useAppStore((state) => state.settings.place);
   const getTodayDayCount = useCallback(
-    () =>
-      convertDateToDayCount(getLocalDateTime(convertUnixMsToJulianDay(clock.getNowMs()), place)),
-    [clock, place],
+    () => convertDateToDayCount(getLocalDateTime(getNowJdUt(), place)),
+    [getNowJdUt, place],
   );
   const [initialValue] = useState(getTodayDayCount);
   const [birthdayDayCount, setBirthdayDayCount] = useState(null);

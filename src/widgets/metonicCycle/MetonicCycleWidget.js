@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findMoonPhase, findPreviousMoonPhase } from '../../astronomy';
+import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountJdUt } from '../../components/useMountTime';
 import { useAppStore } from '../../store/StoreContext';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { GoalList } from '../parts/GoalList';
 import { PhaseOrbit } from '../parts/PhaseOrbit';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

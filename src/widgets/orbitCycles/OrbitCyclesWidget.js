@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeOrbitalElements } from '../../astronomy/orbitalCycles';
+import { PlayButton } from '../../components/PlayButton';
 import { formatDegrees } from '../../utils/formatSky';
 import { sampleRange } from '../../utils/ranges';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline } from '../parts/Readouts';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

@@ -1,8 +1,9 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createAdjustableProps } from '../../components/accessibility';
+import { useStableCallback } from '../../components/useStableCallback';
 import { CANVAS_WIDTH } from './canvasLayout';
 
 /**
@@ -21,11 +22,7 @@ export function DragSurface({
   onAdjust,
   children,
 }) {
-  const handlersRef = useRef(null);
-  useLayoutEffect(() => {
-    handlersRef.current = { onDragStart, onDrag, onDragEnd };
-  });
-  const getHandlers = useCallback(() => handlersRef.current, []);
+  const getHandlers = useStableCallback(() => ({ onDragStart, onDrag, onDragEnd }));
 
   return (
     <View {...createAdjustableProps({ label, valueText, onAdjust })} testID={testID}>

@@ -2,12 +2,12 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { PlayButton } from '../../components/PlayButton';
 import { RangeSlider } from '../../components/RangeSlider';
 import { useStyles } from '../../components/ThemeContext';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { CANVAS_WIDTH } from './canvasLayout';
 import { computeLabelShifts, findDetent } from './detents';
-import { PlayButton } from './PlayButton';
 
 const NO_DETENTS = [];
 const DETENT_RADIUS = 4;

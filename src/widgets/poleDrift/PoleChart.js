@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
@@ -8,6 +8,7 @@ import { createEquatorialProjection } from '../../components/starChart/chartProj
 import { createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { getConstellation } from '../../content/constellations';
 import { formatStarName } from '../../content/formatSkyObject';
 import { formatYear } from '../../utils/formatTime';
@@ -24,15 +25,6 @@ const TRAIL_YEARS = 3000;
 // Vega's proper motion over this interval is under one canvas unit.
 const STAR_EPOCH_STEP_YEARS = 2000;
 const STAR_REDRAW_DELAY_MS = 250;
-
-function useDebouncedValue(value, delayMs) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
-  return debouncedValue;
-}
 
 function createChartProjection(sky, starEpochYear) {
   return createEquatorialProjection({

@@ -2,10 +2,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { convertToCalendarDate } from '../../astronomy';
 import { computeRotationDeg } from '../../components/svg/geometry';
 import { useStyles } from '../../components/ThemeContext';
-import { useMountJdUt } from '../../components/useMountTime';
+import { useMountYear } from '../../components/useMountTime';
 import { formatStarName } from '../../content/formatSkyObject';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
@@ -41,7 +40,7 @@ const YEARS_PER_CLOCKWISE_DEGREE = { north: -25772 / 360, south: 25772 / 360 };
 export function PoleDriftWidget() {
   const { t } = useTranslation('widgets', { keyPrefix: 'poleDrift' });
   const styles = useStyles(createStyles);
-  const currentYear = convertToCalendarDate(useMountJdUt()).year;
+  const currentYear = useMountYear();
   const [hemisphere, setHemisphere] = useState('north');
   const sky = useMemo(() => createPolarSky(hemisphere), [hemisphere]);
   const detents = useMemo(

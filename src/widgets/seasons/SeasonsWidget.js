@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountJdUt } from '../../components/useMountTime';
 import { useAppStore } from '../../store/StoreContext';
@@ -11,7 +12,6 @@ import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
 import { formatDayLength } from '../parts/formatDayLength';
 import { GoalList } from '../parts/GoalList';
-import { PlayButton } from '../parts/PlayButton';
 import { Headline, HeadlineChip, Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { convertToCalendarDate } from '../../astronomy';
 import { computeEquinoxPosition } from '../../astronomy/eclipticSectors';
 import { Chip } from '../../components/Chip';
 import { computeRotationDeg } from '../../components/svg/geometry';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
-import { useMountJdUt } from '../../components/useMountTime';
+import { useMountYear } from '../../components/useMountTime';
 import { getConstellation } from '../../content/constellations';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
@@ -26,7 +25,7 @@ const YEAR_RANGE = { minimum: -13000, maximum: 13000 };
 
 export function ZodiacAgesWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
-  const currentYear = convertToCalendarDate(useMountJdUt()).year;
+  const currentYear = useMountYear();
   const time = useWidgetValue({ ...YEAR_RANGE, initialValue: PYRAMID_YEAR, unitsPerSecond: 1200 });
   const year = time.value === currentYear ? currentYear : roundEraYear(time.value, 10);
   const { longitudeDeg, sector } = computeEquinoxPosition(year);

@@ -6,6 +6,7 @@ import { MINUTES_PER_DAY } from '../../../astronomy';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { Paragraphs } from '../../../components/Paragraphs';
 import { PressFeedback } from '../../../components/PressFeedback';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
@@ -75,9 +76,7 @@ export function NightPanel({ nightId, isHidden }) {
         onValueChange={showView}
       />
       <Sheet title={night.title} isVisible={isNoteVisible} onClose={() => setIsNoteVisible(false)}>
-        {night.note.split('\n\n').map((paragraph) => (
-          <AppText key={paragraph}>{paragraph}</AppText>
-        ))}
+        <Paragraphs text={night.note} />
         <SourceList sources={night.sources} />
       </Sheet>
     </Card>

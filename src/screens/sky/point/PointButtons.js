@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { PillButton } from '../../../components/PillButton';
 import { useAppStore } from '../../../store/StoreContext';
 import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
 import { formatHeadingOffset } from '../../../utils/formatDirection';
 import { AlignmentSheet } from './AlignmentSheet';
-import { SkyChipButton } from './SkyChipButton';
 
 const selectHeadingOffsetDeg = (state) => state.settings.headingOffsetDeg;
 
@@ -26,19 +26,19 @@ export function PointButton({ pointMode: { isAvailable, isActive, setIsEnabled }
   );
 }
 
-function OffsetChip() {
+function ResetOffsetButton() {
   const { t } = useTranslation('point');
   const offsetDeg = useThrottledStoreValue(selectHeadingOffsetDeg);
   const saveHeadingOffset = useAppStore((state) => state.saveHeadingOffset);
   if (offsetDeg === 0) return null;
   const offset = formatHeadingOffset(offsetDeg);
   return (
-    <SkyChipButton aria-label={t('resetOffset', { offset })} onPress={() => saveHeadingOffset(0)}>
+    <PillButton aria-label={t('resetOffset', { offset })} onPress={() => saveHeadingOffset(0)}>
       <AppText variant="figure" color="accentText">
         {offset}
       </AppText>
       <Icon name="close-circle" size={17} color="textSecondary" />
-    </SkyChipButton>
+    </PillButton>
   );
 }
 
@@ -49,7 +49,7 @@ export function CorrectionButtons({ pointMode }) {
 
   return (
     <>
-      <OffsetChip />
+      <ResetOffsetButton />
       <IconButton
         icon="locate-outline"
         label={t('align.title')}

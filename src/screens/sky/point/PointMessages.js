@@ -8,8 +8,8 @@ import { useFrameValue } from '../../../scene/useFrameValue';
 import { useAppStore } from '../../../store/StoreContext';
 import { FigureEight } from './FigureEight';
 import { GuideBanner } from './GuideBanner';
-import { OtherSkyChip } from './OtherSkyChip';
 import { PointBanner } from './PointBanner';
+import { RealSkyButton } from './RealSkyButton';
 
 const GROUND_CHECK_INTERVAL_MS = 300;
 // With the horizon this fraction of the field of view above the centre, the toolbar hides the sky.
@@ -69,7 +69,7 @@ function PriorityBanner({ pointMode: { controller, isCalibrationPoor } }) {
 export function PointMessages({ pointMode }) {
   return (
     <>
-      <OtherSkyChip />
+      <RealSkyButton />
       <PriorityBanner pointMode={pointMode} />
     </>
   );

@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { PillButton } from '../../../components/PillButton';
 import { getSkyObject } from '../../../content/skyObjects';
 import { CENTER_RADIUS_PT } from '../../../scene/picking';
 import { useAppStore } from '../../../store/StoreContext';
 import { ARROW_ORBIT_RADIUS, GuideArrow } from './GuideArrow';
 import { ReticleRing } from './ReticleRing';
-import { SkyChipButton } from './SkyChipButton';
-import { useRestingObjectId } from './useRestingObjectId';
+import { useReticleObjectId } from './useReticleObjectId';
 
 /** Point mode's ring, name and arrow, over the centre of the sky. It keeps the screen awake. */
 export function Reticle({ controller }) {
   const { t } = useTranslation('point');
   const selectedObjectId = useAppStore((state) => state.selectedObjectId);
   const selectObject = useAppStore((state) => state.selectObject);
-  const objectId = useRestingObjectId(controller);
+  const objectId = useReticleObjectId(controller);
   const name = objectId && getSkyObject(objectId).name;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -38,13 +38,13 @@ export function Reticle({ controller }) {
       {selectedObjectId && <GuideArrow controller={controller} objectId={selectedObjectId} />}
       {name && objectId !== selectedObjectId && (
         <View style={[styles.name, { paddingTop: nameClearance }]}>
-          <SkyChipButton
+          <PillButton
             aria-label={t('showDetails', { name })}
             onPress={() => selectObject(objectId)}
           >
             <AppText variant="subtitle">{name}</AppText>
             <Icon name="information-circle-outline" size={18} color="accentText" />
-          </SkyChipButton>
+          </PillButton>
         </View>
       )}
     </View>

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import { PressFeedback } from '../../../components/PressFeedback';
-import { TOUCH_TARGET_SIZE } from '../../../components/theme';
+import { PillButton } from '../../../components/PillButton';
 import { useStyles } from '../../../components/ThemeContext';
 import { getPlaceSite } from '../../../content/sites';
 import { countYearsUntilBuilt, getViewpoint } from '../../../content/siteViews';
@@ -52,7 +51,7 @@ export function SiteControls() {
   return (
     <View style={styles.container}>
       <NotBuiltChip />
-      <PressFeedback
+      <PillButton
         aria-label={t('viewpointButton', { name })}
         style={styles.button}
         onPress={() => setSheetVisible(true)}
@@ -62,7 +61,7 @@ export function SiteControls() {
           {name}
         </AppText>
         <Icon name="chevron-up" size={14} color="textSecondary" />
-      </PressFeedback>
+      </PillButton>
       <ViewpointSheet
         site={site}
         selectedId={id}
@@ -76,17 +75,6 @@ export function SiteControls() {
 const createStyles = ({ colors }) => ({
   container: { alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
   chip: { backgroundColor: colors.overlay },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 7,
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 14,
-    borderRadius: TOUCH_TARGET_SIZE / 2,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.overlay,
-  },
+  button: { gap: 7, maxWidth: '100%', paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });

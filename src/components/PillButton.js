@@ -1,15 +1,15 @@
-import { PressFeedback } from '../../../components/PressFeedback';
-import { TOUCH_TARGET_SIZE } from '../../../components/theme';
-import { useStyles } from '../../../components/ThemeContext';
+import { PressFeedback } from './PressFeedback';
+import { TOUCH_TARGET_SIZE } from './theme';
+import { useStyles } from './ThemeContext';
 
 /** A pill over the sky whose children form one row. */
-export function SkyChipButton({ style, ...pressableProps }) {
+export function PillButton({ style, ...pressableProps }) {
   const styles = useStyles(createStyles);
-  return <PressFeedback style={[styles.chip, style]} {...pressableProps} />;
+  return <PressFeedback style={[styles.pill, style]} {...pressableProps} />;
 }
 
 const createStyles = ({ colors }) => ({
-  chip: {
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

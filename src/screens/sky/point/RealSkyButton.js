@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { PillButton } from '../../../components/PillButton';
 import { useStyles } from '../../../components/ThemeContext';
 import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
-import { SkyChipButton } from './SkyChipButton';
 
 function selectDifference({ isLive, visitedPlace }) {
   if (visitedPlace) return isLive ? 'place' : 'placeAndTime';
@@ -12,7 +12,7 @@ function selectDifference({ isLive, visitedPlace }) {
 }
 
 /** Says that the map is not the sky above the user, and returns to that sky. */
-export function OtherSkyChip() {
+export function RealSkyButton() {
   const { t } = useTranslation('point', { keyPrefix: 'otherSky' });
   const styles = useStyles(createStyles);
   const store = useAppStoreApi();
@@ -26,10 +26,10 @@ export function OtherSkyChip() {
   }
 
   return (
-    <SkyChipButton
+    <PillButton
       aria-label={t('label', { status: t(difference) })}
       onPress={showRealSky}
-      style={styles.chip}
+      style={styles.button}
     >
       <Icon name={difference === 'place' ? 'earth' : 'time-outline'} size={16} color="amber" />
       <AppText variant="caption" color="amber" style={styles.status}>
@@ -38,12 +38,12 @@ export function OtherSkyChip() {
       <AppText variant="button" color="accentText" style={styles.action}>
         {t('action')}
       </AppText>
-    </SkyChipButton>
+    </PillButton>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  chip: { alignSelf: 'center', maxWidth: '100%', borderColor: colors.amberBorder },
+  button: { alignSelf: 'center', maxWidth: '100%', borderColor: colors.amberBorder },
   status: { flexShrink: 1 },
   action: { marginLeft: 6, fontSize: 13 },
 });

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
-
-import { triggerSelectionHaptic } from '../../../components/haptics';
+import { useChangeHaptic } from '../../../components/useChangeHaptic';
+import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { getSkyObject } from '../../../content/skyObjects';
 import { findCenterObjectId } from '../../../scene/picking';
 import { useFrameValue } from '../../../scene/useFrameValue';
@@ -18,18 +17,9 @@ function findNameableObjectId(frame) {
 }
 
 /** Returns the id of the object on which the reticle rests, or null. Each new one gives a haptic. */
-export function useRestingObjectId(controller) {
+export function useReticleObjectId(controller) {
   const centerObjectId = useFrameValue(controller, findNameableObjectId, PICK_INTERVAL_MS);
-  const [restingObjectId, setRestingObjectId] = useState(null);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setRestingObjectId(centerObjectId), DWELL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [centerObjectId]);
-
-  useEffect(() => {
-    if (restingObjectId) triggerSelectionHaptic();
-  }, [restingObjectId]);
-
-  return restingObjectId;
+  const objectId = useDebouncedValue(centerObjectId, DWELL_MS, null);
+  useChangeHaptic(objectId ?? undefined);
+  return objectId;
 }

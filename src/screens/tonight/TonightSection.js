@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SectionHeading } from '../../components/SectionHeading';
 
 /** A titled part of the page. `caption` stands at the right of the title. */
-export function Section({ title, caption, testID, children }) {
+export function TonightSection({ title, caption, testID, children }) {
   return (
     <View testID={testID} style={styles.section}>
       <View style={styles.header}>
