@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useStyles } from './ThemeContext';
+import { useAnnouncement } from './useAnnouncement';
 
 /** An amber inline message. `action` is an element beside it; `children` go below it. */
 export function Callout({
@@ -14,6 +15,9 @@ export function Callout({
   children,
 }) {
   const styles = useStyles(createStyles);
+  // iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' ? [title, message].filter(Boolean).join('. ') : null);
+
   return (
     <View style={[styles.callout, style]}>
       <View style={styles.row}>

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Callout } from './Callout';
 
@@ -14,25 +13,17 @@ const ICONS_BY_STATUS = {
   rejected: 'alert-circle-outline',
 };
 
-function AnnouncedCallout({ icon, title, message }) {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
-
-  return <Callout icon={icon} title={title} message={message} style={styles.callout} />;
-}
-
 /** Renders nothing for a status that needs no explanation. `message` is the store's own text. */
 export function PurchaseResultCallout({ status, message }) {
   const { t } = useTranslation('pro', { keyPrefix: 'results' });
   const icon = ICONS_BY_STATUS[status];
   if (!icon) return null;
   return (
-    <AnnouncedCallout
+    <Callout
       icon={icon}
       title={t(`${status}.title`)}
       message={message || t(`${status}.detail`)}
+      style={styles.callout}
     />
   );
 }

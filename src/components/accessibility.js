@@ -12,3 +12,8 @@ export function createAdjustableProps({ label, valueText, onAdjust }) {
       onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
   };
 }
+
+/** Props for a picture that `label` describes. Without a label, screen readers skip it. */
+export function createImageProps(label) {
+  return label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true };
+}

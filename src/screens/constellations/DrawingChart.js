@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { createImageProps } from '../../components/accessibility';
 import { StarChart } from '../../components/StarChart';
 import { listChartStars } from '../../components/starChart/chartStars';
 import { createCirclePath } from '../../components/svg/paths';
@@ -65,9 +66,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label={t('chart')}
+      {...createImageProps(t('chart'))}
       testID="drawing-chart"
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>

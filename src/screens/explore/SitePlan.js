@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
+import { createImageProps } from '../../components/accessibility';
 import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getMonumentLayout } from '../../content/monumentLayouts';
 import { listFootprints } from '../../content/monuments/footprints';
 import { formatCompassPoint } from '../../utils/formatSky';
-import { createSitePlan, PLAN_SIZE } from './sitePlanModel';
+import { PLAN_SIZE, createSitePlan } from './sitePlanModel';
 
 const LAYER_COLORS = {
   water: { fill: '#2f6c9c59', outline: '#4b8fc466', line: '#2f6c9c59' },
@@ -32,7 +33,7 @@ export function SitePlan({ site }) {
   const textProps = { fontFamily: fonts.medium, fontSize: 11, fill: colors.textSecondary };
 
   return (
-    <View accessible role="img" aria-label={t('label', { name: site.name })} style={styles.plan}>
+    <View {...createImageProps(t('label', { name: site.name }))} style={styles.plan}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PLAN_SIZE.width} ${TOTAL_HEIGHT}`}>
         {layers.map(({ key, kind, path, strokeWidth }) => (
           <Path

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { useShowConstellation } from './useShowConstellation';
@@ -41,9 +41,7 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
     ? t('flashcards.correct')
     : t('flashcards.incorrect', { name: getConstellation(guessId).name });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${getConstellation(answerId).name}.`);
-  }, [verdict, answerId]);
+  useAnnouncement(`${verdict}. ${getConstellation(answerId).name}.`);
 
   return (
     <>

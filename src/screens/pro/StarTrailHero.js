@@ -12,6 +12,7 @@ import Svg, {
   Text,
 } from 'react-native-svg';
 
+import { createImageProps } from '../../components/accessibility';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
 import { getStar } from '../../content/stars';
@@ -54,7 +55,7 @@ function StarTrailPicture({ height }) {
   const captionValues = { star: getStar(POLE_STAR_HIP).name, year: formatYear(TRAIL_YEAR) };
 
   return (
-    <View accessible role="img" aria-label={t('heroLabel', captionValues)} style={{ height }}>
+    <View {...createImageProps(t('heroLabel', captionValues))} style={{ height }}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">

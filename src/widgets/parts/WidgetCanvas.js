@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
+import { createImageProps } from '../../components/accessibility';
 import { useTheme } from '../../components/ThemeContext';
 import { CANVAS_WIDTH } from './canvasLayout';
 
@@ -16,9 +17,8 @@ export function WidgetCanvas({ width = CANVAS_WIDTH, height, label, background, 
   const { colors } = useTheme();
   const style = { aspectRatio: width / height, backgroundColor: colors.canvas };
   const viewBox = `0 0 ${width} ${height}`;
-  const accessibilityProps = label && { accessible: true, role: 'img', 'aria-label': label };
   return (
-    <View style={style} {...accessibilityProps}>
+    <View style={style} {...createImageProps(label)}>
       {background && <BackgroundLayer viewBox={viewBox}>{background}</BackgroundLayer>}
       <CanvasLayer viewBox={viewBox}>{children}</CanvasLayer>
     </View>

@@ -1,17 +1,15 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { StaggeredEntrance } from '../../../components/StaggeredEntrance';
 import { useStyles } from '../../../components/ThemeContext';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 
 /** A message over the sky. `leading` and `trailing` are elements. Screen readers hear `title`. */
 export function PointBanner({ title, message, leading, trailing, isWarning }) {
   const styles = useStyles(createStyles);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <StaggeredEntrance style={[styles.banner, isWarning && styles.warning]}>

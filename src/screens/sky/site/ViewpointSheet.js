@@ -27,7 +27,7 @@ export function ViewpointSheet({ site, selectedId, isVisible, onClose }) {
 
   return (
     <Sheet isVisible={isVisible} isBackdropClear title={t('viewpointsTitle')} onClose={onClose}>
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={t('viewpointsTitle')}>
         {site.viewpoints.map((viewpoint) => (
           <ListRow
             key={viewpoint.id}
