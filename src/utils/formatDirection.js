@@ -1,5 +1,7 @@
 import { formatAzimuth, formatCompassPoint, formatDegrees } from './formatSky';
 
+export const CARDINAL_AZIMUTHS_DEG = [0, 90, 180, 270];
+
 /** "SE 33°" */
 export function formatDirection({ azimuthDeg, altitudeDeg }) {
   return `${formatCompassPoint(azimuthDeg)} ${formatDegrees(altitudeDeg)}`;

@@ -6,3 +6,8 @@ export function sampleRange(start, end, segmentCount, computeSample) {
   }
   return samples;
 }
+
+/** Returns the integers from `first` to `last`, inclusive. */
+export function listIntegers(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}

@@ -1,7 +1,7 @@
 import { Path, Rect } from 'react-native-svg';
 
-import { MoonFigure } from '../components/MoonDisc';
 import { Glow } from '../components/svg/Glow';
+import { MoonFigure } from '../components/svg/MoonFigure';
 import { createLinePath } from '../components/svg/paths';
 import { SkyGradient } from '../components/svg/SkyGradient';
 import { SunFigure } from '../components/svg/SunFigure';

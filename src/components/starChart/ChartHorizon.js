@@ -1,11 +1,11 @@
 import { Circle, Text } from 'react-native-svg';
 
+import { CARDINAL_AZIMUTHS_DEG } from '../../utils/formatDirection';
 import { formatCompassPoint } from '../../utils/formatSky';
 import { useTheme } from '../ThemeContext';
 import { ChartPath } from './ChartPath';
 import { buildGroundPath } from './chartPaths';
 
-const CARDINAL_AZIMUTHS_DEG = [0, 90, 180, 270];
 const COMPASS_AZIMUTHS_DEG = [...CARDINAL_AZIMUTHS_DEG, 45, 135, 225, 315];
 const COMPASS_OFFSET = 10;
 const COMPASS_FONT_SIZE = 11;

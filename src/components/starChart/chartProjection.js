@@ -15,6 +15,7 @@ import {
   transformVector,
   transposeMatrix,
 } from '../../astronomy';
+import { computeBounds } from '../svg/geometry';
 
 // The centre's antipode has no image; directions this close to it map to a point off any chart.
 const ANTIPODE_COSINE = -0.9999;
@@ -144,17 +145,6 @@ export function createAllSkyProjection({
   };
 }
 
-function computeBounds(projection, stars) {
-  const points = stars.map(projection.projectStar);
-  const [xs, ys] = ['x', 'y'].map((axis) => points.map((point) => point[axis]));
-  return {
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-  };
-}
-
 /**
  * Returns the equatorial projection that keeps `stars` at least `padding` from each edge. The
  * other options are `width`, `height`, `rotationDeg` and `jdTt`.
@@ -170,13 +160,13 @@ export function createFittedProjection({ stars, padding = 24, minFovDeg = 12, ..
 
   const centroid = stars.map((star) => computeStarDirection(star, jdTt)).reduce(addVectors);
   const draft = createCenteredProjection(centroid, minFovDeg);
-  const draftBounds = computeBounds(draft, stars);
+  const draftBounds = computeBounds(stars.map(draft.projectStar));
   const center = draft.unprojectPoint({
     x: (draftBounds.left + draftBounds.right) / 2,
     y: (draftBounds.top + draftBounds.bottom) / 2,
   });
 
-  const bounds = computeBounds(createCenteredProjection(center, minFovDeg), stars);
+  const bounds = computeBounds(stars.map(createCenteredProjection(center, minFovDeg).projectStar));
   const overflowRatio = Math.max(
     1,
     Math.max(width / 2 - bounds.left, bounds.right - width / 2) / (width / 2 - padding),

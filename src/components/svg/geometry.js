@@ -20,3 +20,14 @@ export function computeRotationDeg(center, startPoint, endPoint) {
 }
 
 export const computeDistance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+export function computeBounds(points) {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return {
+    left: Math.min(...xs),
+    right: Math.max(...xs),
+    top: Math.min(...ys),
+    bottom: Math.max(...ys),
+  };
+}

@@ -20,3 +20,6 @@ export function createCirclePath({ x, y }, radius) {
   const arc = `a${r} ${r} 0 1 1`;
   return `M${formatPoint({ x: x - r, y })}${arc} ${2 * r} 0${arc} ${-2 * r} 0Z`;
 }
+
+/** Returns the transform that rotates clockwise about `center`. */
+export const formatRotation = (angleDeg, center) => `rotate(${angleDeg} ${center.x} ${center.y})`;

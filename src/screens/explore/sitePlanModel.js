@@ -1,3 +1,4 @@
+import { computeBounds } from '../../components/svg/geometry';
 import { computeArcPoint } from '../../content/monuments/paths';
 import { getViewpoint } from '../../content/siteViews';
 
@@ -12,16 +13,6 @@ const EARTHWORK_SHAPES = ['bank', 'mound', 'patch', 'prism', 'sweep'];
 
 function formatPath(points, isClosed) {
   return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}${isClosed ? 'Z' : ''}`;
-}
-
-function computeBounds(points) {
-  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-  return {
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-  };
 }
 
 // Overlapping outlines of opposite winding would cancel under SVG's nonzero fill rule.
@@ -41,7 +32,7 @@ function getLayerKind({ shape, material }) {
 /** Returns { path, strokeWidth }, where a null width is a filled outline; null if out of frame. */
 function traceFootprint({ points, topPoints, isClosed, widthM }, { projectPoint, unitsPerMetre }) {
   const planPoints = points.map(projectPoint);
-  const { left, right, top, bottom } = computeBounds(planPoints);
+  const { left, right, top, bottom } = computeBounds(planPoints.map(([x, y]) => ({ x, y })));
   if (right < 0 || bottom < 0 || left > PLAN_SIZE.width || top > PLAN_SIZE.height) return null;
   if (widthM !== null) {
     const strokeWidth = Math.max(1, Math.round(widthM * unitsPerMetre));

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { createAstronomicalTime } from '../../astronomy';
-import { MoonDisc, MoonFigure } from '../../components/MoonDisc';
+import { MoonDisc } from '../../components/MoonDisc';
 import { PlanetPicture } from '../../components/PlanetPicture';
+import { MoonFigure } from '../../components/svg/MoonFigure';
 import { SvgPicture } from '../../components/svg/SvgPicture';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
-import { MoonFigure } from '../../components/MoonDisc';
+import { MoonFigure } from '../../components/svg/MoonFigure';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';

@@ -5,7 +5,8 @@ import { computeYearName, listChineseMonths } from '../../astronomy/chineseCalen
 import { useMountYear } from '../../components/useMountTime';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
-import { Headline, Readouts } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
+import { Readouts } from '../parts/Readouts';
 import { Scrubber } from '../parts/Scrubber';
 import { StepButtons } from '../parts/StepButtons';
 import { useGoals } from '../parts/useGoals';

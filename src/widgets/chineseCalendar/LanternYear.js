@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { Glow } from '../../components/svg/Glow';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
-import { createRectanglePath } from '../parts/shapes';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { StarBackdrop } from '../parts/StarBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
@@ -112,10 +111,7 @@ const NightBackdrop = memo(function NightBackdrop() {
   const palette = usePalette(COLORS);
   return (
     <>
-      <GradientPath
-        d={createRectanglePath(0, 0, 320, HEIGHT)}
-        colors={[palette.zenith, palette.horizon]}
-      />
+      <GradientBackdrop height={HEIGHT} colors={[palette.zenith, palette.horizon]} />
       <StarBackdrop height={HEIGHT - 30} />
       <NewMoonMark x={16} y={LEGEND_Y} />
       <SvgLabel x={25} y={LEGEND_Y} size={10} anchor="start">

@@ -5,6 +5,8 @@ import { Glow } from '../../components/svg/Glow';
 import { GradientPath } from '../../components/svg/GradientPath';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { computeJitter, createRectanglePath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computeNileState } from './egyptianModel';
@@ -30,7 +32,7 @@ const COLORS = {
   sail: '#fbf0d9',
 };
 
-const FIELD_PATH = createRectanglePath(0, FIELD_TOP_Y, 320, HEIGHT - FIELD_TOP_Y);
+const FIELD_PATH = createRectanglePath(0, FIELD_TOP_Y, CANVAS_WIDTH, HEIGHT - FIELD_TOP_Y);
 const CROP_ROW_PATH = Array.from({ length: 160 }, (_, index) => {
   const lean = (4 * computeJitter(index) - 2).toFixed(1);
   return `M${index * 2 + 1} 0l${lean} ${(-8 - 4 * computeJitter(index + 99)).toFixed(1)}`;
@@ -51,10 +53,7 @@ const Desert = memo(function Desert() {
   const palette = usePalette(COLORS);
   return (
     <>
-      <GradientPath
-        d={createRectanglePath(0, 0, 320, 100)}
-        colors={[palette.zenith, palette.midSky, palette.horizon]}
-      />
+      <GradientBackdrop height={100} colors={[palette.zenith, palette.midSky, palette.horizon]} />
       <Glow x={84} y={96} radius={70} fill={palette.sail} opacity={0.7} />
       <Path
         d="M128 96l44-52l44 52ZM196 96l38-45l38 45ZM258 96l17-21l17 21Z"
@@ -102,7 +101,7 @@ export function NileScene({ naturalYearFraction, title, label }) {
           </G>
         ))}
       <GradientPath
-        d={createRectanglePath(0, waterY, 320, HEIGHT - waterY)}
+        d={createRectanglePath(0, waterY, CANVAS_WIDTH, HEIGHT - waterY)}
         colors={[palette.shallows, palette.river]}
       />
       <Path

@@ -8,6 +8,7 @@ import { GradientPath } from '../../components/svg/GradientPath';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { computeJitter, createRectanglePath, createRoundedPath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
@@ -57,7 +58,7 @@ const Sky = memo(function Sky() {
   const { zenith, midSky, horizon, farRange, nearRange, snow } = usePalette(COLORS);
   return (
     <>
-      <GradientPath d={createRectanglePath(0, 0, 320, 170)} colors={[zenith, midSky, horizon]} />
+      <GradientBackdrop height={170} colors={[zenith, midSky, horizon]} />
       <Path
         d="M0 134V92l22-16 16 11 26-29 20 22 12-7 22 20 24-27 18 19 10-5 24 28 22 26Z"
         fill={farRange}

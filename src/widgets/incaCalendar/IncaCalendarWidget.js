@@ -5,7 +5,7 @@ import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { formatCalendarDay } from '../../utils/formatUniversalDate';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

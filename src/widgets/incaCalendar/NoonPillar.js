@@ -4,13 +4,14 @@ import { Path, Rect } from 'react-native-svg';
 
 import { DEG_TO_RAD } from '../../astronomy';
 import { computePolarPoint } from '../../components/svg/geometry';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { createLinePath } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { formatDegrees } from '../../utils/formatSky';
-import { computeJitter, createRectanglePath } from '../parts/shapes';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
+import { computeJitter } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 96;
@@ -32,11 +33,8 @@ const Plaza = memo(function Plaza() {
   const computeJointX = (row, column) => 22 * (column - 1 + 0.6 * computeJitter(17 * row + column));
   return (
     <>
-      <GradientPath
-        d={createRectanglePath(0, 0, 320, 60)}
-        colors={[palette.zenith, palette.horizon]}
-      />
-      <Rect y={54} width={320} height={20} fill={palette.joint} />
+      <GradientBackdrop height={60} colors={[palette.zenith, palette.horizon]} />
+      <Rect y={54} width={CANVAS_WIDTH} height={20} fill={palette.joint} />
       {[0, 1].flatMap((row) =>
         Array.from({ length: 16 }, (_, column) => (
           <Rect
@@ -50,7 +48,7 @@ const Plaza = memo(function Plaza() {
           />
         )),
       )}
-      <Rect y={72} width={320} height={HEIGHT - 72} fill={palette.plaza} />
+      <Rect y={72} width={CANVAS_WIDTH} height={HEIGHT - 72} fill={palette.plaza} />
     </>
   );
 });

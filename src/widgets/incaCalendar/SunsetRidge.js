@@ -10,7 +10,7 @@ import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { DragHandle } from '../parts/DragHandle';
-import { createRectanglePath } from '../parts/shapes';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { DAY_INDEXES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
 
@@ -69,9 +69,7 @@ const TERRACE_PATHS = [0, 1, 2, 3, 4].flatMap((level) => [
 
 const DuskSky = memo(function DuskSky() {
   const { zenith, midSky, horizon } = usePalette(COLORS);
-  return (
-    <GradientPath d={createRectanglePath(0, 0, 320, 124)} colors={[zenith, midSky, horizon]} />
-  );
+  return <GradientBackdrop height={124} colors={[zenith, midSky, horizon]} />;
 });
 
 const Mountainside = memo(function Mountainside() {

@@ -6,7 +6,6 @@ import { createEquatorialProjection } from '../../components/starChart/chartProj
 import { createStarProjector } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { Glow } from '../../components/svg/Glow';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
@@ -15,6 +14,7 @@ import { listLineStars } from '../../content/listLineStars';
 import { getStar } from '../../content/stars';
 import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { createRectanglePath } from '../parts/shapes';
 import { GREEK_TEMPLE_PATH, STONEHENGE_PATH } from '../parts/silhouettes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -36,8 +36,8 @@ const Backdrop = memo(function Backdrop() {
   const palette = usePalette(COLORS);
   return (
     <>
-      <GradientPath
-        d={createRectanglePath(0, 0, CANVAS_WIDTH, HORIZON_Y)}
+      <GradientBackdrop
+        height={HORIZON_Y}
         colors={[palette.zenith, palette.midSky, palette.lowSky]}
       />
       <G transform={`translate(60 ${HORIZON_Y}) scale(2.6 1)`}>

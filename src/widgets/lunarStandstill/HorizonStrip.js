@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Glow } from '../../components/svg/Glow';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { createCirclePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
@@ -12,6 +11,7 @@ import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { DragHandle } from '../parts/DragHandle';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { MoonMarker } from './MoonMarker';
 import {
@@ -93,8 +93,8 @@ const Landscape = memo(function Landscape() {
   );
   return (
     <>
-      <GradientPath
-        d={`M0 0H${CANVAS_WIDTH}V${HORIZON_Y}H0Z`}
+      <GradientBackdrop
+        height={HORIZON_Y}
         colors={[palette.zenith, palette.highSky, palette.lowSky, palette.horizon]}
       />
       {sunrises.map(({ id, x }) => (

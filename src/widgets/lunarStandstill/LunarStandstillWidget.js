@@ -15,7 +15,7 @@ import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { formatMonth } from '../../utils/formatTime';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline, HeadlineChip } from '../parts/Readouts';
+import { Headline, HeadlineChip } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useDetentDrag } from '../parts/useDetentDrag';
 import { useGoals } from '../parts/useGoals';

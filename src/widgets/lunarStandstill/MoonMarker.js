@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Circle, G } from 'react-native-svg';
 
-import { MoonFigure } from '../../components/MoonDisc';
 import { Glow } from '../../components/svg/Glow';
+import { MoonFigure } from '../../components/svg/MoonFigure';
 import { useTheme } from '../../components/ThemeContext';
 
 export function MoonMarker({ x, y, radius }) {

@@ -15,7 +15,7 @@ import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { LUNAR_INCLINATION_DEG } from '../../astronomy/physicalConstants';
 import { FLAT_SKYLINE } from '../../astronomy/skyline';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers, sampleRange } from '../../utils/ranges';
 import { computeCircleVector } from '../parts/orthographicView';
 
 export const FIRST_YEAR = 2022;
@@ -31,9 +31,8 @@ const computeNodeDeg = (epochYear) =>
 /** Returns [{ kind, epochYear }]: the mean ascending node is at 0° ('major') or 180° ('minor'). */
 export function findStandstills(firstYear, lastYear) {
   const computeNodeSine = (epochYear) => Math.sin(computeNodeDeg(epochYear) * DEG_TO_RAD);
-  return sampleRange(firstYear, lastYear, lastYear - firstYear, (year) =>
-    findRoot(computeNodeSine, year, year + 1, 1e-4),
-  )
+  return listIntegers(firstYear, lastYear)
+    .map((year) => findRoot(computeNodeSine, year, year + 1, 1e-4))
     .filter((epochYear) => epochYear !== null)
     .map((epochYear) => ({
       kind: Math.cos(computeNodeDeg(epochYear) * DEG_TO_RAD) > 0 ? 'major' : 'minor',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { computeTzolkinDate } from '../../astronomy/mayaCalendar';
+import { formatRotation } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
@@ -26,20 +27,18 @@ const WHEEL_TAGS = [
   { id: 'days', gear: HAAB_GEAR, x: 279, y: 17, width: 60 },
 ];
 
-const createRotation = ({ center }, angleDeg) => `rotate(${angleDeg} ${center.x} ${center.y})`;
-
 export function GearsView({ dayCount }) {
   const { numberDeg, nameDeg, haabDeg } = computeGearRotations(dayCount);
   const wholeDayCount = Math.round(dayCount);
   return (
     <WidgetCanvas height={GEARS_HEIGHT}>
-      <G transform={createRotation(HAAB_GEAR, haabDeg)}>
+      <G transform={formatRotation(haabDeg, HAAB_GEAR.center)}>
         <HaabWheel dayCount={wholeDayCount} />
       </G>
-      <G transform={createRotation(NAME_GEAR, nameDeg)}>
+      <G transform={formatRotation(nameDeg, NAME_GEAR.center)}>
         <NameWheel />
       </G>
-      <G transform={createRotation(NUMBER_GEAR, numberDeg)}>
+      <G transform={formatRotation(numberDeg, NUMBER_GEAR.center)}>
         <NumberWheel />
       </G>
       <ReadingWindow />

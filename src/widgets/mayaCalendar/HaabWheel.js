@@ -3,11 +3,11 @@ import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { computeModulo } from '../../astronomy/angles';
 import { computeHaabDate } from '../../astronomy/mayaCalendar';
-import { createPolygonPath } from '../../components/svg/paths';
+import { createPolygonPath, formatRotation } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { createGearOutline } from '../parts/gearGeometry';
 import { MONTH_NAMES, WAYEB_INDEX } from './mayaDates';
@@ -28,7 +28,7 @@ const BODY_PATH = createPolygonPath([
 ]);
 
 const createDayRotation = (direction, dayCount) =>
-  `rotate(${direction * HAAB_PITCH_DEG * computeModulo(dayCount, toothCount)} ${center.x} ${center.y})`;
+  formatRotation(direction * HAAB_PITCH_DEG * computeModulo(dayCount, toothCount), center);
 
 /** The visible sector of the wheel of 365 days, with the whole day `dayCount` on the reading line. */
 export const HaabWheel = memo(function HaabWheel({ dayCount }) {
@@ -38,7 +38,7 @@ export const HaabWheel = memo(function HaabWheel({ dayCount }) {
     <>
       <HaabBody />
       <G transform={createDayRotation(1, dayCount)}>
-        {sampleRange(firstDay, lastDay, lastDay - firstDay, (cellDayCount) => (
+        {listIntegers(firstDay, lastDay).map((cellDayCount) => (
           <HaabCell key={cellDayCount} dayCount={cellDayCount} />
         ))}
       </G>

@@ -6,6 +6,7 @@ import { LONG_COUNT_UNITS, computeLongCount } from '../../astronomy/mayaCalendar
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
+import { CanvasDivider } from '../parts/CanvasDivider';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { formatLongCount } from './mayaDates';
@@ -86,7 +87,7 @@ const DrumFrames = memo(function DrumFrames() {
           <Stop offset={1} stopColor={colors.background} />
         </LinearGradient>
       </Defs>
-      <Rect width={CANVAS_WIDTH} height={1} fill={colors.hairline} />
+      <CanvasDivider />
       {LONG_COUNT_UNITS.map(({ id }, index) => (
         <Fragment key={id}>
           <Rect

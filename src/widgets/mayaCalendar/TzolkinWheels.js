@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { computePolarPoint } from '../../components/svg/geometry';
-import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { createLinePath, createPolygonPath, formatRotation } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers } from '../../utils/ranges';
 import { createGearOutline } from '../parts/gearGeometry';
 import { DAY_NAMES } from './mayaDates';
 import { NAME_GEAR, NAME_GEAR_HOLE, NUMBER_GEAR, READING_Y } from './mayaGears';
@@ -76,7 +76,7 @@ export const NameWheel = memo(function NameWheel() {
       />
       <Path d={dividers.join('')} stroke={palette.jadeEdge} strokeOpacity={0.22} />
       {DAY_NAMES.map((name, index) => (
-        <G key={name} transform={`rotate(${index * pitchDeg} ${center.x} ${center.y})`}>
+        <G key={name} transform={formatRotation(index * pitchDeg, center)}>
           <SvgLabel x={NAME_X} y={READING_Y - 5} size={11.5} color="text">
             {name}
           </SvgLabel>
@@ -111,8 +111,8 @@ export const NumberWheel = memo(function NumberWheel() {
         stroke={palette.cinnabarEdge}
         strokeOpacity={0.4}
       />
-      {sampleRange(0, toothCount - 1, toothCount - 1, (index) => (
-        <G key={index} transform={`rotate(${(index * 360) / toothCount} ${center.x} ${center.y})`}>
+      {listIntegers(0, toothCount - 1).map((index) => (
+        <G key={index} transform={formatRotation((index * 360) / toothCount, center)}>
           <MayaNumeral
             value={index + 1}
             x={center.x + 35}

@@ -7,6 +7,7 @@ import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
 import { createCirclePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { CanvasDivider } from '../parts/CanvasDivider';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -39,7 +40,7 @@ const YearGrid = memo(function YearGrid({ firstYear }) {
   const palette = usePalette(COLORS);
   return (
     <>
-      <Path d="M0 0.5H320" stroke={palette.hairline} />
+      <CanvasDivider />
       <SvgLabel x={12} y={13} size={10} anchor="start">
         {t('sameDate')}
       </SvgLabel>

@@ -8,6 +8,7 @@ import { createCirclePath, createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { sampleRange } from '../../utils/ranges';
+import { CanvasDivider } from '../parts/CanvasDivider';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { computeJitter, createSectorPath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -41,7 +42,7 @@ const Spiral = memo(function Spiral() {
   const palette = usePalette(COLORS);
   return (
     <>
-      <Path d="M0 0.5H320" stroke={palette.hairline} />
+      <CanvasDivider />
       <Glow {...CENTER} radius={1.25 * DISC_RADIUS} fill={palette.disc} />
       <G fill="none" stroke={palette.arm} strokeOpacity={0.07} strokeLinecap="round">
         {[8, 5, 2].map((strokeWidth) => (

@@ -8,7 +8,7 @@ import { sampleRange } from '../../utils/ranges';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';

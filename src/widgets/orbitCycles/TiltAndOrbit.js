@@ -3,6 +3,7 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { AU_KM, DEG_TO_RAD } from '../../astronomy';
 import { computePolarPoint } from '../../components/svg/geometry';
+import { formatRotation } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
@@ -42,7 +43,7 @@ function TiltedEarth({ obliquityDeg, exaggeration }) {
         strokeDasharray="2 3"
       />
       {/* Rotating the drawing leaves `axis` constant, so the continents are projected only once. */}
-      <G transform={`rotate(${drawnTiltDeg} ${GLOBE.x} ${GLOBE.y})`}>
+      <G transform={formatRotation(drawnTiltDeg, GLOBE)}>
         <Path
           d={`M${GLOBE.x} ${GLOBE.y}v${-GAUGE_RADIUS}`}
           stroke={palette.text}

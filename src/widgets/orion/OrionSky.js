@@ -5,14 +5,12 @@ import { Circle, G, Path } from 'react-native-svg';
 import { clampValue } from '../../astronomy';
 import { StarField } from '../../components/starChart/StarField';
 import { Glow } from '../../components/svg/Glow';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { getBrightStars } from '../../content/stars';
-import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { LoreFigure } from '../parts/LoreFigure';
-import { createRectanglePath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import {
   CANVAS_CENTER,
@@ -95,10 +93,7 @@ export function OrionSky({ figure, view, sideFraction, label }) {
 
   return (
     <WidgetCanvas height={HEIGHT} label={label}>
-      <GradientPath
-        d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)}
-        colors={[palette.zenith, palette.horizon]}
-      />
+      <GradientBackdrop height={HEIGHT} colors={[palette.zenith, palette.horizon]} />
       <G opacity={skyOpacity}>
         <G transform={figureTransform}>
           <LoreFigure figure={figure} strokeWidth={1.1 / figure.view.zoom} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

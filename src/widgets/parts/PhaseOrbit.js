@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Path } from 'react-native-svg';
 
 import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
-import { MoonFigure } from '../../components/MoonDisc';
 import { computePolarAngleDeg, computePolarPoint } from '../../components/svg/geometry';
 import { Glow } from '../../components/svg/Glow';
+import { MoonFigure } from '../../components/svg/MoonFigure';
 import { createLinePath } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';

@@ -2,20 +2,18 @@ import { memo, useMemo } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { DEG_TO_RAD, clampValue } from '../../astronomy/angles';
-import {
-  SUNRISE_ALTITUDE_DEG,
-  computeDiurnalDirection,
-  computeSettingHourAngle,
-} from '../../astronomy/diurnalCircle';
+import { SUNRISE_ALTITUDE_DEG, computeDiurnalDirection } from '../../astronomy/diurnalCircle';
 import { convertHorizontalToVector, convertVectorToHorizontal } from '../../astronomy/vectors';
 import { createCirclePath, createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
+import { CARDINAL_AZIMUTHS_DEG } from '../../utils/formatDirection';
 import { formatCompassPoint } from '../../utils/formatSky';
-import { sampleRange } from '../../utils/ranges';
+import { createDomePath, projectDailyArc, projectGroundPoint } from './domeProjection';
 import { createOrthographicView, projectArc } from './orthographicView';
+import { SolsticeArcs } from './SolsticeArcs';
 
 const COLORS = {
   zenith: '#16408f',
@@ -26,16 +24,14 @@ const COLORS = {
 };
 const VIEWER_DIRECTION = convertHorizontalToVector(68, 17);
 const HORIZON = { xAxis: [0, 1, 0], yAxis: [1, 0, 0] };
-const CARDINAL_AZIMUTHS_DEG = [0, 90, 180, 270];
 const GNOMON_HEIGHT = 0.22;
-const ARC_SEGMENT_COUNT = 32;
 
 /**
  * The sky as a dome of `radius` over a ground disc centred on `x`, `y`, with the Sun's path for one
- * day and a post's shadow. The Sun is drawn at `hourAngleDeg`. `tiltDeg` adds the solstice paths.
+ * day and a post's shadow at noon. `tiltDeg` adds the solstice paths.
  * It extends 1.2 radii to each side, 1 above and 0.45 below.
  */
-export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg, hourAngleDeg = 0 }) {
+export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg }) {
   const palette = usePalette(COLORS);
   const view = useMemo(
     () =>
@@ -47,7 +43,7 @@ export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg, hou
       }),
     [x, y, radius],
   );
-  const sunDirection = computeDiurnalDirection(declinationDeg, latitudeDeg, hourAngleDeg);
+  const sunDirection = computeDiurnalDirection(declinationDeg, latitudeDeg, 0);
   const sun = convertVectorToHorizontal(sunDirection);
   const sunPoint = view.projectVector(sunDirection);
   const isSunUp = sun.altitudeDeg > SUNRISE_ALTITUDE_DEG;
@@ -84,21 +80,7 @@ export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg, hou
   );
 }
 
-export function projectGroundPoint(view, azimuthDeg, distance) {
-  const [east, north] = convertHorizontalToVector(azimuthDeg, 0);
-  return view.projectVector([east * distance, north * distance, 0]);
-}
-
-export function projectDailyArc(view, declinationDeg, latitudeDeg) {
-  const limitDeg = computeSettingHourAngle(declinationDeg, latitudeDeg, SUNRISE_ALTITUDE_DEG);
-  if (limitDeg === 0) return { points: [], horizonPoints: [] };
-  const points = sampleRange(-limitDeg, limitDeg, ARC_SEGMENT_COUNT, (hourAngleDeg) =>
-    view.projectVector(computeDiurnalDirection(declinationDeg, latitudeDeg, hourAngleDeg)),
-  );
-  return { points, horizonPoints: limitDeg < 180 ? [points[0], points.at(-1)] : [] };
-}
-
-const SkyDome = memo(function SkyDome({ view: { center, radius } }) {
+const SkyDome = memo(function SkyDome({ view }) {
   const palette = usePalette(COLORS);
   const gradientId = useSvgId('dome');
   return (
@@ -110,7 +92,7 @@ const SkyDome = memo(function SkyDome({ view: { center, radius } }) {
         </LinearGradient>
       </Defs>
       <Path
-        d={`M${center.x - radius} ${center.y}a${radius} ${radius} 0 0 1 ${2 * radius} 0`}
+        d={createDomePath(view)}
         fill={`url(#${gradientId})`}
         stroke={palette.horizon}
         strokeOpacity={0.6}
@@ -145,13 +127,4 @@ const Ground = memo(function Ground({ view }) {
       ))}
     </>
   );
-});
-
-export const SolsticeArcs = memo(function SolsticeArcs({ view, latitudeDeg, tiltDeg }) {
-  const { text } = usePalette(COLORS);
-  const path = [-tiltDeg, tiltDeg]
-    .map((declinationDeg) => projectDailyArc(view, declinationDeg, latitudeDeg).points)
-    .map(createLinePath)
-    .join('');
-  return <Path d={path} fill="none" stroke={text} strokeOpacity={0.45} strokeDasharray="2 3" />;
 });

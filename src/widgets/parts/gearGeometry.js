@@ -2,7 +2,7 @@
 // pitch circles touch and pitchRadius / toothCount is equal.
 import { DEG_TO_RAD, RAD_TO_DEG } from '../../astronomy/angles';
 import { computePolarPoint } from '../../components/svg/geometry';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers, sampleRange } from '../../utils/ranges';
 
 // A steep pressure angle and stub teeth let 13 teeth run inside 20 without tip interference.
 const PRESSURE_ANGLE_RAD = 27 * DEG_TO_RAD;
@@ -43,11 +43,13 @@ export function createGearOutline(
     ...flank.slice().reverse(),
   ];
 
-  return sampleRange(firstIndex, lastIndex, lastIndex - firstIndex, (index) =>
-    tooth.map(({ radius, offsetDeg }) =>
-      computePolarPoint(center, radius, rotationDeg + index * pitchDeg + offsetDeg),
-    ),
-  ).flat();
+  return listIntegers(firstIndex, lastIndex)
+    .map((index) =>
+      tooth.map(({ radius, offsetDeg }) =>
+        computePolarPoint(center, radius, rotationDeg + index * pitchDeg + offsetDeg),
+      ),
+    )
+    .flat();
 }
 
 /** Returns the teeth by which `movement` of a finger at `point` turns `gear` clockwise. */

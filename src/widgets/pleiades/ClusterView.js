@@ -6,12 +6,12 @@ import { clampValue } from '../../astronomy';
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
 import { computeDistance } from '../../components/svg/geometry';
 import { Glow } from '../../components/svg/Glow';
-import { GradientPath } from '../../components/svg/GradientPath';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { DragHandle } from '../parts/DragHandle';
-import { computeJitter, createRectanglePath } from '../parts/shapes';
+import { GradientBackdrop } from '../parts/GradientBackdrop';
+import { computeJitter } from '../parts/shapes';
 import { GREEK_TEMPLE_PATH } from '../parts/silhouettes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CLUSTER_STARS, NAMED_STARS, computeHazeLimit } from './pleiadesModel';
@@ -110,10 +110,7 @@ const DawnSky = memo(function DawnSky() {
   const { zenith, midSky, lowSky, dawn } = usePalette(COLORS);
   return (
     <>
-      <GradientPath
-        d={createRectanglePath(0, 0, CANVAS_WIDTH, HEIGHT)}
-        colors={[zenith, midSky, lowSky]}
-      />
+      <GradientBackdrop height={HEIGHT} colors={[zenith, midSky, lowSky]} />
       <G transform={`translate(220 ${HEIGHT}) scale(4 1)`}>
         <Glow x={0} y={0} radius={76} fill={dawn} />
       </G>

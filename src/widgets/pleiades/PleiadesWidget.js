@@ -6,7 +6,7 @@ import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatUniversalDate } from '../../utils/formatUniversalDate';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { StepButtons } from '../parts/StepButtons';
 import { useGoals } from '../parts/useGoals';

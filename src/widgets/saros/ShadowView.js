@@ -8,6 +8,7 @@ import { Glow } from '../../components/svg/Glow';
 import { createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { Globe } from '../parts/Globe';
 import { StarBackdrop } from '../parts/StarBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -52,7 +53,8 @@ function ShadowCone({ newMoon: { gamma, penumbraRadius } }) {
   const palette = usePalette(COLORS);
   const missDistance = interpolateTable(DRAWN_MISS_DISTANCES, Math.abs(gamma));
   const y = EARTH.y - Math.sign(gamma) * missDistance * EARTH.radius;
-  const endX = missDistance < 1 ? EARTH.x + 2 - EARTH.radius * Math.sqrt(1 - gamma ** 2) : 320;
+  const endX =
+    missDistance < 1 ? EARTH.x + 2 - EARTH.radius * Math.sqrt(1 - gamma ** 2) : CANVAS_WIDTH;
   const createConePath = (endRadius) =>
     `M${MOON.x} ${y - MOON.radius}L${endX} ${y - endRadius}v${2 * endRadius}L${MOON.x} ${y + MOON.radius}Z`;
   return (

@@ -7,7 +7,7 @@ import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
 import { sampleRange } from '../../utils/ranges';
-import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { CanvasDivider } from '../parts/CanvasDivider';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
 import { SunArc } from '../parts/SunArc';
@@ -68,7 +68,7 @@ const SunlightBackground = memo(function SunlightBackground({ latitudeText }) {
           <Stop offset={1} stopColor={colors.amber} stopOpacity={0.2} />
         </LinearGradient>
       </Defs>
-      <Rect width={CANVAS_WIDTH} height={1} fill={colors.hairline} />
+      <CanvasDivider />
       <Rect
         y={GLOBE.y - GLOBE.radius}
         width={GLOBE.x}

@@ -17,7 +17,7 @@ import {
   computeTransitAltitude,
 } from '../../astronomy/diurnalCircle';
 import { interpolateTable } from '../../astronomy/interpolation';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers, sampleRange } from '../../utils/ranges';
 
 const SEASON_NAMES = ['spring', 'summer', 'autumn', 'winter'];
 const LONGITUDE_SEGMENT_COUNT = 36;
@@ -51,10 +51,7 @@ export function createOrbitYear(jdUt) {
     endJdUt,
     longitudeRows,
     obliquityDeg: computeObliquity(createAstronomicalTime(jdUt).jdTt),
-    monthLongitudesDeg: sampleRange(
-      1,
-      12,
-      11,
+    monthLongitudesDeg: listIntegers(1, 12).map(
       (month) => computeSun(getMonthStart(month)).longitudeDeg,
     ),
     events: [

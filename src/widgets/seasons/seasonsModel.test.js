@@ -2,7 +2,7 @@ import { Observer, SearchRiseSet } from 'astronomy-engine';
 
 import { parseJulianDay } from '../../../test/time';
 import { computeDotProduct } from '../../astronomy';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers, sampleRange } from '../../utils/ranges';
 import {
   computeEarthAxis,
   computeEarthPosition,
@@ -113,7 +113,7 @@ describe('goals', () => {
   });
 
   test('perihelion meets its goal in every year to 2100', () => {
-    const failingYears = sampleRange(2025, 2100, 75, (year) => year).filter((year) => {
+    const failingYears = listIntegers(2025, 2100).filter((year) => {
       const { events } = createOrbitYear(parseJulianDay(`${year}-06-01T00:00Z`));
       const jdUt = events.find(({ id }) => id === 'perihelion').value;
       const state = computeSeasonState({ jdUt, latitudeDeg: 51, tiltDeg: TILT_DEG });

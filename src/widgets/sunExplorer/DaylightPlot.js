@@ -1,12 +1,11 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Rect } from 'react-native-svg';
 
 import { clampValue } from '../../astronomy';
 import { SvgLabel } from '../../components/svg/SvgLabel';
-import { useTheme } from '../../components/ThemeContext';
 import { formatMonth } from '../../utils/formatTime';
-import { CANVAS_WIDTH, createPlotProjection } from '../parts/canvasLayout';
+import { CanvasDivider } from '../parts/CanvasDivider';
+import { createPlotProjection } from '../parts/canvasLayout';
 import { findDetent } from '../parts/detents';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
@@ -21,14 +20,13 @@ const ADJUST_STEP_DAYS = 7;
 
 const Backdrop = memo(function Backdrop({ axes, solarYear }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
-  const { colors } = useTheme();
   const monthTicks = solarYear.midMonthIndices.map((value, index) => ({
     value,
     label: formatMonth(index + 1)[0],
   }));
   return (
     <>
-      <Rect width={CANVAS_WIDTH} height={1} fill={colors.hairline} />
+      <CanvasDivider />
       <SvgLabel x={12} y={14} size={10} anchor="start" color="accentText">
         {t('yearHint')}
       </SvgLabel>

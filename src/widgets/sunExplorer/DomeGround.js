@@ -7,9 +7,10 @@ import { createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
+import { CARDINAL_AZIMUTHS_DEG } from '../../utils/formatDirection';
 import { formatCompassPoint } from '../../utils/formatSky';
 import { sampleRange } from '../../utils/ranges';
-import { projectGroundPoint } from '../parts/SunArc';
+import { projectGroundPoint } from '../parts/domeProjection';
 
 const COLORS = {
   grass: '#5c9e6a',
@@ -18,7 +19,6 @@ const COLORS = {
   night: '#050a18',
   figure: '#fff7e6',
 };
-const CARDINAL_AZIMUTHS_DEG = [0, 90, 180, 270];
 // In radii of the ground disc.
 const FIGURE_HEIGHT = 0.27;
 const MAX_SHADOW_RATIO = 12;

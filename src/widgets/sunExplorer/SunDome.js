@@ -11,9 +11,10 @@ import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
 import { sampleRange } from '../../utils/ranges';
+import { createDomePath, projectDailyArc } from '../parts/domeProjection';
 import { DragHandle } from '../parts/DragHandle';
+import { SolsticeArcs } from '../parts/SolsticeArcs';
 import { StarBackdrop } from '../parts/StarBackdrop';
-import { SolsticeArcs, projectDailyArc } from '../parts/SunArc';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { DOME_HEIGHT, VIEWER_ELEVATION_DEG, createDomeView } from './domeGeometry';
 import { DomeGround } from './DomeGround';
@@ -97,11 +98,7 @@ export function SunDome({ latitudeDeg, declinationDeg, obliquityDeg, hourAngleDe
         zenithY={center.y - radius}
         sunAltitudeDeg={sun.altitudeDeg}
       />
-      <Path
-        d={`M${center.x - radius} ${center.y}a${radius} ${radius} 0 0 1 ${2 * radius} 0`}
-        fill={`url(#${gradientId})`}
-        fillOpacity={skyOpacity}
-      />
+      <Path d={createDomePath(view)} fill={`url(#${gradientId})`} fillOpacity={skyOpacity} />
       <NightArc {...arcProps} />
       <DomeGround view={view} sun={sun} />
       <SolsticeArcs view={view} latitudeDeg={latitudeDeg} tiltDeg={obliquityDeg} />

@@ -11,7 +11,7 @@ import { formatSeasonName } from '../../content/horizonMarkers';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { DaylightPlot } from './DaylightPlot';

@@ -12,7 +12,7 @@ import { computeDayLengthHours } from '../../astronomy/diurnalCircle';
 import { computeHorizonClearance } from '../../astronomy/riseSet';
 import { createBodyTracks } from '../../astronomy/tracks';
 import { convertLocalToJulianDay, getLocalDateTime } from '../../utils/localTime';
-import { sampleRange } from '../../utils/ranges';
+import { listIntegers, sampleRange } from '../../utils/ranges';
 
 const YEAR_SEGMENT_COUNT = 73;
 
@@ -34,7 +34,7 @@ export function createSolarYear(nowJdUt, place) {
     lastDayIndex,
     todayIndex: getDayIndex(getLocalDateTime(nowJdUt, place)),
     obliquityDeg: computeObliquity(nowJdUt),
-    midMonthIndices: sampleRange(1, 12, 11, (month) => getDayIndex({ month, day: 15 })),
+    midMonthIndices: listIntegers(1, 12).map((month) => getDayIndex({ month, day: 15 })),
     seasons: Object.entries(findSeasonEvents(year)).map(([id, { jdUt }]) => ({
       id,
       value: getDayIndex(getLocalDateTime(jdUt, place)),

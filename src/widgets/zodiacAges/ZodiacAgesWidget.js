@@ -11,7 +11,7 @@ import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Readouts';
+import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';

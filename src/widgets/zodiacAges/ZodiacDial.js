@@ -6,7 +6,7 @@ import { convertEquatorialToVector, normalizeDegrees } from '../../astronomy';
 import { ECLIPTIC_SECTORS, convertToEcliptic } from '../../astronomy/eclipticSectors';
 import { StarField } from '../../components/starChart/StarField';
 import { computePolarPoint } from '../../components/svg/geometry';
-import { createLinePath } from '../../components/svg/paths';
+import { createLinePath, formatRotation } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
@@ -34,7 +34,6 @@ const COLORS = { evenSky: '#121c45', oddSky: '#0d1535', gold: '#d9a93f', darkGol
 
 // North is outward and longitude runs anticlockwise, so the figures are not mirrored.
 const convertToDialAngle = (longitudeDeg) => TOP_LONGITUDE_DEG - 90 - longitudeDeg;
-const formatRotation = (angleDeg) => `rotate(${angleDeg} ${DIAL_CENTER.x} ${DIAL_CENTER.y})`;
 
 function projectStar(star) {
   const { longitudeDeg, latitudeDeg } = convertToEcliptic(
@@ -69,7 +68,7 @@ const DIAL_STARS = SECTORS.flatMap(({ stars }) => stars)
 function SectorName({ sector: { name, middleDeg }, color }) {
   const side = normalizeDegrees(middleDeg) < 180 ? 1 : -1;
   return (
-    <G transform={formatRotation(middleDeg - side * 90)}>
+    <G transform={formatRotation(middleDeg - side * 90, DIAL_CENTER)}>
       <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={8.5} color={color}>
         {name}
       </SvgLabel>
@@ -139,7 +138,7 @@ const SignRing = memo(function SignRing() {
         stroke={palette.amberBorder}
       />
       {t('signNames', { returnObjects: true }).map((name, index) => (
-        <G key={name} transform={formatRotation(75 - 30 * index)}>
+        <G key={name} transform={formatRotation(75 - 30 * index, DIAL_CENTER)}>
           <Path
             d={createSectorPath(DIAL_CENTER, { ...SIGN_BAND, startDeg: -105, spanDeg: 30 })}
             fill={index % 2 ? palette.darkGold : palette.gold}
@@ -163,7 +162,7 @@ export function ZodiacDial({ equinoxLongitudeDeg, constellationId }) {
       height={HEIGHT}
       background={<ConstellationBand constellationId={constellationId} />}
     >
-      <G transform={formatRotation(angleDeg)}>
+      <G transform={formatRotation(angleDeg, DIAL_CENTER)}>
         <SignRing />
         <Globe {...DIAL_CENTER} radius={27} axis={EARTH_AXIS} sunDirection={[1, 0, 0]} />
       </G>

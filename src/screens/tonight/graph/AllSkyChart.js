@@ -10,10 +10,10 @@ import {
 import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../../../astronomy/night/night';
 import { computeAltitude } from '../../../astronomy/riseSet';
 import { computeLimitingMagnitude } from '../../../astronomy/visibility';
-import { MoonFigure } from '../../../components/MoonDisc';
 import { getBodyColor } from '../../../components/planetArt';
 import { StarChart } from '../../../components/StarChart';
 import { createAllSkyProjection } from '../../../components/starChart/chartProjection';
+import { MoonFigure } from '../../../components/svg/MoonFigure';
 import { getConstellation } from '../../../content/constellations';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatClockTime } from '../../../utils/formatTime';
