@@ -53,7 +53,7 @@ export function computeEngineNightSummary(nowJdUt, place) {
     sunsetJdUt: convertEngineTimeToJulianDay(sunset),
     sunriseJdUt: convertEngineTimeToJulianDay(sunrise),
     moon: {
-      illumination: (1 - Math.cos(elongationRad)) / 2,
+      illuminatedFraction: (1 - Math.cos(elongationRad)) / 2,
       ageDays: moonTime.ut - Astronomy.SearchMoonPhase(0, moonTime, -31).ut,
       passTimes: findPassTimes('Moon', moonTime),
     },

@@ -8,7 +8,7 @@ import { listSkyObjects } from '../src/content/skyObjects';
 import { describeView } from '../src/scene/describeView';
 import { listObjectsUp } from '../src/screens/search/listObjectsUp';
 import { createSeasonEventPreset, listSeasonEvents } from '../src/screens/sky/events/seasonEvents';
-import { buildObjectInfo } from '../src/screens/sky/objectInfo';
+import { formatObjectInfo } from '../src/screens/sky/objectInfo';
 import { formatEvent, listNightNotes } from '../src/screens/tonight/formatTonight';
 import {
   formatClockName,
@@ -64,7 +64,7 @@ describe('no value is missing or NaN', () => {
     const { getRandomElement } = createRandomSkyGenerator(2);
     const invalidSkies = listInvalidSkies(listRandomSkies(2, 80), ({ jdUt, place }) =>
       ['sun', 'moon', 'mercury', 'pole:north', getRandomElement(listSkyObjects()).id].map((id) => [
-        buildObjectInfo(id, jdUt, place),
+        formatObjectInfo(id, jdUt, place),
         formatNextRise(id, jdUt, place),
         computeObjectCamera(id, createAstronomicalTime(jdUt), place, VIEWPORT),
       ]),

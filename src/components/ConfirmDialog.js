@@ -17,7 +17,6 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  isBusy,
   onConfirm,
   onCancel,
   children,
@@ -47,7 +46,6 @@ export function ConfirmDialog({
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              isBusy={isBusy}
               onPress={onConfirm}
               style={styles.action}
             />

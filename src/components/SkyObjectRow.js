@@ -17,7 +17,7 @@ export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, 
   const state = computeObjectState(objectId, time, place);
   const subtitle = alias ? t('alias', { alias }) : formatObjectType(object, state);
 
-  function describeStatus() {
+  function formatStatus() {
     if (!isObjectPresent(objectId, time.jdUt))
       return { status: t('absent'), color: 'textSecondary' };
     if (!isAboveHorizon(state, place)) {
@@ -31,7 +31,7 @@ export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, 
       state.magnitude !== null && t('magnitude', { magnitude: formatMagnitude(state.magnitude) });
     return { status: formatPosition(state), detail, color: 'text' };
   }
-  const { status, detail, color } = describeStatus();
+  const { status, detail, color } = formatStatus();
 
   return (
     <ListRow

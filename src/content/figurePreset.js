@@ -16,7 +16,7 @@ const SEARCH_STEP_DAYS = 14;
 const SEARCH_SPAN_DAYS = 365;
 
 /** Returns { view, isTonight } for the first sampled night that shows `center` well, or null. */
-function findGoodNight({ raDeg, decDeg }, place, nowJdUt) {
+function findViewingNight({ raDeg, decDeg }, place, nowJdUt) {
   if (computeTransitAltitude(decDeg, place.lat) < MIN_CENTER_ALTITUDE_DEG) return null;
   const tonightIndex = findTonightIndex(nowJdUt, place);
   for (let offsetDays = 0; offsetDays < SEARCH_SPAN_DAYS; offsetDays += SEARCH_STEP_DAYS) {
@@ -43,13 +43,13 @@ export function createFigurePreset(lines, { homePlace, nowJdUt, viewport }) {
     fovDeg: computeFigureFieldOfView(lines, jdUt, viewport),
   });
 
-  const homeNight = findGoodNight(center, homePlace, nowJdUt);
+  const homeNight = findViewingNight(center, homePlace, nowJdUt);
   if (homeNight?.isTonight) return createPreset(homeNight.view);
   if (homeNight) {
     const date = formatDayMonth(homeNight.view.jdUt, homePlace);
     return { ...createPreset(homeNight.view), caption: t('laterNight', { date }) };
   }
   const place = center.decDeg < 0 ? viewingPlaces.south : viewingPlaces.north;
-  const { view } = findGoodNight(center, place, nowJdUt);
+  const { view } = findViewingNight(center, place, nowJdUt);
   return { ...createPreset(view), place, caption: t('otherPlace', { place: place.name }) };
 }

@@ -34,9 +34,6 @@ export const WELCOME_ROUTE = {
   getComponent: () => require('../screens/place/WelcomeScreen').WelcomeScreen,
 };
 
-// From iOS 26 a swipe anywhere goes back, which would compete with a screen's own drags.
-const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
-
 export const STACK_ROUTES = [
   {
     name: 'SkyView',
@@ -54,7 +51,6 @@ export const STACK_ROUTES = [
   },
   {
     name: 'Lesson',
-    options: EDGE_SWIPE_OPTIONS,
     getComponent: () => require('../screens/learn/LessonScreen').LessonScreen,
   },
   {
@@ -68,7 +64,6 @@ export const STACK_ROUTES = [
   },
   {
     name: 'Flashcards',
-    options: EDGE_SWIPE_OPTIONS,
     getComponent: () => require('../screens/flashcards/FlashcardScreen').FlashcardScreen,
   },
   {
@@ -78,18 +73,15 @@ export const STACK_ROUTES = [
   },
   {
     name: 'ConstellationEditor',
-    options: EDGE_SWIPE_OPTIONS,
     getComponent: () =>
       require('../screens/constellations/ConstellationEditorScreen').ConstellationEditorScreen,
   },
   {
     name: 'SunExplorer',
-    options: EDGE_SWIPE_OPTIONS,
     getComponent: () => require('../screens/explorers/SunExplorerScreen').SunExplorerScreen,
   },
   {
     name: 'MoonExplorer',
-    options: EDGE_SWIPE_OPTIONS,
     getComponent: () => require('../screens/explorers/MoonExplorerScreen').MoonExplorerScreen,
   },
   {

@@ -1,7 +1,7 @@
 // An interval is { startJdUt, endJdUt }. A list of intervals is disjoint and in time order.
 import { clampValue } from '../angles';
 
-export const HOUR_DAYS = 1 / 24;
+export const DAYS_PER_HOUR = 1 / 24;
 
 export function createIntervalAround(jdUt, radiusDays) {
   return { startJdUt: jdUt - radiusDays, endJdUt: jdUt + radiusDays };
@@ -16,7 +16,7 @@ export function clampTime({ startJdUt, endJdUt }, jdUt) {
 }
 
 export function roundTime(jdUt, stepMinutes) {
-  const stepDays = (stepMinutes / 60) * HOUR_DAYS;
+  const stepDays = (stepMinutes / 60) * DAYS_PER_HOUR;
   return Math.round(jdUt / stepDays) * stepDays;
 }
 

@@ -2,31 +2,39 @@ import { computeBodyState } from '../bodies';
 import { createAstronomicalTime } from '../deltaT';
 import { computeMoonPhase, findMoonPhase, findPreviousMoonPhase } from '../longitudeEvents';
 import { computeIlluminatedFraction } from '../phaseAppearance';
-import { HOUR_DAYS, computeDurationDays, intersectIntervals, invertIntervals } from './intervals';
+import {
+  DAYS_PER_HOUR,
+  computeDurationDays,
+  intersectIntervals,
+  invertIntervals,
+} from './intervals';
 import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from './night';
-import { describeBodies } from './planets';
+import { computeNightBodies } from './planets';
 import { findPass, findUpIntervals } from './viewing';
 
 const PRINCIPAL_PHASES_DEG = [0, 90, 180, 270];
-const MIN_DARK_WINDOW_DAYS = HOUR_DAYS / 4;
+const MIN_DARK_WINDOW_DAYS = DAYS_PER_HOUR / 4;
 
-/** Returns the fields of describeBodies, and `illumination` (at midnight), `upIntervals`, `pass`. */
-export function describeMoon(night) {
-  const [moon] = describeBodies(['moon'], night);
+/**
+ * Returns the fields of computeNightBodies, and `illuminatedFraction` (at midnight), `upIntervals`
+ * and `pass`.
+ */
+export function computeNightMoon(night) {
+  const [moon] = computeNightBodies(['moon'], night);
   return {
     ...moon,
-    illumination: computeIlluminatedFraction(moon.elongationDeg),
+    illuminatedFraction: computeIlluminatedFraction(moon.elongationDeg),
     upIntervals: findUpIntervals('moon', moon.track, night),
     pass: findPass('moon', moon.track, night, moon.bestView.jdUt),
   };
 }
 
-/** Returns { phaseDeg, illumination, ageDays } at `jdUt`. Age counts from the true new Moon. */
-export function describeMoonPhase(jdUt, place) {
+/** Returns { phaseDeg, illuminatedFraction, ageDays } at `jdUt`. Age is from the true new Moon. */
+export function computeMoonPhaseState(jdUt, place) {
   const { elongationDeg } = computeBodyState('moon', createAstronomicalTime(jdUt), place);
   return {
     phaseDeg: computeMoonPhase(jdUt),
-    illumination: computeIlluminatedFraction(elongationDeg),
+    illuminatedFraction: computeIlluminatedFraction(elongationDeg),
     ageDays: jdUt - findPreviousMoonPhase(0, jdUt),
   };
 }
@@ -43,7 +51,7 @@ export function listNextMoonPhases(startJdUt) {
  * Returns { kind, darkWindow }. `darkWindow` is the longest interval with neither twilight nor
  * Moon, if `kind` is 'dark', and null if it is 'moonlit', 'twilight' or 'midnightSun'.
  */
-export function describeDarkness(night, moon) {
+export function computeDarkness(night, moon) {
   const isLongEnough = (interval) => computeDurationDays(interval) >= MIN_DARK_WINDOW_DAYS;
   const sunlessIntervals = findDarkIntervals(night, ASTRONOMICAL_DARKNESS_DEG).filter(isLongEnough);
   if (sunlessIntervals.length === 0) {

@@ -6,7 +6,7 @@ import { createAstronomicalTime } from '../deltaT';
 import { computeSiderealTime } from '../earthRotation';
 import { computeAltitude, computeHorizonClearance } from '../riseSet';
 import { createBodyTracks } from '../tracks';
-import { HOUR_DAYS, clampTime, createIntervalAround, roundTime } from './intervals';
+import { DAYS_PER_HOUR, clampTime, createIntervalAround, roundTime } from './intervals';
 
 export const ASTRONOMICAL_DARKNESS_DEG = -18;
 export const NAUTICAL_DARKNESS_DEG = -12;
@@ -15,8 +15,8 @@ export const CIVIL_DARKNESS_DEG = -6;
 // Apparent noon is at most 17 minutes from mean noon.
 const EQUATION_OF_TIME_BOUND_DAYS = 0.02;
 // Where the Sun does not set or rise, evening and dawn are near 18:00 and 06:00 solar time.
-const POLAR_HALF_NIGHT_DAYS = 6 * HOUR_DAYS;
-const EVENING_BEFORE_MIDNIGHT_DAYS = 3 * HOUR_DAYS;
+const POLAR_HALF_NIGHT_DAYS = 6 * DAYS_PER_HOUR;
+const EVENING_BEFORE_MIDNIGHT_DAYS = 3 * DAYS_PER_HOUR;
 
 function findSolarNoon(nightIndex, place) {
   const meanNoon = createAstronomicalTime(nightIndex - place.lon / 360);
@@ -52,8 +52,9 @@ export function createNight(nightIndex, place) {
     sunsetJdUt,
     sunriseJdUt,
     eveningJdUt:
-      sunsetJdUt === null ? roundTime(polarInterval.startJdUt, 60) : sunsetJdUt + HOUR_DAYS,
-    dawnJdUt: sunriseJdUt === null ? roundTime(polarInterval.endJdUt, 60) : sunriseJdUt - HOUR_DAYS,
+      sunsetJdUt === null ? roundTime(polarInterval.startJdUt, 60) : sunsetJdUt + DAYS_PER_HOUR,
+    dawnJdUt:
+      sunriseJdUt === null ? roundTime(polarInterval.endJdUt, 60) : sunriseJdUt - DAYS_PER_HOUR,
     isMidnightSun: !sunless,
     isPolarNight: Boolean(sunless) && sunsetJdUt === null && sunriseJdUt === null,
   };

@@ -18,7 +18,7 @@ export const NAKED_EYE_PLANETS = PLANET_NAMES.filter((planet) => !OPTICAL_AIDS[p
  * Returns { id, track, magnitude, elongationDeg, opticalAid, visibleIntervals, bestView } for each
  * of `bodies`, brightest first, which puts Uranus and Neptune last.
  */
-export function describeBodies(bodies, night) {
+export function computeNightBodies(bodies, night) {
   const tracks = createNightTracks(bodies, night);
   const states = computeBodyStates(createAstronomicalTime(night.midnightJdUt), night.place, bodies);
   return bodies

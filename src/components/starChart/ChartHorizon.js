@@ -4,7 +4,7 @@ import { CARDINAL_AZIMUTHS_DEG } from '../../utils/formatDirection';
 import { formatCompassPoint } from '../../utils/formatSky';
 import { useTheme } from '../ThemeContext';
 import { ChartPath } from './ChartPath';
-import { buildGroundPath } from './chartPaths';
+import { createGroundPath } from './chartPaths';
 
 const COMPASS_AZIMUTHS_DEG = [...CARDINAL_AZIMUTHS_DEG, 45, 135, 225, 315];
 const COMPASS_OFFSET = 10;
@@ -34,7 +34,7 @@ export function ChartHorizon({ projection, hasCompass }) {
         <Circle cx={width / 2} cy={height / 2} r={horizonRadius} fill="none" {...outline} />
       ) : (
         <ChartPath
-          d={buildGroundPath(projection)}
+          d={createGroundPath(projection)}
           fill={convertColor('#08090c')}
           fillRule="evenodd"
           {...outline}

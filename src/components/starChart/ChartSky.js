@@ -14,7 +14,7 @@ import { getConstellations } from '../../content/constellations';
 import { useSvgId } from '../svg/useSvgId';
 import { useTheme } from '../ThemeContext';
 import { ChartPath } from './ChartPath';
-import { buildLinePath, buildMilkyWayPaths } from './chartPaths';
+import { createFigurePath, createMilkyWayPaths } from './chartPaths';
 import { THUMBNAIL_SIZE, computeScaleMagnitude } from './chartStars';
 import { StarField } from './StarField';
 
@@ -66,7 +66,7 @@ export const ChartSky = memo(function ChartSky({
       <G clipPath={horizonRadius ? `url(#${skyId}-clip)` : undefined}>
         {hasBackground && <Rect width={width} height={height} fill={`url(#${skyId})`} />}
         {hasMilkyWay &&
-          buildMilkyWayPaths(projection).map((path, index) => (
+          createMilkyWayPaths(projection).map((path, index) => (
             <ChartPath
               key={index}
               d={path}
@@ -76,7 +76,7 @@ export const ChartSky = memo(function ChartSky({
           ))}
         {hasConstellationLines && (
           <ChartPath
-            d={buildLinePath(projection, CONSTELLATION_LINES, lineOptions)}
+            d={createFigurePath(projection, CONSTELLATION_LINES, lineOptions)}
             stroke={colors.constellation}
             strokeOpacity={lines ? 0.2 : 0.36}
             strokeWidth={0.7}
@@ -84,7 +84,7 @@ export const ChartSky = memo(function ChartSky({
         )}
         {lines && (
           <ChartPath
-            d={buildLinePath(projection, lines, lineOptions)}
+            d={createFigurePath(projection, lines, lineOptions)}
             stroke={colors[lineColor]}
             strokeOpacity={horizonRadius ? 0.6 : 0.9}
             strokeWidth={isThumbnail || horizonRadius ? 0.8 : 1.3}

@@ -3,7 +3,7 @@ import { Circle, Defs } from 'react-native-svg';
 import { useSvgId } from '../svg/useSvgId';
 import { useTheme } from '../ThemeContext';
 import { ChartPath } from './ChartPath';
-import { STAR_CLASS_COLORS, buildStarPaths, formatDisc, getColorClassIndex } from './chartPaths';
+import { STAR_CLASS_COLORS, createStarPaths, formatDisc, getColorClassIndex } from './chartPaths';
 import { computeStarRadius } from './chartStars';
 import { GLOW_RADIUS_RATIO, GlowGradient } from './GlowGradient';
 
@@ -16,7 +16,7 @@ const CORE_RADIUS_RATIO = 0.7;
 export function StarField({ chartStars, scaleMagnitude }) {
   const { convertColor } = useTheme();
   const glowId = useSvgId('glow');
-  const { faintPath, colorPaths } = buildStarPaths(chartStars, scaleMagnitude);
+  const { faintPath, colorPaths } = createStarPaths(chartStars, scaleMagnitude);
   const glows = chartStars
     .slice(0, MAX_GLOW_COUNT)
     .map((point) => ({ ...point, radius: computeStarRadius(point.star.mag, scaleMagnitude) }))

@@ -44,7 +44,7 @@ export function getColorClassIndex(star) {
 }
 
 /** Returns { faintPath, colorPaths }, with one path for each of STAR_CLASS_COLORS. */
-export function buildStarPaths(chartStars, scaleMagnitude) {
+export function createStarPaths(chartStars, scaleMagnitude) {
   const colorPaths = STAR_CLASS_COLORS.map(() => '');
   let faintPath = '';
   for (const { star, x, y } of chartStars) {
@@ -56,7 +56,7 @@ export function buildStarPaths(chartStars, scaleMagnitude) {
 }
 
 /** Joins the stars of each { hipA, hipB }, and stops `gap` points short of their discs. */
-export function buildLinePath(projection, lines, { scaleMagnitude, gap }) {
+export function createFigurePath(projection, lines, { scaleMagnitude, gap }) {
   // The margin spans about 55° of sky, and excludes the antipode, where lines would cross the chart.
   const projectStar = createStarProjector(projection, projection.scale / 2);
   let path = '';
@@ -77,7 +77,7 @@ export function buildLinePath(projection, lines, { scaleMagnitude, gap }) {
 }
 
 /** Returns one path of overlapping discs for each brightness level of the Milky Way. */
-export function buildMilkyWayPaths(projection) {
+export function createMilkyWayPaths(projection) {
   cloudDirections ??= cloudLayers.map((points) =>
     points.map(([raDeg, decDeg]) => convertEquatorialToVector(raDeg, decDeg)),
   );
@@ -99,7 +99,7 @@ export function buildMilkyWayPaths(projection) {
 }
 
 /** Returns the region below the horizon of a horizon projection, for the even-odd fill rule. */
-export function buildGroundPath({ width, height, view, projectHorizontal }) {
+export function createGroundPath({ width, height, view, projectHorizontal }) {
   const isClosed = view.altDeg > CLOSED_HORIZON_ALTITUDE_DEG;
   const halfSpanDeg = isClosed ? 180 : 120;
   const points = [];

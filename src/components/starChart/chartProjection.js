@@ -159,11 +159,11 @@ export function createFittedProjection({ stars, padding = 24, minFovDeg = 12, ..
   }
 
   const centroid = stars.map((star) => computeStarDirection(star, jdTt)).reduce(addVectors);
-  const draft = createCenteredProjection(centroid, minFovDeg);
-  const draftBounds = computeBounds(stars.map(draft.projectStar));
-  const center = draft.unprojectPoint({
-    x: (draftBounds.left + draftBounds.right) / 2,
-    y: (draftBounds.top + draftBounds.bottom) / 2,
+  const initialProjection = createCenteredProjection(centroid, minFovDeg);
+  const initialBounds = computeBounds(stars.map(initialProjection.projectStar));
+  const center = initialProjection.unprojectPoint({
+    x: (initialBounds.left + initialBounds.right) / 2,
+    y: (initialBounds.top + initialBounds.bottom) / 2,
   });
 
   const bounds = computeBounds(stars.map(createCenteredProjection(center, minFovDeg).projectStar));
@@ -172,6 +172,7 @@ export function createFittedProjection({ stars, padding = 24, minFovDeg = 12, ..
     Math.max(width / 2 - bounds.left, bounds.right - width / 2) / (width / 2 - padding),
     Math.max(height / 2 - bounds.top, bounds.bottom - height / 2) / (height / 2 - padding),
   );
-  const fovDeg = (4 * Math.atan((overflowRatio * height) / 2 / draft.scale)) / DEG_TO_RAD;
+  const fovDeg =
+    (4 * Math.atan((overflowRatio * height) / 2 / initialProjection.scale)) / DEG_TO_RAD;
   return createCenteredProjection(center, fovDeg);
 }

@@ -22,7 +22,7 @@ const NEW_MOON_EARTHSHINE = 0.17;
 const FULL_MOON_EARTHSHINE = 0.04;
 
 /** Returns the outline of the night side of a Moon that is lit from above. */
-function buildShadowPath(phaseAngleRad) {
+function createShadowPath(phaseAngleRad) {
   const bulge = SHADOW_RADIUS * Math.cos(clampValue(phaseAngleRad, 0, Math.PI));
   const limb = `M${SHADOW_RADIUS} 0A${SHADOW_RADIUS} ${SHADOW_RADIUS} 0 0 1 ${-SHADOW_RADIUS} 0`;
   const semiMinorAxis = Math.max(Math.abs(bulge), 0.1).toFixed(2);
@@ -41,7 +41,7 @@ function listShadowLayers(illuminatedFraction, layerCount) {
   const widthRad = TERMINATOR_WIDTH_RAD * Math.sin(phaseAngleRad);
   const brightnessStep = (1 - earthshine) / layerCount;
   return Array.from({ length: layerCount }, (_, index) => ({
-    path: buildShadowPath(phaseAngleRad + widthRad * (0.5 - (index + 0.5) / layerCount)),
+    path: createShadowPath(phaseAngleRad + widthRad * (0.5 - (index + 0.5) / layerCount)),
     opacity: brightnessStep / (1 - index * brightnessStep),
   }));
 }

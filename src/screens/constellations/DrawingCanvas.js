@@ -49,7 +49,7 @@ const ViewButtons = memo(function ViewButtons({
 }) {
   const { t } = useTranslation('userData', { keyPrefix: 'editor' });
   const styles = useStyles(createStyles);
-  const zoomBy = (factor) => onViewChange((view) => zoomView(view, factor));
+  const zoomChart = (factor) => onViewChange((view) => zoomView(view, factor));
 
   return (
     <View style={styles.viewButtons}>
@@ -60,8 +60,8 @@ const ViewButtons = memo(function ViewButtons({
         isActive={hasFigures}
         onPress={() => onFiguresChange(!hasFigures)}
       />
-      <IconButton icon="add" label={t('zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
-      <IconButton icon="remove" label={t('zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+      <IconButton icon="add" label={t('zoomIn')} onPress={() => zoomChart(ZOOM_STEP)} />
+      <IconButton icon="remove" label={t('zoomOut')} onPress={() => zoomChart(1 / ZOOM_STEP)} />
     </View>
   );
 });
@@ -101,7 +101,10 @@ export const DrawingCanvas = memo(function DrawingCanvas({
     >
       {size?.height > 0 && (
         <DrawingChart
-          {...{ size, view, drawing, hasFigures }}
+          size={size}
+          view={view}
+          drawing={drawing}
+          hasFigures={hasFigures}
           onViewChange={setView}
           onTap={handleTap}
         />

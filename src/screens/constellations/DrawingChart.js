@@ -55,12 +55,12 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
     ...accessibleStars.slice(0, ACCESSIBLE_STAR_COUNT).map((point) => ({
       name: `star:${point.star.hip}`,
       label: t('actions.selectStar', { star: formatStarName(point.star) }),
-      run: () => onTap(projection, point),
+      performAction: () => onTap(projection, point),
     })),
     ...Object.entries(PAN_ACTIONS).map(([name, shift]) => ({
       name,
       label: t(`actions.${name}`),
-      run: () => onViewChange(panView(view, shift)),
+      performAction: () => onViewChange(panView(view, shift)),
     })),
   ];
 
@@ -70,7 +70,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
       testID="drawing-chart"
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
-        actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+        actions.find(({ name }) => name === nativeEvent.actionName)?.performAction()
       }
       style={StyleSheet.absoluteFill}
     >

@@ -100,7 +100,7 @@ function findLowestScore(candidates) {
     .sort((a, b) => a.score - b.score)[0];
 }
 
-/** Returns the drawn star that a tap at `point` means, or undefined if none is within reach. */
+/** Returns the drawn star that a tap at `point` means, or undefined beyond SNAP_RADIUS. */
 export function findTappedStar(projection, lines, point) {
   const chartStars = listChartStars(projection, computeMagnitudeLimit(projection), lines);
   const candidates = chartStars.map((chartStar) => {
@@ -119,7 +119,7 @@ function computeSegmentDistance(point, start, end) {
   return computeDistance(point, { x: start.x + fraction * deltaX, y: start.y + fraction * deltaY });
 }
 
-/** Returns the nearest of `lines`, or undefined if none is within reach. */
+/** Returns the nearest of `lines`, or undefined beyond SNAP_RADIUS. */
 export function findTappedLine(projection, lines, point) {
   const candidates = lines.map((line) => {
     const [start, end] = [line.hipA, line.hipB].map(getStar).map(projection.projectStar);

@@ -8,7 +8,7 @@ import {
 import { findViewing } from '../../astronomy/night/viewing';
 import { createSightPreset } from '../../content/sightPreset';
 import { MoonExplorer } from '../../widgets/moonExplorer/MoonExplorer';
-import { ExplorerPage } from './ExplorerPage';
+import { ExplorerLayout } from './ExplorerLayout';
 
 /** The Moon can be down at the instant of a phase, so this is its best time in the nearest night. */
 function createMoonPreset(jdUt, place) {
@@ -21,6 +21,10 @@ function createMoonPreset(jdUt, place) {
 export function MoonExplorerScreen() {
   const { t } = useTranslation('beginner');
   return (
-    <ExplorerPage title={t('moon.title')} Explorer={MoonExplorer} createPreset={createMoonPreset} />
+    <ExplorerLayout
+      title={t('moon.title')}
+      Explorer={MoonExplorer}
+      createPreset={createMoonPreset}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { computeHorizontalPosition, createAstronomicalTime } from '../../astronomy';
 import { createSightPreset } from '../../content/sightPreset';
 import { SunExplorer } from '../../widgets/sunExplorer/SunExplorer';
-import { ExplorerPage } from './ExplorerPage';
+import { ExplorerLayout } from './ExplorerLayout';
 
 const FIELD_OF_VIEW_DEG = 100;
 
@@ -17,6 +17,6 @@ function createSunPreset(jdUt, place) {
 export function SunExplorerScreen() {
   const { t } = useTranslation('beginner');
   return (
-    <ExplorerPage title={t('sun.title')} Explorer={SunExplorer} createPreset={createSunPreset} />
+    <ExplorerLayout title={t('sun.title')} Explorer={SunExplorer} createPreset={createSunPreset} />
   );
 }

@@ -58,7 +58,7 @@ export function FlashcardScreen({ navigation, route }) {
       <Screen {...screenProps}>
         <QuizResult
           quiz={quiz}
-          onPractise={() => setQuiz(createQuiz(quiz.missedIds, []))}
+          onPractice={() => setQuiz(createQuiz(quiz.missedIds, []))}
           onReplay={() => setQuiz(createDeckQuiz())}
         />
       </Screen>

@@ -36,19 +36,19 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
   const showConstellation = useShowConstellation();
   const notes = constellationNotes[answerId];
   const isCorrect = guessId === answerId;
-  const verdictColor = isCorrect ? 'accentText' : 'amber';
-  const verdict = isCorrect
+  const feedbackColor = isCorrect ? 'accentText' : 'amber';
+  const feedback = isCorrect
     ? t('flashcards.correct')
     : t('flashcards.incorrect', { name: getConstellation(guessId).name });
 
-  useAnnouncement(`${verdict}. ${getConstellation(answerId).name}.`);
+  useAnnouncement(`${feedback}. ${getConstellation(answerId).name}.`);
 
   return (
     <>
       <View style={styles.row}>
-        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={verdictColor} />
-        <AppText variant="button" color={verdictColor} numberOfLines={2} style={styles.fill}>
-          {verdict}
+        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={feedbackColor} />
+        <AppText variant="button" color={feedbackColor} numberOfLines={2} style={styles.fill}>
+          {feedback}
         </AppText>
         <Button
           variant="link"

@@ -31,7 +31,7 @@ function ResultTile({ constellationId, isMissed }) {
 }
 
 /** The score above every card of the finished `quiz`, missed ones first. */
-export function QuizResult({ quiz: { constellationIds, missedIds }, onPractise, onReplay }) {
+export function QuizResult({ quiz: { constellationIds, missedIds }, onPractice, onReplay }) {
   const { t } = useTranslation('beginner', { keyPrefix: 'flashcards.result' });
   const correctIds = constellationIds.filter((id) => !missedIds.includes(id));
   const hasMisses = missedIds.length > 0;
@@ -46,7 +46,7 @@ export function QuizResult({ quiz: { constellationIds, missedIds }, onPractise, 
         })}
       >
         {hasMisses && (
-          <Button label={t('practise', { count: missedIds.length })} onPress={onPractise} />
+          <Button label={t('practise', { count: missedIds.length })} onPress={onPractice} />
         )}
         <Button
           variant={hasMisses ? 'link' : 'primary'}

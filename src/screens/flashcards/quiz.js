@@ -5,7 +5,7 @@ import { getConstellations } from '../../content/constellations';
 
 const CHOICE_COUNT = 4;
 // A returned card comes back after this many others, or last in a shorter queue.
-const RETURN_DISTANCE = 4;
+const REQUEUE_INDEX = 4;
 
 function shuffleItems(items, getRandomNumber) {
   return items
@@ -14,13 +14,13 @@ function shuffleItems(items, getRandomNumber) {
     .map(({ item }) => item);
 }
 
-/** Wrong names come from the deck where it has enough, so the deck's theme is no clue. */
+/** Distractors come from the deck where it has enough, so the deck's theme is no clue. */
 function listChoiceIds(answerId, deckIds, getRandomNumber) {
   const poolIds =
     deckIds.length >= CHOICE_COUNT ? deckIds : getConstellations().map(({ id }) => id);
   const otherIds = poolIds.filter((id) => id !== answerId);
-  const wrongIds = shuffleItems(otherIds, getRandomNumber).slice(0, CHOICE_COUNT - 1);
-  return shuffleItems([answerId, ...wrongIds], getRandomNumber);
+  const distractorIds = shuffleItems(otherIds, getRandomNumber).slice(0, CHOICE_COUNT - 1);
+  return shuffleItems([answerId, ...distractorIds], getRandomNumber);
 }
 
 function startTurn(quiz, queue, getRandomNumber) {
@@ -29,7 +29,7 @@ function startTurn(quiz, queue, getRandomNumber) {
   return { ...quiz, queue, choiceIds, guessId: null, turnIndex: quiz.turnIndex + 1 };
 }
 
-/** Cards outside `knownIds` come first, so a long deck can be learned over several sittings. */
+/** Cards outside `knownIds` come first, so a long deck can be learned over several sessions. */
 export function createQuiz(constellationIds, knownIds, getRandomNumber = Math.random) {
   const shuffledIds = shuffleItems(constellationIds, getRandomNumber);
   const queue = [
@@ -58,6 +58,6 @@ export function submitGuess(quiz, guessId) {
 export function advanceQuiz(quiz, { shouldRepeat }, getRandomNumber = Math.random) {
   if (quiz.guessId === null) return quiz;
   const [answerId, ...queue] = quiz.queue;
-  if (shouldRepeat || quiz.guessId !== answerId) queue.splice(RETURN_DISTANCE, 0, answerId);
+  if (shouldRepeat || quiz.guessId !== answerId) queue.splice(REQUEUE_INDEX, 0, answerId);
   return startTurn({ ...quiz, seenIds: [...quiz.seenIds, answerId] }, queue, getRandomNumber);
 }

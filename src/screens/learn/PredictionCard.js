@@ -13,7 +13,7 @@ function Choice({ choice, isAnswered, isSelected, isCorrect, onPress }) {
   const { t } = useTranslation('learn');
   const styles = useStyles(createStyles);
   const isRevealed = isAnswered && isCorrect;
-  const isMistaken = isSelected && !isCorrect;
+  const isIncorrect = isSelected && !isCorrect;
 
   return (
     <PressFeedback
@@ -22,13 +22,13 @@ function Choice({ choice, isAnswered, isSelected, isCorrect, onPress }) {
       aria-label={isRevealed ? t('prediction.correctChoice', { choice }) : choice}
       pressedScale={isAnswered ? 1 : 0.98}
       onPress={isAnswered ? undefined : onPress}
-      style={[styles.choice, isRevealed && styles.correct, isMistaken && styles.mistaken]}
+      style={[styles.choice, isRevealed && styles.correct, isIncorrect && styles.incorrect]}
     >
       <AppText color={isAnswered && !isCorrect ? 'textSecondary' : 'text'} style={styles.label}>
         {choice}
       </AppText>
       {isRevealed && <Icon name="checkmark-circle" color="accentText" />}
-      {isMistaken && <Icon name="close-circle" color="amber" />}
+      {isIncorrect && <Icon name="close-circle" color="amber" />}
     </PressFeedback>
   );
 }
@@ -98,6 +98,6 @@ const createStyles = ({ colors, fonts }) => ({
   },
   label: { flex: 1 },
   correct: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  mistaken: { borderColor: colors.amberBorder },
+  incorrect: { borderColor: colors.amberBorder },
   feedback: { marginTop: 12, gap: 4 },
 });

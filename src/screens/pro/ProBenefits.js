@@ -17,9 +17,9 @@ import { useAppStore } from '../../store/StoreContext';
 import { formatYear } from '../../utils/formatTime';
 
 const CARD_PADDING = 14;
-// Millennia on each side of the free limit.
-const PRO_SPAN = 12;
-const FREE_SPAN = 5;
+// The time range on each side of the free limit.
+const PRO_SPAN_MILLENNIA = 12;
+const FREE_SPAN_MILLENNIA = 5;
 
 function BenefitCard({ index, icon, title, detail, children }) {
   const styles = useStyles(createStyles);
@@ -45,7 +45,7 @@ function TimeRangeBar() {
   const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={styles.timeRange}>
-      <View style={{ flex: PRO_SPAN }}>
+      <View style={{ flex: PRO_SPAN_MILLENNIA }}>
         <LinearGradient
           colors={[colors.amber, colors.amberBorder]}
           start={[0, 0]}
@@ -61,7 +61,7 @@ function TimeRangeBar() {
           </AppText>
         </View>
       </View>
-      <View style={{ flex: FREE_SPAN }}>
+      <View style={{ flex: FREE_SPAN_MILLENNIA }}>
         <View style={[styles.bar, { backgroundColor: colors.selected }]} />
         <AppText variant="small" color="textSecondary" style={styles.endLabel}>
           {t('today')}
@@ -96,9 +96,11 @@ function SiteStrip({ sites }) {
 /** `featuredSiteId` is the locked site that opened the screen, if any. It is shown first. */
 export function ProBenefits({ featuredSiteId }) {
   const { t } = useTranslation('pro', { keyPrefix: 'benefits' });
-  const proSites = getSites()
-    .filter((site) => site.pro)
-    .sort((first, second) => (second.id === featuredSiteId) - (first.id === featuredSiteId));
+  const proSites = getSites().filter((site) => site.pro);
+  const orderedSites = [
+    ...proSites.filter(({ id }) => id === featuredSiteId),
+    ...proSites.filter(({ id }) => id !== featuredSiteId),
+  ];
   return (
     <>
       <BenefitCard
@@ -115,7 +117,7 @@ export function ProBenefits({ featuredSiteId }) {
         title={t('sites.title', { count: getSites().length })}
         detail={t('sites.detail', { count: proSites.length })}
       >
-        <SiteStrip sites={proSites} />
+        <SiteStrip sites={orderedSites} />
       </BenefitCard>
       <BenefitCard
         index={2}

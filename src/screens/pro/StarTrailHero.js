@@ -45,7 +45,7 @@ const FAR_RIDGE_PATH = createRidgePath({ baseY: 103, amplitude: 30, phaseRad: 2.
 const MIDDLE_RIDGE_PATH = createRidgePath({ baseY: 110, amplitude: 22, phaseRad: 1.1 });
 const NEAR_RIDGE_PATH = createRidgePath({ baseY: 118, amplitude: 13, phaseRad: 5.3 });
 
-function StarTrailPicture({ height }) {
+export const StarTrailHero = memo(function StarTrailHero({ height }) {
   const { t } = useTranslation('pro');
   const { colors, fonts, convertColor } = useTheme();
   const skyId = useSvgId('sky');
@@ -107,6 +107,4 @@ function StarTrailPicture({ height }) {
       </Svg>
     </View>
   );
-}
-
-export const StarTrailHero = memo(StarTrailPicture);
+});

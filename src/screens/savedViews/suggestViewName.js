@@ -30,7 +30,7 @@ function findCentralConstellation(centerDirection, time, place) {
   return constellations[scores.indexOf(Math.min(...scores))];
 }
 
-function describeSubject(view) {
+function formatSubject(view) {
   const { time, sun, sunAltitudeDeg, visibleBodies } = computeViewSky(view);
   const centerDirection = convertHorizontalToVector(view.azDeg, view.altDeg);
   const centralBody = visibleBodies.find(
@@ -49,7 +49,7 @@ function describeSubject(view) {
 
 /** Returns a valid name such as "Orion, Giza"; the place is left out if it does not fit. */
 export function suggestViewName(view) {
-  const subject = describeSubject(view);
+  const subject = formatSubject(view);
   const name = `${subject}, ${view.place.name}`;
   return findNameError(name) ? subject : name;
 }

@@ -27,7 +27,7 @@ function computeFigureMagnitude(lines) {
 
 /** Returns [{ sectionId, objectIds }]: the brightest objects of each kind above the horizon. */
 export function listObjectsUp(time, observer) {
-  function rateObject({ id, record }) {
+  function computeVisibility({ id, record }) {
     const state = computeObjectState(id, time, observer);
     return record?.lines
       ? {
@@ -43,7 +43,7 @@ export function listObjectsUp(time, observer) {
       sectionId,
       objectIds: listSkyObjects()
         .filter((object) => isMember(object) && isObjectPresent(object.id, time.jdUt))
-        .map(rateObject)
+        .map(computeVisibility)
         .filter(({ isUp, magnitude }) => isUp && magnitude <= NAKED_EYE_MAGNITUDE)
         .sort((first, second) => first.magnitude - second.magnitude)
         .slice(0, MAX_SECTION_LENGTH)

@@ -30,14 +30,14 @@ export function ResetSection() {
             offset: formatHeadingOffset(headingOffsetDeg),
           })}
           hasChevron={false}
-          {...(hasOffset && { onPress: resetHeadingOffset })}
+          onPress={hasOffset ? resetHeadingOffset : undefined}
         />
         <SettingsRow
           icon="school-outline"
           title={t('lessons')}
           subtitle={lessonCount > 0 ? t('lessonCount', { count: lessonCount }) : t('noLessons')}
           hasChevron={false}
-          {...(lessonCount > 0 && { onPress: () => setIsConfirmingReset(true) })}
+          onPress={lessonCount > 0 ? () => setIsConfirmingReset(true) : undefined}
         />
       </SettingsGroup>
       <ResetProgressDialog

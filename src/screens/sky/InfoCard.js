@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,7 +10,7 @@ import { useStyles } from '../../components/ThemeContext';
 import { selectJdUt, selectViewedPlace } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { useThrottledStoreValue } from '../../store/useThrottledStoreValue';
-import { buildObjectInfo } from './objectInfo';
+import { formatObjectInfo } from './objectInfo';
 
 function FollowButton() {
   const { t } = useTranslation('sky');
@@ -32,7 +33,7 @@ function ObjectCard({ objectId, canFollow }) {
   const jdUt = useThrottledStoreValue(selectJdUt);
   const place = useAppStore(selectViewedPlace);
   const selectObject = useAppStore((state) => state.selectObject);
-  const { name, type, figures, events } = buildObjectInfo(objectId, jdUt, place);
+  const { name, type, figures, events } = formatObjectInfo(objectId, jdUt, place);
 
   return (
     <Card testID="info-card" style={styles.card}>

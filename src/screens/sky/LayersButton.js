@@ -74,19 +74,19 @@ function LayerControls() {
 /** The toolbar button and its sheet. The sky stays undimmed, so each change shows at once. */
 export function LayersButton() {
   const { t } = useTranslation('sky');
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <IconButton
         icon="layers-outline"
         label={t('layers.title')}
-        onPress={() => setSheetVisible(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
         isBackdropClear
         isVisible={isSheetVisible}
         title={t('layers.title')}
-        onClose={() => setSheetVisible(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <LayerControls />
       </Sheet>

@@ -45,7 +45,7 @@ function listEvents({ id, record }, jdUt, place, isUp) {
  * Returns the text of the info card: { name, type, figures, events }. A figure or event is
  * { label, value }, and an event such as "Never sets" has no label.
  */
-export function buildObjectInfo(objectId, jdUt, place) {
+export function formatObjectInfo(objectId, jdUt, place) {
   const object = getSkyObject(objectId);
   const state = computeObjectState(objectId, createAstronomicalTime(jdUt), place);
   const altitudeDeg = applyRefraction(state.altitudeDeg);

@@ -1,12 +1,13 @@
 import { Body, DefineStar, Observer, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
+
 import { AMESBURY, TROMSO } from '../../../test/places';
 import { parseJulianDay } from '../../../test/time';
-import { buildObjectInfo } from './objectInfo';
+import { formatObjectInfo } from './objectInfo';
 
 const ISO_TIME = '2026-12-14T11:00Z';
 
 function getFigures(objectId) {
-  const { figures, events } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY);
+  const { figures, events } = formatObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY);
   return Object.fromEntries([...figures, ...events].map(({ label, value }) => [label, value]));
 }
 
@@ -17,7 +18,7 @@ test.each([
   ['deepSky:M31', 'Galaxy in Andromeda'],
   ['shower:GEM', 'Meteor shower radiant'],
 ])('%s is described as "%s"', (objectId, expectedType) => {
-  expect(buildObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY).type).toBe(expectedType);
+  expect(formatObjectInfo(objectId, parseJulianDay(ISO_TIME), AMESBURY).type).toBe(expectedType);
 });
 
 test.each([
@@ -25,7 +26,7 @@ test.each([
   ['star:30438', 'Never rises', AMESBURY],
   ['sun', 'Down all day', TROMSO],
 ])('%s without a rise or set reads "%s"', (objectId, expectedText, place) => {
-  const { events } = buildObjectInfo(objectId, parseJulianDay(ISO_TIME), place);
+  const { events } = formatObjectInfo(objectId, parseJulianDay(ISO_TIME), place);
   expect(events[0].value).toBe(expectedText);
 });
 
@@ -61,6 +62,6 @@ test.each([
 });
 
 test('an object that is past its highest point lists that time before its setting', () => {
-  const { events } = buildObjectInfo('sun', parseJulianDay('2026-12-14T13:00Z'), AMESBURY);
+  const { events } = formatObjectInfo('sun', parseJulianDay('2026-12-14T13:00Z'), AMESBURY);
   expect(events.map(({ label }) => label)).toEqual(['Highest', 'Sets', 'Rises']);
 });

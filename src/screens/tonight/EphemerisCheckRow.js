@@ -15,12 +15,12 @@ import { useAppStore } from '../../store/StoreContext';
 const AGREEMENT_LIMIT_SECONDS = 60;
 
 function formatCheck(t, { differenceSeconds, fetchedAt }) {
-  const verdict =
+  const result =
     differenceSeconds <= AGREEMENT_LIMIT_SECONDS
       ? t('ephemeris.agrees', { seconds: Math.max(1, Math.ceil(differenceSeconds)) })
       : t('ephemeris.differs', { minutes: Math.ceil(differenceSeconds / 60) });
   const time = format(fetchedAt, t('ephemeris.timeFormat'));
-  return `${verdict}\n${t('ephemeris.checkedAt', { time })}`;
+  return `${result}\n${t('ephemeris.checkedAt', { time })}`;
 }
 
 export function EphemerisCheckRow() {

@@ -5,7 +5,7 @@ import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { createAstronomicalTime } from '../../astronomy';
 import { clampTime, containsTime } from '../../astronomy/night/intervals';
-import { describeMoonPhase } from '../../astronomy/night/moon';
+import { computeMoonPhaseState } from '../../astronomy/night/moon';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { MoonDisc } from '../../components/MoonDisc';
@@ -22,12 +22,12 @@ const DISC_WIDTH_FRACTION = 0.29;
 const MAX_DISC_SIZE = 132;
 const GLOW_MARGIN = 26;
 
-function MoonGlow({ discSize, illumination }) {
+function MoonGlow({ discSize, illuminatedFraction }) {
   const glowId = useSvgId('moonGlow');
   const stopColor = useTheme().convertColor('#b9c8f5');
   const radius = discSize / 2 + GLOW_MARGIN;
   const limbOffset = discSize / 2 / radius;
-  const opacity = 0.1 + 0.25 * illumination;
+  const opacity = 0.1 + 0.25 * illuminatedFraction;
   return (
     <SvgPicture width={2 * radius} height={2 * radius} style={styles.glow}>
       <Defs>
@@ -53,7 +53,7 @@ export function MoonSummary({ summary: { night, moon, darkness }, nowJdUt }) {
   const openSight = useOpenSight();
   const { place } = night;
   const jdUt = clampTime(night, nowJdUt);
-  const phase = useMemo(() => describeMoonPhase(jdUt, place), [jdUt, place]);
+  const phase = useMemo(() => computeMoonPhaseState(jdUt, place), [jdUt, place]);
   // Below the horizon the Moon has a tilt that nobody sees, so it is drawn as at its best time.
   const isUp = moon.upIntervals.some((interval) => containsTime(interval, jdUt));
   const pictureTime = createAstronomicalTime(isUp ? jdUt : moon.bestView.jdUt);
@@ -68,14 +68,14 @@ export function MoonSummary({ summary: { night, moon, darkness }, nowJdUt }) {
       style={styles.summary}
     >
       <View>
-        <MoonGlow discSize={discSize} illumination={phase.illumination} />
+        <MoonGlow discSize={discSize} illuminatedFraction={phase.illuminatedFraction} />
         <MoonDisc size={discSize} time={pictureTime} observer={place} />
       </View>
       <View style={styles.text}>
         <AppText variant="title">{formatMoonPhase(phase.phaseDeg)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('moon.figures', {
-            percent: formatNumber(100 * phase.illumination),
+            percent: formatNumber(100 * phase.illuminatedFraction),
             age: formatNumber(phase.ageDays, 1),
           })}
         </AppText>

@@ -18,12 +18,12 @@ const STARS = [
   [19, 33],
 ];
 
-export function ShowerPicture({ size, style }) {
+export function ShowerPicture({ size }) {
   const { colors, convertColor } = useTheme();
   const trailId = useSvgId('trail');
   const headColor = convertColor('#fff6d8');
   return (
-    <SvgPicture width={size} height={size} style={style}>
+    <SvgPicture width={size} height={size}>
       <Defs>
         <LinearGradient id={trailId} x1={0} y1={0} x2={1} y2={0}>
           <Stop offset={0} stopColor={colors.amber} stopOpacity={0.1} />

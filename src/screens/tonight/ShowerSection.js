@@ -14,8 +14,8 @@ import { SectionMessage, TonightSection } from './TonightSection';
 const PEAK_KEYS = { '-1': 'showers.peakPast', 0: 'showers.peakTonight', 1: 'showers.peakAhead' };
 const NEAR_PEAK_NIGHT_COUNT = 2;
 
-/** Returns the verdicts on tonight's conditions as { key, color }. */
-function listVerdicts({ limitations, nightsUntilPeak }) {
+/** Returns tonight's conditions as { key, color }. */
+function listConditions({ limitations, nightsUntilPeak }) {
   if (limitations.length > 0) {
     return limitations.map((name) => ({ key: `showers.limitations.${name}`, color: 'amber' }));
   }
@@ -32,7 +32,7 @@ function ActiveShowerRow({ shower, place }) {
     <>
       {t(PEAK_KEYS[Math.sign(nightsUntilPeak)], { date })}
       {`\n${t(nightsUntilPeak === 0 ? 'showers.rate' : 'showers.peakRate', { zhr })}`}
-      {listVerdicts(shower).map(({ key, color }) => (
+      {listConditions(shower).map(({ key, color }) => (
         <AppText key={key} variant="caption" color={color}>{`\n${t(key)}`}</AppText>
       ))}
     </>

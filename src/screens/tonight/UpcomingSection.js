@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HOUR_DAYS } from '../../astronomy/night/intervals';
+import { DAYS_PER_HOUR } from '../../astronomy/night/intervals';
 import { ListCard } from '../../components/Card';
 import { formatDayMonth, formatWeekday } from '../../utils/formatTime';
 import { EventPicture } from './EventPicture';
@@ -12,7 +12,7 @@ import { SectionMessage, TonightSection } from './TonightSection';
 import { useUpcomingEvents } from './useUpcomingEvents';
 
 // An eclipse or a pairing is still worth seeing just after its listed time.
-const EVENT_RETENTION_DAYS = HOUR_DAYS;
+const EVENT_RETENTION_DAYS = DAYS_PER_HOUR;
 
 const EventRow = memo(function EventRow({ event, place }) {
   const { title, detail } = formatEvent(event, place);

@@ -16,6 +16,8 @@ import { COLIGNY_MONTHS } from './colignyModel';
 const HEIGHT = 212;
 const GRID = { x: 16, y: 18, columnWidth: 18, slotHeight: 44, columnCount: 16, rowCount: 4 };
 const LINE_PITCH = 4;
+// Gaulish, like the month names: part of the inscription, and not translated.
+const INTERCALARY_HEADING = 'Mid';
 const COLORS = {
   highlight: '#b98a45',
   bronze: '#946b34',
@@ -63,9 +65,9 @@ function findMonthIndex({ x, y }) {
     GRID.columnCount - 1,
   );
   const rowIndex = clampValue(Math.floor((y - GRID.y) / GRID.slotHeight), 0, GRID.rowCount - 1);
-  const touchedSlot = columnIndex * GRID.rowCount + rowIndex;
+  const touchedSlotIndex = columnIndex * GRID.rowCount + rowIndex;
   return COLIGNY_MONTHS.findIndex(
-    ({ slotIndex, slotCount }) => touchedSlot < slotIndex + slotCount,
+    ({ slotIndex, slotCount }) => touchedSlotIndex < slotIndex + slotCount,
   );
 }
 
@@ -98,7 +100,7 @@ const Engraving = memo(function Engraving({ hasIntercalation }) {
             font="display"
             fill={palette.engraving}
           >
-            {(name ?? 'Mid').slice(0, 3).toUpperCase()}
+            {(name ?? INTERCALARY_HEADING).slice(0, 3).toUpperCase()}
           </SvgLabel>
         </G>
       ))}

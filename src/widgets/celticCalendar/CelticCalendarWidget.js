@@ -19,10 +19,10 @@ const SCHEME_IDS = ['intercalated', 'lunar'];
 
 export function CelticCalendarWidget() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'celtic' });
-  const peg = useWidgetValue(MONTH_OPTIONS);
+  const month = useWidgetValue(MONTH_OPTIONS);
   const [schemeId, setSchemeId] = useState('intercalated');
   const hasIntercalation = schemeId === 'intercalated';
-  const monthIndex = Math.round(peg.value);
+  const monthIndex = Math.round(month.value);
   const { name, yearNumber, dayCount, isIntercalary } = COLIGNY_MONTHS[monthIndex];
   const monthName = name ?? t('extraMonth');
   const isSkipped = isIntercalary && !hasIntercalation;
@@ -40,12 +40,12 @@ export function CelticCalendarWidget() {
         monthIndex={monthIndex}
         hasIntercalation={hasIntercalation}
         valueText={`${monthName}, ${caption}`}
-        onMonthChange={peg.setValue}
+        onMonthChange={month.setValue}
       />
       <DriftGauge driftDays={computeSolarDriftDays(monthIndex, hasIntercalation)} />
       <WidgetPanel>
         <Headline value={monthName} caption={caption}>
-          <PlayButton isPlaying={peg.isPlaying} onPress={peg.togglePlayback} />
+          <PlayButton isPlaying={month.isPlaying} onPress={month.togglePlayback} />
         </Headline>
         <ChoiceTabs t={t} ids={SCHEME_IDS} value={schemeId} onValueChange={setSchemeId} />
       </WidgetPanel>

@@ -138,7 +138,9 @@ export function LanternYear({ months, sealText }) {
       {months.map(({ number, isLeap, principalTermDays }, monthIndex) => (
         <MonthSpan
           key={monthIndex}
-          {...{ monthIndex, number, isLeap }}
+          monthIndex={monthIndex}
+          number={number}
+          isLeap={isLeap}
           isLit={principalTermDays.length > 0}
         />
       ))}

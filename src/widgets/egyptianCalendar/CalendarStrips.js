@@ -56,7 +56,8 @@ const NaturalYear = memo(function NaturalYear() {
       {t('naturalSeasons', { returnObjects: true }).map((name, seasonIndex) => (
         <SeasonBlock
           key={name}
-          {...{ name, seasonIndex }}
+          name={name}
+          seasonIndex={seasonIndex}
           x={((seasonIndex + 1) % 3) * FLOOD_START_X}
           y={NATURAL_Y}
           width={CANVAS_WIDTH / 3}
@@ -85,7 +86,8 @@ const CivilYear = memo(function CivilYear({ x }) {
       {t('civilSeasons', { returnObjects: true }).map((name, seasonIndex) => (
         <SeasonBlock
           key={name}
-          {...{ name, seasonIndex }}
+          name={name}
+          seasonIndex={seasonIndex}
           x={x + 4 * seasonIndex * MONTH_WIDTH}
           y={CIVIL_Y}
           width={4 * MONTH_WIDTH}

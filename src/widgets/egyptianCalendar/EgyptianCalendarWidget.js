@@ -14,7 +14,7 @@ import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS, computeNewYear } from './egyptianM
 import { NileScene } from './NileScene';
 
 const YEAR_RANGE = { minimum: 0, maximum: SOTHIC_CYCLE_YEARS };
-const REUNION_TOLERANCE_YEARS = 16;
+const CYCLE_END_TOLERANCE_YEARS = 16;
 
 export function EgyptianCalendarWidget() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'egyptian' });
@@ -28,7 +28,7 @@ export function EgyptianCalendarWidget() {
   const goals = useGoals(t, {
     harvest: seasonIndex === 2,
     growing: seasonIndex === 1,
-    reunion: SOTHIC_CYCLE_YEARS - yearIndex < REUNION_TOLERANCE_YEARS,
+    reunion: SOTHIC_CYCLE_YEARS - yearIndex < CYCLE_END_TOLERANCE_YEARS,
   });
 
   return (

@@ -34,8 +34,8 @@ const COLORS = {
 
 const FIELD_PATH = createRectanglePath(0, FIELD_TOP_Y, CANVAS_WIDTH, HEIGHT - FIELD_TOP_Y);
 const CROP_ROW_PATH = Array.from({ length: 160 }, (_, index) => {
-  const lean = (4 * computeJitter(index) - 2).toFixed(1);
-  return `M${index * 2 + 1} 0l${lean} ${(-8 - 4 * computeJitter(index + 99)).toFixed(1)}`;
+  const tipOffsetX = (4 * computeJitter(index) - 2).toFixed(1);
+  return `M${index * 2 + 1} 0l${tipOffsetX} ${(-8 - 4 * computeJitter(index + 99)).toFixed(1)}`;
 }).join('');
 const RIPPLE_PATH = Array.from({ length: 26 }, (_, index) => {
   return `M${Math.round(310 * computeJitter(index))} ${4 + index * 2.6}h${8 + index}`;

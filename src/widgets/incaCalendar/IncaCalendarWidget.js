@@ -11,7 +11,7 @@ import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import {
-  DAY_INDEXES,
+  DAY_INDICES,
   EVENT_TOLERANCE_DAYS,
   FIRST_DAY_NUMBER,
   computeNoonZenithOffset,
@@ -27,8 +27,8 @@ const ZENITH_TOLERANCE_DEG = 1;
 
 function findEventId(dayIndex, zenithOffsetDeg) {
   if (Math.abs(zenithOffsetDeg) < ZENITH_TOLERANCE_DEG) return 'zenith';
-  return Object.keys(DAY_INDEXES).find(
-    (eventId) => Math.abs(dayIndex - DAY_INDEXES[eventId]) <= EVENT_TOLERANCE_DAYS,
+  return Object.keys(DAY_INDICES).find(
+    (eventId) => Math.abs(dayIndex - DAY_INDICES[eventId]) <= EVENT_TOLERANCE_DAYS,
   );
 }
 

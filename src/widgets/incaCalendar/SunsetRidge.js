@@ -12,7 +12,7 @@ import { usePalette } from '../../components/usePalette';
 import { DragHandle } from '../parts/DragHandle';
 import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { DAY_INDEXES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
+import { DAY_INDICES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
 
 const HEIGHT = 200;
 const CENTER_AZIMUTH_DEG = 271.5;
@@ -45,7 +45,7 @@ function createTowerPath(azimuthDeg) {
 
 const RIDGE_PATH = `${createLinePath(RIDGE_SKYLINE.map(([azimuthDeg]) => projectRidgePoint(azimuthDeg)))}V${HEIGHT}H-20Z`;
 
-const STATIONS = Object.entries(DAY_INDEXES).map(([eventId, dayIndex]) => {
+const STATIONS = Object.entries(DAY_INDICES).map(([eventId, dayIndex]) => {
   const azimuthDeg = computeSunsetAzimuth(dayIndex);
   const isPlanting = eventId === 'planting';
   const offsetsDeg = isPlanting ? [-3.4, -1.6, 1.6, 3.4] : [-1.6, 1.6];

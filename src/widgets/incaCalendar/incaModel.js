@@ -11,8 +11,8 @@ const CUSCO = { latitudeDeg: -13.52, longitudeDeg: -71.98 };
 // A modern common year, so that dates read as they do on today's calendar.
 export const FIRST_DAY_NUMBER = convertToJulianDay({ year: 2026, month: 1, day: 1, hour: 12 });
 
-/** Day indexes count from 0 on 1 January. */
-export const DAY_INDEXES = { juneSolstice: 171, planting: 229, decemberSolstice: 354 };
+/** Day indices count from 0 on 1 January. */
+export const DAY_INDICES = { juneSolstice: 171, planting: 229, decemberSolstice: 354 };
 
 /** An invented western ridge as [azimuthDeg, altitudeDeg]. It is not a survey. */
 export const RIDGE_SKYLINE = [
@@ -49,22 +49,22 @@ export function computeSunsetAzimuth(dayIndex) {
   });
 }
 
-const WEEKS_PER_SWING = 26;
+const WEEKS_PER_HALF_YEAR = 26;
 export const EVENT_TOLERANCE_DAYS = 4;
 
 /** Lists weekly [azimuthDeg, dayIndex] rows from December to June, which is ascending azimuth. */
-function listSwingRows(stepDays) {
-  return Array.from({ length: WEEKS_PER_SWING + 1 }, (_, index) => {
-    const dayIndex = DAY_INDEXES.juneSolstice + (index - WEEKS_PER_SWING) * stepDays;
+function listHalfYearRows(stepDays) {
+  return Array.from({ length: WEEKS_PER_HALF_YEAR + 1 }, (_, index) => {
+    const dayIndex = DAY_INDICES.juneSolstice + (index - WEEKS_PER_HALF_YEAR) * stepDays;
     return [computeSunsetAzimuth(dayIndex), dayIndex];
   });
 }
 
-const NORTHBOUND_ROWS = listSwingRows(7);
-export const SOUTHBOUND_ROWS = listSwingRows(-7);
+const NORTHBOUND_ROWS = listHalfYearRows(7);
+export const SOUTHBOUND_ROWS = listHalfYearRows(-7);
 
 export const isSouthbound = (dayIndex) =>
-  dayIndex > DAY_INDEXES.juneSolstice && dayIndex < DAY_INDEXES.decemberSolstice;
+  dayIndex > DAY_INDICES.juneSolstice && dayIndex < DAY_INDICES.decemberSolstice;
 
 /**
  * Returns the day whose sunset is at `azimuthDeg`, in the same half of the year as `dayIndex`.

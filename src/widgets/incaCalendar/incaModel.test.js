@@ -1,5 +1,5 @@
 import {
-  DAY_INDEXES,
+  DAY_INDICES,
   computeNoonZenithOffset,
   computeSunsetAzimuth,
   findSunsetDay,
@@ -17,7 +17,7 @@ test.each([
 
 test('the sunset moves over ten times as fast at the March equinox as at the June solstice', () => {
   expect(computeWeeklyShiftDeg(78)).toBeGreaterThan(
-    10 * computeWeeklyShiftDeg(DAY_INDEXES.juneSolstice),
+    10 * computeWeeklyShiftDeg(DAY_INDICES.juneSolstice),
   );
 });
 
@@ -26,7 +26,7 @@ test.each([20, 100, 229, 330])('findSunsetDay inverts the azimuth of day %d', (d
 });
 
 test('a drag back from the June solstice reaches August, not April', () => {
-  expect(findSunsetDay(computeSunsetAzimuth(DAY_INDEXES.planting), DAY_INDEXES.juneSolstice)).toBe(
-    DAY_INDEXES.planting,
+  expect(findSunsetDay(computeSunsetAzimuth(DAY_INDICES.planting), DAY_INDICES.juneSolstice)).toBe(
+    DAY_INDICES.planting,
   );
 });

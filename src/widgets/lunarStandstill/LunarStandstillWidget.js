@@ -100,7 +100,12 @@ export function LunarStandstillWidget() {
       >
         <HorizonStrip state={state} declinationDeg={declinationDeg} />
       </DragSurface>
-      <DeclinationPlot epochYear={year.value} {...{ limitDeg, cycleDeg, declinationDeg }} />
+      <DeclinationPlot
+        epochYear={year.value}
+        limitDeg={limitDeg}
+        cycleDeg={cycleDeg}
+        declinationDeg={declinationDeg}
+      />
       <WidgetPanel style={styles.panel}>
         <Headline value={dateText} testID="widget-headline">
           <HeadlineChip

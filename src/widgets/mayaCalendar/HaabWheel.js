@@ -27,7 +27,7 @@ const BODY_PATH = createPolygonPath([
   ...[OUTLINE.at(-1), OUTLINE[0]].map(({ y }) => ({ x: CANVAS_WIDTH + 20, y })),
 ]);
 
-const createDayRotation = (direction, dayCount) =>
+const formatDayRotation = (direction, dayCount) =>
   formatRotation(direction * HAAB_PITCH_DEG * computeModulo(dayCount, toothCount), center);
 
 /** The visible sector of the wheel of 365 days, with the whole day `dayCount` on the reading line. */
@@ -37,7 +37,7 @@ export const HaabWheel = memo(function HaabWheel({ dayCount }) {
   return (
     <>
       <HaabBody />
-      <G transform={createDayRotation(1, dayCount)}>
+      <G transform={formatDayRotation(1, dayCount)}>
         {listIntegers(firstDay, lastDay).map((cellDayCount) => (
           <HaabCell key={cellDayCount} dayCount={cellDayCount} />
         ))}
@@ -72,7 +72,7 @@ const HaabCell = memo(function HaabCell({ dayCount }) {
   const { day, monthIndex } = computeHaabDate(dayCount);
   const cell = { x: CELL_X, y: READING_Y - CELL_HEIGHT / 2, width: CANVAS_WIDTH };
   return (
-    <G transform={createDayRotation(-1, dayCount)}>
+    <G transform={formatDayRotation(-1, dayCount)}>
       {monthIndex === WAYEB_INDEX && (
         <Rect {...cell} height={CELL_HEIGHT} fill={palette.wayeb} fillOpacity={0.45} />
       )}

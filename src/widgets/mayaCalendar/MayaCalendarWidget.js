@@ -53,11 +53,15 @@ export function MayaCalendarWidget() {
   useChangeHaptic(dayCount);
 
   const jumpToDay = useCallback(
-    (target) => {
+    (targetDayCount) => {
       setValue((current) =>
-        clampValue(current, target - MAX_ANIMATED_DAY_COUNT, target + MAX_ANIMATED_DAY_COUNT),
+        clampValue(
+          current,
+          targetDayCount - MAX_ANIMATED_DAY_COUNT,
+          targetDayCount + MAX_ANIMATED_DAY_COUNT,
+        ),
       );
-      animateTo(target, JUMP_DURATION_SECONDS);
+      animateTo(targetDayCount, JUMP_DURATION_SECONDS);
     },
     [animateTo, setValue],
   );

@@ -8,12 +8,12 @@ test('the lunar eclipse of 21 January 2000 has a full Moon 19 years later', () =
 });
 
 test('year 19 is the closest match from any starting day', () => {
-  const bestIndexes = Array.from({ length: 200 }, (_, index) => {
+  const bestIndices = Array.from({ length: 200 }, (_, index) => {
     const anniversaries = listAnniversaryPhases(
       parseJulianDay('2026-01-01T00:00:00Z') + 18.3 * index,
     );
     const offsets = anniversaries.slice(1).map(({ offsetDays }) => Math.abs(offsetDays));
     return offsets.indexOf(Math.min(...offsets)) + 1;
   });
-  expect(new Set(bestIndexes)).toEqual(new Set([19]));
+  expect(new Set(bestIndices)).toEqual(new Set([19]));
 });

@@ -36,7 +36,7 @@ export function MilkyWayWidget() {
       heading.animateTo(heading.value + normalizeSignedDegrees(figure.longitudeDeg - longitudeDeg));
   }
 
-  const turnBy = (angleDeg) => heading.setValue((value) => value + angleDeg);
+  const rotateHeading = (angleDeg) => heading.setValue((value) => value + angleDeg);
 
   return (
     <WidgetCard>
@@ -44,10 +44,12 @@ export function MilkyWayWidget() {
         testID="milky-way-band"
         label={t('panorama')}
         valueText={headingText}
-        onDragStart={() => turnBy(0)}
-        onDrag={(point, previousPoint) => turnBy((point.x - previousPoint.x) / UNITS_PER_DEGREE)}
+        onDragStart={() => rotateHeading(0)}
+        onDrag={(point, previousPoint) =>
+          rotateHeading((point.x - previousPoint.x) / UNITS_PER_DEGREE)
+        }
         onDragEnd={(point, velocity) => heading.startInertia(velocity.x / UNITS_PER_DEGREE)}
-        onAdjust={(direction) => turnBy(direction * ADJUST_STEP_DEG)}
+        onAdjust={(direction) => rotateHeading(direction * ADJUST_STEP_DEG)}
       >
         <BandPanorama longitudeDeg={longitudeDeg} figure={MILKY_WAY_FIGURES[viewId]} />
       </DragSurface>

@@ -46,7 +46,11 @@ export function OrbitCyclesWidget() {
 
   return (
     <WidgetCard>
-      <TiltAndOrbit {...{ obliquityDeg, eccentricity }} exaggeration={EXAGGERATIONS[scaleId]} />
+      <TiltAndOrbit
+        obliquityDeg={obliquityDeg}
+        eccentricity={eccentricity}
+        exaggeration={EXAGGERATIONS[scaleId]}
+      />
       <ClimateTimeline
         strips={STRIPS}
         timeKyr={time.value}

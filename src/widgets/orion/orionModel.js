@@ -12,7 +12,7 @@ const SIDE_VIEW_HEIGHT_SCALE = 4.6;
 
 export const MAIN_STARS = [24436, 27989, 25336, 26311, 26727, 27366, 25930, 26207].map(getStar);
 
-/** Pairs of indexes into MAIN_STARS. */
+/** Pairs of indices into MAIN_STARS. */
 export const MAIN_LINES = [
   [1, 7],
   [7, 2],

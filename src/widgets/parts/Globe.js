@@ -47,7 +47,13 @@ export function Globe({
   return (
     <G transform={`translate(${x} ${y})`}>
       {renderAxisEnd(-nearPoleOffset)}
-      <GlobeSurface {...{ radius, axisX, axisY, axisZ, facingLongitudeDeg }} />
+      <GlobeSurface
+        radius={radius}
+        axisX={axisX}
+        axisY={axisY}
+        axisZ={axisZ}
+        facingLongitudeDeg={facingLongitudeDeg}
+      />
       <NightSide radius={radius} sunAngleDeg={sunAngleDeg} sunDepth={sunDirection[2]} />
       {parallel && (
         <G fill="none" strokeLinecap="round">

@@ -69,7 +69,13 @@ export const Scrubber = memo(function Scrubber({
           </View>
         )}
         <View style={detents.some((detent) => detent.label) && styles.labelledTrack}>
-          <DetentMarks {...{ detents, activeDetent, minimum, maximum, trackWidth }} />
+          <DetentMarks
+            detents={detents}
+            activeDetent={activeDetent}
+            minimum={minimum}
+            maximum={maximum}
+            trackWidth={trackWidth}
+          />
           <RangeSlider
             label={label}
             valueText={valueText}

@@ -11,6 +11,8 @@ import {
 } from './valueMotion';
 
 const JUMP_DURATION_SECONDS = 0.7;
+// Inertia ends on a whole unit.
+const INERTIA_STEP = 1;
 
 function advanceMotion(state, frameSeconds) {
   const { motion } = state;
@@ -24,7 +26,7 @@ function advanceMotion(state, frameSeconds) {
 }
 
 /**
- * A number that a finger sets and that can play, ease and coast. It is clamped to
+ * A number that a finger sets and that can play, ease or move by inertia. It is clamped to
  * [minimum, maximum], or wrapped if `isCyclic`. `unitsPerSecond` is the playback speed.
  * Each action replaces the motion in progress, and no frame runs while the screen is hidden.
  */
@@ -83,10 +85,10 @@ export function useWidgetValue({
   );
 
   const startInertia = useCallback(
-    (velocityPerSecond, step = 1) =>
+    (velocityPerSecond) =>
       updateState(({ value }) => ({
         value,
-        motion: createInertialMotion(value, isMotionReduced ? 0 : velocityPerSecond, step),
+        motion: createInertialMotion(value, isMotionReduced ? 0 : velocityPerSecond, INERTIA_STEP),
         elapsedSeconds: 0,
       })),
     [isMotionReduced, updateState],

@@ -71,7 +71,7 @@ const ClusterStar = memo(function ClusterStar({ star }) {
   const palette = usePalette(COLORS);
   const { x, y } = projectStar(star);
   const radius = 0.9 * (7.2 - star.mag);
-  const spike = radius * radius * 1.3;
+  const spikeLength = radius * radius * 1.3;
   return (
     <>
       <Glow x={x} y={y} radius={radius * 19} fill={palette.nebula} opacity={0.55} />
@@ -86,7 +86,7 @@ const ClusterStar = memo(function ClusterStar({ star }) {
         ))}
       <Glow x={x} y={y} radius={radius * 4.2} fill={palette.starlight} />
       <Path
-        d={`M${x - spike} ${y}L${x} ${y - 0.7}L${x + spike} ${y}L${x} ${y + 0.7}ZM${x} ${y - spike}L${x + 0.7} ${y}L${x} ${y + spike}L${x - 0.7} ${y}Z`}
+        d={`M${x - spikeLength} ${y}L${x} ${y - 0.7}L${x + spikeLength} ${y}L${x} ${y + 0.7}ZM${x} ${y - spikeLength}L${x + 0.7} ${y}L${x} ${y + spikeLength}L${x - 0.7} ${y}Z`}
         fill={palette.starlight}
       />
       <Circle cx={x} cy={y} r={radius} fill={palette.text} />

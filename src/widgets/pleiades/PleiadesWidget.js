@@ -38,7 +38,11 @@ export function PleiadesWidget() {
 
   const selectNearestStar = (point) => setStarIndex(findNearestStarIndex(point));
   const cluster = (
-    <ClusterView {...{ cultureId, hazeFraction }} selectedId={isForecast ? null : starId} />
+    <ClusterView
+      cultureId={cultureId}
+      hazeFraction={hazeFraction}
+      selectedId={isForecast ? null : starId}
+    />
   );
 
   return (

@@ -64,7 +64,7 @@ export function PoleChart({ sky, year, state, starName }) {
   return (
     <WidgetCanvas
       height={CHART_HEIGHT}
-      background={<ChartStars {...{ sky, projection, pathPoints }} />}
+      background={<ChartStars sky={sky} projection={projection} pathPoints={pathPoints} />}
     >
       <G fill="none" stroke={colors.amber} strokeWidth={2} strokeOpacity={0.4}>
         {[1, 2, 3].map((third) => (

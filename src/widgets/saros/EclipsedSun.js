@@ -18,12 +18,12 @@ const COLORS = { moon: '#03040a', sun: '#ffd76a', corona: '#dfe9ff', prominence:
 const STREAMER_PATHS = [0, 1, 2].map((layerIndex) =>
   Array.from({ length: 45 }, (_, index) => {
     const angleDeg = 8 * (index + computeJitter(45 * layerIndex + index));
-    const reach = 0.62 + 0.38 * Math.cos(angleDeg * DEG_TO_RAD) ** 2;
+    const lengthFraction = 0.62 + 0.38 * Math.cos(angleDeg * DEG_TO_RAD) ** 2;
     return createPolygonPath([
       computePolarPoint(ORIGIN, RADIUS - 1, angleDeg - 8),
       computePolarPoint(
         ORIGIN,
-        CORONA_RADIUS * reach,
+        CORONA_RADIUS * lengthFraction,
         angleDeg - 7 * Math.sin(2 * angleDeg * DEG_TO_RAD),
       ),
       computePolarPoint(ORIGIN, RADIUS - 1, angleDeg + 8),

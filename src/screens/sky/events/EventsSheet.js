@@ -15,13 +15,13 @@ import { MarkerControls } from './MarkerControls';
 import { getMarkerGroups } from './markerGroups';
 import { createSeasonEventPreset, listSeasonEvents } from './seasonEvents';
 
-const FAMILIAR_SOLSTICE = { month: 6, day: 21, toleranceDays: 2 };
+const GREGORIAN_JUNE_SOLSTICE = { month: 6, day: 21, toleranceDays: 2 };
 
 function hasCalendarDrift(solsticeJdUt, place) {
   const { month, day } = getLocalDateTime(solsticeJdUt, place);
   return (
-    month !== FAMILIAR_SOLSTICE.month ||
-    Math.abs(day - FAMILIAR_SOLSTICE.day) > FAMILIAR_SOLSTICE.toleranceDays
+    month !== GREGORIAN_JUNE_SOLSTICE.month ||
+    Math.abs(day - GREGORIAN_JUNE_SOLSTICE.day) > GREGORIAN_JUNE_SOLSTICE.toleranceDays
   );
 }
 

@@ -13,7 +13,7 @@ import { listMarkerIds } from './markerGroups';
 const OPEN_HORIZON_VIEW = { altDeg: 10, fovDeg: 60 };
 const COMPARISON_FOV_RANGE_DEG = [20, 60];
 // At the gleam itself the disc has no visible area, so a jump lands just inside the day.
-const LANDING_OFFSETS_MINUTES = { rise: 2, set: -2 };
+const JUMP_OFFSETS_MINUTES = { rise: 2, set: -2 };
 // Beyond this many years, the changing tilt moves the Sun out of a narrow sight line.
 const NEAR_BUILT_YEAR_RANGE = 500;
 
@@ -47,7 +47,7 @@ export function createSeasonEventPreset(seasonEvent, { place, nowJdUt, markerGro
   const { season, event, outcome, jdUt, azimuthDeg } = seasonEvent;
   const id = `${season}:${event}`;
   const markerIds = new Set([id, ...listMarkerIds({ ...markerGroups, sun: true })]);
-  const offsetMinutes = outcome === 'found' ? LANDING_OFFSETS_MINUTES[event] : 0;
+  const offsetMinutes = outcome === 'found' ? JUMP_OFFSETS_MINUTES[event] : 0;
   return {
     place,
     jd: jdUt + offsetMinutes / MINUTES_PER_DAY,

@@ -5,9 +5,9 @@ import { createCalibrationMonitor } from '../../../services/motion/calibrationMo
 import { computeGeomagneticField } from '../../../services/motion/magneticModel';
 import { computeRotationBetween } from '../../../services/motion/quaternions';
 
-const SILENCE_TIMEOUT_MS = 3000;
-// Silence is counted in ticks, so that a blocked JavaScript thread is not taken for a failed sensor.
-const SILENCE_TICK_MS = 250;
+const SENSOR_TIMEOUT_MS = 3000;
+// Idle time is counted in ticks, so that a blocked JavaScript thread causes no timeout.
+const TIMEOUT_TICK_MS = 250;
 // A turn of less than this fraction of the field of view, about one pixel, draws no frame.
 const MIN_TURN_FOV_FRACTION = 1 / 2500;
 
@@ -22,7 +22,7 @@ export function startPointSession({ controller, store, services, onCalibrationCh
   const filterAttitude = createAttitudeFilter();
   let magneticAttitude = null;
   let cameraAttitude = null;
-  let silenceMs = 0;
+  let idleMs = 0;
 
   const getOffsetDeg = () => store.getState().settings.headingOffsetDeg;
 
@@ -49,7 +49,7 @@ export function startPointSession({ controller, store, services, onCalibrationCh
   const stopSensors = services.motion.subscribe({
     onAttitude(sample) {
       if (sample.attitude) magneticAttitude = filterAttitude(sample, controller.getCamera().fovDeg);
-      if (magneticAttitude) silenceMs = 0;
+      if (magneticAttitude) idleMs = 0;
       updateCamera();
     },
     onField: (sample) => onCalibrationChange(updateCalibration(sample)),
@@ -57,10 +57,10 @@ export function startPointSession({ controller, store, services, onCalibrationCh
   const unsubscribeStore = store.subscribe(({ settings }, previousState) => {
     if (settings !== previousState.settings) updateCamera();
   });
-  const silenceIntervalId = setInterval(() => {
-    silenceMs += SILENCE_TICK_MS;
-    if (silenceMs === SILENCE_TIMEOUT_MS) onTimeout();
-  }, SILENCE_TICK_MS);
+  const tickIntervalId = setInterval(() => {
+    idleMs += TIMEOUT_TICK_MS;
+    if (idleMs === SENSOR_TIMEOUT_MS) onTimeout();
+  }, TIMEOUT_TICK_MS);
 
   return {
     /** Returns the corrected { azimuthDeg, altitudeDeg }, or null before the first attitude. */
@@ -69,7 +69,7 @@ export function startPointSession({ controller, store, services, onCalibrationCh
     stop() {
       stopSensors();
       unsubscribeStore();
-      clearInterval(silenceIntervalId);
+      clearInterval(tickIntervalId);
       controller.setDragHandler(null);
       controller.setExternalOrientation(null);
     },

@@ -44,7 +44,7 @@ export function SiteControls() {
   const styles = useStyles(createStyles);
   const site = useAppStore(selectShownSite);
   const viewpointId = useAppStore((state) => state.viewpointId);
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!site) return null;
 
   const { id, name } = getViewpoint(site, viewpointId);
@@ -54,7 +54,7 @@ export function SiteControls() {
       <PillButton
         aria-label={t('viewpointButton', { name })}
         style={styles.button}
-        onPress={() => setSheetVisible(true)}
+        onPress={() => setIsSheetVisible(true)}
       >
         <Icon name="footsteps-outline" size={16} />
         <AppText variant="caption" numberOfLines={1} style={styles.label}>
@@ -66,7 +66,7 @@ export function SiteControls() {
         site={site}
         selectedId={id}
         isVisible={isSheetVisible}
-        onClose={() => setSheetVisible(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </View>
   );

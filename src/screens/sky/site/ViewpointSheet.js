@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useAppStoreApi } from '../../../store/StoreContext';
 
-function describeAlignments(site, viewpointId) {
+function formatAlignments(site, viewpointId) {
   return site.alignments
     .filter((alignment) => alignment.viewpointId === viewpointId)
     .map(({ label }) => label)
@@ -34,7 +34,7 @@ export function ViewpointSheet({ site, selectedId, isVisible, onClose }) {
             role="radio"
             aria-checked={viewpoint.id === selectedId}
             title={viewpoint.name}
-            subtitle={describeAlignments(site, viewpoint.id)}
+            subtitle={formatAlignments(site, viewpoint.id)}
             trailing={viewpoint.id === selectedId && <Icon name="checkmark" color="accentText" />}
             hasChevron={false}
             onPress={() => moveToViewpoint(viewpoint)}

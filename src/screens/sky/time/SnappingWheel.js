@@ -22,7 +22,7 @@ export const WHEEL_ROW_HEIGHT = 34;
 
 const RENDERED_ROW_RADIUS = 6;
 // A fling travels as far as its release velocity would in this time.
-const FLING_DURATION_S = 0.25;
+const FLING_DURATION_SECONDS = 0.25;
 const SNAP_CONFIG = { duration: 420, easing: Easing.out(Easing.cubic) };
 
 /** A wheel over the integers from `minimum` to `maximum`. It reports a value when it comes to rest. */
@@ -72,7 +72,7 @@ export function SnappingWheel({
       position.set(clamp(position.get() - changeY / WHEEL_ROW_HEIGHT, minimum, maximum));
     })
     .onEnd(({ velocityY }) => {
-      const flingRows = (-velocityY * FLING_DURATION_S) / WHEEL_ROW_HEIGHT;
+      const flingRows = (-velocityY * FLING_DURATION_SECONDS) / WHEEL_ROW_HEIGHT;
       const restValue = clamp(Math.round(position.get() + flingRows), minimum, maximum);
       position.set(
         withTiming(restValue, SNAP_CONFIG, (isFinished) => {

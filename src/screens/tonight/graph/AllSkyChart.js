@@ -29,7 +29,7 @@ const FIGURE_IDS = 'Aql Aur Boo Cas CMa Cru Cyg Gem Gru Leo Ori Peg Sco Tau UMa'
 const FIGURE_LINES = FIGURE_IDS.flatMap((id) => getConstellation(id).lines);
 
 /** The Moon, lit from the direction that the great circle to the Sun takes on the chart. */
-function ChartMoon({ projection, direction, sunDirection, illumination }) {
+function ChartMoon({ projection, direction, sunDirection, illuminatedFraction }) {
   const point = projection.projectFrameVector(direction);
   const sunward = projection.projectFrameVector(
     normalizeVector(addScaledVector(direction, sunDirection, 0.01)),
@@ -39,7 +39,7 @@ function ChartMoon({ projection, direction, sunDirection, illumination }) {
     <MoonFigure
       {...point}
       radius={MOON_RADIUS}
-      illuminatedFraction={illumination}
+      illuminatedFraction={illuminatedFraction}
       brightLimbAngleDeg={brightLimbAngleDeg}
     />
   );
@@ -89,7 +89,7 @@ export const AllSkyChart = memo(function AllSkyChart({
           projection={projection}
           direction={moonDirection}
           sunDirection={sunDirection}
-          illumination={moon.illumination}
+          illuminatedFraction={moon.illuminatedFraction}
         />
       )}
     </StarChart>

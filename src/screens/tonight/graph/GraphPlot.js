@@ -57,7 +57,7 @@ export const GraphPlot = memo(function GraphPlot({ summary: { night, moon }, lay
               key={offset}
               offset={offset}
               stopColor={convertColor(MOONLIGHT_COLOR)}
-              stopOpacity={opacity * Math.sqrt(moon.illumination)}
+              stopOpacity={opacity * Math.sqrt(moon.illuminatedFraction)}
             />
           ))}
         </LinearGradient>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import {
-  HOUR_DAYS,
+  DAYS_PER_HOUR,
   clampTime,
   computeDurationDays,
   containsTime,
@@ -85,7 +85,7 @@ export function NightCard({ summary, nowJdUt }) {
   // The chart follows the first paint, and skips times when it cannot keep up with the cursor.
   const chartJdUt = useDeferredValue(cursorJdUt, null);
   const chartSize = Math.min(MAX_CHART_SIZE, Math.round(width * CHART_WIDTH_FRACTION));
-  useChangeHaptic(selectedJdUt === null ? undefined : Math.floor(selectedJdUt / HOUR_DAYS));
+  useChangeHaptic(selectedJdUt === null ? undefined : Math.floor(selectedJdUt / DAYS_PER_HOUR));
 
   function moveCursor(jdUt) {
     const isAtNow =

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
 
-import { HOUR_DAYS, containsTime } from '../../../astronomy/night/intervals';
+import { DAYS_PER_HOUR, containsTime } from '../../../astronomy/night/intervals';
 import { createAdjustableProps } from '../../../components/accessibility';
 import { SvgLabel } from '../../../components/svg/SvgLabel';
 import { SvgPicture } from '../../../components/svg/SvgPicture';
@@ -16,7 +16,7 @@ import { GraphPlot } from './GraphPlot';
 // A vertical swipe fails the pan first, and scrolls the page.
 const ACTIVATION_OFFSETS = [-6, 6];
 const FAILURE_OFFSETS = [-12, 12];
-const ADJUSTMENT_STEP_DAYS = HOUR_DAYS / 2;
+const ADJUSTMENT_STEP_DAYS = DAYS_PER_HOUR / 2;
 const NOW_LABEL_HALF_WIDTH = 13;
 
 /** The dusk-to-dawn graph. A drag or tap calls `onCursorChange(jdUt)`. */

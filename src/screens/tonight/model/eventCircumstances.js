@@ -1,21 +1,21 @@
 // Builds events with the view of each from one place. A null result cannot be seen from there.
-import { HOUR_DAYS, createIntervalAround } from '../../../astronomy/night/intervals';
+import { DAYS_PER_HOUR, createIntervalAround } from '../../../astronomy/night/intervals';
 import { findLunarEclipse, findSolarEclipse } from '../../../astronomy/night/localEclipses';
 import { createNearestNight } from '../../../astronomy/night/night';
 import { findPairing } from '../../../astronomy/night/pairings';
-import { describeBodies } from '../../../astronomy/night/planets';
+import { computeNightBodies } from '../../../astronomy/night/planets';
 import { computeView } from '../../../astronomy/night/viewing';
 import { createBodyTracks } from '../../../astronomy/tracks';
-import { describeRadiant } from './showers';
+import { computeNightRadiant } from './showers';
 
-const ECLIPSE_SEARCH_RADIUS_DAYS = 5 * HOUR_DAYS;
-const SUNRISE_VIEW_DELAY_DAYS = HOUR_DAYS / 6;
+const ECLIPSE_SEARCH_RADIUS_DAYS = 5 * DAYS_PER_HOUR;
+const SUNRISE_VIEW_DELAY_DAYS = DAYS_PER_HOUR / 6;
 
 /** Chooses the closer view of the two nights around the geocentric closest approach. */
 export function createPairingEvent(bodyIds, closestJdUt, place) {
   const [pairing] = [-0.5, 0.5]
     .map((offsetDays) => createNearestNight(closestJdUt + offsetDays, place))
-    .map((night) => findPairing(describeBodies(bodyIds, night), night))
+    .map((night) => findPairing(computeNightBodies(bodyIds, night), night))
     .filter(Boolean)
     .sort((a, b) => a.separationDeg - b.separationDeg);
   return pairing ? { kind: 'pairing', jdUt: pairing.view.jdUt, ...pairing } : null;
@@ -23,11 +23,11 @@ export function createPairingEvent(bodyIds, closestJdUt, place) {
 
 /** Returns the body's best view on the night nearest to `jdUt`. */
 export function findBodyView(body, jdUt, place) {
-  return describeBodies([body], createNearestNight(jdUt, place))[0].bestView;
+  return computeNightBodies([body], createNearestNight(jdUt, place))[0].bestView;
 }
 
 export function createPlanetEvent(kind, planet, jdUt, place) {
-  const [{ bestView, visibleIntervals, opticalAid }] = describeBodies(
+  const [{ bestView, visibleIntervals, opticalAid }] = computeNightBodies(
     [planet],
     createNearestNight(jdUt, place),
   );
@@ -36,7 +36,7 @@ export function createPlanetEvent(kind, planet, jdUt, place) {
 }
 
 export function createShowerEvent(shower, peakJdUt, place) {
-  const { id, bestView, visibleIntervals } = describeRadiant(
+  const { id, bestView, visibleIntervals } = computeNightRadiant(
     shower,
     createNearestNight(peakJdUt, place),
   );

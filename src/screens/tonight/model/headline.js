@@ -2,7 +2,7 @@
 // sentence needs. Scores are editorial: about 50 is a bright planet, 100 a once-a-year sight.
 import { DEG_TO_RAD, computeSeparationDeg } from '../../../astronomy';
 import {
-  HOUR_DAYS,
+  DAYS_PER_HOUR,
   clampTime,
   computeDurationDays,
   intersectIntervals,
@@ -12,8 +12,8 @@ import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from '../../../astronomy
 import { findPairing, listPairs } from '../../../astronomy/night/pairings';
 import { findHighestView } from '../../../astronomy/night/viewing';
 
-const FULL_MOON_ILLUMINATION = 0.995;
-const ECLIPSE_MIN_ILLUMINATION = 0.99;
+const FULL_MOON_FRACTION = 0.995;
+const MIN_ECLIPSE_MOON_FRACTION = 0.99;
 // The Moon moves up to 8° between midnight and either end of a night.
 const PAIRING_SEARCH_SEPARATION_DEG = 15;
 const MAX_DELAY_PENALTY = 20;
@@ -32,13 +32,13 @@ function findRemainingView(object, remaining) {
 
 /** A sight that comes sooner ranks above an equal one later in the night. */
 function computeDelayPenalty(jdUt, remaining) {
-  return Math.min(MAX_DELAY_PENALTY, (2 * Math.max(0, jdUt - remaining.startJdUt)) / HOUR_DAYS);
+  return Math.min(MAX_DELAY_PENALTY, (2 * Math.max(0, jdUt - remaining.startJdUt)) / DAYS_PER_HOUR);
 }
 
 function listEclipseCandidates({ night, moon }, remaining) {
-  if (moon.illumination < ECLIPSE_MIN_ILLUMINATION) return [];
+  if (moon.illuminatedFraction < MIN_ECLIPSE_MOON_FRACTION) return [];
   const eclipse = findLunarEclipse({ sun: night.sunTrack, moon: moon.track }, night);
-  if (!eclipse || eclipse.view.jdUt + HOUR_DAYS < remaining.startJdUt) return [];
+  if (!eclipse || eclipse.view.jdUt + DAYS_PER_HOUR < remaining.startJdUt) return [];
   return [{ kind: 'lunarEclipse', score: 500, objectIds: ['moon'], ...eclipse }];
 }
 
@@ -77,7 +77,7 @@ function listPairingCandidates({ night, moon, planets }, remaining) {
 
 /** A planet that culminates out of sight is either sinking from dusk or climbing until dawn. */
 function getPlanetKind({ bestView }, { interval, view }) {
-  if (interval.endJdUt - view.jdUt < HOUR_DAYS / 60) return 'risingPlanet';
+  if (interval.endJdUt - view.jdUt < DAYS_PER_HOUR / 60) return 'risingPlanet';
   const isSinking = view.altitudeDeg < bestView.altitudeDeg - 1 || view.jdUt === interval.startJdUt;
   return isSinking ? 'sinkingPlanet' : 'culminatingPlanet';
 }
@@ -100,7 +100,7 @@ function listPlanetCandidates({ planets }, remaining) {
 
 function listMoonCandidates({ moon }, remaining) {
   const sight = findRemainingView(moon, remaining);
-  const isFull = moon.illumination > FULL_MOON_ILLUMINATION;
+  const isFull = moon.illuminatedFraction > FULL_MOON_FRACTION;
   return [sight && { ...sight, kind: isFull ? 'fullMoon' : 'moon', score: isFull ? 64 : 32 }];
 }
 
@@ -109,7 +109,7 @@ function listSkyCandidates({ night, darkness: { kind, darkWindow } }, remaining)
   if (kind === 'midnightSun' || kind === 'twilight') return [{ kind, score: 0 }];
   const [remainingWindow] = darkWindow ? intersectIntervals([darkWindow], [remaining]) : [];
   if (remainingWindow) {
-    const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / HOUR_DAYS;
+    const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / DAYS_PER_HOUR;
     return [{ kind: 'darkSky', score, interval: darkWindow }];
   }
   const dawnStartJdUt = findDarkIntervals(night, ASTRONOMICAL_DARKNESS_DEG).at(-1).endJdUt;

@@ -1,6 +1,6 @@
 // The civil clock of a night, which can change its offset on the way.
 import { MINUTES_PER_DAY, computeModulo, findRiseSet } from '../../../astronomy';
-import { HOUR_DAYS, computeDurationDays } from '../../../astronomy/night/intervals';
+import { DAYS_PER_HOUR, computeDurationDays } from '../../../astronomy/night/intervals';
 import { getLocalClock, getLocalDateTime, replaceLocalFields } from '../../../utils/localTime';
 
 const MAX_TICK_COUNT = 8;
@@ -14,8 +14,8 @@ export function computeClockChangeMinutes({ startJdUt, endJdUt, place }) {
 
 /** Returns evenly spaced whole hours of the night as { jdUt, hour }, each on its own offset. */
 export function listHourTicks(night) {
-  const stepHours = Math.ceil(computeDurationDays(night) / HOUR_DAYS / (MAX_TICK_COUNT + 0.5));
-  const stepDays = stepHours * HOUR_DAYS;
+  const stepHours = Math.ceil(computeDurationDays(night) / DAYS_PER_HOUR / (MAX_TICK_COUNT + 0.5));
+  const stepDays = stepHours * DAYS_PER_HOUR;
   const offsetDays = getLocalClock(night.startJdUt, night.place).offsetMinutes / MINUTES_PER_DAY;
   const firstJdUt =
     night.startJdUt + computeModulo(-(night.startJdUt + 0.5 + offsetDays), stepDays);

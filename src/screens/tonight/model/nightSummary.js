@@ -1,19 +1,19 @@
 import { PLANET_NAMES } from '../../../astronomy';
-import { describeDarkness, describeMoon } from '../../../astronomy/night/moon';
+import { computeDarkness, computeNightMoon } from '../../../astronomy/night/moon';
 import { createNight } from '../../../astronomy/night/night';
-import { describeBodies, listPlanetsAt } from '../../../astronomy/night/planets';
+import { computeNightBodies, listPlanetsAt } from '../../../astronomy/night/planets';
 import { listActiveShowers } from './showers';
 
 /** Returns all that Tonight shows first. It is the same at every moment of one night. */
 export function computeNightSummary(nightIndex, place) {
   const night = createNight(nightIndex, place);
-  const moon = describeMoon(night);
-  const planets = describeBodies(PLANET_NAMES, night);
+  const moon = computeNightMoon(night);
+  const planets = computeNightBodies(PLANET_NAMES, night);
   return {
     night,
     moon,
     planets,
-    darkness: describeDarkness(night, moon),
+    darkness: computeDarkness(night, moon),
     eveningPlanets: listPlanetsAt(planets, night, night.eveningJdUt),
     dawnPlanets: listPlanetsAt(planets, night, night.dawnJdUt),
     showers: listActiveShowers(night, moon),

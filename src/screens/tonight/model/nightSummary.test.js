@@ -3,7 +3,7 @@ import { createRandomGenerator } from '../../../../test/random';
 import { parseJulianDay } from '../../../../test/time';
 import { computeTonight } from '../../../../test/tonight';
 import { clampTime } from '../../../astronomy/night/intervals';
-import { describeMoonPhase } from '../../../astronomy/night/moon';
+import { computeMoonPhaseState } from '../../../astronomy/night/moon';
 
 const CASE_COUNT = 200;
 const MINUTE_DAYS = 1 / 1440;
@@ -30,10 +30,13 @@ describe('against astronomy-engine, on 200 seeded places and dates', () => {
     }
   });
 
-  test('the illumination of the Moon is within 0.1% and its age within two minutes', () => {
+  test('the illuminated fraction of the Moon is within 0.1% and its age within two minutes', () => {
     for (const { place, nowJdUt, actual, expected } of cases) {
-      const { illumination, ageDays } = describeMoonPhase(clampTime(actual.night, nowJdUt), place);
-      expect(Math.abs(illumination - expected.moon.illumination)).toBeLessThan(0.001);
+      const { illuminatedFraction, ageDays } = computeMoonPhaseState(
+        clampTime(actual.night, nowJdUt),
+        place,
+      );
+      expect(Math.abs(illuminatedFraction - expected.moon.illuminatedFraction)).toBeLessThan(0.001);
       expect(Math.abs(ageDays - expected.moon.ageDays)).toBeLessThan(2 * MINUTE_DAYS);
     }
   });

@@ -5,7 +5,11 @@ import {
   findSolarLongitude,
 } from '../../../astronomy';
 import { computeTransitAltitude } from '../../../astronomy/diurnalCircle';
-import { HOUR_DAYS, intersectIntervals, sumDurationDays } from '../../../astronomy/night/intervals';
+import {
+  DAYS_PER_HOUR,
+  intersectIntervals,
+  sumDurationDays,
+} from '../../../astronomy/night/intervals';
 import { NAUTICAL_DARKNESS_DEG, getNearestNightIndex } from '../../../astronomy/night/night';
 import {
   MIN_ALTITUDE_DEG,
@@ -20,8 +24,8 @@ import { getLocalDateTime } from '../../../utils/localTime';
 const PRECESSION_DEG_PER_YEAR = 0.01397;
 // The rate goes with the sine of the radiant's altitude, so here it is a third of the ZHR.
 const LOW_RADIANT_DEG = 20;
-const BRIGHT_MOON_ILLUMINATION = 0.35;
-const MIN_MOONLESS_DAYS = 1.5 * HOUR_DAYS;
+const BRIGHT_MOON_FRACTION = 0.35;
+const MIN_MOONLESS_DAYS = 1.5 * DAYS_PER_HOUR;
 
 /** Returns the date of the night's evening as 'MM-DD', which sorts like the showers' dates. */
 function formatMonthDay(night) {
@@ -54,15 +58,15 @@ export function findShowerPeak(shower, nearJdUt) {
 }
 
 /** Returns { id, track, visibleIntervals, bestView } for the shower's radiant. */
-export function describeRadiant(shower, night) {
+export function computeNightRadiant(shower, night) {
   const radiant = { raJ2000: shower.radiantRa, decJ2000: shower.radiantDec };
   const track = createStarTrack(radiant, night.midnightJdUt, night.place);
   return { id: `shower:${shower.id}`, track, ...findViewing(track, night, NAUTICAL_DARKNESS_DEG) };
 }
 
 /** True if a bright Moon covers most of the radiant's best hours, and leaves few without it. */
-function isSpoiledByMoon({ track, visibleIntervals, bestView }, night, moon) {
-  if (moon.illumination < BRIGHT_MOON_ILLUMINATION) return false;
+function hasMoonInterference({ track, visibleIntervals, bestView }, night, moon) {
+  if (moon.illuminatedFraction < BRIGHT_MOON_FRACTION) return false;
   const bestIntervals = intersectIntervals(
     visibleIntervals,
     findIntervalsAbove(track, bestView.altitudeDeg / 2, night),
@@ -81,7 +85,7 @@ function listLimitations(radiant, night, moon) {
   }
   return [
     ...(altitudeDeg < LOW_RADIANT_DEG ? ['lowRadiant'] : []),
-    ...(isSpoiledByMoon(radiant, night, moon) ? ['moonlight'] : []),
+    ...(hasMoonInterference(radiant, night, moon) ? ['moonlight'] : []),
   ];
 }
 
@@ -91,7 +95,7 @@ function computeRank({ zhr, nightsUntilPeak, visibleIntervals }) {
 
 /**
  * Returns the showers active on the night's date, most promising first. Each has the fields of
- * describeRadiant, and `name`, `zhr`, `peakJdUt`, `nightsUntilPeak` and `limitations`.
+ * computeNightRadiant, and `name`, `zhr`, `peakJdUt`, `nightsUntilPeak` and `limitations`.
  */
 export function listActiveShowers(night, moon) {
   const { midnightJdUt, place } = night;
@@ -99,7 +103,7 @@ export function listActiveShowers(night, moon) {
   return getMeteorShowers()
     .filter((shower) => isShowerActive(shower, monthDay))
     .map((shower) => {
-      const radiant = describeRadiant(shower, night);
+      const radiant = computeNightRadiant(shower, night);
       const peakJdUt = findShowerPeak(shower, midnightJdUt);
       return {
         ...radiant,

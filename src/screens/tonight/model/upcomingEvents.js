@@ -114,8 +114,8 @@ function detectSeason(season, samples, place) {
 
 /** Returns one function from three consecutive samples to an event or null, per possible event. */
 function createDetectors(place) {
-  const bindSubjects = (subjects, detect) =>
-    subjects.map((subject) => (samples) => detect(subject, samples, place));
+  const bindSubjects = (subjects, detectEvent) =>
+    subjects.map((subject) => (samples) => detectEvent(subject, samples, place));
   return [
     ...bindSubjects(BODY_PAIRS, detectPairing),
     ...bindSubjects(INNER_PLANETS, detectElongation),

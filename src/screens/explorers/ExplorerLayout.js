@@ -12,7 +12,7 @@ import { useAppStore, useServices } from '../../store/StoreContext';
 import { formatClockName } from '../../utils/formatTime';
 
 /** Shows `Explorer` for the home place. `createPreset(jdUt, place)` makes its link to Sky View. */
-export function ExplorerPage({ title, Explorer, createPreset }) {
+export function ExplorerLayout({ title, Explorer, createPreset }) {
   const { t } = useTranslation('beginner');
   const { navigateToSkyView } = useAppNavigation();
   const { clock } = useServices();
