@@ -27,16 +27,19 @@ test('Crux, which never rises in England, is shown from the south with the reaso
 });
 
 test.each([
-  [AMESBURY, TEST_NOW_ISO],
-  [SYDNEY, TEST_NOW_ISO],
-  [TROMSO, '2026-06-21T12:00Z'],
-  [{ ...AMESBURY, name: 'South Pole', lat: -90 }, TEST_NOW_ISO],
-])('each of the 88 is shown well up in a dark sky, case %#', (homePlace, nowIso) => {
-  const hiddenConstellations = getConstellations().filter(({ id }) => {
-    const { jd, place = homePlace } = createPreset(id, homePlace, nowIso);
-    const time = createAstronomicalTime(jd);
-    const isDark = computeHorizontalPosition('sun', time, place).altitudeDeg < -11.9;
-    return !isDark || computeObjectState(`constellation:${id}`, time, place).altitudeDeg < 9.9;
-  });
-  expect(hiddenConstellations).toEqual([]);
-});
+  { homePlace: AMESBURY, nowIso: TEST_NOW_ISO },
+  { homePlace: SYDNEY, nowIso: TEST_NOW_ISO },
+  { homePlace: TROMSO, nowIso: '2026-06-21T12:00Z' },
+  { homePlace: { ...AMESBURY, name: 'South Pole', lat: -90 }, nowIso: TEST_NOW_ISO },
+])(
+  'each of the 88 is shown well up in a dark sky from $homePlace.name',
+  ({ homePlace, nowIso }) => {
+    const hiddenConstellations = getConstellations().filter(({ id }) => {
+      const { jd, place = homePlace } = createPreset(id, homePlace, nowIso);
+      const time = createAstronomicalTime(jd);
+      const isDark = computeHorizontalPosition('sun', time, place).altitudeDeg < -11.9;
+      return !isDark || computeObjectState(`constellation:${id}`, time, place).altitudeDeg < 9.9;
+    });
+    expect(hiddenConstellations).toEqual([]);
+  },
+);

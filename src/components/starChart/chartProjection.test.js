@@ -70,18 +70,23 @@ test('the field of view of a horizon chart is vertical', () => {
 });
 
 test.each([
-  [AMESBURY, 10],
-  [SYDNEY, 190],
-])('an all-sky chart faces the equator, case %#', (observer, eastX) => {
+  { observer: AMESBURY, eastX: 10 },
+  { observer: SYDNEY, eastX: 190 },
+])('an all-sky chart at $observer.name faces the equator', ({ observer, eastX }) => {
   const projection = createAllSkyProjection({ size: 200, margin: 10, time, observer });
   expect(projection.projectHorizontal(90, 0)).toEqual(matchPoint(eastX, 100));
 });
 
-test('an all-sky chart holds the brightest stars that are up, where projectStar puts them', () => {
+test('an all-sky chart holds the brightest stars that are up', () => {
   const projection = createAllSkyProjection({ size: 300, time, observer: AMESBURY });
   const chartStars = listChartStars(projection, 0.3);
   expect(chartStars.map(({ star }) => star.name)).toEqual(['Sirius', 'Vega', 'Capella', 'Rigel']);
-  chartStars.forEach(({ star, x, y }) =>
+});
+
+test('listChartStars agrees with projectStar', () => {
+  const projection = createAllSkyProjection({ size: 300, time, observer: AMESBURY });
+  expect.assertions(4);
+  listChartStars(projection, 0.3).forEach(({ star, x, y }) =>
     expect(projection.projectStar(star)).toEqual(matchPoint(x, y)),
   );
 });

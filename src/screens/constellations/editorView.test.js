@@ -21,7 +21,7 @@ test.each([
   ['Orion', ORION_VIEW, betelgeuse],
   ['Orion with south up', { ...ORION_VIEW, rotationDeg: 180 }, betelgeuse],
   ['the pole', { ...ORION_VIEW, decDeg: 86 }, POLARIS_HIP],
-])('stars follow a pan across %s', (description, view, hip) => {
+])('stars follow a pan across %s', (_, view, hip) => {
   const { x, y } = projectStar(view, hip);
   const point = projectStar(panView(view, { x: 30, y: 80 }), hip);
   expect(computeDistance(point, { x: x + 30, y: y + 80 })).toBeLessThan(2);

@@ -73,7 +73,7 @@ test('the seasons widget starts at the home latitude', async () => {
   expect(screen.getByLabelText('Latitude')).toHaveAccessibilityValue({ text: '34° S' });
 });
 
-test('flung Maya wheels coast, with one haptic tick for each day', async () => {
+test('flung Maya wheels turn by inertia, with one haptic tick for each day', async () => {
   await renderLesson('maya-calendar');
   triggerSelectionHaptic.mockClear();
   dragSurface('maya-gears', [270, 131], [270, 130], -560);

@@ -1,10 +1,8 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createFakeLocation } from '../../../dev/fakes/location';
 import { AMESBURY } from '../../../test/places';
 import { renderScreen } from '../../../test/renderApp';
 import { PlacePickerScreen } from './PlacePickerScreen';
-import { WelcomeScreen } from './WelcomeScreen';
 
 const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const pressControl = (label) => fireEventAsync.press(screen.getByLabelText(label));
@@ -38,24 +36,4 @@ test.each([
   await pressControl('Use this place');
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(store.getState().settings.place).toEqual(AMESBURY);
-});
-
-test.each(['denied', 'blocked', 'timeout', 'unavailable'])(
-  'on first run, the location status %p opens the picker',
-  async (status) => {
-    const services = { location: createFakeLocation(status) };
-    const { navigation } = await renderScreen(WelcomeScreen, { home: null, services });
-    await pressControl('Use my location');
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'PlacePicker',
-      params: { locationFailure: status },
-    });
-  },
-);
-
-test('a device position becomes the home place, named by the nearest city', async () => {
-  const services = { location: createFakeLocation('-33.89,151.27') };
-  const { store } = await renderScreen(WelcomeScreen, { home: null, services });
-  await pressControl('Use my location');
-  expect(store.getState().settings.place).toMatchObject({ name: 'Near Sydney', source: 'device' });
 });

@@ -1,8 +1,11 @@
 import { COLIGNY_MONTHS, computeSolarDriftDays } from './colignyModel';
 
+test('the plaque has 62 months', () => {
+  expect(COLIGNY_MONTHS).toHaveLength(62);
+});
+
 test('the 62 months are within two days of 62 lunations, 1,830.9 days', () => {
   const dayCount = COLIGNY_MONTHS.reduce((sum, month) => sum + month.dayCount, 0);
-  expect(COLIGNY_MONTHS).toHaveLength(62);
   expect(Math.abs(dayCount - 1830.9)).toBeLessThan(2);
 });
 

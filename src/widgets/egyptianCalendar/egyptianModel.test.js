@@ -5,7 +5,7 @@ test.each([
   ['the start of the cycle', 0, { year: -1321, month: 7, day: 20 }],
   ['the era of Nabonassar', 575, { year: -746, month: 2, day: 26 }],
   ['the date of Censorinus', 1461, { year: 139, month: 7, day: 20 }],
-])('1 Thoth matches %s', (name, yearIndex, expectedDate) => {
+])('1 Thoth matches %s', (_, yearIndex, expectedDate) => {
   expect(convertToCalendarDate(computeNewYear(yearIndex).dayNumber)).toMatchObject(expectedDate);
 });
 

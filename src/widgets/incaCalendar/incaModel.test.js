@@ -11,7 +11,7 @@ const computeWeeklyShiftDeg = (dayIndex) =>
 test.each([
   ['13 February', 43],
   ['30 October', 302],
-])('the noon Sun passes within 0.6° of the zenith of Cusco on %s', (date, dayIndex) => {
+])('the noon Sun passes within 0.6° of the zenith of Cusco on %s', (_, dayIndex) => {
   expect(Math.abs(computeNoonZenithOffset(dayIndex))).toBeLessThan(0.6);
 });
 

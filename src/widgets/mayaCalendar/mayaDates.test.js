@@ -6,7 +6,6 @@ import {
   formatLongCount,
   parseBirthday,
 } from './mayaDates';
-import { layoutNumeral } from './mayaNumerals';
 
 const formatDate = (dayCount) => [
   formatLongCount(dayCount),
@@ -52,24 +51,5 @@ describe('parseBirthday', () => {
     ['13', 10, '4772', { year: 'outOfRange' }],
   ])('refuses day "%s", month %s, year "%s"', (dayText, month, yearText, errorCodes) => {
     expect(parseBirthday({ dayText, month, yearText })).toEqual({ errorCodes });
-  });
-});
-
-describe('layoutNumeral', () => {
-  const ORIGIN = { x: 0, y: 0 };
-
-  test.each([
-    [4, 0, 4],
-    [5, 1, 0],
-    [13, 2, 3],
-    [19, 3, 4],
-  ])('%i has %i bars and %i dots', (value, barCount, dotCount) => {
-    const { bars, dots } = layoutNumeral(value, ORIGIN, 20);
-    expect([bars.length, dots.length]).toEqual([barCount, dotCount]);
-  });
-
-  test('puts the dots above the bars', () => {
-    const { bars, dots } = layoutNumeral(13, ORIGIN, 20);
-    expect(dots[0].y).toBeLessThan(Math.min(...bars.map(({ y }) => y)));
   });
 });

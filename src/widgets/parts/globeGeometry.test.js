@@ -32,7 +32,7 @@ test.each([
   ['the Atlantic, opposite Australia', 25, -46, false],
   ['the Pacific, opposite Africa', -10, -160, false],
   ['the Indian Ocean', -20, 80, false],
-])('a globe that faces %s (%i, %i) has land at its centre: %s', (name, lat, lon, expected) => {
+])('a globe that faces %s (%i, %i) has land at its centre: %s', (_, lat, lon, expected) => {
   expect(isLandAtCenter(lat, lon)).toBe(expected);
 });
 

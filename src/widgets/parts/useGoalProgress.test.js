@@ -17,11 +17,11 @@ function isGoalReachedAfter(...steps) {
   return result.current.reachedIds.includes('goal');
 }
 
-test('a goal stays reached after the user moves on', () => {
+test('a goal stays reached after it becomes unmet', () => {
   expect(isGoalReachedAfter([false, 0], [true, 1000], [false, 5000])).toBe(true);
 });
 
-test('sweeping past a goal does not reach it', () => {
+test('a goal that is met for 50 ms is not reached', () => {
   expect(isGoalReachedAfter([false, 0], [true, 50], [false, 5000])).toBe(false);
 });
 

@@ -20,7 +20,7 @@ test.each([
   ['Thuban', 68756, -2799, 0.1],
   ['Kochab', 72607, -1119, 6.5],
   ['Polaris', 11767, 2100, 0.46],
-])('%s (HIP %i) is closest in year %i, at %f°', (name, hip, expectedYear, expectedDeg) => {
+])('%s (HIP %i) is closest in year %i, at %f°', (_, hip, expectedYear, expectedDeg) => {
   const year = findClosestApproachYear(getStar(hip), expectedYear + 900, 'north');
   // The wider the approach, the flatter its minimum: at 6.5°, 60 years change it by 0.01°.
   expect(Math.abs(year - expectedYear)).toBeLessThan(20 + 8 * expectedDeg);

@@ -108,7 +108,7 @@ test('sensors that never report time out after 3 s', async () => {
   expect(onTimeout).toHaveBeenCalledTimes(1);
 });
 
-test('a phone that comes to rest exactly upright is not silent', async () => {
+test('a phone that comes to rest exactly upright does not time out', async () => {
   const { sensors, onTimeout } = await setUpSession();
   sensors.setState({ altitudeDeg: 0 });
   jest.advanceTimersByTime(5000);
