@@ -8,8 +8,8 @@ import { Scrim } from './Scrim';
 import { useStyles } from './ThemeContext';
 import { ThemedImage } from './ThemedImage';
 
-/** A button with its title over a picture: the bitmap `image`, or an `art` element that fills it. */
-export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
+/** A button with its title over a picture. */
+export function ArtCard({ title, subtitle, image, isLocked, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const label = [title, subtitle, isLocked && t('pro')].filter(Boolean).join(', ');
@@ -17,7 +17,7 @@ export function ArtCard({ title, subtitle, image, art, isLocked, onPress }) {
   return (
     <PressFeedback aria-label={label} pressedScale={0.98} onPress={onPress} style={styles.card}>
       <View aria-hidden style={styles.art}>
-        {art ?? <ThemedImage source={image} style={StyleSheet.absoluteFill} />}
+        <ThemedImage source={image} style={StyleSheet.absoluteFill} />
         <Scrim opacities={[0, 0.65, 0.88]} locations={[0.4, 0.74, 1]} />
       </View>
       <AppText variant="subtitle">{title}</AppText>

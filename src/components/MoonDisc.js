@@ -4,12 +4,12 @@ import { SvgPicture } from './svg/SvgPicture';
 
 /**
  * The Moon in a square of `size`: as `observer` sees it at `time`, or else with the
- * `illuminatedFraction` and angles of MoonFigure. Without `label` it is decorative.
+ * `illuminatedFraction` and angles of MoonFigure. It is decorative.
  */
-export function MoonDisc({ size, time, observer, label, style, ...givenAppearance }) {
+export function MoonDisc({ size, time, observer, style, ...givenAppearance }) {
   const appearance = time ? computeMoonAppearance(time, observer) : givenAppearance;
   return (
-    <SvgPicture width={size} height={size} label={label} style={style}>
+    <SvgPicture width={size} height={size} style={style}>
       <MoonFigure x={size / 2} y={size / 2} radius={size / 2} {...appearance} />
     </SvgPicture>
   );

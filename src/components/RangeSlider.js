@@ -4,7 +4,7 @@ import { TOUCH_TARGET_SIZE } from './theme';
 import { useTheme } from './ThemeContext';
 
 /** The platform slider in theme colours. `valueText` is what a screen reader says for `value`. */
-export function RangeSlider({ label, valueText, color = 'amber', style, ...sliderProps }) {
+export function RangeSlider({ label, valueText, color = 'amber', ...sliderProps }) {
   const { colors } = useTheme();
   return (
     <Slider
@@ -16,7 +16,7 @@ export function RangeSlider({ label, valueText, color = 'amber', style, ...slide
       minimumTrackTintColor={colors[color]}
       maximumTrackTintColor={colors.selected}
       thumbTintColor={colors.text}
-      style={[{ height: TOUCH_TARGET_SIZE }, style]}
+      style={{ height: TOUCH_TARGET_SIZE }}
       {...sliderProps}
     />
   );

@@ -1,4 +1,5 @@
 import { interpolateTable } from '../astronomy/interpolation';
+import { formatHexColor } from '../utils/hexColor';
 
 // [B−V colour index, red, green, blue], from blue-white B stars to orange M stars.
 const STAR_COLORS = [
@@ -18,7 +19,5 @@ export function getStarRgb(bv) {
 
 /** Returns '#rrggbb' for the colour index `bv`. */
 export function getStarColor(bv) {
-  return `#${getStarRgb(bv)
-    .map((channel) => channel.toString(16))
-    .join('')}`;
+  return formatHexColor(getStarRgb(bv).map((channel) => channel / 255));
 }

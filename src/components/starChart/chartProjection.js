@@ -126,16 +126,11 @@ export function createHorizonProjection({ width, height, time, observer, azDeg, 
 }
 
 /**
- * Shows the whole sky in a circle `margin` inside a square of `size`. `bottomAzimuthDeg` is the
- * direction at the bottom, by default the one that faces the equator.
+ * Shows the whole sky in a circle `margin` inside a square of `size`. The direction of the equator
+ * is at the bottom.
  */
-export function createAllSkyProjection({
-  size,
-  time,
-  observer,
-  margin = 18,
-  bottomAzimuthDeg = observer.lat < 0 ? 0 : 180,
-}) {
+export function createAllSkyProjection({ size, time, observer, margin = 18 }) {
+  const bottomAzimuthDeg = observer.lat < 0 ? 0 : 180;
   const horizonRadius = size / 2 - margin;
   const fovDeg = (4 * Math.atan(size / 2 / horizonRadius)) / DEG_TO_RAD;
   const view = { azDeg: bottomAzimuthDeg, altDeg: 90, fovDeg };

@@ -4,21 +4,15 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { PlayButton } from '../../../components/PlayButton';
 import { PressFeedback } from '../../../components/PressFeedback';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles } from '../../../components/ThemeContext';
 import { TimeHeading } from '../../../components/TimeHeading';
-import { useViewedTime } from '../../../components/useViewedTime';
+import { useClockNotes, useViewedTime } from '../../../components/useViewedTime';
 import { useProAction } from '../../../navigation/useProAction';
-import { useAppStore, useAppStoreApi, useServices } from '../../../store/StoreContext';
-import {
-  formatClockName,
-  formatClockTime,
-  formatDayMonth,
-  formatFullDate,
-  formatTimeUncertainty,
-} from '../../../utils/formatTime';
+import { useAppStore, useAppStoreApi } from '../../../store/StoreContext';
+import { formatClockTime, formatDayMonth, formatFullDate } from '../../../utils/formatTime';
 import { NowButton } from './NowButton';
 import { TimeLimitPrompt } from './TimeLimitPrompt';
 import { TimeRuler } from './TimeRuler';
@@ -49,7 +43,7 @@ export function TimeBar() {
       <View testID="time-bar" style={styles.bar}>
         <View style={styles.row}>
           <TimeSummaryButton onPress={() => setIsSheetVisible(true)} />
-          <PlayButton />
+          <PlaybackButton />
           <NowButton />
         </View>
         <ClockNotes />
@@ -88,26 +82,25 @@ function TimeSummaryButton({ onPress }) {
 
 /** On a line of their own, the notes do not wrap, so the bar keeps its height during playback. */
 function ClockNotes() {
-  const [deviceTimeZone] = useState(useServices().clock.getTimeZone);
   const { jdUt, place } = useViewedTime();
-  const notes = [formatClockName(jdUt, place, deviceTimeZone), formatTimeUncertainty(jdUt)];
-  if (!notes.some(Boolean)) return null;
+  const notes = useClockNotes(jdUt, place);
+  if (notes.length === 0) return null;
   return (
     <AppText variant="small" color="textSecondary">
-      {notes.filter(Boolean).join(' · ')}
+      {notes.join(' · ')}
     </AppText>
   );
 }
 
-function PlayButton() {
-  const { t } = useTranslation('time');
+function PlaybackButton() {
   const isPlaying = useAppStore((state) => state.playback.isPlaying);
   const startPlayback = useAppStore((state) => state.startPlayback);
   const pausePlayback = useAppStore((state) => state.pausePlayback);
-  return isPlaying ? (
-    <IconButton icon="pause" label={t('pause')} isActive onPress={pausePlayback} />
-  ) : (
-    <IconButton icon="play" label={t('play')} onPress={() => startPlayback(1)} />
+  return (
+    <PlayButton
+      isPlaying={isPlaying}
+      onPress={isPlaying ? pausePlayback : () => startPlayback(1)}
+    />
   );
 }
 
