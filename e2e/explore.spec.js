@@ -1,8 +1,9 @@
 import { resolveSkyPreset } from '../src/content/skyPresets';
 import { getStory } from '../src/content/stories';
 import { NIGHT_FRAMES, STORY_FRAMES } from '../test/skyFrames';
-import { expect, getButton, openApp, test } from './support/app';
+import { expect, getButton, getCard, openApp, test } from './support/app';
 import { getSky } from './support/sky';
+import { getTimeButton } from './support/time';
 
 const FREE_SITE_TITLES = [
   'Stonehenge',
@@ -11,9 +12,6 @@ const FREE_SITE_TITLES = [
   'Machu Picchu',
   'Angkor Wat',
 ];
-
-const getCard = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-const getTimeButton = (page) => page.getByTestId('time-bar').getByRole('button').first();
 
 async function jumpToEvent(page, name) {
   await getButton(page, 'Events').click();

@@ -1,14 +1,12 @@
 import { successHandlers } from '../dev/apiHandlers';
 import { routeApiToHandlers } from './support/api';
-import { expect, getButton, openApp, openTab, test } from './support/app';
+import { expect, getButton, getCard, openApp, openTab, test } from './support/app';
 import { openLesson } from './support/lessons';
 import { chooseSearchResult } from './support/search';
 import { expectSkyDirection, getSky } from './support/sky';
+import { getTimeButton } from './support/time';
 
 const BUY_LABEL = 'Buy for $9.99';
-
-const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-const getTimeButton = (page) => getRow(page, 'Change date and time');
 
 /** Both clicks arrive before the app can render the result of the first. */
 function clickTwice(locator) {
@@ -31,7 +29,7 @@ test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
 test('a double tap opens or closes one screen', async ({ page }) => {
   await openApp(page, { tab: 'Explore' });
-  await clickTwice(getRow(page, 'Stonehenge'));
+  await clickTwice(getCard(page, 'Stonehenge'));
   await clickTwice(getButton(page, 'View sky here'));
   await expect(getTimeButton(page)).toBeVisible();
 
@@ -61,7 +59,7 @@ test('the Sky tab keeps its own view after a story that was closed as it played'
   await chooseSearchResult(page, 'polaris', 'Polaris');
   await openTab(page, 'Explore');
   await page.getByRole('radio', { name: 'Stories' }).click();
-  await getRow(page, 'Giza under Thuban').click();
+  await getCard(page, 'Giza under Thuban').click();
   await getButton(page, 'Next').click();
 
   await getButton(page, 'Close').click();
@@ -81,14 +79,14 @@ test('a purchase that is confirmed in the background opens the locked story', as
   });
   await openApp(page, { tab: 'Explore' });
   await page.getByRole('radio', { name: 'Stories' }).click();
-  await getRow(page, 'The serpent of light').click();
+  await getCard(page, 'The serpent of light').click();
 
   await clickTwice(getButton(page, BUY_LABEL));
   await page.getByTestId('story-card').waitFor();
   await setVisibility(page, 'visible');
 
   await getButton(page, 'Close').click();
-  await expect(getRow(page, 'The serpent of light')).not.toHaveAccessibleName(/Pro/);
+  await expect(getCard(page, 'The serpent of light')).not.toHaveAccessibleName(/Pro/);
 });
 
 test('offline, only purchase and the ephemeris check need a connection', async ({
@@ -117,9 +115,9 @@ test('offline, only purchase and the ephemeris check need a connection', async (
   await openLesson(page, 'pole-drift');
   await getButton(page, 'See it in the sky').click();
   await expect(getSky(page)).toHaveAccessibleName(/Thuban/);
-  await getRow(page, 'Change place').click();
+  await getCard(page, 'Change place').click();
   await page.getByRole('radio', { name: 'Site' }).click();
-  await getRow(page, 'Newgrange').click();
+  await getCard(page, 'Newgrange').click();
   await getButton(page, 'Buy Pro').click();
   await expect(page.getByText('Needs connection').filter({ visible: true })).toBeVisible();
 

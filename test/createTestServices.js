@@ -6,7 +6,7 @@ import { FakeSystemBars } from '../dev/fakes/SystemBars';
 import { createApi } from '../src/services/api';
 import { createBilling } from '../src/services/billing';
 import { createMotion } from '../src/services/motion/createMotion';
-import { TEST_NOW_ISO } from './places';
+import { TEST_NOW_ISO } from './time';
 
 export const TEST_API_URL = 'http://api.test';
 

@@ -1,4 +1,4 @@
-import { TEST_NOW_ISO } from './places';
+import { TEST_NOW_ISO } from './time';
 
 /** Returns a progress record in which the first `answerCount` predictions are answered correctly. */
 export function createLessonProgress(

@@ -16,6 +16,3 @@ export const SYDNEY = createPlace('Sydney', -33.87, 151.21, 'Australia/Sydney');
 export const TROMSO = createPlace('Tromsø', 69.65, 18.96, 'Europe/Oslo');
 
 export const FREE_SITE_IDS = ['stonehenge', 'giza', 'chichen-itza', 'machu-picchu', 'angkor-wat'];
-
-/** The default "now" of every test: a Geminid night with a waxing crescent Moon. */
-export const TEST_NOW_ISO = '2026-12-14T21:10:00Z';

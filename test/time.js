@@ -1,5 +1,3 @@
-import { TEST_NOW_ISO } from './places';
-
 const UNIX_EPOCH_JD = 2440587.5;
 const MS_PER_DAY = 86_400_000;
 
@@ -8,4 +6,6 @@ export function parseJulianDay(isoText) {
   return UNIX_EPOCH_JD + Date.parse(isoText) / MS_PER_DAY;
 }
 
+/** The default "now" of every test: a Geminid night with a waxing crescent Moon. */
+export const TEST_NOW_ISO = '2026-12-14T21:10:00Z';
 export const TEST_NOW_JD_UT = parseJulianDay(TEST_NOW_ISO);

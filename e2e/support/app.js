@@ -1,7 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { serializeRecord } from '../../src/store/recordRepository';
-import { AMESBURY, TEST_NOW_ISO } from '../../test/places';
+import { AMESBURY } from '../../test/places';
+import { TEST_NOW_ISO } from '../../test/time';
 
 // A development server builds the bundle during the first page load.
 const PAGE_LOAD_TIMEOUT_MS = 150_000;
@@ -71,6 +72,11 @@ export async function restartApp(page) {
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Returns the card or list row whose accessible name starts with `title`. */
+export function getCard(page, title) {
+  return page.getByRole('button', { name: new RegExp(`^${title}`) });
 }
 
 /** Unlike getButton, accepts a RegExp or a part of the name. */

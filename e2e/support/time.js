@@ -1,7 +1,9 @@
 import { dragPointer, getButton } from './app';
 
+export const getTimeButton = (page) => page.getByRole('button', { name: /^Change date and time/ });
+
 export async function openTimeSheet(page) {
-  await page.getByRole('button', { name: /^Change date and time/ }).click();
+  await getTimeButton(page).click();
 }
 
 /** Requires the time sheet to be open. */

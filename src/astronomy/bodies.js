@@ -1,5 +1,5 @@
-import { DEG_TO_RAD, RAD_TO_DEG } from './angles';
-import { computeHorizonMatrix } from './earthRotation';
+import { DEG_TO_RAD, RAD_TO_DEG, normalizeSignedDegrees } from './angles';
+import { computeHorizonMatrix, computeSiderealTime } from './earthRotation';
 import { computeMagnitude } from './magnitudes';
 import { computeTrueAxes } from './nutation';
 import { computeEarthOrientation, computeObserverOffset } from './observerFrame';
@@ -102,4 +102,10 @@ export function computeEclipticPositions(bodies, jdTt) {
 
 export function computeEclipticPosition(body, jdTt) {
   return computeEclipticPositions([body], jdTt)[body];
+}
+
+/** Returns the Sun's local hour angle in [-180°, 180°), which is 0 at apparent noon. */
+export function computeSolarHourAngle(time, observer) {
+  const { raDeg } = computeEclipticPosition('sun', time.jdTt);
+  return normalizeSignedDegrees(computeSiderealTime(time) + observer.lon - raDeg);
 }

@@ -1,6 +1,10 @@
-import { DEG_TO_RAD, normalizeDegrees } from './angles';
-import { J2000_JD, convertEpochYearToJulianDay } from './calendar';
-import { computeObliquity, computePrecessionMatrix } from './precession';
+import { normalizeDegrees } from './angles';
+import { convertEpochYearToJulianDay } from './calendar';
+import {
+  computePrecessionMatrix,
+  convertJ2000EclipticToEquatorial,
+  createFrameMatrix,
+} from './precession';
 import { convertVectorToEquatorial, transformVector } from './vectors';
 
 // The J2000 longitude at which the ecliptic enters each constellation, by the IAU boundaries.
@@ -25,12 +29,7 @@ export const ECLIPTIC_SECTORS = ENTRY_LONGITUDES_DEG.map(([constellationId, star
   return { constellationId, startDeg, spanDeg: normalizeDegrees(endDeg - startDeg) };
 });
 
-const OBLIQUITY_RAD = computeObliquity(J2000_JD) * DEG_TO_RAD;
-const ECLIPTIC_MATRIX = [
-  [1, 0, 0],
-  [0, Math.cos(OBLIQUITY_RAD), Math.sin(OBLIQUITY_RAD)],
-  [0, -Math.sin(OBLIQUITY_RAD), Math.cos(OBLIQUITY_RAD)],
-].flat();
+const ECLIPTIC_MATRIX = createFrameMatrix([1, 0, 0], convertJ2000EclipticToEquatorial([0, 0, 1]));
 
 /** Converts a J2000 equatorial unit vector to J2000 ecliptic coordinates. */
 export function convertToEcliptic(direction) {

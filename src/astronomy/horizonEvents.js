@@ -36,7 +36,7 @@ export function createBodyPositionFunction(body, startJdUt, observer) {
 }
 
 /** Returns the apparent altitude of the upper limb above the skyline, in degrees. */
-export function computeSkylineClearance(position, skyline) {
+export function computeLimbClearanceDeg(position, skyline) {
   const { azimuthDeg, altitudeDeg, angularRadiusDeg = 0 } = position;
   return applyRefraction(altitudeDeg + angularRadiusDeg) - interpolateSkyline(skyline, azimuthDeg);
 }
@@ -47,7 +47,7 @@ export function computeSkylineClearance(position, skyline) {
  * { azimuthDeg, altitudeDeg, angularRadiusDeg? }; without a radius, the event is the centre's.
  */
 export function findSkylineEvent(event, computePosition, skyline, startJdUt) {
-  const computeClearance = (jdUt) => computeSkylineClearance(computePosition(jdUt), skyline);
+  const computeClearance = (jdUt) => computeLimbClearanceDeg(computePosition(jdUt), skyline);
   // The last gleam is the first gleam with time reversed.
   const [originJdUt, direction] = event === 'rise' ? [startJdUt, 1] : [startJdUt + 1, -1];
 

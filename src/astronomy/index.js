@@ -15,6 +15,7 @@ export {
   computeEclipticPosition,
   computeEclipticPositions,
   computeHorizontalPosition,
+  computeSolarHourAngle,
 } from './bodies';
 export {
   DAYS_PER_JULIAN_YEAR,
@@ -36,7 +37,7 @@ export {
   createAstronomicalTime,
   createAstronomicalTimeFromTt,
 } from './deltaT';
-export { computeSiderealTime, computeSkyMatrix } from './earthRotation';
+export { computeSkyMatrix } from './earthRotation';
 export { findRoot } from './findRoot';
 export {
   SYNODIC_MONTH_DAYS,
@@ -60,6 +61,7 @@ export {
   addVectors,
   computeCrossProduct,
   computeDotProduct,
+  computeLevelAxes,
   computeSeparationDeg,
   computeVectorLength,
   convertEquatorialToVector,

@@ -2,7 +2,7 @@ import { RAD_TO_DEG, normalizeDegrees } from './angles';
 import { computeBodyStates } from './bodies';
 import { computeSkyMatrix } from './earthRotation';
 import { computeMeanAxes } from './precession';
-import { computeDotProduct, convertHorizontalToVector, transformVector } from './vectors';
+import { computeDotProduct, computeLevelAxes, transformVector } from './vectors';
 
 /**
  * Returns { illuminatedFraction, brightLimbAngleDeg, northAngleDeg } for an upright observer who
@@ -11,8 +11,7 @@ import { computeDotProduct, convertHorizontalToVector, transformVector } from '.
  */
 export function computeMoonAppearance(time, observer) {
   const { sun, moon } = computeBodyStates(time, observer, ['sun', 'moon']);
-  const right = convertHorizontalToVector(moon.azimuthDeg + 90, 0);
-  const up = convertHorizontalToVector(moon.azimuthDeg, moon.altitudeDeg + 90);
+  const { right, up } = computeLevelAxes(moon.azimuthDeg, moon.altitudeDeg);
   const { eclipticPole } = computeMeanAxes(time.jdTt);
 
   function computeDiscAngle(direction) {

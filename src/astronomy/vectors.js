@@ -101,3 +101,10 @@ export function convertVectorToHorizontal(vector) {
   const { raDeg, decDeg } = convertVectorToEquatorial([vector[1], vector[0], vector[2]]);
   return { azimuthDeg: raDeg, altitudeDeg: decDeg };
 }
+
+/** Returns the axes of an upright observer who looks toward this azimuth and altitude. */
+export function computeLevelAxes(azimuthDeg, altitudeDeg) {
+  const forward = convertHorizontalToVector(azimuthDeg, altitudeDeg);
+  const right = convertHorizontalToVector(azimuthDeg + 90, 0);
+  return { forward, right, up: computeCrossProduct(right, forward) };
+}

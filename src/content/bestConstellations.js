@@ -6,8 +6,8 @@ import {
   transformVector,
 } from '../astronomy';
 import {
-  CIVIL_DARKNESS_DEG,
-  NAUTICAL_DARKNESS_DEG,
+  CIVIL_TWILIGHT_ALTITUDE_DEG,
+  NAUTICAL_TWILIGHT_ALTITUDE_DEG,
   findDarkIntervals,
   findEveningTime,
 } from '../astronomy/night/night';
@@ -37,7 +37,7 @@ function computeProminences() {
  * evening, each as { id, record, view, bestView }. `jdUt` is null if no stars come out.
  */
 export function findBestConstellations(night) {
-  if (findDarkIntervals(night, CIVIL_DARKNESS_DEG).length === 0) {
+  if (findDarkIntervals(night, CIVIL_TWILIGHT_ALTITUDE_DEG).length === 0) {
     return { jdUt: null, constellations: [] };
   }
   const jdUt = findEveningTime(night);
@@ -55,12 +55,12 @@ export function findBestConstellations(night) {
       return { record, center, view, score };
     })
     .filter(({ view }) => view.altitudeDeg > MIN_CENTER_ALTITUDE_DEG)
-    .sort((a, b) => b.score - a.score)
+    .sort((first, second) => second.score - first.score)
     .slice(0, CONSTELLATION_COUNT)
     .map(({ record, center, view }) => {
       const { raDeg, decDeg } = convertVectorToEquatorial(center);
       const track = createStarTrack({ raJ2000: raDeg, decJ2000: decDeg }, jdUt, night.place);
-      const { bestView } = findViewing(track, night, NAUTICAL_DARKNESS_DEG);
+      const { bestView } = findViewing(track, night, NAUTICAL_TWILIGHT_ALTITUDE_DEG);
       return { id: `constellation:${record.id}`, record, view, bestView };
     });
   return { jdUt, constellations };

@@ -1,6 +1,10 @@
 import { applyRefraction, convertVectorToEquatorial } from '../astronomy';
 import { computeTransitAltitude } from '../astronomy/diurnalCircle';
-import { NAUTICAL_DARKNESS_DEG, createNight, findTonightIndex } from '../astronomy/night/night';
+import {
+  NAUTICAL_TWILIGHT_ALTITUDE_DEG,
+  createNight,
+  findTonightIndex,
+} from '../astronomy/night/night';
 import { findViewing } from '../astronomy/night/viewing';
 import { createStarTrack } from '../astronomy/tracks';
 import { i18n } from '../localization/i18n';
@@ -15,14 +19,18 @@ const MIN_CENTER_ALTITUDE_DEG = 10;
 const SEARCH_STEP_DAYS = 14;
 const SEARCH_SPAN_DAYS = 365;
 
-/** Returns { view, isTonight } for the first sampled night that shows `center` well, or null. */
+/** Returns { view, isTonight } for the first sampled night with the centre high enough, or null. */
 function findViewingNight({ raDeg, decDeg }, place, nowJdUt) {
   if (computeTransitAltitude(decDeg, place.lat) < MIN_CENTER_ALTITUDE_DEG) return null;
   const tonightIndex = findTonightIndex(nowJdUt, place);
   for (let offsetDays = 0; offsetDays < SEARCH_SPAN_DAYS; offsetDays += SEARCH_STEP_DAYS) {
     const night = createNight(tonightIndex + offsetDays, place);
     const track = createStarTrack({ raJ2000: raDeg, decJ2000: decDeg }, night.midnightJdUt, place);
-    const { visibleIntervals, bestView } = findViewing(track, night, NAUTICAL_DARKNESS_DEG);
+    const { visibleIntervals, bestView } = findViewing(
+      track,
+      night,
+      NAUTICAL_TWILIGHT_ALTITUDE_DEG,
+    );
     if (visibleIntervals.length > 0 && bestView.altitudeDeg >= MIN_CENTER_ALTITUDE_DEG) {
       return { view: bestView, isTonight: offsetDays === 0 };
     }

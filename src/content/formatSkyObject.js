@@ -16,6 +16,3 @@ export function formatObjectType({ kind, record }, { illuminatedFraction }) {
     constellation: getConstellation(record.constellationId).name,
   });
 }
-
-/** "Vega", or the designation of a star without a name. */
-export const formatStarName = (star) => star.name ?? formatStarDesignation(star);

@@ -1,5 +1,5 @@
 import { applyRefraction } from '../astronomy';
-import { computeSkylineClearance } from '../astronomy/horizonEvents';
+import { computeLimbClearanceDeg } from '../astronomy/horizonEvents';
 import { i18n } from '../localization/i18n';
 import { formatDirection } from '../utils/formatDirection';
 import { formatClockTime } from '../utils/formatTime';
@@ -11,7 +11,7 @@ const t = i18n.getFixedT(null, 'search');
 
 /** Takes a result of computeObjectState. At a site, the horizon is its skyline. */
 export function isAboveHorizon(state, place) {
-  return computeSkylineClearance(state, getSkyline(place)) > 0;
+  return computeLimbClearanceDeg(state, getSkyline(place)) > 0;
 }
 
 /** "SE 33°", from a result of computeObjectState. */

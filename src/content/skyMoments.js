@@ -8,7 +8,7 @@ import {
   findSolarLongitudeInYear,
 } from '../astronomy';
 import {
-  computeSkylineClearance,
+  computeLimbClearanceDeg,
   createBodyPositionFunction,
   findMeridianCrossing,
   findSkylineEvent,
@@ -60,7 +60,7 @@ function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place)
   }
   const midnightJdUt = startJdUt + MIDNIGHT_MARGIN_DAYS;
   const isOnPreviousDate = midnightJdUt < noonJdUt - 0.5;
-  return computeSkylineClearance(computePosition(startJdUt + 0.5), skyline) > 0
+  return computeLimbClearanceDeg(computePosition(startJdUt + 0.5), skyline) > 0
     ? createResult(midnightJdUt + (isOnPreviousDate ? 1 : 0), 'alwaysUp')
     : createResult(startJdUt + 0.5, 'alwaysDown');
 }

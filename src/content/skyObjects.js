@@ -17,6 +17,7 @@ import {
 import { getAsterisms } from './asterisms';
 import { getConstellation, getConstellations } from './constellations';
 import { getDeepSkyObjects } from './deepSkyObjects';
+import { listLineStars } from './listLineStars';
 import { getMeteorShowers } from './meteorShowers';
 import objectNames from './objectNames.json';
 import { getNamedStars, getStar } from './stars';
@@ -48,8 +49,11 @@ export function formatStarDesignation(star) {
     : `HIP ${star.hip}`;
 }
 
+/** "Vega", or the designation of a star without a name. */
+export const formatStarName = (star) => star.name ?? formatStarDesignation(star);
+
 function createStarObject(star) {
-  return createObject(`star:${star.hip}`, 'star', star.name ?? formatStarDesignation(star), star);
+  return createObject(`star:${star.hip}`, 'star', formatStarName(star), star);
 }
 
 /**
@@ -89,8 +93,7 @@ export function isSolarSystemBody({ kind }) {
 }
 
 function sumStarMotions(lines) {
-  const hips = new Set(lines.flatMap(({ hipA, hipB }) => [hipA, hipB]));
-  const motions = [...hips].map((hip) => computeStarMotion(getStar(hip)));
+  const motions = listLineStars(lines).map(computeStarMotion);
   return {
     position: motions.map(({ position }) => position).reduce(addVectors),
     velocityPerYear: motions.map(({ velocityPerYear }) => velocityPerYear).reduce(addVectors),

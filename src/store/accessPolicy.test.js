@@ -1,3 +1,4 @@
+import { setUpFakeAnimationFrames } from '../../test/animationFrames';
 import { createTestStore } from '../../test/createTestStore';
 import { FREE_SITE_IDS } from '../../test/places';
 import { createRandomSkyGenerator } from '../../test/randomSky';
@@ -59,19 +60,7 @@ async function listShownSkies(tier) {
   return skies;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest
-    .spyOn(global, 'requestAnimationFrame')
-    .mockImplementation((callback) => setTimeout(() => callback(Date.now()), FRAME_DURATION_MS));
-  jest.spyOn(global, 'cancelAnimationFrame').mockImplementation(clearTimeout);
-});
-
-afterEach(() => {
-  requestAnimationFrame.mockRestore();
-  cancelAnimationFrame.mockRestore();
-  jest.useRealTimers();
-});
+setUpFakeAnimationFrames(FRAME_DURATION_MS);
 
 test.each([FREE_TIER, PRO_TIER])(
   'no sequence of actions shows a $name user a year outside the range',

@@ -1,3 +1,4 @@
+import { setUpFakeAnimationFrames } from '../../test/animationFrames';
 import { createTestStore } from '../../test/createTestStore';
 import { AMESBURY, NEW_YORK } from '../../test/places';
 import { TEST_NOW_JD_UT, parseJulianDay } from '../../test/time';
@@ -91,18 +92,7 @@ describe('era travel', () => {
 });
 
 describe('time driver', () => {
-  beforeEach(() => {
-    jest.useFakeTimers();
-    jest
-      .spyOn(global, 'requestAnimationFrame')
-      .mockImplementation((callback) => setTimeout(() => callback(Date.now()), 20));
-    jest.spyOn(global, 'cancelAnimationFrame').mockImplementation(clearTimeout);
-  });
-  afterEach(() => {
-    jest.clearAllTimers();
-    jest.restoreAllMocks();
-    jest.useRealTimers();
-  });
+  setUpFakeAnimationFrames(20);
 
   async function createDrivenStore({ isMotionReduced = false } = {}) {
     const store = await createStoreAt({ year: 2020, month: 1, day: 10, hour: 0 });

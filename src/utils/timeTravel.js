@@ -2,7 +2,7 @@ import {
   MINUTES_PER_DAY,
   TROPICAL_YEAR_DAYS,
   computeEclipticPosition,
-  computeSiderealTime,
+  computeSolarHourAngle,
   createAstronomicalTime,
   findSolarLongitude,
   normalizeSignedDegrees,
@@ -13,17 +13,12 @@ export const STEP_UNITS = ['minute', 'hour', 'day', 'year', 'century'];
 
 const MAX_CLOCK_CHANGE_MINUTES = 180;
 
-function computeSunHourAngle(jdUt, place) {
-  const time = createAstronomicalTime(jdUt);
-  return computeSiderealTime(time) + place.lon - computeEclipticPosition('sun', time.jdTt).raDeg;
-}
-
 /** Describes the season and the time of night of an instant, independently of any calendar. */
 export function createSeasonAnchor(jdUt, place) {
-  const { jdTt } = createAstronomicalTime(jdUt);
+  const time = createAstronomicalTime(jdUt);
   return {
-    solarLongitudeDeg: computeEclipticPosition('sun', jdTt).longitudeDeg,
-    sunHourAngleDeg: computeSunHourAngle(jdUt, place),
+    solarLongitudeDeg: computeEclipticPosition('sun', time.jdTt).longitudeDeg,
+    sunHourAngleDeg: computeSolarHourAngle(time, place),
   };
 }
 
@@ -34,7 +29,8 @@ export function findSeasonTime(anchor, year, place) {
   const midYear = createAstronomicalTime((startJdUt + endJdUt) / 2);
   const seasonJdTt = findSolarLongitude(anchor.solarLongitudeDeg, midYear.jdTt);
   const seasonJdUt = seasonJdTt - (midYear.jdTt - midYear.jdUt);
-  const hourAngleErrorDeg = anchor.sunHourAngleDeg - computeSunHourAngle(seasonJdUt, place);
+  const hourAngleErrorDeg =
+    anchor.sunHourAngleDeg - computeSolarHourAngle(createAstronomicalTime(seasonJdUt), place);
 
   let jdUt = seasonJdUt + normalizeSignedDegrees(hourAngleErrorDeg) / 360;
   while (jdUt < startJdUt) jdUt += 1;

@@ -19,21 +19,21 @@ function computeStates(tracks, jdUt) {
   });
 }
 
-/** Returns { extent, view } at the deepest moment with the Moon up; null if it misses the umbra. */
+/** Returns { extent, view } at maximum eclipse with the Moon up; null if it misses the umbra. */
 export function findLunarEclipse(tracks, interval) {
-  const deepest = findMaximum(
+  const maximum = findMaximum(
     (jdUt) =>
       computeLunarEclipse(...computeStates(tracks, jdUt))?.umbralMagnitude ?? NO_ECLIPSE_MAGNITUDE,
     findIntervalsAbove(tracks.moon, 0, interval),
   );
-  if (!deepest || deepest.value <= 0) return null;
+  if (!maximum || maximum.value <= 0) return null;
   return {
-    extent: deepest.value >= 1 ? 'total' : 'partial',
-    view: computeView(tracks.moon, deepest.jdUt),
+    extent: maximum.value >= 1 ? 'total' : 'partial',
+    view: computeView(tracks.moon, maximum.jdUt),
   };
 }
 
-/** Returns { extent, obscuration, view } at the deepest moment with the Sun up, or null. */
+/** Returns { extent, obscuration, view } at maximum eclipse with the Sun up, or null. */
 export function findSolarEclipse(tracks, interval) {
   const closest = findMaximum(
     (jdUt) => -computeSeparationDeg(tracks.sun(jdUt), tracks.moon(jdUt)),

@@ -8,7 +8,7 @@ import {
   intersectIntervals,
   invertIntervals,
 } from './intervals';
-import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from './night';
+import { ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG, findDarkIntervals } from './night';
 import { computeNightBodies } from './planets';
 import { findPass, findUpIntervals } from './viewing';
 
@@ -44,7 +44,7 @@ export function listNextMoonPhases(startJdUt) {
   return PRINCIPAL_PHASES_DEG.map((phaseDeg) => ({
     phaseDeg,
     jdUt: findMoonPhase(phaseDeg, startJdUt),
-  })).sort((a, b) => a.jdUt - b.jdUt);
+  })).sort((first, second) => first.jdUt - second.jdUt);
 }
 
 /**
@@ -53,15 +53,17 @@ export function listNextMoonPhases(startJdUt) {
  */
 export function computeDarkness(night, moon) {
   const isLongEnough = (interval) => computeDurationDays(interval) >= MIN_DARK_WINDOW_DAYS;
-  const sunlessIntervals = findDarkIntervals(night, ASTRONOMICAL_DARKNESS_DEG).filter(isLongEnough);
-  if (sunlessIntervals.length === 0) {
+  const darkIntervals = findDarkIntervals(night, ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG).filter(
+    isLongEnough,
+  );
+  if (darkIntervals.length === 0) {
     return { kind: night.isMidnightSun ? 'midnightSun' : 'twilight', darkWindow: null };
   }
   const [darkWindow = null] = intersectIntervals(
-    sunlessIntervals,
+    darkIntervals,
     invertIntervals(moon.upIntervals, night),
   )
     .filter(isLongEnough)
-    .sort((a, b) => computeDurationDays(b) - computeDurationDays(a));
+    .sort((first, second) => computeDurationDays(second) - computeDurationDays(first));
   return { kind: darkWindow ? 'dark' : 'moonlit', darkWindow };
 }

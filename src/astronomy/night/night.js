@@ -1,16 +1,14 @@
 // A night lies between two solar noons. Its index is the Julian Day of the first one at Greenwich.
-import { normalizeSignedDegrees } from '../angles';
-import { computeEclipticPosition } from '../bodies';
+import { computeSolarHourAngle } from '../bodies';
 import { findPositiveIntervals } from '../crossings';
 import { createAstronomicalTime } from '../deltaT';
-import { computeSiderealTime } from '../earthRotation';
 import { computeAltitude, computeHorizonClearance } from '../riseSet';
 import { createBodyTracks } from '../tracks';
 import { DAYS_PER_HOUR, clampTime, createIntervalAround, roundTime } from './intervals';
 
-export const ASTRONOMICAL_DARKNESS_DEG = -18;
-export const NAUTICAL_DARKNESS_DEG = -12;
-export const CIVIL_DARKNESS_DEG = -6;
+export const ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG = -18;
+export const NAUTICAL_TWILIGHT_ALTITUDE_DEG = -12;
+export const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 
 // Apparent noon is at most 17 minutes from mean noon.
 const EQUATION_OF_TIME_BOUND_DAYS = 0.02;
@@ -20,9 +18,7 @@ const EVENING_BEFORE_MIDNIGHT_DAYS = 3 * DAYS_PER_HOUR;
 
 function findSolarNoon(nightIndex, place) {
   const meanNoon = createAstronomicalTime(nightIndex - place.lon / 360);
-  const { raDeg } = computeEclipticPosition('sun', meanNoon.jdTt);
-  const hourAngleDeg = normalizeSignedDegrees(computeSiderealTime(meanNoon) + place.lon - raDeg);
-  return meanNoon.jdUt - hourAngleDeg / 360;
+  return meanNoon.jdUt - computeSolarHourAngle(meanNoon, place) / 360;
 }
 
 /**
@@ -35,16 +31,16 @@ export function createNight(nightIndex, place) {
   const day = { startJdUt: noonJdUt, endJdUt: findSolarNoon(nightIndex + 1, place) };
   const midnightJdUt = noonJdUt + 0.5;
   const sunTrack = createBodyTracks(['sun'], day, place).sun;
-  const [sunless] = findPositiveIntervals(
+  const [sunDownInterval] = findPositiveIntervals(
     (jdUt) => -computeHorizonClearance(sunTrack(jdUt), 'sun'),
     day,
   );
-  const sunsetJdUt = sunless?.startJdUt > day.startJdUt ? sunless.startJdUt : null;
-  const sunriseJdUt = sunless?.endJdUt < day.endJdUt ? sunless.endJdUt : null;
+  const sunsetJdUt = sunDownInterval?.startJdUt > day.startJdUt ? sunDownInterval.startJdUt : null;
+  const sunriseJdUt = sunDownInterval?.endJdUt < day.endJdUt ? sunDownInterval.endJdUt : null;
   const polarInterval = createIntervalAround(midnightJdUt, POLAR_HALF_NIGHT_DAYS);
 
   return {
-    ...(sunless ?? polarInterval),
+    ...(sunDownInterval ?? polarInterval),
     place,
     sunTrack,
     noonJdUt,
@@ -55,8 +51,8 @@ export function createNight(nightIndex, place) {
       sunsetJdUt === null ? roundTime(polarInterval.startJdUt, 60) : sunsetJdUt + DAYS_PER_HOUR,
     dawnJdUt:
       sunriseJdUt === null ? roundTime(polarInterval.endJdUt, 60) : sunriseJdUt - DAYS_PER_HOUR,
-    isMidnightSun: !sunless,
-    isPolarNight: Boolean(sunless) && sunsetJdUt === null && sunriseJdUt === null,
+    isMidnightSun: !sunDownInterval,
+    isPolarNight: Boolean(sunDownInterval) && sunsetJdUt === null && sunriseJdUt === null,
   };
 }
 
@@ -95,7 +91,7 @@ export function findDarkIntervals(night, sunAltitudeDeg) {
 
 /** Returns a quarter hour near 21:00 solar time, or later if the sky is not yet dark by then. */
 export function findEveningTime(night) {
-  const [darkInterval] = findDarkIntervals(night, NAUTICAL_DARKNESS_DEG);
+  const [darkInterval] = findDarkIntervals(night, NAUTICAL_TWILIGHT_ALTITUDE_DEG);
   const jdUt = darkInterval
     ? clampTime(darkInterval, night.midnightJdUt - EVENING_BEFORE_MIDNIGHT_DAYS)
     : night.midnightJdUt;

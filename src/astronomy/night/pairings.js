@@ -21,7 +21,7 @@ export function getPairingLimit(bodyIds) {
 
 /**
  * Returns { objectIds, separationDeg, view } when two bodies of computeNightBodies are closest
- * while both are well seen within `interval`, or null if they are not close then.
+ * while both are visible within `interval`, or null if they are not close then.
  */
 export function findPairing([body, otherBody], interval) {
   const lowerBody = body.bestView.altitudeDeg < otherBody.bestView.altitudeDeg ? body : otherBody;

@@ -30,7 +30,7 @@ export function computeNightBodies(bodies, night) {
       opticalAid: OPTICAL_AIDS[id] ?? null,
       ...findViewing(tracks[id], night, computeSunAltitudeLimit(states[id].magnitude)),
     }))
-    .sort((a, b) => a.magnitude - b.magnitude);
+    .sort((first, second) => first.magnitude - second.magnitude);
 }
 
 /** Returns the `planets` above MIN_ALTITUDE_DEG at `jdUt`, each with its `view` and `pass` then. */
@@ -50,6 +50,6 @@ export function findNextPlanet(planets, jdUt) {
       visibleIntervals.map(({ startJdUt }) => ({ id, jdUt: startJdUt })),
     )
     .filter((appearance) => appearance.jdUt > jdUt)
-    .sort((a, b) => a.jdUt - b.jdUt);
+    .sort((first, second) => first.jdUt - second.jdUt);
   return next;
 }

@@ -5,8 +5,8 @@ import {
   createEngineObserver,
   createEngineTime,
 } from '../../../test/astronomyEngine';
-import { AMESBURY, BERLIN, TEST_NOW_ISO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
+import { AMESBURY, BERLIN } from '../../../test/places';
+import { TEST_NOW_ISO, TEST_NOW_JD_UT } from '../../../test/time';
 import { computeTonight } from '../../../test/tonight';
 import { computeLimitingMagnitude } from '../visibility';
 import { computeHorizontalPosition, createAstronomicalTime } from '..';
@@ -14,7 +14,7 @@ import { computeHorizontalPosition, createAstronomicalTime } from '..';
 const getPlanet = ({ planets }, planetId) => planets.find(({ id }) => id === planetId);
 
 test('a planet that culminates in the dark is best at its transit', () => {
-  const start = createEngineTime(parseJulianDay(TEST_NOW_ISO));
+  const start = createEngineTime(TEST_NOW_JD_UT);
   const transit = SearchHourAngle('Jupiter', createEngineObserver(AMESBURY), 0, start).time;
   const { bestView } = getPlanet(computeTonight(TEST_NOW_ISO, AMESBURY), 'jupiter');
   expect(bestView.jdUt).toBeCloseTo(convertEngineTimeToJulianDay(transit), 3);
@@ -29,7 +29,7 @@ test('a morning planet is best in the last hour before sunrise', () => {
 
 test('Sky View draws every visible naked-eye planet at its best time', () => {
   for (let dayOffset = 0; dayOffset < 700; dayOffset += 23) {
-    const { planets } = computeTonight(parseJulianDay(TEST_NOW_ISO) + dayOffset, AMESBURY);
+    const { planets } = computeTonight(TEST_NOW_JD_UT + dayOffset, AMESBURY);
     for (const planet of planets.filter(
       ({ visibleIntervals, opticalAid }) => visibleIntervals.length > 0 && !opticalAid,
     )) {

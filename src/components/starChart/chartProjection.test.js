@@ -1,5 +1,5 @@
-import { AMESBURY, SYDNEY, TEST_NOW_ISO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
+import { AMESBURY, SYDNEY } from '../../../test/places';
+import { TEST_NOW_JD_UT } from '../../../test/time';
 import {
   computeSeparationDeg,
   convertEpochYearToJulianDay,
@@ -19,7 +19,7 @@ import { listChartStars } from './chartStars';
 
 const SIZE = { width: 300, height: 200 };
 const ORION_VIEW = { ...SIZE, raDeg: 84, decDeg: 0, fovDeg: 40 };
-const time = createAstronomicalTime(parseJulianDay(TEST_NOW_ISO));
+const time = createAstronomicalTime(TEST_NOW_JD_UT);
 const matchPoint = (x, y) => ({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
 
 test('Orion is not mirrored: Betelgeuse is above and to the left of Rigel', () => {

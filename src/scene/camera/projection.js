@@ -6,18 +6,11 @@ import {
   addScaledVector,
   computeCrossProduct,
   computeDotProduct,
-  convertHorizontalToVector,
+  computeLevelAxes,
   convertVectorToHorizontal,
   normalizeVector,
   scaleVector,
 } from '../../astronomy';
-
-/** Returns the axes of an upright observer who looks toward this azimuth and altitude. */
-export function computeLevelAxes(azimuthDeg, altitudeDeg) {
-  const forward = convertHorizontalToVector(azimuthDeg, altitudeDeg);
-  const right = convertHorizontalToVector(azimuthDeg + 90, 0);
-  return { forward, right, up: computeCrossProduct(right, forward) };
-}
 
 export function createView({ azDeg, altDeg, rollDeg = 0, fovDeg }, { width, height }) {
   const level = computeLevelAxes(azDeg, altDeg);

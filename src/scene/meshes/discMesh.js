@@ -1,7 +1,7 @@
-import { applyRefraction, computeDotProduct } from '../../astronomy';
+import { applyRefraction, computeDotProduct, computeLevelAxes } from '../../astronomy';
 import { computeRamp } from '../../astronomy/interpolation';
 import { computeDiscRadiusPt } from '../appearance';
-import { computeLevelAxes, isPointInView, projectDirection } from '../camera/projection';
+import { isPointInView, projectDirection } from '../camera/projection';
 import { PROJECTION_GLSL } from '../shaders/projection';
 import { createUniforms, setUniforms } from '../uniforms';
 import { createSkyMesh } from './skyMesh';

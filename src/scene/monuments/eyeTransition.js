@@ -1,4 +1,5 @@
 import { interpolateLinear } from '../../astronomy/angles';
+import { computeSmoothstep } from '../../astronomy/interpolation';
 import { computeVectorLength, normalizeVector, subtractVectors } from '../../astronomy/vectors';
 
 export const EYE_TRANSITION_DURATION_MS = 1100;
@@ -42,7 +43,7 @@ export function createEyeTransition() {
   function getPosition() {
     if (progress === 1) return target;
     if (!arc) return progress < 0.5 ? start : target;
-    const fractionalIndex = ARC_SEGMENT_COUNT * progress * progress * (3 - 2 * progress);
+    const fractionalIndex = ARC_SEGMENT_COUNT * computeSmoothstep(progress);
     const index = Math.min(Math.floor(fractionalIndex), ARC_SEGMENT_COUNT - 1);
     return interpolatePosition(arc[index], arc[index + 1], fractionalIndex - index);
   }

@@ -26,17 +26,17 @@ export function computeHitDistanceM(mesh, origin, direction, maxDistanceM = Infi
   if (!chunkBoxesByMesh.has(mesh)) chunkBoxesByMesh.set(mesh, computeChunkBoxes(mesh));
   const { positions, indices } = mesh;
   const ray = new Ray(new Vector3(...origin), new Vector3(...direction));
-  const [a, b, c, hit] = Array.from({ length: 4 }, () => new Vector3());
+  const [vertexA, vertexB, vertexC, hit] = Array.from({ length: 4 }, () => new Vector3());
   let distanceM = Infinity;
 
   chunkBoxesByMesh.get(mesh).forEach((box, chunkIndex) => {
     if (!ray.intersectsBox(box) || box.distanceToPoint(ray.origin) > maxDistanceM) return;
     const chunk = getChunkIndices(indices, chunkIndex);
     for (let index = 0; index < chunk.length; index += 3) {
-      a.fromArray(positions, 3 * chunk[index]);
-      b.fromArray(positions, 3 * chunk[index + 1]);
-      c.fromArray(positions, 3 * chunk[index + 2]);
-      if (ray.intersectTriangle(a, b, c, true, hit)) {
+      vertexA.fromArray(positions, 3 * chunk[index]);
+      vertexB.fromArray(positions, 3 * chunk[index + 1]);
+      vertexC.fromArray(positions, 3 * chunk[index + 2]);
+      if (ray.intersectTriangle(vertexA, vertexB, vertexC, true, hit)) {
         distanceM = Math.min(distanceM, hit.distanceTo(ray.origin));
       }
     }

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../components/ThemeContext';
-import { formatStarName } from '../../content/formatSkyObject';
+import { formatStarName } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
 import { selectChartRotationDeg } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  CIVIL_DARKNESS_DEG,
+  CIVIL_TWILIGHT_ALTITUDE_DEG,
   createNearestNight,
   createNightTracks,
 } from '../../astronomy/night/night';
@@ -14,7 +14,7 @@ import { ExplorerLayout } from './ExplorerLayout';
 function createMoonPreset(jdUt, place) {
   const night = createNearestNight(jdUt, place);
   const { moon } = createNightTracks(['moon'], night);
-  const { bestView } = findViewing(moon, night, CIVIL_DARKNESS_DEG);
+  const { bestView } = findViewing(moon, night, CIVIL_TWILIGHT_ALTITUDE_DEG);
   return createSightPreset({ objectIds: ['moon'], view: bestView });
 }
 

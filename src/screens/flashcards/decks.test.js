@@ -1,5 +1,5 @@
-import { AMESBURY, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
+import { AMESBURY, SYDNEY, TROMSO } from '../../../test/places';
+import { TEST_NOW_ISO, parseJulianDay } from '../../../test/time';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation, getConstellations } from '../../content/constellations';
 import { createDeck } from './decks';

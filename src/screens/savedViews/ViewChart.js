@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { DEG_TO_RAD, applyRefraction, clampValue } from '../../astronomy';
 import { computeMoonAppearance } from '../../astronomy/moonAppearance';
-import { CIVIL_DARKNESS_DEG } from '../../astronomy/night/night';
+import { CIVIL_TWILIGHT_ALTITUDE_DEG } from '../../astronomy/night/night';
 import { getBodyColor } from '../../components/planetArt';
 import { StarChartFigure } from '../../components/StarChart';
 import { createHorizonProjection } from '../../components/starChart/chartProjection';
@@ -47,7 +47,7 @@ export const ViewChart = memo(function ViewChart({ view, width, height, style })
       color: getBodyColor(body.id),
     }));
   const horizonY = height / 2 + altDeg * projection.pointsPerDegree;
-  const isDark = sunAltitudeDeg < CIVIL_DARKNESS_DEG;
+  const isDark = sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG;
 
   return (
     <SvgPicture width={width} height={height} style={style}>

@@ -5,7 +5,7 @@ import {
   transformVector,
   transposeMatrix,
 } from '../../astronomy';
-import { CIVIL_DARKNESS_DEG } from '../../astronomy/night/night';
+import { CIVIL_TWILIGHT_ALTITUDE_DEG } from '../../astronomy/night/night';
 import { getConstellations } from '../../content/constellations';
 import { computeFigureCenter, getSkyObject } from '../../content/skyObjects';
 import { i18n } from '../../localization/i18n';
@@ -38,7 +38,7 @@ function formatSubject(view) {
       computeSeparationDeg(direction, centerDirection) < SUBJECT_RADIUS_RATIO * view.fovDeg,
   );
   const objectId = view.selectedObjectId ?? centralBody?.id;
-  const isDark = sunAltitudeDeg < CIVIL_DARKNESS_DEG;
+  const isDark = sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG;
   const isSunLow = !isDark && sunAltitudeDeg < LOW_SUN_ALTITUDE_DEG;
 
   if (isSunLow && (objectId ?? 'sun') === 'sun')

@@ -1,5 +1,5 @@
 import { computeBodyStates, createAstronomicalTime } from '../../astronomy';
-import { ASTRONOMICAL_DARKNESS_DEG } from '../../astronomy/night/night';
+import { ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG } from '../../astronomy/night/night';
 import { computeLimitingMagnitude } from '../../astronomy/visibility';
 import { isAboveHorizon } from '../../content/objectStatus';
 
@@ -13,7 +13,8 @@ export function computeViewSky({ jd, place, layers }) {
   const time = createAstronomicalTime(jd);
   const bodyStates = computeBodyStates(time, place, BODIES_BY_PROMINENCE);
   const { sun } = bodyStates;
-  const sunAltitudeDeg = layers.daylight === false ? ASTRONOMICAL_DARKNESS_DEG : sun.altitudeDeg;
+  const sunAltitudeDeg =
+    layers.daylight === false ? ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG : sun.altitudeDeg;
   const limitingMagnitude = computeLimitingMagnitude(sunAltitudeDeg);
   const visibleBodies = BODIES_BY_PROMINENCE.map((id) => ({ id, ...bodyStates[id] })).filter(
     (body) => isAboveHorizon(body, place) && body.magnitude < limitingMagnitude,

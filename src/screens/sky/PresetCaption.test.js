@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { SYDNEY, TEST_NOW_ISO } from '../../../test/places';
+import { SYDNEY } from '../../../test/places';
 import { renderScreen } from '../../../test/renderApp';
-import { parseJulianDay } from '../../../test/time';
+import { TEST_NOW_JD_UT } from '../../../test/time';
 import { PresetCaption } from './PresetCaption';
 
 const CAPTION = 'Orion is rising.';
 
 test('a caption hides at another place', async () => {
   const { store } = await renderScreen(() => (
-    <PresetCaption caption={CAPTION} jdUt={parseJulianDay(TEST_NOW_ISO)} />
+    <PresetCaption caption={CAPTION} jdUt={TEST_NOW_JD_UT} />
   ));
   expect(screen.getByText(CAPTION)).toBeOnTheScreen();
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { AMESBURY, BERLIN, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/places';
+import { AMESBURY, BERLIN, SYDNEY, TROMSO } from '../../../test/places';
 import { renderScreen } from '../../../test/renderApp';
+import { TEST_NOW_ISO } from '../../../test/time';
 import { createAstronomicalTime } from '../../astronomy';
 import { computeObjectState } from '../../content/skyObjects';
 import { TonightScreen } from './TonightScreen';

@@ -1,6 +1,6 @@
-import { AMESBURY, DALLAS, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/places';
+import { AMESBURY, DALLAS, SYDNEY, TROMSO } from '../../../test/places';
 import { createRandomGenerator } from '../../../test/random';
-import { parseJulianDay } from '../../../test/time';
+import { TEST_NOW_ISO, parseJulianDay } from '../../../test/time';
 import { computeTonight, listUpcomingEvents } from '../../../test/tonight';
 import { formatDirection } from '../../utils/formatDirection';
 import { formatDarkness, formatEvent, formatHeadline, formatPass } from './formatTonight';

@@ -10,7 +10,7 @@ import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { getConstellation } from '../../content/constellations';
-import { formatStarName } from '../../content/formatSkyObject';
+import { formatStarName } from '../../content/skyObjects';
 import { formatYear } from '../../utils/formatTime';
 import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';

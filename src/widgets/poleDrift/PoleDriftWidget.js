@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { computeRotationDeg } from '../../components/svg/geometry';
 import { useStyles } from '../../components/ThemeContext';
 import { useMountYear } from '../../components/useMountTime';
-import { formatStarName } from '../../content/formatSkyObject';
+import { formatStarName } from '../../content/skyObjects';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';

@@ -6,7 +6,7 @@ import { addScaledVector, normalizeVector } from '../../astronomy';
 import { createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
-import { formatStarName } from '../../content/formatSkyObject';
+import { formatStarName } from '../../content/skyObjects';
 import { sampleRange } from '../../utils/ranges';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';

@@ -1,7 +1,7 @@
 import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 
-import { AMESBURY, KIRITIMATI, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../test/places';
-import { parseJulianDay } from '../../../test/time';
+import { AMESBURY, KIRITIMATI, SYDNEY, TROMSO } from '../../../test/places';
+import { TEST_NOW_JD_UT } from '../../../test/time';
 import { J2000_JD } from '../../astronomy';
 import { computeDiurnalDirection } from '../../astronomy/diurnalCircle';
 import { formatDayMonth } from '../../utils/formatTime';
@@ -13,7 +13,7 @@ const JUNE_21_INDEX = 171;
 const DECEMBER_21_INDEX = 354;
 
 const createDay = (place, dayIndex) =>
-  createSolarDay(createSolarYear(parseJulianDay(TEST_NOW_ISO), place), dayIndex);
+  createSolarDay(createSolarYear(TEST_NOW_JD_UT, place), dayIndex);
 
 describe.each([AMESBURY, SYDNEY, KIRITIMATI])('at $name', (place) => {
   test('a day index is the local calendar day', () => {

@@ -1,8 +1,8 @@
 import { AngleFromSun } from 'astronomy-engine';
 
 import { createEngineTime, getEngineBody } from '../../../../test/astronomyEngine';
-import { AMESBURY, TEST_NOW_ISO } from '../../../../test/places';
-import { parseJulianDay } from '../../../../test/time';
+import { AMESBURY } from '../../../../test/places';
+import { TEST_NOW_JD_UT, parseJulianDay } from '../../../../test/time';
 import { createAstronomicalTime } from '../../../astronomy';
 import { getSkyObject } from '../../../content/skyObjects';
 import { computeAlignment, listAlignmentTargets } from './alignment';
@@ -10,7 +10,7 @@ import { computeAlignment, listAlignmentTargets } from './alignment';
 const listTargets = (jdUt) => listAlignmentTargets(createAstronomicalTime(jdUt), AMESBURY);
 
 test('a December evening offers Saturn and bright stars, but not the setting Moon', () => {
-  const names = listTargets(parseJulianDay(TEST_NOW_ISO)).map(({ id }) => getSkyObject(id).name);
+  const names = listTargets(TEST_NOW_JD_UT).map(({ id }) => getSkyObject(id).name);
   expect(names).toEqual(['Saturn', 'Vega', 'Capella', 'Rigel', 'Procyon', 'Betelgeuse']);
 });
 

@@ -7,7 +7,10 @@ import {
   createAstronomicalTime,
   normalizeVector,
 } from '../../../astronomy';
-import { CIVIL_DARKNESS_DEG, NAUTICAL_DARKNESS_DEG } from '../../../astronomy/night/night';
+import {
+  CIVIL_TWILIGHT_ALTITUDE_DEG,
+  NAUTICAL_TWILIGHT_ALTITUDE_DEG,
+} from '../../../astronomy/night/night';
 import { computeAltitude } from '../../../astronomy/riseSet';
 import { computeLimitingMagnitude } from '../../../astronomy/visibility';
 import { getBodyColor } from '../../../components/planetArt';
@@ -78,9 +81,9 @@ export const AllSkyChart = memo(function AllSkyChart({
       projection={projection}
       markers={markers}
       magnitudeLimit={Math.min(MAGNITUDE_LIMIT, computeLimitingMagnitude(sunAltitudeDeg))}
-      lines={sunAltitudeDeg < CIVIL_DARKNESS_DEG ? FIGURE_LINES : undefined}
+      lines={sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG ? FIGURE_LINES : undefined}
       hasConstellationLines={false}
-      hasMilkyWay={sunAltitudeDeg < NAUTICAL_DARKNESS_DEG}
+      hasMilkyWay={sunAltitudeDeg < NAUTICAL_TWILIGHT_ALTITUDE_DEG}
       zenithColor={zenithColor}
       horizonColor={horizonColor}
     >

@@ -1,7 +1,7 @@
 import {
-  ASTRONOMICAL_DARKNESS_DEG,
-  CIVIL_DARKNESS_DEG,
-  NAUTICAL_DARKNESS_DEG,
+  ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG,
+  CIVIL_TWILIGHT_ALTITUDE_DEG,
+  NAUTICAL_TWILIGHT_ALTITUDE_DEG,
 } from '../../../astronomy/night/night';
 import { computeAltitude } from '../../../astronomy/riseSet';
 
@@ -23,21 +23,21 @@ export const TWILIGHT_LEVELS = [
   },
   {
     name: 'nautical',
-    sunAltitudeDeg: CIVIL_DARKNESS_DEG,
+    sunAltitudeDeg: CIVIL_TWILIGHT_ALTITUDE_DEG,
     bandColor: '#4b3568',
     zenithColor: '#0b1638',
     horizonColor: '#2f3570',
   },
   {
     name: 'astronomical',
-    sunAltitudeDeg: NAUTICAL_DARKNESS_DEG,
+    sunAltitudeDeg: NAUTICAL_TWILIGHT_ALTITUDE_DEG,
     bandColor: '#1d2455',
     zenithColor: '#070c22',
     horizonColor: '#1c2858',
   },
   {
     name: 'night',
-    sunAltitudeDeg: ASTRONOMICAL_DARKNESS_DEG,
+    sunAltitudeDeg: ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG,
     bandColor: '#080c20',
     zenithColor: '#050816',
     horizonColor: '#101940',

@@ -8,7 +8,10 @@ import {
   intersectIntervals,
 } from '../../../astronomy/night/intervals';
 import { findLunarEclipse } from '../../../astronomy/night/localEclipses';
-import { ASTRONOMICAL_DARKNESS_DEG, findDarkIntervals } from '../../../astronomy/night/night';
+import {
+  ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG,
+  findDarkIntervals,
+} from '../../../astronomy/night/night';
 import { findPairing, listPairs } from '../../../astronomy/night/pairings';
 import { findHighestView } from '../../../astronomy/night/viewing';
 
@@ -112,7 +115,7 @@ function listSkyCandidates({ night, darkness: { kind, darkWindow } }, remaining)
     const score = 26 + (1.5 * computeDurationDays(remainingWindow)) / DAYS_PER_HOUR;
     return [{ kind: 'darkSky', score, interval: darkWindow }];
   }
-  const dawnStartJdUt = findDarkIntervals(night, ASTRONOMICAL_DARKNESS_DEG).at(-1).endJdUt;
+  const dawnStartJdUt = findDarkIntervals(night, ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG).at(-1).endJdUt;
   return [{ kind: remaining.startJdUt < dawnStartJdUt ? 'moonlit' : 'nightEnding', score: 0 }];
 }
 

@@ -10,7 +10,10 @@ import {
   intersectIntervals,
   sumDurationDays,
 } from '../../../astronomy/night/intervals';
-import { NAUTICAL_DARKNESS_DEG, getNearestNightIndex } from '../../../astronomy/night/night';
+import {
+  NAUTICAL_TWILIGHT_ALTITUDE_DEG,
+  getNearestNightIndex,
+} from '../../../astronomy/night/night';
 import {
   MIN_ALTITUDE_DEG,
   findIntervalsAbove,
@@ -61,7 +64,11 @@ export function findShowerPeak(shower, nearJdUt) {
 export function computeNightRadiant(shower, night) {
   const radiant = { raJ2000: shower.radiantRa, decJ2000: shower.radiantDec };
   const track = createStarTrack(radiant, night.midnightJdUt, night.place);
-  return { id: `shower:${shower.id}`, track, ...findViewing(track, night, NAUTICAL_DARKNESS_DEG) };
+  return {
+    id: `shower:${shower.id}`,
+    track,
+    ...findViewing(track, night, NAUTICAL_TWILIGHT_ALTITUDE_DEG),
+  };
 }
 
 /** True if a bright Moon covers most of the radiant's best hours, and leaves few without it. */

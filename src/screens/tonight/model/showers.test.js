@@ -1,5 +1,5 @@
-import { AMESBURY, SYDNEY, TEST_NOW_ISO, TROMSO } from '../../../../test/places';
-import { parseJulianDay } from '../../../../test/time';
+import { AMESBURY, SYDNEY, TROMSO } from '../../../../test/places';
+import { TEST_NOW_ISO, parseJulianDay } from '../../../../test/time';
 import { computeTonight } from '../../../../test/tonight';
 import { formatDayMonth } from '../../../utils/formatTime';
 import { findNextShower } from './showers';
