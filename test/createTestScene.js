@@ -4,7 +4,7 @@ import { createSkyController } from '../src/scene/camera/createSkyController';
 import { SCENE_OPTIONS, createSkyScene } from '../src/scene/createSkyScene';
 import { createSceneInputSelector } from '../src/scene/sceneInputs';
 import { createAppStore } from '../src/store/createAppStore';
-import { createMemoryStorage, createTestClock } from './createTestServices';
+import { createMemoryStorage, createTestClock } from './storeServices';
 import { AMESBURY } from './places';
 
 const TEST_VIEWPORT = { width: 390, height: 780 };

@@ -1,7 +1,8 @@
 import { DEV_PRO_ENTITLEMENT } from '../dev/applyStartOptions';
 import { createAppStore } from '../src/store/createAppStore';
 import { serializeRecord } from '../src/store/recordRepository';
-import { createMemoryStorage, createTestServices } from './createTestServices';
+import { createTestServices } from './createTestServices';
+import { createMemoryStorage } from './storeServices';
 import { AMESBURY } from './places';
 
 /**

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createMemoryStorage } from '../../test/createTestServices';
+import { createMemoryStorage } from '../../test/storeServices';
 import { openRecordRepository } from './recordRepository';
 
 const SCHEMA = v.object({ count: v.number() });

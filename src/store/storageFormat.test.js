@@ -1,5 +1,6 @@
 // The fixture is what released versions have written. Never edit an entry to make a test pass.
-import { createMemoryStorage, createTestServices } from '../../test/createTestServices';
+import { createTestServices } from '../../test/createTestServices';
+import { createMemoryStorage } from '../../test/storeServices';
 import fixture from '../../test/fixtures/storageFormat1.json';
 import { createAppStore } from './createAppStore';
 import * as recordRepository from './recordRepository';
