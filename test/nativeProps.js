@@ -16,8 +16,9 @@ export function isValidPathData(pathData) {
 }
 
 function hasInvalidNumber(value) {
-  if (typeof value === 'object' && value !== null)
+  if (typeof value === 'object' && value !== null) {
     return Object.values(value).some(hasInvalidNumber);
+  }
   return typeof value === 'string'
     ? /NaN|Infinity/.test(value)
     : typeof value === 'number' && !Number.isFinite(value);

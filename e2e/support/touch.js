@@ -31,7 +31,8 @@ export async function pinchOut(page, y = 250) {
       touchPoints: xPositions.map((x, id) => ({ id, x, y })),
     });
   await sendTouches('touchStart', [160, 230]);
-  for (let offset = 10; offset <= 120; offset += 10)
+  for (let offset = 10; offset <= 120; offset += 10) {
     await sendTouches('touchMove', [160 - offset / 2, 230 + offset]);
+  }
   await sendTouches('touchEnd', []);
 }

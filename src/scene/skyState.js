@@ -87,8 +87,9 @@ export function convertCatalogToApparent(sky, catalogDirection) {
 /** Returns the ENU direction in which the sky object `objectId` is drawn. */
 export function getApparentDirection(sky, objectId) {
   const object = getSkyObject(objectId);
-  if (object.kind === 'pole')
+  if (object.kind === 'pole') {
     return refractDirection(scaleVector(sky.equatorPole, object.record.sign));
+  }
   return (
     sky.bodies[objectId]?.apparentDirection ??
     convertCatalogToApparent(sky, computeCatalogDirection(object, sky.time.jdTt))

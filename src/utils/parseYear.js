@@ -28,8 +28,9 @@ export function parseYear(text) {
   const [, leadingEra, minusSign, digits, trailingEra] = match;
   const eraMarks = [leadingEra, minusSign, trailingEra].filter(Boolean);
   const bcMarks = eraMarks.filter((mark) => ['BC', 'BCE', '-'].includes(mark));
-  if (bcMarks.length > 0 && bcMarks.length < eraMarks.length)
+  if (bcMarks.length > 0 && bcMarks.length < eraMarks.length) {
     return { errorCode: 'conflictingEra' };
+  }
 
   const eraYear = Number(digits.replace(/\D/g, ''));
   if (eraYear === 0) return { errorCode: 'yearZero' };

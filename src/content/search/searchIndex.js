@@ -42,8 +42,9 @@ function createTerm(name) {
 }
 
 function getKeywords(type) {
-  if (!keywordsByType.has(type))
+  if (!keywordsByType.has(type)) {
     keywordsByType.set(type, normalizeObjectName(i18n.t(`search:keywords.${type}`)));
+  }
   return keywordsByType.get(type);
 }
 

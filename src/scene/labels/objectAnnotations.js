@@ -17,8 +17,9 @@ function computeRingRadiusPt(frame, { id, kind, record }) {
   if (record?.lines) return 0;
   let objectRadiusPt = 0;
   if (id in frame.sky.bodies) objectRadiusPt = computeDiscRadiusPt(frame, id);
-  if (kind === 'deepSky')
+  if (kind === 'deepSky') {
     objectRadiusPt = convertAngleToPoints(frame.view, record.majorAxisArcmin / 120);
+  }
   return Math.max(objectRadiusPt + RING_MARGIN_PT, MINIMUM_RING_RADIUS_PT);
 }
 
@@ -43,8 +44,12 @@ export function addObjectRings(frame, overlay) {
     const object = getSkyObject(id);
     const radiusPt = computeRingRadiusPt(frame, object);
     const isBelowSkyline = computeSkylineClearanceDeg(frame, direction) < 0;
-    if (!isPointInView(view, point, radiusPt) || (isBelowSkyline && id !== inputs.selectedObjectId))
+    if (
+      !isPointInView(view, point, radiusPt) ||
+      (isBelowSkyline && id !== inputs.selectedObjectId)
+    ) {
       continue;
+    }
 
     const style = inputs.emphasizedIds.includes(id)
       ? LABEL_STYLES.emphasized
