@@ -1,6 +1,9 @@
+import * as v from 'valibot';
+
 import { getConstellations } from '../src/content/constellations';
 import { getSitePlace } from '../src/content/sites';
 import { getStars } from '../src/content/stars';
+import { PLACE_SCHEMA } from '../src/store/placeSchema';
 import { AMESBURY, SYDNEY } from './places';
 import { createRandomGenerator } from './random';
 import { parseJulianDay } from './time';

@@ -46,9 +46,9 @@ const SITES_BY_ID = new Map(SITES.map((site) => [site.id, site]));
 
 // One Place object per site, so that store selectors return a stable reference.
 const PLACES_BY_ID = new Map(
-  SITES.map(({ id, name, lat, lon, elevationM, timeZone }) => [
+  SITES.map(({ id, name, lat, lon, elevationM, timeZone, skyline }) => [
     id,
-    { id, name, lat, lon, elevationM, timeZone, source: 'site' },
+    { id, name, lat, lon, elevationM, timeZone, skyline, source: 'site' },
   ]),
 );
 
@@ -70,6 +70,11 @@ export function getPlaceSite(place) {
 /** Returns the site's Place, or undefined for an unknown id. */
 export function getSitePlace(siteId) {
   return PLACES_BY_ID.get(siteId);
+}
+
+/** A stored Place has no skyline. This returns the bundled Place if `place` is a site. */
+export function resolveStoredPlace(place) {
+  return getPlaceSite(place) ? getSitePlace(place.id) : place;
 }
 
 /** Returns the apparent skyline altitude in degrees; 0 for a place that is not a site. */

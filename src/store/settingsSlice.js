@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { resolveStoredPlace } from '../content/sites';
 import { isPlaceLocked } from './accessPolicy';
 import { PLACE_SCHEMA } from './placeSchema';
 
@@ -38,15 +39,16 @@ const SETTINGS_SCHEMA = v.object({
 });
 
 export function createSettingsSlice({ set, get, records }) {
+  const storedSettings = records.read('settings', SETTINGS_SCHEMA) ?? v.parse(SETTINGS_SCHEMA, {});
   return {
-    settings: records.read('settings', SETTINGS_SCHEMA) ?? v.parse(SETTINGS_SCHEMA, {}),
+    settings: { ...storedSettings, place: resolveStoredPlace(storedSettings.place) },
 
     /** Throws a ValiError rather than store a value that the next launch could not read. */
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };
-      v.assert(SETTINGS_SCHEMA, settings);
+      const record = v.parse(SETTINGS_SCHEMA, settings);
       set({ settings });
-      return records.write('settings', settings);
+      return records.write('settings', record);
     },
 
     /** The user's choice also ends a preset's override of that layer. */

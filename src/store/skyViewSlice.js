@@ -1,4 +1,4 @@
-import { DEFAULT_VIEWPOINT_ID, getSitePlace } from '../content/sites';
+import { DEFAULT_VIEWPOINT_ID, getSitePlace, resolveStoredPlace } from '../content/sites';
 import { isPlaceLocked, isSkyLocked } from './accessPolicy';
 import { getDefaultCamera } from './defaultCamera';
 import { selectTargetJdUt, selectViewedPlace } from './selectors';
@@ -22,7 +22,9 @@ const SUSPENDED_FIELD_NAMES = [
 
 /** The place of a sky preset: its site, its own place, or else `homePlace`. */
 export function getPresetPlace(preset, homePlace) {
-  return preset.placeId ? getSitePlace(preset.placeId) : (preset.place ?? homePlace);
+  return preset.placeId
+    ? getSitePlace(preset.placeId)
+    : resolveStoredPlace(preset.place ?? homePlace);
 }
 
 function isSamePlace(place, otherPlace) {

@@ -32,7 +32,7 @@ export function createNight(nightIndex, place) {
   const midnightJdUt = noonJdUt + 0.5;
   const sunTrack = createBodyTracks(['sun'], day, place).sun;
   const [sunDownInterval] = findPositiveIntervals(
-    (jdUt) => -computeHorizonClearance(sunTrack(jdUt), 'sun'),
+    (jdUt) => -computeHorizonClearance(sunTrack(jdUt), 'sun', place.skyline),
     day,
   );
   const sunsetJdUt = sunDownInterval?.startJdUt > day.startJdUt ? sunDownInterval.startJdUt : null;

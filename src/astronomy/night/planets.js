@@ -3,9 +3,9 @@ import { createAstronomicalTime } from '../deltaT';
 import { PLANET_NAMES } from '../solarSystem';
 import { createNightTracks } from './night';
 import {
-  MIN_ALTITUDE_DEG,
   computeSunAltitudeLimit,
   computeView,
+  computeViewClearance,
   findPass,
   findViewing,
 } from './viewing';
@@ -33,13 +33,16 @@ export function computeNightBodies(bodies, night) {
     .sort((first, second) => first.magnitude - second.magnitude);
 }
 
-/** Returns the `planets` above MIN_ALTITUDE_DEG at `jdUt`, each with its `view` and `pass` then. */
+/** Returns the `planets` that are high enough at `jdUt`, each with its `view` and `pass` then. */
 export function listPlanetsAt(planets, night, jdUt) {
   if (night.isMidnightSun) return [];
   return planets
-    .map((planet) => ({ ...planet, view: computeView(planet.track, jdUt) }))
-    .filter(({ view }) => view.altitudeDeg > MIN_ALTITUDE_DEG)
-    .map((planet) => ({ ...planet, pass: findPass(planet.id, planet.track, night, jdUt) }));
+    .filter(({ track }) => computeViewClearance(track(jdUt), night.place) > 0)
+    .map((planet) => ({
+      ...planet,
+      view: computeView(planet.track, jdUt),
+      pass: findPass(planet.id, planet.track, night, jdUt),
+    }));
 }
 
 /** Returns { id, jdUt } for the first naked-eye planet to come into view after `jdUt`, or null. */

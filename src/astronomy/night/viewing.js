@@ -45,13 +45,21 @@ function findFallbackView(track, night) {
     : findHighestView(track, [createIntervalAround(night.midnightJdUt, 0.5)]);
 }
 
+/** Returns the degrees by which an object is above both MIN_ALTITUDE_DEG and the skyline. */
+export function computeViewClearance(position, place) {
+  const clearanceDeg = computeAltitude(position) - MIN_ALTITUDE_DEG;
+  return place.skyline
+    ? Math.min(clearanceDeg, computeHorizonClearance(position, null, place.skyline))
+    : clearanceDeg;
+}
+
 /**
- * Returns `visibleIntervals`, in which the object is above MIN_ALTITUDE_DEG and the Sun below
+ * Returns `visibleIntervals`, in which computeViewClearance is positive and the Sun below
  * `sunAltitudeLimitDeg`, and `bestView`, the highest in them. Every object has a best view.
  */
 export function findViewing(track, night, sunAltitudeLimitDeg) {
   const visibleIntervals = intersectIntervals(
-    findIntervalsAbove(track, MIN_ALTITUDE_DEG, night),
+    findPositiveIntervals((jdUt) => computeViewClearance(track(jdUt), night.place), night),
     findDarkIntervals(night, sunAltitudeLimitDeg),
   );
   const bestView =
@@ -63,7 +71,10 @@ export function findViewing(track, night, sunAltitudeLimitDeg) {
 
 /** Returns the parts of the night between the body's rise and its set. */
 export function findUpIntervals(body, track, night) {
-  return findPositiveIntervals((jdUt) => computeHorizonClearance(track(jdUt), body), night);
+  return findPositiveIntervals(
+    (jdUt) => computeHorizonClearance(track(jdUt), body, night.place.skyline),
+    night,
+  );
 }
 
 /**
@@ -72,7 +83,8 @@ export function findUpIntervals(body, track, night) {
  * of them can be days away, the nearest on the other side replaces it, or it is left out.
  */
 export function findPass(body, track, night, jdUt) {
-  const computeClearanceDeg = (sampleJdUt) => computeHorizonClearance(track(sampleJdUt), body);
+  const computeClearanceDeg = (sampleJdUt) =>
+    computeHorizonClearance(track(sampleJdUt), body, night.place.skyline);
   const crossings = findZeroCrossings(computeClearanceDeg, getTrackInterval(night));
   const rises = crossings.filter(({ isAscending }) => isAscending);
   const sets = crossings.filter(({ isAscending }) => !isAscending);
