@@ -41,11 +41,11 @@ async function waitForLaunch(page) {
 }
 
 /**
- * Opens the dev entry. `home` (null for a fresh install), `settings` and `records` (data by record
+ * Loads the dev entry. `home` (null for a fresh install), `settings` and `records` (data by record
  * name) are stored before the first launch only. `tab` names the tab to open. Every other option is
  * a dev option of docs/development.md, such as `now`, `pro`, `preset`, `route` and `params`.
  */
-export async function openApp(page, options = {}) {
+export async function loadApp(page, options = {}) {
   const { home = AMESBURY, settings, records, tab, pro, ...devOptions } = options;
   const storedRecords = {
     ...((home || settings) && { settings: { place: home, ...settings } }),
@@ -61,6 +61,11 @@ export async function openApp(page, options = {}) {
     ...devOptions,
   }).map(([name, value]) => [name, typeof value === 'object' ? JSON.stringify(value) : value]);
   await page.goto(`/?${new URLSearchParams(parameters)}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
+}
+
+/** Like loadApp, and then waits for the first screen. */
+export async function openApp(page, options) {
+  await loadApp(page, options);
   await waitForLaunch(page);
 }
 
@@ -88,8 +93,12 @@ export function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView());
 }
 
+export function getTab(page, name) {
+  return page.getByRole('tab', { name, exact: true });
+}
+
 export async function openTab(page, name) {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await getTab(page, name).click();
 }
 
 /** Drags with the primary pointer between two { x, y } page positions. */
