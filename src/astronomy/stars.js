@@ -1,31 +1,43 @@
 // A star is { raJ2000, decJ2000 } in degrees, with optional pmRa (μα·cos δ) and pmDec in mas/yr,
 // parallaxMas and radialVelocityKmS.
-import { ARCSEC_TO_RAD } from './angles';
+import { ARCSEC_TO_RAD, DEG_TO_RAD } from './angles';
 import { computeJulianYears } from './calendar';
 import {
   addScaledVector,
-  computeCrossProduct,
-  convertEquatorialToVector,
   convertVectorToEquatorial,
   normalizeVector,
-  scaleVector,
   transformVector,
 } from './vectors';
 import { computePrecessionMatrix } from './precession';
 
+const { cos, sin } = Math;
+
 const MAS_TO_RAD = ARCSEC_TO_RAD / 1000;
 const KM_S_PER_AU_YEAR = 4.740470463;
 
-/** Returns the J2000 position and linear velocity, in units of the star's distance at J2000.0. */
+/**
+ * Returns the J2000 position and linear velocity, in units of the star's distance at J2000.0. It
+ * creates no intermediate vectors, because it runs on the whole catalogue when the sky first opens.
+ */
 export function computeStarMotion(star) {
-  const position = convertEquatorialToVector(star.raJ2000, star.decJ2000);
-  const east = convertEquatorialToVector(star.raJ2000 + 90, 0);
-  const north = computeCrossProduct(position, east);
-  const radialMasPerYear =
-    ((star.radialVelocityKmS ?? 0) * Math.max(0, star.parallaxMas ?? 0)) / KM_S_PER_AU_YEAR;
-  const properMotion = addScaledVector(scaleVector(east, star.pmRa ?? 0), north, star.pmDec ?? 0);
-  const velocityMasPerYear = addScaledVector(properMotion, position, radialMasPerYear);
-  return { position, velocityPerYear: scaleVector(velocityMasPerYear, MAS_TO_RAD) };
+  const sinRa = sin(star.raJ2000 * DEG_TO_RAD);
+  const cosRa = cos(star.raJ2000 * DEG_TO_RAD);
+  const sinDec = sin(star.decJ2000 * DEG_TO_RAD);
+  const cosDec = cos(star.decJ2000 * DEG_TO_RAD);
+  const parallaxRad = Math.max(0, star.parallaxMas ?? 0) * MAS_TO_RAD;
+  const eastPerYear = (star.pmRa ?? 0) * MAS_TO_RAD;
+  const northPerYear = (star.pmDec ?? 0) * MAS_TO_RAD;
+  const radialPerYear = ((star.radialVelocityKmS ?? 0) * parallaxRad) / KM_S_PER_AU_YEAR;
+  // The component that points away from the polar axis.
+  const outwardPerYear = radialPerYear * cosDec - northPerYear * sinDec;
+  return {
+    position: [cosDec * cosRa, cosDec * sinRa, sinDec],
+    velocityPerYear: [
+      outwardPerYear * cosRa - eastPerYear * sinRa,
+      outwardPerYear * sinRa + eastPerYear * cosRa,
+      radialPerYear * sinDec + northPerYear * cosDec,
+    ],
+  };
 }
 
 /** Returns the star's direction at `jdTt` as a unit vector in the J2000 equatorial frame. */

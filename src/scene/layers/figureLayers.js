@@ -6,7 +6,7 @@ import { getStar } from '../../content/stars';
 import { computeFigureOpacity } from '../appearance';
 import { ANNOTATION_COLORS } from '../colors';
 import { memoizeLastCall } from '../memoizeLastCall';
-import { createLineBatch } from '../meshes/lineBatch';
+import { createLineBatch, packSegments } from '../meshes/lineBatch';
 
 const STAR_GAP_PT = 4;
 
@@ -14,15 +14,20 @@ function createFigureLines(uniforms, color, widthPt) {
   return createLineBatch({ uniforms, color, widthPt, endGapPt: STAR_GAP_PT });
 }
 
-function listSegments(figures) {
-  return figures
-    .flatMap((figure) => figure?.lines ?? [])
-    .map(({ hipA, hipB }) => [getStar(hipA), getStar(hipB)].map(computeStarMotion));
+function packFigures(figures) {
+  const lines = figures.flatMap((figure) => figure?.lines ?? []);
+  return packSegments(
+    lines.map(({ hipA, hipB }) => [getStar(hipA), getStar(hipB)].map(computeStarMotion)),
+  );
 }
+
+// At module level, so that the values outlast a mount of the scene.
+const packConstellations = memoizeLastCall(packFigures);
+const packUserConstellations = memoizeLastCall(packFigures);
 
 export function createConstellationLayer({ uniforms }) {
   const lines = createFigureLines(uniforms, ANNOTATION_COLORS.constellation, 0.8);
-  lines.setSegments(listSegments(getConstellations()));
+  lines.setSegments(packConstellations(getConstellations()));
 
   function update(frame) {
     lines.setOpacity(
@@ -35,7 +40,9 @@ export function createConstellationLayer({ uniforms }) {
 
 export function createUserConstellationLayer({ uniforms }) {
   const lines = createFigureLines(uniforms, ANNOTATION_COLORS.userConstellation, 1.3);
-  const setFigures = memoizeLastCall((figures) => lines.setSegments(listSegments(figures)));
+  const setFigures = memoizeLastCall((figures) =>
+    lines.setSegments(packUserConstellations(figures)),
+  );
 
   function update({ inputs }) {
     setFigures(inputs.userConstellations);
@@ -48,7 +55,7 @@ export function createUserConstellationLayer({ uniforms }) {
 export function createHighlightedFigureLayer({ uniforms }) {
   const lines = createFigureLines(uniforms, ANNOTATION_COLORS.selection, 1.4);
   const setFigures = memoizeLastCall((objectIds) => {
-    lines.setSegments(listSegments(objectIds.map((id) => getSkyObject(id).record)));
+    lines.setSegments(packFigures(objectIds.map((id) => getSkyObject(id).record)));
     lines.setOpacity(0.85);
   });
 

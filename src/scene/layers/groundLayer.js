@@ -75,7 +75,10 @@ void main() {
 }
 `;
 
-function buildRidgeGeometry() {
+// Kept across mounts of the scene.
+let ridgeVertices = null;
+
+function buildRidgeVertices() {
   const positions = [];
   const ridges = [];
   const indices = [];
@@ -91,18 +94,19 @@ function buildRidgeGeometry() {
       indices.push(crest, crest + 1, nextCrest, nextCrest, crest + 1, nextCrest + 1);
     }
   });
-  const geometry = createGeometry({
+  const attributes = {
     position: [new Float32Array(positions), 3],
     ridge: [new Float32Array(ridges), 3],
-  });
-  return geometry.setIndex(indices);
+  };
+  return { attributes, indices };
 }
 
 /** Draws the ground of a place that is not a site. A site has its own terrain and skyline. */
 export function createGroundLayer({ uniforms }) {
+  ridgeVertices ??= buildRidgeVertices();
   const ambientColor = { value: null };
   const object = createSkyMesh({
-    geometry: buildRidgeGeometry(),
+    geometry: createGeometry(ridgeVertices.attributes).setIndex(ridgeVertices.indices),
     uniforms: { ...uniforms, ambientColor },
     vertexShader,
     fragmentShader,

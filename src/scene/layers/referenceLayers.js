@@ -10,7 +10,7 @@ import {
 } from '../../astronomy';
 import { createFrameMatrix } from '../../astronomy/precession';
 import { ANNOTATION_COLORS } from '../colors';
-import { createLineBatch } from '../meshes/lineBatch';
+import { createLineBatch, packSegments } from '../meshes/lineBatch';
 
 function listAngles(startDeg, endDeg, stepDeg) {
   return Array.from(
@@ -48,7 +48,7 @@ function createReferenceLayer(uniforms, { isShown, opacity, listSegments, comput
   function update({ inputs, sky }) {
     const isVisible = isShown(inputs.layers);
     if (isVisible) {
-      if (!hasSegments) lines.setSegments(listSegments());
+      if (!hasSegments) lines.setSegments(packSegments(listSegments()));
       hasSegments = true;
       skyMatrix.value.fromArray(computeAxes(sky));
     }

@@ -45,9 +45,19 @@ void main() {
 }
 `;
 
+/** Converts [start, end] pairs of { position, velocityPerYear } to the values of a line batch. */
+export function packSegments(segments) {
+  const values = new Float32Array(segments.length * 12);
+  segments.flat().forEach(({ position, velocityPerYear }, index) => {
+    values.set(position, index * 6);
+    if (velocityPerYear) values.set(velocityPerYear, index * 6 + 3);
+  });
+  return values;
+}
+
 /**
- * Creates one draw call of line segments. `setSegments` takes [start, end] pairs of
- * { position, velocityPerYear }, in the frame that `uniforms.skyMatrix` rotates to ENU.
+ * Creates one draw call of line segments. `setSegments` takes the result of packSegments, in the
+ * frame that `uniforms.skyMatrix` rotates to ENU.
  */
 export function createLineBatch({ uniforms, color, widthPt, endGapPt = 0 }) {
   const lineOpacity = { value: 0 };
@@ -68,12 +78,8 @@ export function createLineBatch({ uniforms, color, widthPt, endGapPt = 0 }) {
 
   return {
     object,
-    setSegments(segments) {
-      const values = [];
-      for (const { position, velocityPerYear = [0, 0, 0] } of segments.flat()) {
-        values.push(...position, ...velocityPerYear);
-      }
-      hasSegments = segments.length > 0;
+    setSegments(values) {
+      hasSegments = values.length > 0;
       setInstances(values);
     },
     setOpacity(opacity) {
