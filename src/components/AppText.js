@@ -1,12 +1,12 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { NORMAL_THEME } from './theme';
-import { useTheme } from './ThemeContext';
+import { useStyles } from './ThemeContext';
 
 const { fonts } = NORMAL_THEME;
 const TABULAR = ['tabular-nums'];
 
-const VARIANT_STYLES = {
+const VARIANT_STYLES = StyleSheet.create({
   display: { fontFamily: fonts.display, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.display, fontSize: 24, lineHeight: 30 },
   subtitle: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
@@ -24,20 +24,20 @@ const VARIANT_STYLES = {
     letterSpacing: 1.3,
     textTransform: 'uppercase',
   },
-};
+});
 
 export const MAX_FONT_SCALE = 1.3;
 const MAX_BODY_FONT_SCALE = 2;
 
 /** `color` is the name of a theme colour. The `figure` variants have tabular digits. */
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
-  const { colors } = useTheme();
+  const colorStyles = useStyles(createColorStyles);
   return (
     <Text
       maxFontSizeMultiplier={variant === 'body' ? MAX_BODY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         VARIANT_STYLES[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && { textAlign: 'center' },
         style,
       ]}
@@ -45,3 +45,6 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
     />
   );
 }
+
+const createColorStyles = ({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]));

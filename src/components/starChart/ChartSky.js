@@ -58,9 +58,11 @@ export const ChartSky = memo(function ChartSky({
             </ClipPath>
           </>
         ) : (
-          <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
-            {stops}
-          </LinearGradient>
+          hasBackground && (
+            <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
+              {stops}
+            </LinearGradient>
+          )
         )}
       </Defs>
       <G clipPath={horizonRadius ? `url(#${skyId}-clip)` : undefined}>

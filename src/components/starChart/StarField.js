@@ -21,6 +21,7 @@ export function StarField({ chartStars, scaleMagnitude }) {
     .slice(0, MAX_GLOW_COUNT)
     .map((point) => ({ ...point, radius: computeStarRadius(point.star.mag, scaleMagnitude) }))
     .filter(({ radius }) => radius >= MIN_GLOW_STAR_RADIUS);
+  const glowClassIndices = [...new Set(glows.map(({ star }) => getColorClassIndex(star)))];
   const corePath = glows
     .map(({ x, y, radius }) => formatDisc(x, y, radius * CORE_RADIUS_RATIO))
     .join('');
@@ -28,8 +29,8 @@ export function StarField({ chartStars, scaleMagnitude }) {
   return (
     <>
       <Defs>
-        {STAR_CLASS_COLORS.map((color, index) => (
-          <GlowGradient key={color} id={`${glowId}-${index}`} color={color} />
+        {glowClassIndices.map((index) => (
+          <GlowGradient key={index} id={`${glowId}-${index}`} color={STAR_CLASS_COLORS[index]} />
         ))}
       </Defs>
       {glows.map(({ star, x, y, radius }) => (
