@@ -6,6 +6,7 @@ import { Scrim } from '../../components/Scrim';
 import { StarChart } from '../../components/StarChart';
 import { createHorizonProjection } from '../../components/starChart/chartProjection';
 import { useTheme } from '../../components/ThemeContext';
+import { DeferredContent } from './DeferredContent';
 
 const HEIGHT = 380;
 // Covers the area that iOS reveals when the page is pulled down.
@@ -16,28 +17,30 @@ const MAGNITUDE_LIMIT = 5.2;
 const TEXT_MASK_LOCATIONS = [0.06, 0.22];
 
 /** The evening's real stars behind the top of the page, fading into its background. */
-export const SkyBackdrop = memo(function SkyBackdrop({ night, hasStars }) {
+export const SkyBackdrop = memo(function SkyBackdrop({ night }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const time = createAstronomicalTime(night.eveningJdUt);
 
   return (
     <View style={[styles.backdrop, { backgroundColor: colors.nightSky }]}>
-      {hasStars && !night.isMidnightSun && (
-        <StarChart
-          projection={createHorizonProjection({
-            width,
-            height: HEIGHT,
-            time,
-            observer: night.place,
-            ...VIEW,
-          })}
-          magnitudeLimit={MAGNITUDE_LIMIT}
-          hasBackground={false}
-          hasConstellationLines={false}
-          hasCompass={false}
-          style={styles.stars}
-        />
+      {!night.isMidnightSun && (
+        <DeferredContent>
+          <StarChart
+            projection={createHorizonProjection({
+              width,
+              height: HEIGHT,
+              time,
+              observer: night.place,
+              ...VIEW,
+            })}
+            magnitudeLimit={MAGNITUDE_LIMIT}
+            hasBackground={false}
+            hasConstellationLines={false}
+            hasCompass={false}
+            style={styles.stars}
+          />
+        </DeferredContent>
       )}
       <Scrim
         color="nightSky"

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { useStyles } from '../../components/ThemeContext';
 import { useAppStore } from '../../store/StoreContext';
 import { addOpacity } from '../../utils/hexColor';
 import { ConstellationSection } from './ConstellationSection';
+import { DeferredContent } from './DeferredContent';
 import { EphemerisCheckRow } from './EphemerisCheckRow';
 import { NightCard } from './graph/NightCard';
 import { computeNightSummary } from './model/nightSummary';
@@ -24,18 +25,20 @@ import { UpcomingSection } from './UpcomingSection';
 import { useCurrentMinute } from './useCurrentMinute';
 
 export function TonightScreen() {
+  return <TonightPage nowJdUt={useCurrentMinute()} />;
+}
+
+// Memoized because useCurrentMinute also renders its caller on each change of focus.
+const TonightPage = memo(function TonightPage({ nowJdUt }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
   const place = useAppStore((state) => state.settings.place);
-  const nowJdUt = useCurrentMinute();
   const nightIndex = useMemo(() => findTonightIndex(nowJdUt, place), [nowJdUt, place]);
   const summary = useMemo(() => computeNightSummary(nightIndex, place), [nightIndex, place]);
   const { night } = summary;
-  // What is decorative or below the first screen renders in an interruptible pass after the paint.
-  const isPainted = useDeferredValue(true, false);
 
   return (
     <View style={styles.screen}>
@@ -45,7 +48,7 @@ export function TonightScreen() {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
       >
-        <SkyBackdrop night={night} hasStars={isPainted} />
+        <SkyBackdrop night={night} />
         <TonightHeader night={night} />
         <StaggeredEntrance index={0}>
           <MoonSummary summary={summary} nowJdUt={nowJdUt} />
@@ -60,7 +63,7 @@ export function TonightScreen() {
           <PlanetSections summary={summary} />
           <ShowerSection summary={summary} />
         </StaggeredEntrance>
-        {isPainted && (
+        <DeferredContent>
           <StaggeredEntrance index={4}>
             <ConstellationSection night={night} />
             <MoonPhaseSection nowJdUt={nowJdUt} place={place} />
@@ -69,12 +72,12 @@ export function TonightScreen() {
               <EphemerisCheckRow />
             </View>
           </StaggeredEntrance>
-        )}
+        </DeferredContent>
       </ScrollView>
       <View style={[styles.statusBarCover, { height: insets.top }]} />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },

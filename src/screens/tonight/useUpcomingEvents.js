@@ -1,12 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 
 import { searchUpcomingEvents } from './model/upcomingEvents';
 
-/** Returns the events from `night` on, or null while the search runs in timer callbacks. */
+/**
+ * Returns the events from `night` on, or null until their search has finished. The search runs in
+ * timer callbacks, and only while the screen has focus.
+ */
 export function useUpcomingEvents(night) {
   const [result, setResult] = useState(null);
+  const events = result?.night === night ? result.events : null;
+  const shouldSearch = useIsFocused() && !events;
 
   useEffect(() => {
+    if (!shouldSearch) return undefined;
     const search = searchUpcomingEvents(night);
     let timeoutId = setTimeout(advanceSearch);
 
@@ -17,7 +24,7 @@ export function useUpcomingEvents(night) {
     }
 
     return () => clearTimeout(timeoutId);
-  }, [night]);
+  }, [night, shouldSearch]);
 
-  return result?.night === night ? result.events : null;
+  return events;
 }
