@@ -9,7 +9,9 @@ import { createRandomGenerator } from './random';
 import { parseJulianDay } from './time';
 
 const FIRST_CREATION_MS = Date.parse('2026-11-01T20:00:00Z');
-const VIEW_PLACES = [AMESBURY, SYDNEY, getSitePlace('giza'), getSitePlace('stonehenge')];
+const VIEW_PLACES = [AMESBURY, SYDNEY, getSitePlace('giza'), getSitePlace('stonehenge')].map(
+  (place) => v.parse(PLACE_SCHEMA, place),
+);
 
 export const ORION_HIPS = { betelgeuse: 27989, bellatrix: 25336, rigel: 24436, saiph: 27366 };
 
