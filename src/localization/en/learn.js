@@ -23,6 +23,11 @@ export const learn = {
     incorrect: 'Not quite.',
     correctChoice: '{{choice}}, the right answer',
   },
+  hiddenSection: {
+    message: 'Make your prediction to see what comes next.',
+    showNext: 'Read on',
+    showAll: 'Show whole lesson',
+  },
   completion: {
     lesson: {
       title: 'Lesson complete',

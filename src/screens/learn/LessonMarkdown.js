@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 
@@ -44,10 +45,10 @@ const MARKDOWN_RULES = {
 const MARKDOWN_PARSER = MarkdownIt({ typographer: true });
 const MARKDOWN_RENDERER = new AstRenderer(MARKDOWN_RULES, {});
 
-export function LessonMarkdown({ markdown }) {
+export const LessonMarkdown = memo(function LessonMarkdown({ markdown }) {
   return (
     <Markdown markdownit={MARKDOWN_PARSER} renderer={MARKDOWN_RENDERER}>
       {markdown}
     </Markdown>
   );
-}
+});

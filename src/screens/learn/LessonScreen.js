@@ -1,4 +1,4 @@
-import { Fragment, createElement } from 'react';
+import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -11,15 +11,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { SourceList } from '../../components/SourceList';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
-import { getLesson, listLessonSections } from '../../content/lessons';
+import { getLesson } from '../../content/lessons';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isItemLocked } from '../../store/accessPolicy';
 import { useAppStore } from '../../store/StoreContext';
 import { getWidget } from '../../widgets';
 import { LessonCompletion } from './LessonCompletion';
 import { LessonHeader } from './LessonHeader';
-import { LessonMarkdown } from './LessonMarkdown';
-import { PredictionCard } from './PredictionCard';
+import { LessonSections } from './LessonSections';
 import { SkyLinkButton } from './SkyLinkButton';
 
 // On a shorter screen a fixed button would cover the widget's controls, so it scrolls instead.
@@ -43,14 +42,7 @@ function LessonContent({ lesson }) {
           {lesson.title}
         </AppText>
         <View testID="lesson-widget">{createElement(getWidget(lesson.widget))}</View>
-        {listLessonSections(lesson).map(({ heading, markdown, predictions }) => (
-          <Fragment key={heading}>
-            {predictions.map((prediction) => (
-              <PredictionCard key={prediction.id} lesson={lesson} prediction={prediction} />
-            ))}
-            <LessonMarkdown markdown={markdown} />
-          </Fragment>
-        ))}
+        <LessonSections lesson={lesson} />
         <Card style={styles.skyCard}>
           <AppText role="heading" variant="overline" color="amber">
             {t('lesson.skyHeading')}

@@ -34,3 +34,41 @@ test('a Pro lesson is hidden when the entitlement ends', async () => {
   expect(screen.queryByTestId('lesson-widget')).toBeNull();
   expect(screen.getByText('This lesson is part of Thuban Pro.')).toBeOnTheScreen();
 });
+
+describe('the section that answers a prediction', () => {
+  const [first, second, last] = LESSON.predictions;
+  const querySection = (prediction) => screen.queryByText(prediction.beforeSection);
+  const pressControl = (label) => fireEventAsync.press(screen.getByLabelText(label));
+
+  test('is hidden while the prediction is unanswered', async () => {
+    await renderLesson('pleiades');
+    expect(screen.getByText(first.question)).toBeOnTheScreen();
+    expect(querySection(first)).toBeNull();
+  });
+
+  test('is shown after a wrong answer, up to the next prediction', async () => {
+    await renderLesson('pleiades');
+    await pressControl('Three');
+    expect(querySection(first)).toBeOnTheScreen();
+    expect(querySection(second)).toBeNull();
+  });
+
+  test('is shown by "Read on", which saves no answer', async () => {
+    const { store } = await renderLesson('pleiades');
+    await pressControl('Read on');
+    expect(querySection(first)).toBeOnTheScreen();
+    expect(store.getState().lessonProgress).toEqual({});
+  });
+
+  test('is shown for every prediction by "Show whole lesson"', async () => {
+    await renderLesson('pleiades');
+    await pressControl('Show whole lesson');
+    expect(querySection(last)).toBeOnTheScreen();
+  });
+
+  test('is shown when only a later prediction has an answer', async () => {
+    const { store } = await renderLesson('pleiades');
+    await act(async () => store.getState().answerPrediction(LESSON, second.id, 0));
+    expect(querySection(first)).toBeOnTheScreen();
+  });
+});
