@@ -1,7 +1,7 @@
 // Regenerates the sky catalogues, textures and glyph atlas. Run download-sources.sh first.
 const { writeChartArt } = require('./chartArt');
 const { buildCities } = require('./cities');
-const { buildCoastlines } = require('./coastlines');
+const { GLOBE_DETAIL, MAP_DETAIL, buildCoastlines } = require('./coastlines');
 const { buildConstellations } = require('./constellations');
 const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
@@ -15,6 +15,7 @@ writeJson('src/content/generated/stars.json', packStars(stars));
 writeJson('src/content/generated/constellations.json', buildConstellations(stars));
 writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
-writeJson('src/content/generated/coastlines.json', buildCoastlines());
+writeJson('src/content/generated/coastlines.json', buildCoastlines(GLOBE_DETAIL));
+writeJson('src/content/generated/mapCoastlines.json', buildCoastlines(MAP_DETAIL));
 writeTextures().then(writeChartArt).then(writeMilkyWayBand);
 buildGlyphAtlas().then((atlas) => writeJson('src/scene/labels/generated/glyphAtlas.json', atlas));

@@ -15,7 +15,6 @@ async function writeTextures() {
   // The median filter removes residual star images, which would not follow the stars' motion.
   await writeTexture(readImage('stellarium/textures/milkyway.png').median(3), 'milky-way.jpg', 95);
   await writeTexture(readImage('stellarium/textures/moon.png'), 'moon.jpg', 85);
-  await writeTexture(readImage('xplanet/images/earth.jpg').resize(1024, 512), 'earth.jpg', 85);
 }
 
 module.exports = { writeTextures };

@@ -3,12 +3,7 @@ import sharp from 'sharp';
 
 import { getButton, openApp, test } from '../../e2e/support/app';
 import { convertToPagePoint, openLesson } from '../../e2e/support/lessons';
-import {
-  runActions,
-  createTabAction,
-  createSliderAction,
-  createTapAction,
-} from '../../e2e/support/widgetActions';
+import { runActions, createSliderAction, createTapAction } from '../../e2e/support/widgetActions';
 import { getLessons } from '../../src/content/lessons';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/thumbnails/lessons');
@@ -19,24 +14,21 @@ const HIDDEN_TEXT_CSS = 'svg text { display: none }';
 
 /** The part of each widget to keep, in canvas units, after `actions`. The default is its top. */
 const CROPS = {
-  seasons: { y: 4, actions: [createTapAction(232, 128)] },
-  'orbit-cycles': { y: 10 },
-  'ice-ages': { y: 20, actions: [createTapAction(255, 244)] },
+  seasons: { y: 4, actions: [createTapAction(228, 42)] },
+  'orbit-cycles': { y: 2 },
+  'ice-ages': { y: 4, width: 308 },
   'pole-drift': { y: 20 },
   'zodiac-ages': { y: 14, hasText: true },
-  'lost-stars': {
-    y: 40,
-    width: 256,
-    actions: [createTabAction('Cross: Britain'), createSliderAction(0.2)],
-  },
+  'lost-stars': { y: 74, width: 240, actions: [createSliderAction(0.43)] },
   'maya-calendar': { y: 44, hasText: true },
   'egyptian-calendar': { y: 15, actions: [createSliderAction(0.48)] },
   'chinese-calendar': { y: 5, hasText: true },
   'inca-calendar': { y: 36 },
   'celtic-calendar': { x: 20, y: 16, width: 240, hasText: true },
-  'metonic-cycle': { x: 30, y: 12, width: 290, actions: [createTapAction(160, 120)] },
+  'metonic-cycle': { y: 4, actions: [createTapAction(160, 120)] },
   pleiades: { x: 20, y: 42, width: 270 },
-  orion: { y: 78 },
+  saros: { x: 20, y: 1, width: 294 },
+  orion: { y: 54 },
   'milky-way': { y: 10 },
 };
 

@@ -2,7 +2,7 @@ export const loreWidgets = {
   pleiades: {
     picture: 'The Pleiades above the Andes before dawn',
     star: 'Star of the Pleiades',
-    haze: 'Thin, high cloud',
+    haze: 'Slide to add cloud',
     visibleCount: '{{visibleCount}} stars in sight',
     tabsLabel: 'Whose sky',
     tabs: { greek: 'Greece', maori: 'Aotearoa', andean: 'Andes' },
@@ -45,6 +45,14 @@ export const loreWidgets = {
     fromSpace: 'From deep space',
     earth: 'Earth',
     lightYears: 'Light-years',
+    labels: {
+      alnitak: 'Alnitak',
+      belt: 'Orion’s Belt',
+      betelgeuse: 'Betelgeuse',
+      nebula: 'Orion Nebula',
+      rigel: 'Rigel',
+      saiph: 'Saiph',
+    },
     tabsLabel: 'Whose sky',
     tabs: { hunter: 'Greek', hand: 'Lakota', hearth: 'Maya', canoe: 'Yolŋu' },
     titles: {
@@ -71,7 +79,7 @@ export const loreWidgets = {
     panorama: 'View along the Milky Way',
     heading: 'Looking {{angle}} from the centre',
     mapTitle: 'Our galaxy from above',
-    mapSun: 'The dot is our Sun',
+    mapSun: 'Our Sun',
     tabsLabel: 'Figure to trace',
     tabs: { plain: 'No lines', emu: 'Emu', llama: 'Llama', river: 'River' },
     titles: {

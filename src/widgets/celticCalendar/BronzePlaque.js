@@ -142,7 +142,14 @@ export function BronzePlaque({ monthIndex, hasIntercalation, valueText, onMonthC
       onAdjust={(direction) => onMonthChange(monthIndex + direction)}
     >
       <WidgetCanvas height={HEIGHT} background={<Engraving hasIntercalation={hasIntercalation} />}>
-        <Rect {...cell} rx={2} fill={palette.bone} fillOpacity={0.3} stroke={palette.bone} />
+        <Rect
+          {...cell}
+          rx={2}
+          fill={palette.bone}
+          fillOpacity={0.12}
+          stroke={palette.bone}
+          strokeWidth={1.4}
+        />
         <Circle cx={peg.x} cy={peg.y} r={13} fill={palette.engraving} fillOpacity={0.6} />
         <DragHandle {...peg} radius={13} />
         <Circle cx={peg.x} cy={peg.y} r={5.5} fill={palette.bone} />

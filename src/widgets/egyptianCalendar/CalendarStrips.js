@@ -12,10 +12,10 @@ import { DragSurface } from '../parts/DragSurface';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS } from './egyptianModel';
 
-const HEIGHT = 108;
+const HEIGHT = 120;
 const STRIP_HEIGHT = 26;
-const NATURAL_Y = 26;
-const CIVIL_Y = 58;
+const NATURAL_Y = 28;
+const CIVIL_Y = 66;
 const FLOOD_START_X = CANVAS_WIDTH / 3;
 const MONTH_WIDTH = (30 * CANVAS_WIDTH) / CIVIL_YEAR_DAYS;
 const ADJUST_STEP_YEARS = 60;
@@ -28,6 +28,9 @@ const COLORS = {
   star: '#dbe8ff',
 };
 const STAR_PATH = 'M0-8L1.6-2.2L7.6-2.5L2.6 0.8L4.7 6.5L0 2.7L-4.7 6.5L-2.6 0.8L-7.6-2.5L-1.6-2.2Z';
+// The tip stays below the names of the natural seasons.
+const ARROW_TIP_Y = NATURAL_Y + STRIP_HEIGHT - 5;
+const ARROW_PATH = `M0 ${ARROW_TIP_Y}l6 10h-5V${CIVIL_Y + STRIP_HEIGHT}h-2V${ARROW_TIP_Y + 10}h-5Z`;
 
 const convertToX = (yearFraction) => (FLOOD_START_X + yearFraction * CANVAS_WIDTH) % CANVAS_WIDTH;
 
@@ -128,10 +131,7 @@ export function CalendarStrips({ newYear, valueText, setYearIndex }) {
           <CivilYear x={-CANVAS_WIDTH} />
           <CivilYear x={0} />
           <DragHandle x={0} y={CIVIL_Y + STRIP_HEIGHT / 2} radius={16} />
-          <Path
-            d={`M0 ${NATURAL_Y}l5 9h-4V${CIVIL_Y + STRIP_HEIGHT}h-2V${NATURAL_Y + 9}h-4Z`}
-            fill={palette.amber}
-          />
+          <Path d={ARROW_PATH} fill={palette.amber} />
         </G>
       </WidgetCanvas>
     </DragSurface>

@@ -52,7 +52,7 @@ const STATIONS = Object.entries(DAY_INDICES).map(([eventId, dayIndex]) => {
   const { x, y } = projectRidgePoint(azimuthDeg);
   return {
     eventId,
-    labelPoint: { x, y: y - (isPlanting ? 36 : 27) },
+    labelPoint: { x, y: y - 40 },
     path: offsetsDeg.map((offsetDeg) => createTowerPath(azimuthDeg + offsetDeg)).join(''),
   };
 });
@@ -96,6 +96,11 @@ const Mountainside = memo(function Mountainside() {
       {STATIONS.map(({ eventId, labelPoint, path }) => (
         <G key={eventId}>
           <Path d={path} fill={palette.ridge} />
+          <Path
+            d={`M${labelPoint.x} ${labelPoint.y + 9}v11`}
+            stroke={palette.text}
+            strokeWidth={0.6}
+          />
           <SvgLabel {...labelPoint} color="text">
             {t(`stations.${eventId}`)}
           </SvgLabel>

@@ -8,17 +8,19 @@ import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
+import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
-import { SIGHTINGS, computeCulmination } from './lostStarsModel';
+import { AltitudePlot, convertXToYear } from './AltitudePlot';
+import { SIGHTINGS, YEAR_RANGE, computeCulmination } from './lostStarsModel';
 import { SouthernHorizon } from './SouthernHorizon';
 
 const SIGHTING_IDS = Object.keys(SIGHTINGS);
-const YEAR_RANGE = { minimum: -12000, maximum: 15000 };
+const ADJUST_STEP_YEARS = 500;
 
 export function LostStarsWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
@@ -41,9 +43,22 @@ export function LostStarsWidget() {
   });
   useChangeHaptic(isAboveHorizon);
 
+  const valueText = `${formatYear(year)}, ${status}`;
+  const moveHandle = ({ x }) => time.setValue(convertXToYear(x));
+
   return (
     <WidgetCard>
-      <SouthernHorizon sighting={sighting} culmination={culmination} />
+      <SouthernHorizon sighting={sighting} year={year} culmination={culmination} />
+      <DragSurface
+        testID="altitude-plot"
+        label={t('plot')}
+        valueText={valueText}
+        onDragStart={moveHandle}
+        onDrag={moveHandle}
+        onAdjust={(direction) => time.setValue(year + direction * ADJUST_STEP_YEARS)}
+      >
+        <AltitudePlot sighting={sighting} year={year} altitudeDeg={culmination.altitudeDeg} />
+      </DragSurface>
       <WidgetPanel>
         <Headline value={formatYear(year)}>
           <Chip tone={isAboveHorizon ? 'accent' : 'neutral'} label={status} />
@@ -51,7 +66,7 @@ export function LostStarsWidget() {
         <Scrubber
           {...YEAR_RANGE}
           label={t('year')}
-          valueText={`${formatYear(year)}, ${status}`}
+          valueText={valueText}
           value={year}
           step={10}
           detents={detents}

@@ -1,118 +1,120 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
 import { createEquatorialProjection } from '../../components/starChart/chartProjection';
-import { createStarProjector } from '../../components/starChart/chartStars';
+import { ChartPath } from '../../components/starChart/ChartPath';
+import { createFigurePath } from '../../components/starChart/chartPaths';
+import { computeStarRadius, createStarProjector } from '../../components/starChart/chartStars';
 import { StarField } from '../../components/starChart/StarField';
 import { Glow } from '../../components/svg/Glow';
-import { createLinePath } from '../../components/svg/paths';
+import { createCirclePath, createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { getConstellation } from '../../content/constellations';
 import { listLineStars } from '../../content/listLineStars';
-import { getStar } from '../../content/stars';
 import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
-import { GradientBackdrop } from '../parts/GradientBackdrop';
+import { Illustration } from '../parts/Illustration';
 import { createRectanglePath } from '../parts/shapes';
-import { GREEK_TEMPLE_PATH, STONEHENGE_PATH } from '../parts/silhouettes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { listFieldStars } from './lostStarsModel';
+import { AltitudeScale, HorizonGround } from './HorizonGround';
+import { PICTURE_HEIGHT, computeFraming, getStarField } from './lostStarsModel';
 
-const HEIGHT = 276;
-const HORIZON_Y = 160;
-const MONUMENT_PATHS = { stonehenge: STONEHENGE_PATH, parthenon: GREEK_TEMPLE_PATH };
-const COLORS = {
-  zenith: '#060a1c',
-  midSky: '#111c4a',
-  lowSky: '#33407e',
-  airglow: '#c98d8a',
-  turf: '#0a1712',
-  stone: '#05070b',
-};
+const SCALE_MAGNITUDE = 5.5;
+const LINE_OPTIONS = { scaleMagnitude: SCALE_MAGNITUDE, gap: 1.5 };
+const COLORS = { highlight: '#8fa8ff', ground: '#06222e' };
+const GROUND_PATH = createRectanglePath(0, 0, CANVAS_WIDTH, PICTURE_HEIGHT);
 
-const Backdrop = memo(function Backdrop() {
-  const palette = usePalette(COLORS);
-  return (
-    <>
-      <GradientBackdrop
-        height={HORIZON_Y}
-        colors={[palette.zenith, palette.midSky, palette.lowSky]}
-      />
-      <G transform={`translate(60 ${HORIZON_Y}) scale(2.6 1)`}>
-        <Glow x={0} y={0} radius={70} fill={palette.airglow} opacity={0.7} />
-      </G>
-      <Path d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)} fill={palette.stone} />
-    </>
-  );
-});
+// The horizon is at y = 0.
+const SKY_LAYERS = [
+  {
+    d: createRectanglePath(0, -190, CANVAS_WIDTH, 191),
+    fill: ['#060a1c', '#0a1230', '#101b48', '#1c2a62', '#3c4080', '#a8708c'],
+  },
+  { glow: { x: 20, y: 0, radius: 62 }, fill: '#ffab70', transform: 'scale(2.6 1)' },
+  { d: GROUND_PATH, fill: ['#17607a', '#0d3454', '#0a2040', '#08142c'] },
+];
 
 /** The southern sky at the moment when the sighting's star culminates, with translucent ground. */
-export function SouthernHorizon({ sighting, culmination: { jdTt, raDeg, decDeg } }) {
+export function SouthernHorizon({ sighting, year, culmination }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
   const palette = usePalette(COLORS);
-  const { constellationId, hip, monumentId, latitudeDeg, topAltitudeDeg } = sighting;
+  const { jdTt, raDeg, decDeg, altitudeDeg } = culmination;
+  const { horizonY, fovDeg } = computeFraming(sighting, altitudeDeg);
   // The chart is centred on the south point, so the horizon projects to a straight line.
   const projection = createEquatorialProjection({
     width: CANVAS_WIDTH,
-    height: 2 * HORIZON_Y,
+    height: 2 * PICTURE_HEIGHT,
     raDeg,
-    decDeg: latitudeDeg - 90,
-    fovDeg: 2 * topAltitudeDeg,
+    decDeg: sighting.latitudeDeg - 90,
+    fovDeg,
     jdTt,
   });
-  const diurnalArc = sampleRange(-90, 90, 20, (hourAngleDeg) =>
+  const chartTopY = PICTURE_HEIGHT - horizonY;
+  const field = getStarField(sighting.hip);
+  const chartStars = field.stars
+    .map(createStarProjector(projection, 0))
+    .filter((point) => point && point.y > chartTopY && point.y < chartTopY + PICTURE_HEIGHT);
+  const diurnalArc = sampleRange(-120, 120, 30, (hourAngleDeg) =>
     projection.projectEquatorial(raDeg + hourAngleDeg, decDeg),
   );
-  const fieldStars = listFieldStars(hip).map(createStarProjector(projection, 0)).filter(Boolean);
-  const { lines } = getConstellation(constellationId);
-  const figureStars = listLineStars(lines)
-    .filter((star) => star.mag < 3)
-    .map((star) => ({ star, ...projection.projectStar(star) }));
-  const figurePath = lines
-    .map(({ hipA, hipB }) => createLinePath([hipA, hipB].map(getStar).map(projection.projectStar)))
+  const figure = getConstellation(sighting.constellationId);
+  const figureStarsPath = listLineStars(figure.lines)
+    .map((star) =>
+      createCirclePath(projection.projectStar(star), computeStarRadius(star.mag, SCALE_MAGNITUDE)),
+    )
     .join('');
   const starPoint = projection.projectEquatorial(raDeg, decDeg);
+  const figureY = starPoint.y + sighting.labelOffset.y;
 
   return (
-    <WidgetCanvas height={HEIGHT} label={t('picture')} background={<Backdrop />}>
-      <StarField chartStars={fieldStars} scaleMagnitude={5.5} />
-      <Path
-        d={createLinePath(diurnalArc)}
-        fill="none"
-        stroke={palette.amber}
-        strokeOpacity={0.55}
-        strokeDasharray="1 4"
-        strokeLinecap="round"
-      />
-      <Path
-        d={createRectanglePath(0, HORIZON_Y, CANVAS_WIDTH, HEIGHT)}
-        fill={palette.turf}
-        fillOpacity={0.6}
-      />
-      <Path d={figurePath} stroke={palette.amber} strokeOpacity={0.9} />
-      <StarField chartStars={figureStars} scaleMagnitude={5.6} />
-      <Path
-        d={MONUMENT_PATHS[monumentId]}
-        transform={`translate(10 ${HORIZON_Y + 0.5})`}
-        fill={palette.stone}
-      />
+    <WidgetCanvas height={PICTURE_HEIGHT} label={t('picture')}>
+      <G transform={`translate(0 ${horizonY})`}>
+        <Illustration layers={SKY_LAYERS} />
+      </G>
+      <G transform={`translate(0 ${-chartTopY})`}>
+        <Glow x={starPoint.x} y={figureY} radius={58} fill={palette.highlight} opacity={0.45} />
+        <ChartPath
+          d={createFigurePath(projection, field.lines, LINE_OPTIONS)}
+          stroke={palette.constellation}
+          strokeOpacity={0.4}
+          strokeWidth={0.6}
+        />
+        <StarField chartStars={chartStars} scaleMagnitude={SCALE_MAGNITUDE} />
+        <Path
+          d={GROUND_PATH}
+          transform={`translate(0 ${PICTURE_HEIGHT})`}
+          fill={palette.ground}
+          fillOpacity={0.35}
+        />
+        <Path
+          d={createLinePath(diurnalArc)}
+          fill="none"
+          stroke={palette.amber}
+          strokeOpacity={0.7}
+          strokeDasharray="0.5 4"
+          strokeLinecap="round"
+        />
+        <ChartPath
+          d={createFigurePath(projection, figure.lines, LINE_OPTIONS)}
+          stroke={palette.amber}
+          strokeWidth={1.2}
+        />
+        <Path d={figureStarsPath} fill={palette.text} fillOpacity={0.8} />
+      </G>
+      <G transform={`translate(0 ${horizonY})`}>
+        <HorizonGround sighting={sighting} isMonumentBuilt={year >= sighting.builtYear} />
+        <AltitudeScale sighting={sighting} horizonY={horizonY} />
+      </G>
       <SvgLabel
-        x={starPoint.x + 26}
-        y={Math.min(starPoint.y - 10, HEIGHT - 30)}
+        x={starPoint.x + sighting.labelOffset.x}
+        y={figureY - chartTopY}
         size={12}
         anchor="start"
         color="amber"
         hasHalo
       >
-        {t(`figures.${constellationId}`)}
-      </SvgLabel>
-      <SvgLabel x={10} y={HORIZON_Y + 12} size={10} anchor="start">
-        {t(`places.${monumentId}`)}
-      </SvgLabel>
-      <SvgLabel x={10} y={HEIGHT - 12} size={10} anchor="start">
-        {t('hiddenSky')}
+        {t(`figures.${sighting.constellationId}`)}
       </SvgLabel>
     </WidgetCanvas>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Path } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
@@ -22,7 +22,7 @@ import {
 const HEIGHT = 102;
 const Y_DOMAIN = [-30, 30];
 const MONTH_AXES = {
-  frame: { x: 41, y: 22, width: 72, height: 72 },
+  frame: { x: 41, y: 24, width: 72, height: 69 },
   xDomain: [0, 360],
   yDomain: Y_DOMAIN,
 };
@@ -51,9 +51,26 @@ export function DeclinationPlot({ epochYear, limitDeg, cycleDeg, declinationDeg 
         yValues={[limitDeg, -limitDeg]}
         color="accentText"
       />
+      <YearLabels />
     </WidgetCanvas>
   );
 }
+
+/** Each has an opaque plate, so that the cursor passes behind it. */
+const YearLabels = memo(function YearLabels() {
+  const { colors } = useTheme();
+  return STANDSTILLS.map(({ epochYear }) => {
+    const { x, y } = projectYearPoint({ x: epochYear, y: 0 });
+    return (
+      <G key={epochYear}>
+        <Rect x={x - 17} y={y - 7} width={34} height={14} rx={7} fill={colors.canvas} />
+        <SvgLabel x={x} y={y} size={10}>
+          {String(Math.floor(epochYear))}
+        </SvgLabel>
+      </G>
+    );
+  });
+});
 
 const createSunSeries = ({ xDomain }) =>
   [OBLIQUITY_DEG, -OBLIQUITY_DEG].map((y) => ({
@@ -84,11 +101,6 @@ const PlotFrames = memo(function PlotFrames() {
       />
       <LinePlot axes={MONTH_AXES} series={createSunSeries(MONTH_AXES)} yTicks={yTicks} />
       <LinePlot axes={YEAR_AXES} series={[...createSunSeries(YEAR_AXES), ...limitSeries]} />
-      {STANDSTILLS.map(({ epochYear }) => (
-        <SvgLabel key={epochYear} {...projectYearPoint({ x: epochYear, y: 0 })} size={10}>
-          {String(Math.floor(epochYear))}
-        </SvgLabel>
-      ))}
       <SvgLabel x={10} y={9} size={10} anchor="start">
         {t('monthPlot')}
       </SvgLabel>

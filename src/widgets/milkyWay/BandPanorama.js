@@ -8,7 +8,7 @@ import { SvgLabel } from '../../components/svg/SvgLabel';
 import { ThemedSvgImage } from '../../components/svg/ThemedSvgImage';
 import { getBrightStars } from '../../content/stars';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
-import { LoreFigure } from '../parts/LoreFigure';
+import { Illustration } from '../parts/Illustration';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const BAND_IMAGE = require('../../../assets/textures/milky-way-band.jpg');
@@ -58,11 +58,7 @@ export function BandPanorama({ longitudeDeg, figure }) {
             <Band />
           </G>
         )}
-        {figure && (
-          <G transform={`scale(${UNITS_PER_DEGREE})`}>
-            <LoreFigure figure={figure} strokeWidth={1.1 / UNITS_PER_DEGREE} />
-          </G>
-        )}
+        {figure && <Illustration layers={figure.layers} transform={`scale(${UNITS_PER_DEGREE})`} />}
         {figure?.labels.map(({ id, x, y }) => (
           <SvgLabel
             key={id}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { computeOrbitalElements } from '../../astronomy/orbitalCycles';
 import { PlayButton } from '../../components/PlayButton';
-import { formatDegrees } from '../../utils/formatSky';
 import { sampleRange } from '../../utils/ranges';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
@@ -60,10 +59,7 @@ export function OrbitCyclesWidget() {
       <WidgetPanel>
         <Headline
           value={formatAge(time.value)}
-          caption={t('caption', {
-            tilt: formatDegrees(obliquityDeg, 1),
-            percent: Math.round(sunlightGainPercent),
-          })}
+          caption={t('caption', { percent: Math.round(sunlightGainPercent) })}
         >
           <PlayButton isPlaying={time.isPlaying} onPress={time.togglePlayback} />
         </Headline>

@@ -59,7 +59,6 @@ export function OrionWidget() {
       />
       <WidgetPanel>
         <Headline value={title} caption={t(`captions.${captionId}`)} />
-        <ChoiceTabs t={t} ids={FIGURE_IDS} value={figureId} onValueChange={selectFigure} />
         <Scrubber
           hasHeader
           label={t('fly')}
@@ -70,6 +69,7 @@ export function OrionWidget() {
           step={0.01}
           onValueChange={setSideFraction}
         />
+        <ChoiceTabs t={t} ids={FIGURE_IDS} value={figureId} onValueChange={selectFigure} />
       </WidgetPanel>
       <GoalList goals={goals} />
     </WidgetCard>

@@ -29,7 +29,7 @@ export const computeDistanceLy = (star) => LIGHT_YEARS_PER_INVERSE_MAS / star.pa
 
 /**
  * Returns the canvas point of `star`. At a `sideFraction` of 0 it is on the sky as framed by `view`;
- * at 1 it is seen from the side, with Earth at the left and distance increasing to the right.
+ * at 1 it is seen from the side, with north up, Earth at the left and distance increasing to the right.
  */
 export function projectStar(star, view, sideFraction) {
   const x = (ORIGIN_RA_DEG - star.raJ2000 - view.x) * view.zoom;
@@ -46,6 +46,6 @@ export function projectStar(star, view, sideFraction) {
   const height = depth * Math.tan(star.decJ2000 * DEG_TO_RAD) * SIDE_VIEW_HEIGHT_SCALE;
   return {
     x: interpolateLinear(skyPoint.x, EARTH_X + depth, sideFraction),
-    y: interpolateLinear(skyPoint.y, CANVAS_CENTER.y - height * cosine, sideFraction),
+    y: interpolateLinear(skyPoint.y, CANVAS_CENTER.y - height, sideFraction),
   };
 }

@@ -4,15 +4,19 @@ import { G } from 'react-native-svg';
 
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { i18n } from '../../localization/i18n';
+import { CanvasDivider } from './CanvasDivider';
 import { createPlotProjection } from './canvasLayout';
 import { DragHandle } from './DragHandle';
 import { DragSurface } from './DragSurface';
 import { LinePlot, PlotCursor } from './LinePlot';
 import { WidgetCanvas } from './WidgetCanvas';
 
-const HEIGHT = 138;
-const FRAME = { x: 18, width: 284, height: 38 };
-const STRIP_TOPS = [20, 78];
+const HEIGHT = 160;
+const FRAME = { x: 18, width: 284, height: 35 };
+const STRIP_TOPS = [29, 97];
+const HANDLE_RADIUS = 8;
+// Titles stay clear of a handle at the top of its strip.
+const TITLE_OFFSET = HANDLE_RADIUS + 7;
 const ADJUST_STEP_KYR = 2;
 
 export function formatAge(timeKyr) {
@@ -37,10 +41,17 @@ const StripPlots = memo(function StripPlots({ strips }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'timeline' });
   return (
     <>
+      <CanvasDivider />
       {strips.map(({ id, color, axes, series }) => (
         <G key={id}>
           <LinePlot axes={axes} series={series} />
-          <SvgLabel x={FRAME.x} y={axes.frame.y - 8} size={10} anchor="start" color={color}>
+          <SvgLabel
+            x={FRAME.x}
+            y={axes.frame.y - TITLE_OFFSET}
+            size={10}
+            anchor="start"
+            color={color}
+          >
             {t(id)}
           </SvgLabel>
         </G>
@@ -75,7 +86,7 @@ export function ClimateTimeline({ strips, timeKyr, values, onTimeChange }) {
           <G key={id}>
             <DragHandle
               {...createPlotProjection(axes)({ x: timeKyr, y: values[index] })}
-              radius={9}
+              radius={HANDLE_RADIUS}
             />
             <PlotCursor axes={axes} x={timeKyr} yValues={[values[index]]} color={color} />
           </G>

@@ -32,17 +32,18 @@ export function Globe({
   const parallel =
     latitudeDeg !== undefined && createParallelPaths(radius, axis, latitudeDeg, sunDirection);
   const nearPoleOffset = axisZ >= 0 ? radius : -radius;
-  const renderAxisEnd = (offset) => (
-    <Line
-      x1={axisX * offset}
-      y1={-axisY * offset}
-      x2={axisX * offset * axisRatio}
-      y2={-axisY * offset * axisRatio}
-      stroke={palette.text}
-      strokeWidth={1.5}
-      strokeLinecap="round"
-    />
-  );
+  const renderAxisEnd = (offset) =>
+    axisRatio > 1 && (
+      <Line
+        x1={axisX * offset}
+        y1={-axisY * offset}
+        x2={axisX * offset * axisRatio}
+        y2={-axisY * offset * axisRatio}
+        stroke={palette.text}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
+    );
 
   return (
     <G transform={`translate(${x} ${y})`}>
@@ -66,7 +67,8 @@ export function Globe({
   );
 }
 
-const NightSide = memo(function NightSide({ radius, sunAngleDeg, sunDepth }) {
+/** The shadow of a globe at the origin. `sunDepth` is the z of the Sun's direction. */
+export const NightSide = memo(function NightSide({ radius, sunAngleDeg, sunDepth }) {
   const { night } = usePalette(COLORS);
   return (
     <G transform={`rotate(${sunAngleDeg})`} fill={night} fillOpacity={0.27}>
@@ -77,7 +79,8 @@ const NightSide = memo(function NightSide({ radius, sunAngleDeg, sunDepth }) {
   );
 });
 
-const GlobeSurface = memo(function GlobeSurface({
+/** The unshaded Earth at the origin. */
+export const GlobeSurface = memo(function GlobeSurface({
   radius,
   axisX,
   axisY,

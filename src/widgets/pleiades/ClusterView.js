@@ -32,13 +32,13 @@ const COLORS = {
 const { projectStar } = createEquatorialProjection({
   width: CANVAS_WIDTH,
   height: 240,
-  raDeg: 56.7,
+  raDeg: 56.66,
   decDeg: 24.13,
   fovDeg: 1.62,
 });
 
 const LEFT_LABEL = { offsetX: -13, offsetY: 0, anchor: 'end' };
-const RIGHT_LABEL = { offsetX: 13, offsetY: 0, anchor: 'start' };
+const RIGHT_LABEL = { offsetX: 12, offsetY: 0, anchor: 'start' };
 const LOWER_LABEL = { offsetX: 0, offsetY: 21, anchor: 'middle' };
 const LABEL_PLACEMENTS = {
   alcyone: { offsetX: 0, offsetY: -22, anchor: 'middle' },
@@ -132,6 +132,17 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
     const isSelected = star.id === selectedId;
     return (
       <G key={star.id}>
+        {computeOpacity(star) === 0 && (
+          <Circle
+            cx={x}
+            cy={y}
+            r={4}
+            fill="none"
+            stroke={palette.text}
+            strokeWidth={0.7}
+            strokeDasharray="1.5 1.6"
+          />
+        )}
         {isSelected && <DragHandle x={x} y={y} radius={10} />}
         <SvgLabel
           x={x + offsetX}
@@ -139,7 +150,7 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
           anchor={anchor}
           size={10}
           color={isSelected ? 'accentText' : 'text'}
-          opacity={isSelected || computeOpacity(star) > 0 ? 1 : 0.35}
+          hasHalo={isSelected}
         >
           {t(`${cultureId}.${star.id}.0`)}
         </SvgLabel>

@@ -19,7 +19,7 @@ import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { CHART_HEIGHT, layoutStarLabel, layoutYearLabel } from './chartLayout';
 import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
 
-const FOV_DEG = 68;
+const FOV_DEG = 74;
 const PATH_SEGMENT_COUNT = 100;
 const TRAIL_YEARS = 3000;
 // Vega's proper motion over this interval is under one canvas unit.

@@ -14,7 +14,7 @@ const PATH_CLEARANCE = 18;
 const STAR_CLEARANCE = 10;
 const CHARACTER_WIDTH = 6.4;
 const LABEL_HALF_HEIGHT = 5;
-const EDGE_MARGIN = 6;
+const EDGE_MARGIN = { x: 6, y: 16 };
 
 const computeRadius = (point) => computeDistance(point, CHART_CENTER);
 
@@ -43,7 +43,7 @@ export function layoutStarLabel(starPoint, pathPoint, name) {
   const halfWidth = (name.length * CHARACTER_WIDTH) / 2;
   const side = isFarInsidePath(starPoint, pathPoint) ? -1 : 1;
   const point = layoutRadialLabel(starPoint, pathPoint, side, halfWidth);
-  const [marginX, marginY] = [halfWidth + EDGE_MARGIN, LABEL_HALF_HEIGHT + EDGE_MARGIN];
+  const [marginX, marginY] = [halfWidth + EDGE_MARGIN.x, LABEL_HALF_HEIGHT + EDGE_MARGIN.y];
   const x = clampValue(point.x, marginX, CANVAS_WIDTH - marginX);
   if (x !== point.x) return { x, y: starPoint.y - STAR_CLEARANCE - LABEL_HALF_HEIGHT };
   const isOnChart = point.y >= marginY && point.y <= CHART_HEIGHT - marginY;

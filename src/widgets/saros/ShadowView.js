@@ -3,40 +3,59 @@ import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
-import { computePolarPoint } from '../../components/svg/geometry';
-import { Glow } from '../../components/svg/Glow';
-import { createLinePath } from '../../components/svg/paths';
+import { GradientPath } from '../../components/svg/GradientPath';
+import { MoonFigure } from '../../components/svg/MoonFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { Globe } from '../parts/Globe';
+import { Illustration } from '../parts/Illustration';
+import { computeJitter, createRectanglePath } from '../parts/shapes';
 import { StarBackdrop } from '../parts/StarBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { EclipsedSun } from './EclipsedSun';
+import { ClockFaces, CycleClocks } from './CycleClocks';
+import { SCENE_LAYERS, VIEW_SIZE } from './eclipseArt';
+import { MoonSilhouette } from './MoonSilhouette';
 
-const HEIGHT = 186;
-const SUN = { x: 74, y: 66 };
-const EARTH = { x: 280, y: 66, radius: 21 };
-const MOON = { x: 172, radius: 0.2725 * EARTH.radius };
-const CAPTION_Y = 132;
-const CLOCK = { y: 164, radius: 12 };
-const CLOCK_TOLERANCE_TURNS = 0.03;
+const HEIGHT = 188;
+const EARTH = { x: 282, y: 84, radius: 28 };
+const MOON = { x: 184, radius: 0.2725 * EARTH.radius };
 // [true, drawn] distance of the shadow's axis in Earth radii. Wide misses are compressed to fit.
 const DRAWN_MISS_DISTANCES = [
   [0, 0],
-  [1.6, 1.6],
-  [5.7, 2.4],
+  [1.55, 1.55],
+  [5.7, 1.72],
 ];
-const COLORS = { sunlight: '#7f9be0', shadow: '#000000', moon: '#e6e4dc' };
+// How far short of Earth the umbra of a ring eclipse is drawn.
+const ANNULAR_GAP = 12;
+const COLORS = { sunlight: '#ffdf9a', scatter: '#4f7cf0', shadow: '#02030a' };
 
-const Backdrop = memo(function Backdrop() {
-  const { sunlight } = usePalette(COLORS);
+const SUN_RAYS_PATH = sampleRange(0, 12, 12, (index) =>
+  createRectanglePath(VIEW_SIZE.width, 30 + 9 * index, 40 + 60 * computeJitter(index), 0.7),
+).join('');
+
+const SpaceBackdrop = memo(function SpaceBackdrop() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
+  const { sunlight, scatter, canvas, hairline } = usePalette(COLORS);
+  const { width, height } = VIEW_SIZE;
   return (
     <>
-      <StarBackdrop height={CAPTION_Y - 10} />
-      <G transform={`translate(232 ${EARTH.y}) scale(1.4 1)`}>
-        <Glow x={0} y={0} radius={95} fill={sunlight} opacity={0.55} />
+      <G transform={`translate(${width} 0)`}>
+        <StarBackdrop height={height} />
       </G>
+      <GradientPath
+        isHorizontal
+        d={createRectanglePath(width, 0, width, height)}
+        colors={[scatter, scatter, scatter]}
+        opacities={[0.58, 0.36, 0.08]}
+      />
+      <GradientPath
+        isHorizontal
+        d={SUN_RAYS_PATH}
+        colors={[sunlight, sunlight]}
+        opacities={[0.95, 0]}
+      />
       <Globe
         {...EARTH}
         axis={[0, 1, 0]}
@@ -44,91 +63,72 @@ const Backdrop = memo(function Backdrop() {
         facingLongitudeDeg={-30}
         axisRatio={1}
       />
+      <Path d={`M${width} 0V${height}`} stroke={canvas} strokeWidth={2} />
+      <Path d={`M0 ${height}H${CANVAS_WIDTH}`} stroke={hairline} />
+      <SvgLabel x={12} y={15} size={10} anchor="start" color="text">
+        {t('bestView')}
+      </SvgLabel>
+      <SvgLabel x={width + 12} y={15} size={10} anchor="start" color="text">
+        {t('sideView')}
+      </SvgLabel>
+      <ClockFaces />
     </>
   );
 });
 
-/** The distance between the Moon and Earth is shortened. */
-function ShadowCone({ newMoon: { gamma, penumbraRadius } }) {
-  const palette = usePalette(COLORS);
-  const missDistance = interpolateTable(DRAWN_MISS_DISTANCES, Math.abs(gamma));
-  const y = EARTH.y - Math.sign(gamma) * missDistance * EARTH.radius;
-  const endX =
-    missDistance < 1 ? EARTH.x + 2 - EARTH.radius * Math.sqrt(1 - gamma ** 2) : CANVAS_WIDTH;
-  const createConePath = (endRadius) =>
-    `M${MOON.x} ${y - MOON.radius}L${endX} ${y - endRadius}v${2 * endRadius}L${MOON.x} ${y + MOON.radius}Z`;
+function Backdrop({ kind }) {
   return (
     <>
-      <Path
-        d={createConePath(penumbraRadius * EARTH.radius)}
-        fill={palette.shadow}
-        fillOpacity={0.35}
-      />
-      <Circle cx={MOON.x} cy={y} r={MOON.radius} fill={palette.moon} />
-      <Path
-        d={createConePath(0.5)}
-        fill={palette.shadow}
-        fillOpacity={0.85}
-        stroke={palette.sunlight}
-        strokeOpacity={0.5}
-        strokeWidth={0.5}
-      />
+      <Illustration layers={SCENE_LAYERS[kind]} />
+      <SpaceBackdrop />
     </>
   );
 }
 
-function CycleClock({ x, label, turnCount }) {
-  const palette = usePalette(COLORS);
-  const center = { x, y: CLOCK.y };
-  const isAligned = Math.abs(turnCount - Math.round(turnCount)) < CLOCK_TOLERANCE_TURNS;
-  const color = isAligned ? 'accentText' : 'textSecondary';
-  const handEnd = computePolarPoint(center, CLOCK.radius - 4, 360 * turnCount - 90);
+const SunlitMoon = memo(function SunlitMoon() {
   return (
-    <>
-      <G stroke={palette[color]} strokeLinecap="round">
-        <Circle
-          cx={x}
-          cy={CLOCK.y}
-          r={CLOCK.radius}
-          fill={isAligned ? palette.accentTint : 'none'}
-        />
-        <Path d={createLinePath([center, handEnd])} strokeWidth={1.5} />
-        <Circle cx={x} cy={CLOCK.y} r={1.5} fill={palette[color]} />
-        <Circle
-          cx={x}
-          cy={CLOCK.y}
-          r={CLOCK.radius - 1.5}
-          fill="none"
-          strokeWidth={2}
-          strokeLinecap="butt"
-          strokeDasharray="0.6 4.9"
-        />
-      </G>
-      <SvgLabel x={x + 18} y={CLOCK.y - 7} size={10} anchor="start">
-        {label}
-      </SvgLabel>
-      <SvgLabel x={x + 18} y={CLOCK.y + 7} anchor="start" color={isAligned ? color : 'text'}>
-        {turnCount.toFixed(2)}
-      </SvgLabel>
-    </>
+    <MoonFigure
+      x={MOON.x}
+      y={0}
+      radius={MOON.radius}
+      illuminatedFraction={0.5}
+      brightLimbAngleDeg={270}
+    />
+  );
+});
+
+const createConePath = (endX, endRadius) =>
+  `M${MOON.x} ${-MOON.radius}L${endX} ${-endRadius}v${2 * endRadius}L${MOON.x} ${MOON.radius}Z`;
+
+/** The distance between the Moon and Earth is shortened. */
+function ShadowCone({ newMoon: { kind, gamma, penumbraRadius } }) {
+  const { shadow, amber } = usePalette(COLORS);
+  const missDistance = interpolateTable(DRAWN_MISS_DISTANCES, Math.abs(gamma));
+  const isCentral = missDistance < 1;
+  const axisEndX = isCentral ? EARTH.x - EARTH.radius * Math.sqrt(1 - gamma ** 2) : EARTH.x;
+  return (
+    <G transform={`translate(0 ${EARTH.y - Math.sign(gamma) * missDistance * EARTH.radius})`}>
+      <Path
+        d={createConePath(isCentral ? axisEndX + 6 : CANVAS_WIDTH, penumbraRadius * EARTH.radius)}
+        fill={shadow}
+        fillOpacity={0.4}
+      />
+      <Path
+        d={createConePath(axisEndX - (kind === 'annular' ? ANNULAR_GAP : 0), 0.3)}
+        fill={shadow}
+      />
+      <SunlitMoon />
+      {isCentral && <Circle cx={axisEndX} r={2.6} fill={shadow} stroke={amber} strokeWidth={1.2} />}
+    </G>
   );
 }
 
 export function ShadowView({ newMoon, label }) {
-  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
   return (
-    <WidgetCanvas height={HEIGHT} label={label} background={<Backdrop />}>
-      <EclipsedSun {...SUN} newMoon={newMoon} />
+    <WidgetCanvas height={HEIGHT} label={label} background={<Backdrop kind={newMoon.kind} />}>
+      <MoonSilhouette newMoon={newMoon} />
       <ShadowCone newMoon={newMoon} />
-      <SvgLabel x={SUN.x} y={CAPTION_Y} size={10}>
-        {t('bestView')}
-      </SvgLabel>
-      <SvgLabel x={228} y={CAPTION_Y} size={10} hasHalo>
-        {t('sideView')}
-      </SvgLabel>
-      {newMoon.cycles.map(({ id, turnCount }, index) => (
-        <CycleClock key={id} x={30 + 102 * index} label={t(`clocks.${id}`)} turnCount={turnCount} />
-      ))}
+      <CycleClocks cycles={newMoon.cycles} />
     </WidgetCanvas>
   );
 }

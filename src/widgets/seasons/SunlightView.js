@@ -1,16 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { convertEquatorialToVector } from '../../astronomy';
 import { SvgLabel } from '../../components/svg/SvgLabel';
-import { useSvgId } from '../../components/svg/useSvgId';
-import { useTheme } from '../../components/ThemeContext';
-import { sampleRange } from '../../utils/ranges';
 import { CanvasDivider } from '../parts/CanvasDivider';
 import { Globe } from '../parts/Globe';
 import { createOrthographicView } from '../parts/orthographicView';
 import { SunArc } from '../parts/SunArc';
+import { Sunbeam } from '../parts/Sunbeam';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { computeEarthAxis } from './seasonsModel';
 
@@ -57,25 +54,10 @@ export function SunlightView({ state, tiltDeg, latitudeDeg, latitudeText, longit
 
 const SunlightBackground = memo(function SunlightBackground({ latitudeText }) {
   const { t } = useTranslation('widgets');
-  const { colors } = useTheme();
-  const gradientId = useSvgId('sunlight');
-  const arrows = sampleRange(-32, 32, 4, (dy) => `M7 ${GLOBE.y + dy}h15m-4 -3l4 3l-4 3`);
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId}>
-          <Stop offset={0} stopColor={colors.amber} stopOpacity={0} />
-          <Stop offset={1} stopColor={colors.amber} stopOpacity={0.2} />
-        </LinearGradient>
-      </Defs>
       <CanvasDivider />
-      <Rect
-        y={GLOBE.y - GLOBE.radius}
-        width={GLOBE.x}
-        height={2 * GLOBE.radius}
-        fill={`url(#${gradientId})`}
-      />
-      <Path d={arrows.join('')} fill="none" stroke={colors.amber} strokeLinecap="round" />
+      <Sunbeam {...GLOBE} />
       <SvgLabel x={GLOBE.x} y={14} size={10}>
         {t('seasons.globeTitle')}
       </SvgLabel>

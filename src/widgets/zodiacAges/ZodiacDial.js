@@ -28,7 +28,8 @@ const NAME_RADIUS = 147;
 const UNITS_PER_LATITUDE_DEGREE = 1.5;
 const MAX_LATITUDE_DEG = 20;
 const TOP_LONGITUDE_DEG = 40;
-const MIN_FULL_NAME_SPAN_DEG = 10;
+// The name Scorpius is wider than its sector, so its neighbours' names move apart.
+const NAME_OFFSETS_DEG = { Lib: 4, Sco: 2, Oph: -4.5, Sgr: -1.5 };
 const EARTH_AXIS = [0, 0.92, 0.39];
 const COLORS = { evenSky: '#121c45', oddSky: '#0d1535', gold: '#d9a93f', darkGold: '#b9882a' };
 
@@ -49,8 +50,8 @@ const SECTORS = ECLIPTIC_SECTORS.map(({ constellationId, startDeg, spanDeg }) =>
   const dialStartDeg = convertToDialAngle(startDeg + spanDeg);
   return {
     constellationId,
-    name: spanDeg < MIN_FULL_NAME_SPAN_DEG ? constellationId : name,
-    middleDeg: dialStartDeg + spanDeg / 2,
+    name,
+    nameAngleDeg: dialStartDeg + spanDeg / 2 + (NAME_OFFSETS_DEG[constellationId] ?? 0),
     outlinePath: createSectorPath(DIAL_CENTER, { ...SKY_BAND, startDeg: dialStartDeg, spanDeg }),
     stars: listLineStars(lines).map(projectStar),
     figurePath: lines
@@ -65,10 +66,10 @@ const DIAL_STARS = SECTORS.flatMap(({ stars }) => stars)
   .filter(({ isInBand }) => isInBand)
   .sort((first, second) => first.star.mag - second.star.mag);
 
-function SectorName({ sector: { name, middleDeg }, color }) {
-  const side = normalizeDegrees(middleDeg) < 180 ? 1 : -1;
+function SectorName({ sector: { name, nameAngleDeg }, color }) {
+  const side = normalizeDegrees(nameAngleDeg) < 180 ? 1 : -1;
   return (
-    <G transform={formatRotation(middleDeg - side * 90, DIAL_CENTER)}>
+    <G transform={formatRotation(nameAngleDeg - side * 90, DIAL_CENTER)}>
       <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={8.5} color={color}>
         {name}
       </SvgLabel>
