@@ -24,7 +24,7 @@ export const learn = {
     correctChoice: '{{choice}}, the right answer',
   },
   hiddenSection: {
-    message: 'Make your prediction to see what comes next.',
+    message: 'Answer to see what comes next.',
     showNext: 'Read on',
     showAll: 'Show whole lesson',
   },

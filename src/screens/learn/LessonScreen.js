@@ -42,14 +42,15 @@ function LessonContent({ lesson }) {
           {lesson.title}
         </AppText>
         <View testID="lesson-widget">{createElement(getWidget(lesson.widget))}</View>
-        <LessonSections lesson={lesson} />
-        <Card style={styles.skyCard}>
-          <AppText role="heading" variant="overline" color="amber">
-            {t('lesson.skyHeading')}
-          </AppText>
-          <AppText>{lesson.skyLink.caption}</AppText>
-          {!isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} style={styles.inlineButton} />}
-        </Card>
+        <LessonSections lesson={lesson}>
+          <Card style={styles.skyCard}>
+            <AppText role="heading" variant="overline" color="amber">
+              {t('lesson.skyHeading')}
+            </AppText>
+            <AppText>{lesson.skyLink.caption}</AppText>
+          </Card>
+        </LessonSections>
+        {!isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} />}
         <LessonCompletion lesson={lesson} />
         <SourceList sources={lesson.sources} />
       </ScrollView>
@@ -88,6 +89,5 @@ const createStyles = ({ colors }) => ({
   content: { gap: 16, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   title: { fontSize: 28, lineHeight: 34, marginBottom: -6 },
   skyCard: { gap: 6, padding: 14, backgroundColor: colors.nightSky },
-  inlineButton: { marginTop: 6 },
   fixedButton: { marginHorizontal: SCREEN_PADDING, marginVertical: 8 },
 });

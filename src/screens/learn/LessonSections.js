@@ -23,28 +23,38 @@ function countVisibleSections(sections, answers, skippedCount) {
   return hiddenIndex === -1 ? sections.length : hiddenIndex;
 }
 
-/** The text and predictions of `lesson`, up to the first prediction that awaits an answer. */
-export function LessonSections({ lesson }) {
+/**
+ * The text and predictions of `lesson`, then `children`. Everything after the first prediction that
+ * awaits an answer is hidden.
+ */
+export function LessonSections({ lesson, children }) {
   const [skippedCount, setSkippedCount] = useState(0);
   const answers = useAppStore((state) => state.lessonProgress[lesson.id]?.answers);
   const sections = listLessonSections(lesson);
   const visibleCount = countVisibleSections(sections, answers, skippedCount);
 
-  return sections.slice(0, visibleCount + 1).map(({ heading, markdown, predictions }, index) => (
-    <Fragment key={heading}>
-      {predictions.map((prediction) => (
-        <PredictionCard key={prediction.id} lesson={lesson} prediction={prediction} />
+  return (
+    <>
+      {sections.slice(0, visibleCount + 1).map(({ heading, markdown, predictions }, index) => (
+        <Fragment key={heading}>
+          {predictions.map((prediction) => (
+            <PredictionCard key={prediction.id} lesson={lesson} prediction={prediction} />
+          ))}
+          {index < visibleCount && (
+            <StaggeredEntrance>
+              <LessonMarkdown markdown={markdown} />
+            </StaggeredEntrance>
+          )}
+        </Fragment>
       ))}
-      {index < visibleCount ? (
-        <StaggeredEntrance>
-          <LessonMarkdown markdown={markdown} />
-        </StaggeredEntrance>
+      {visibleCount === sections.length ? (
+        children
       ) : (
         <HiddenSectionNotice
-          onShowNext={() => setSkippedCount(index + 1)}
+          onShowNext={() => setSkippedCount(visibleCount + 1)}
           onShowAll={() => setSkippedCount(sections.length)}
         />
       )}
-    </Fragment>
-  ));
+    </>
+  );
 }
