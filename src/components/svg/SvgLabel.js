@@ -9,6 +9,7 @@ const BASELINE_OFFSET = 0.36;
 /**
  * One line of canvas text, vertically centred on `y`. `anchor` is 'start', 'middle' or 'end',
  * `color` names a theme colour and `font` a theme font. `hasHalo` outlines text that crosses art.
+ * `hasRedModeHalo` does so only in red mode, where text has little contrast with a mid-tone.
  */
 export const SvgLabel = memo(function SvgLabel({
   x,
@@ -18,9 +19,10 @@ export const SvgLabel = memo(function SvgLabel({
   font = 'medium',
   anchor = 'middle',
   hasHalo,
+  hasRedModeHalo,
   ...svgProps
 }) {
-  const { colors, fonts } = useTheme();
+  const { colors, fonts, isRed } = useTheme();
   const textProps = {
     x,
     y: y + size * BASELINE_OFFSET,
@@ -32,7 +34,7 @@ export const SvgLabel = memo(function SvgLabel({
   };
   return (
     <>
-      {hasHalo && (
+      {(hasHalo || (hasRedModeHalo && isRed)) && (
         <Text
           {...textProps}
           stroke={colors.canvas}

@@ -56,7 +56,7 @@ const Lantern = memo(function Lantern({ number, isLit, isLeap }) {
         <Ellipse rx={17} ry={17.5} />
         <Ellipse rx={10} ry={17.5} />
       </G>
-      <SvgLabel x={0} y={isLeap ? -4 : 0} size={15} font="semibold" color="text">
+      <SvgLabel hasRedModeHalo x={0} y={isLeap ? -4 : 0} size={15} font="semibold" color="text">
         {number}
       </SvgLabel>
       {isLeap && (

@@ -29,7 +29,7 @@ const COLORS = {
 };
 const STAR_PATH = 'M0-8L1.6-2.2L7.6-2.5L2.6 0.8L4.7 6.5L0 2.7L-4.7 6.5L-2.6 0.8L-7.6-2.5L-1.6-2.2Z';
 // The tip stays below the names of the natural seasons.
-const ARROW_TIP_Y = NATURAL_Y + STRIP_HEIGHT - 5;
+const ARROW_TIP_Y = NATURAL_Y + STRIP_HEIGHT - 4;
 const ARROW_PATH = `M0 ${ARROW_TIP_Y}l6 10h-5V${CIVIL_Y + STRIP_HEIGHT}h-2V${ARROW_TIP_Y + 10}h-5Z`;
 
 const convertToX = (yearFraction) => (FLOOD_START_X + yearFraction * CANVAS_WIDTH) % CANVAS_WIDTH;
@@ -45,7 +45,7 @@ function SeasonBlock({ x, y, width, seasonIndex, name }) {
         height={STRIP_HEIGHT}
         fill={palette[SEASON_COLOR_NAMES[seasonIndex]]}
       />
-      <SvgLabel x={x + width / 2} y={y + STRIP_HEIGHT / 2} color="text">
+      <SvgLabel x={x + width / 2} y={y + STRIP_HEIGHT / 2} color="text" hasRedModeHalo>
         {name}
       </SvgLabel>
     </>

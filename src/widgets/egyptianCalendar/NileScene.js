@@ -118,7 +118,7 @@ export function NileScene({ naturalYearFraction, title, label }) {
           fill={palette.darkMud}
         />
       </G>
-      <SvgLabel x={12} y={17} anchor="start" color="text">
+      <SvgLabel x={12} y={17} anchor="start" color="text" hasRedModeHalo>
         {title}
       </SvgLabel>
     </WidgetCanvas>

@@ -81,10 +81,10 @@ export function NoonPillar({ zenithOffsetDeg }) {
         colors={[palette.shadedPillar, palette.pillar, palette.shadedPillar]}
       />
       <SunFigure {...sun} radius={6} />
-      <SvgLabel x={12} y={17} anchor="start" color="text">
+      <SvgLabel x={12} y={17} anchor="start" color="text" hasRedModeHalo>
         {t('noonTitle')}
       </SvgLabel>
-      <SvgLabel x={12} y={33} anchor="start" color="text" font="regular">
+      <SvgLabel x={12} y={33} anchor="start" color="text" hasRedModeHalo font="regular">
         {description}
       </SvgLabel>
     </WidgetCanvas>

@@ -101,7 +101,7 @@ const Mountainside = memo(function Mountainside() {
             stroke={palette.text}
             strokeWidth={0.6}
           />
-          <SvgLabel {...labelPoint} color="text">
+          <SvgLabel {...labelPoint} color="text" hasRedModeHalo>
             {t(`stations.${eventId}`)}
           </SvgLabel>
         </G>
@@ -110,7 +110,7 @@ const Mountainside = memo(function Mountainside() {
       <SvgLabel x={160} y={146} size={10}>
         {t('weeklyDots')}
       </SvgLabel>
-      <SvgLabel x={12} y={17} anchor="start" color="text">
+      <SvgLabel x={12} y={17} anchor="start" color="text" hasRedModeHalo>
         {t('sunsetTitle')}
       </SvgLabel>
     </>

@@ -20,10 +20,10 @@ export const HorizonGround = memo(function HorizonGround({ sighting, isMonumentB
     <>
       <Illustration layers={terrainLayers} />
       <Illustration layers={isMonumentBuilt ? builtLayers : unbuiltLayers} />
-      <SvgLabel x={12} y={9} size={10} anchor="start" color="text">
+      <SvgLabel x={12} y={9} size={10} anchor="start" color="text" hasRedModeHalo>
         {t(`places.${sighting.monumentId}`)}
       </SvgLabel>
-      <SvgLabel x={12} y={32} size={10} anchor="start" color="text">
+      <SvgLabel x={12} y={32} size={10} anchor="start" color="text" hasRedModeHalo>
         {t('hiddenSky')}
       </SvgLabel>
     </>

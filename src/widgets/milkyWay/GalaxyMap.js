@@ -4,7 +4,7 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { computePolarPoint } from '../../components/svg/geometry';
 import { Glow } from '../../components/svg/Glow';
-import { createCirclePath, createLinePath } from '../../components/svg/paths';
+import { createCirclePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { sampleRange } from '../../utils/ranges';

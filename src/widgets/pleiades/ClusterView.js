@@ -151,6 +151,7 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
           size={10}
           color={isSelected ? 'accentText' : 'text'}
           hasHalo={isSelected}
+          hasRedModeHalo
         >
           {t(`${cultureId}.${star.id}.0`)}
         </SvgLabel>

@@ -65,10 +65,10 @@ const SpaceBackdrop = memo(function SpaceBackdrop() {
       />
       <Path d={`M${width} 0V${height}`} stroke={canvas} strokeWidth={2} />
       <Path d={`M0 ${height}H${CANVAS_WIDTH}`} stroke={hairline} />
-      <SvgLabel x={12} y={15} size={10} anchor="start" color="text">
+      <SvgLabel x={12} y={15} size={10} anchor="start" color="text" hasRedModeHalo>
         {t('bestView')}
       </SvgLabel>
-      <SvgLabel x={width + 12} y={15} size={10} anchor="start" color="text">
+      <SvgLabel x={width + 12} y={15} size={10} anchor="start" color="text" hasRedModeHalo>
         {t('sideView')}
       </SvgLabel>
       <ClockFaces />
