@@ -24,10 +24,11 @@ export function computeAngularRadius(body, distanceAu) {
 /**
  * Returns { [body]: state } for `bodies`. Direction (an ENU unit vector), azimuth, altitude, right
  * ascension and declination (of date), distance and angular radius are apparent, airless and
- * topocentric. Elongation, phase angle and illuminated fraction are geocentric.
+ * topocentric. Elongation, phase angle and illuminated fraction are geocentric. `orbitCache` is as
+ * for createSolarSystem.
  */
-export function computeBodyStates(time, observer, bodies = BODY_NAMES) {
-  const { computeApparentPosition } = createSolarSystem(time.jdTt);
+export function computeBodyStates(time, observer, bodies = BODY_NAMES, orbitCache = null) {
+  const { computeApparentPosition } = createSolarSystem(time.jdTt, orbitCache);
   const { equatorMatrix, siderealTimeDeg } = computeEarthOrientation(time);
   const horizonMatrix = computeHorizonMatrix(siderealTimeDeg, observer);
   const observerPosition = transformVector(

@@ -8,14 +8,14 @@ export function interpolateSkyline(skyline, azimuthDeg) {
   const firstAzimuthDeg = skyline[0][0];
   const wrappedAzimuthDeg = azimuthDeg - 360 * Math.floor((azimuthDeg - firstAzimuthDeg) / 360);
   let index = 0;
-  while (index + 1 < skyline.length && skyline[index + 1][0] <= wrappedAzimuthDeg) {
-    index += 1;
+  let endIndex = skyline.length;
+  while (endIndex - index > 1) {
+    const middleIndex = (index + endIndex) >> 1;
+    if (skyline[middleIndex][0] <= wrappedAzimuthDeg) index = middleIndex;
+    else endIndex = middleIndex;
   }
-  const [startAzimuthDeg, startAltitudeDeg] = skyline[index];
-  const [endAzimuthDeg, endAltitudeDeg] = skyline[index + 1] ?? [
-    firstAzimuthDeg + 360,
-    skyline[0][1],
-  ];
-  const fraction = (wrappedAzimuthDeg - startAzimuthDeg) / (endAzimuthDeg - startAzimuthDeg);
-  return startAltitudeDeg + fraction * (endAltitudeDeg - startAltitudeDeg);
+  const start = skyline[index];
+  const end = skyline[endIndex] ?? [firstAzimuthDeg + 360, skyline[0][1]];
+  const fraction = (wrappedAzimuthDeg - start[0]) / (end[0] - start[0]);
+  return start[1] + fraction * (end[1] - start[1]);
 }

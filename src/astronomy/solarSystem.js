@@ -16,8 +16,14 @@ export const BODY_NAMES = ['sun', 'moon', ...PLANET_NAMES];
 const ZERO_VECTOR = [0, 0, 0];
 const INTERIOR_GIANTS = { saturn: 'jupiter', uranus: 'saturn', neptune: 'uranus' };
 
-/** Returns the solar system at `jdTt`. Each orbit is evaluated once, when it is first needed. */
-export function createSolarSystem(jdTt) {
+// Linear extrapolation over this interval displaces no planet by more than 0.5″.
+const MAX_EXTRAPOLATION_DAYS = 0.02;
+
+/**
+ * Returns the solar system at `jdTt`. Each orbit is evaluated once, when it is first needed. An
+ * animation passes the same Map as `orbitCache` in every frame, to extrapolate recent evaluations.
+ */
+export function createSolarSystem(jdTt, orbitCache) {
   const basis = computeSeriesBasis(jdTt);
   const barycentre = computeOrbitState('earth', basis);
   const earthPosition = addScaledVector(
@@ -27,8 +33,19 @@ export function createSolarSystem(jdTt) {
   );
   const orbitStates = { sun: { position: ZERO_VECTOR, velocity: ZERO_VECTOR } };
 
+  function evaluateOrbit(body) {
+    const cached = orbitCache?.get(body);
+    if (cached && Math.abs(jdTt - cached.jdTt) <= MAX_EXTRAPOLATION_DAYS) {
+      const { position, velocity } = cached.state;
+      return { position: addScaledVector(position, velocity, jdTt - cached.jdTt), velocity };
+    }
+    const state = computeOrbitState(body, basis);
+    orbitCache?.set(body, { jdTt, state });
+    return state;
+  }
+
   function getOrbitState(body) {
-    orbitStates[body] ??= computeOrbitState(body, basis);
+    orbitStates[body] ??= evaluateOrbit(body);
     return orbitStates[body];
   }
 

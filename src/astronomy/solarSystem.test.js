@@ -1,6 +1,12 @@
 import { REFERENCE_ERAS, computeErrorArcmin, readEraRows } from '../../test/referenceTables';
 import { convertEpochYearToJulianDay } from './calendar';
-import { BODY_NAMES, computeAstrometricPositions } from './solarSystem';
+import {
+  BODY_NAMES,
+  PLANET_NAMES,
+  computeAstrometricPositions,
+  createSolarSystem,
+} from './solarSystem';
+import { computeSeparationDeg } from './vectors';
 
 // Geocentric distance bounds in au, from the perihelia and aphelia with a margin for their drift.
 const DISTANCE_RANGES_AU = {
@@ -54,3 +60,27 @@ test('positions stay finite up to AD 15,000, far outside the fit', () => {
     expect(Object.values(positions).flatMap(Object.values).every(Number.isFinite)).toBe(true);
   }
 });
+
+test.each([0.0199, -0.0199, 3])(
+  '%d days after a cached evaluation, every planet is within 0.5″',
+  (offsetDays) => {
+    const errorsArcsec = Array.from(
+      { length: 200 },
+      (_, index) => -3700000 + 31013 * index,
+    ).flatMap((jdTt) => {
+      const orbitCache = new Map();
+      PLANET_NAMES.forEach(createSolarSystem(jdTt, orbitCache).computeApparentPosition);
+      const actual = createSolarSystem(jdTt + offsetDays, orbitCache);
+      const expected = createSolarSystem(jdTt + offsetDays);
+      return PLANET_NAMES.map(
+        (planet) =>
+          3600 *
+          computeSeparationDeg(
+            actual.computeApparentPosition(planet),
+            expected.computeApparentPosition(planet),
+          ),
+      );
+    });
+    expect(Math.max(...errorsArcsec)).toBeLessThan(0.5);
+  },
+);

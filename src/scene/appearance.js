@@ -1,8 +1,8 @@
 // Rules for what is drawn and how large, shared by the layers, the labels and picking.
-import { RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
+import { DEG_TO_RAD, RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
 import { computeRamp } from '../astronomy/interpolation';
 import { getDeepSkyObjects } from '../content/deepSkyObjects';
-import { getSkylineAltitude } from '../content/sites';
+import { getSkyline, getSkylineAltitude } from '../content/sites';
 import { isObjectPresent } from '../content/skyObjects';
 import { convertAngleToPoints } from './camera/projection';
 import { memoizeLastCall } from './memoizeLastCall';
@@ -16,6 +16,17 @@ export function computeSkylineClearanceDeg({ inputs }, direction) {
   if (inputs.place.source !== 'site') return Math.asin(direction[2]) * RAD_TO_DEG;
   const { azimuthDeg, altitudeDeg } = convertVectorToHorizontal(direction);
   return altitudeDeg - getSkylineAltitude(inputs.place, azimuthDeg);
+}
+
+const getSkylinePeakSine = memoizeLastCall((place) =>
+  Math.sin(Math.max(...getSkyline(place).map(([, altitudeDeg]) => altitudeDeg)) * DEG_TO_RAD),
+);
+
+export function isBelowSkyline(frame, direction) {
+  return (
+    direction[2] < getSkylinePeakSine(frame.inputs.place) &&
+    computeSkylineClearanceDeg(frame, direction) < 0
+  );
 }
 
 /**

@@ -1,18 +1,19 @@
-import { Group } from 'three';
 import { LAYER_FACTORIES } from './layers';
 import { memoizeLastCall } from './memoizeLastCall';
+import { createStaticGroup } from './meshes/staticGroup';
 import { computeSkyState } from './skyState';
 import { createSharedUniforms, updateSharedUniforms } from './uniforms';
 
 // With the default, three recomputes the world matrix of every object in every frame.
 export const SCENE_OPTIONS = { matrixAutoUpdate: false };
 
-function applyView(camera, view) {
+/** `axes` is the forward vector and then the up vector, as six numbers that compare by value. */
+function applyPose(camera, fovDeg, aspectRatio, ...axes) {
   camera.position.set(0, 0, 0);
-  camera.up.fromArray(view.up);
-  camera.lookAt(view.forward[0], view.forward[1], view.forward[2]);
-  camera.fov = view.fovDeg;
-  camera.aspect = view.width / view.height;
+  camera.up.fromArray(axes, 3);
+  camera.lookAt(axes[0], axes[1], axes[2]);
+  camera.fov = fovDeg;
+  camera.aspect = aspectRatio;
   camera.updateProjectionMatrix();
 }
 
@@ -20,18 +21,19 @@ function applyView(camera, view) {
 export function createSkyScene({ controller, requestFrame }) {
   const uniforms = createSharedUniforms();
   const layers = LAYER_FACTORIES.map((createLayer) => createLayer({ uniforms, requestFrame }));
-  const root = new Group().add(...layers.map(({ object }) => object));
-  root.matrixAutoUpdate = false;
+  const root = createStaticGroup(...layers.map(({ object }) => object));
   const getSkyState = memoizeLastCall(computeSkyState);
+  const applyChangedPose = memoizeLastCall(applyPose);
+  const orbitCache = new Map();
   let previousBottomInset = 0;
 
   /** Prepares one frame: moves three's `camera`, and updates the uniforms and every layer. */
   function updateScene({ inputs, camera, viewport, pixelRatio, deltaMs }) {
-    const sky = getSkyState(inputs.jdUt, inputs.place, inputs.layers.daylight);
+    const sky = getSkyState(inputs.jdUt, inputs.place, inputs.layers.daylight, orbitCache);
     const view = controller.advanceView({ sky, viewport, deltaMs });
     const { isMotionReduced } = controller;
     const frame = { inputs, sky, view, pixelRatio, deltaMs, isMotionReduced, labels: [] };
-    applyView(camera, view);
+    applyChangedPose(camera, view.fovDeg, view.width / view.height, ...view.forward, ...view.up);
     updateSharedUniforms(uniforms, frame);
     for (const layer of layers) layer.update(frame);
     // The info card can open on top of the object that it describes.

@@ -52,10 +52,10 @@ function listPointSources(bodies, time, skyMatrix) {
 }
 
 /** Computes everything in a frame that depends on time and place but not on the camera. */
-export function computeSkyState(jdUt, place, hasDaylight) {
+export function computeSkyState(jdUt, place, hasDaylight, orbitCache) {
   const time = createAstronomicalTime(jdUt);
   const skyMatrix = computeSkyMatrix(time, place);
-  const bodies = computeBodyStates(time, place);
+  const bodies = computeBodyStates(time, place, BODY_NAMES, orbitCache);
   for (const name of BODY_NAMES) {
     bodies[name].apparentDirection = refractDirection(bodies[name].direction);
   }

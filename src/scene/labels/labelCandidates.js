@@ -13,8 +13,8 @@ import {
   computeDiscRadiusPt,
   computeFigureOpacity,
   computeMoonOpacity,
-  computeSkylineClearanceDeg,
   computeStarMagnitudeLimit,
+  isBelowSkyline,
   listVisibleDeepSkyObjects,
 } from '../appearance';
 import {
@@ -42,7 +42,9 @@ const STAR_SIZE_PT = 3;
 const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 
 const namedStarField = createStarField(getNamedStars());
-const deepSkyField = createStarField(getDeepSkyObjects());
+const deepSkyField = createStarField(
+  [...getDeepSkyObjects()].sort((first, second) => first.mag - second.mag),
+);
 const constellationField = createStarField(
   getConstellations()
     .map(centerLabelAnchor)
@@ -152,8 +154,8 @@ function addConstellationCandidates(frame, addCandidate) {
 function addDeepSkyCandidates(frame, addCandidate) {
   const visibleRecords = listVisibleDeepSkyObjects(frame);
   const magnitudeLimit = interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg, 2);
-  for (const { record, direction } of findRecordsInView(frame, deepSkyField)) {
-    if (record.mag > magnitudeLimit || !visibleRecords.includes(record)) continue;
+  for (const { record, direction } of findRecordsInView(frame, deepSkyField, magnitudeLimit)) {
+    if (!visibleRecords.includes(record)) continue;
     const gapPt = 3 + convertAngleToPoints(frame.view, record.minorAxisArcmin / 120);
     addCandidate(`deepSky:${record.id}`, record.name, LABEL_STYLES.deepSky, direction, gapPt);
   }
@@ -179,15 +181,17 @@ export function listLabelCandidates(frame) {
 
   function addCandidate(id, text, style, direction, gapPt) {
     const point = projectDirection(view, direction);
-    if (!isPointInView(view, point) || computeSkylineClearanceDeg(frame, direction) < 0) return;
+    if (!isPointInView(view, point) || isBelowSkyline(frame, direction)) return;
     candidates.push({
       id,
       text,
+      direction,
       run: getTextRun(text, style, inputs.fontScale),
       x: point.x,
       y: point.y,
       gapPt,
       isExtended: style === LABEL_STYLES.deepSky,
+      isOverlay: false,
     });
   }
 

@@ -1,5 +1,5 @@
 import { getSkyObject } from '../../content/skyObjects';
-import { computeDiscRadiusPt, computeSkylineClearanceDeg } from '../appearance';
+import { computeDiscRadiusPt, isBelowSkyline } from '../appearance';
 import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { getApparentDirection } from '../skyState';
@@ -43,11 +43,8 @@ export function addObjectRings(frame, overlay) {
     const point = projectDirection(view, direction);
     const object = getSkyObject(id);
     const radiusPt = computeRingRadiusPt(frame, object);
-    const isBelowSkyline = computeSkylineClearanceDeg(frame, direction) < 0;
-    if (
-      !isPointInView(view, point, radiusPt) ||
-      (isBelowSkyline && id !== inputs.selectedObjectId)
-    ) {
+    const isHidden = isBelowSkyline(frame, direction);
+    if (!isPointInView(view, point, radiusPt) || (isHidden && id !== inputs.selectedObjectId)) {
       continue;
     }
 
@@ -71,7 +68,7 @@ export function addObjectRings(frame, overlay) {
       width: 2 * radiusPt,
       height: 2 * radiusPt,
       color: style.color,
-      opacity: isBelowSkyline ? BELOW_SKYLINE_OPACITY : 1,
+      opacity: isHidden ? BELOW_SKYLINE_OPACITY : 1,
     });
   }
   return candidates;

@@ -12,8 +12,8 @@ function createTable(columnShift, rowShift) {
 
 let tables = null;
 
-/** Returns three channels of smooth value noise in [-1, 1], with features one unit across. */
-export function computeNoiseVector(x, y) {
+/** Returns up to three channels of smooth value noise in [-1, 1], with features one unit across. */
+export function computeNoiseVector(x, y, channelCount = 3) {
   tables ??= [createTable(0, 0), createTable(13, 21), createTable(37, 43)];
   const column = Math.floor(x);
   const row = Math.floor(y);
@@ -27,7 +27,7 @@ export function computeNoiseVector(x, y) {
   const left = column & INDEX_MASK;
   const right = (column + 1) & INDEX_MASK;
   const vector = [0, 0, 0];
-  for (let channel = 0; channel < 3; channel += 1) {
+  for (let channel = 0; channel < channelCount; channel += 1) {
     const table = tables[channel];
     let lower = table[lowerRow + left];
     let upper = table[upperRow + left];
@@ -41,8 +41,8 @@ export function computeNoiseVector(x, y) {
 /** Returns three octaves of value noise, in [-1, 1]. */
 export function computeFractalNoise(x, y) {
   return (
-    0.58 * computeNoiseVector(x, y)[0] +
-    0.28 * computeNoiseVector(2.3 * x + 17, 2.3 * y)[0] +
-    0.14 * computeNoiseVector(5.1 * x, 5.1 * y + 29)[0]
+    0.58 * computeNoiseVector(x, y, 1)[0] +
+    0.28 * computeNoiseVector(2.3 * x + 17, 2.3 * y, 1)[0] +
+    0.14 * computeNoiseVector(5.1 * x, 5.1 * y + 29, 1)[0]
   );
 }

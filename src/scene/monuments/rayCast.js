@@ -28,11 +28,24 @@ export function computeHitDistanceM(mesh, origin, direction, maxDistanceM = Infi
   const ray = new Ray(new Vector3(...origin), new Vector3(...direction));
   const [vertexA, vertexB, vertexC, hit] = Array.from({ length: 4 }, () => new Vector3());
   let distanceM = Infinity;
+  const [directionX, directionY] = direction;
+  const planeOffset = origin[0] * directionY - origin[1] * directionX;
+  const computePlaneSide = (vertexIndex) =>
+    positions[3 * vertexIndex] * directionY -
+    positions[3 * vertexIndex + 1] * directionX -
+    planeOffset;
 
   chunkBoxesByMesh.get(mesh).forEach((box, chunkIndex) => {
     if (!ray.intersectsBox(box) || box.distanceToPoint(ray.origin) > maxDistanceM) return;
     const chunk = getChunkIndices(indices, chunkIndex);
     for (let index = 0; index < chunk.length; index += 3) {
+      // Most triangles lie wholly on one side of the vertical plane through the ray.
+      const side = computePlaneSide(chunk[index]);
+      if (
+        side * computePlaneSide(chunk[index + 1]) > 0 &&
+        side * computePlaneSide(chunk[index + 2]) > 0
+      )
+        continue;
       vertexA.fromArray(positions, 3 * chunk[index]);
       vertexB.fromArray(positions, 3 * chunk[index + 1]);
       vertexC.fromArray(positions, 3 * chunk[index + 2]);

@@ -18,19 +18,32 @@ function createShadowLight(resolution) {
   light.shadow.mapSize.set(resolution, resolution);
   // With z up, the map's rows are level, so a low Sun gets a fine vertical resolution.
   light.shadow.camera.up.set(0, 0, 1);
+  Object.assign(light.shadow.camera, { near: 0, far: 2 * CASTER_RANGE_M });
   return light;
+}
+
+/** Returns the { min, max } of the projection of `box` on the unit vector [x, y, z]. */
+function projectBox({ min, max }, x, y, z) {
+  const center = (x * (min.x + max.x) + y * (min.y + max.y) + z * (min.z + max.z)) / 2;
+  const extent =
+    Math.abs(x) * (max.x - min.x) + Math.abs(y) * (max.y - min.y) + Math.abs(z) * (max.z - min.z);
+  return { min: center - extent / 2, max: center + extent / 2 };
 }
 
 /** Aims `light` at `box` from the unit vector `direction`, and schedules its map's rendering. */
 function fitLightToBox(light, direction, box) {
   const { camera } = light.shadow;
+  const [x, y, z] = direction;
   light.position.fromArray(direction).multiplyScalar(CASTER_RANGE_M);
-  camera.position.copy(light.position);
-  camera.lookAt(0, 0, 0);
-  camera.updateMatrixWorld();
-  const { min, max } = box.clone().applyMatrix4(camera.matrixWorldInverse);
-  Object.assign(camera, { left: min.x, right: max.x, bottom: min.y, top: max.y });
-  Object.assign(camera, { near: 0, far: 2 * CASTER_RANGE_M });
+  light.updateMatrix();
+  // The right and up axes of the shadow camera, which three aims at the origin.
+  const cosAltitude = Math.hypot(x, y);
+  const horizontal = projectBox(box, -y / cosAltitude, x / cosAltitude, 0);
+  const vertical = projectBox(box, (-x * z) / cosAltitude, (-y * z) / cosAltitude, cosAltitude);
+  camera.left = horizontal.min;
+  camera.right = horizontal.max;
+  camera.bottom = vertical.min;
+  camera.top = vertical.max;
   camera.updateProjectionMatrix();
   light.shadow.needsUpdate = true;
 }
