@@ -2,6 +2,7 @@ import { Group } from 'three';
 import { addCompassPoints, addMarkers } from '../labels/horizonAnnotations';
 import { listLabelCandidates, listStarRectangles } from '../labels/labelCandidates';
 import { createLabelLayout } from '../labels/labelLayout';
+import { createOcclusionFilter } from '../labels/labelOcclusion';
 import { addObjectRings } from '../labels/objectAnnotations';
 import { createShapeBatch } from '../meshes/shapeBatch';
 import { createTextBatch } from '../meshes/textBatch';
@@ -16,6 +17,7 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
   const overlayText = createTextBatch(uniforms, RENDER_ORDER.overlayLabels);
   const shapeBatch = createShapeBatch(uniforms);
   const layoutLabels = createLabelLayout();
+  const filterOccludedCandidates = createOcclusionFilter(requestFrame);
 
   function update(frame) {
     const { inputs, view } = frame;
@@ -24,7 +26,7 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
     const candidates = addObjectRings(frame, overlay);
     if (inputs.hasLabels) {
       addCompassPoints(frame, overlay);
-      candidates.push(...listLabelCandidates(frame));
+      candidates.push(...filterOccludedCandidates(frame, listLabelCandidates(frame)));
     }
 
     const { top, bottom } = inputs.labelInsets;

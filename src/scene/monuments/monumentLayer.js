@@ -2,6 +2,7 @@ import { Group } from 'three';
 
 import { getPlaceSite } from '../../content/sites';
 import { countYearsUntilBuilt, getViewpoint } from '../../content/siteViews';
+import { memoizeLastCall } from '../memoizeLastCall';
 import { createSiteRenderer } from './createSiteRenderer';
 import { createEyeTransition } from './eyeTransition';
 import { createFadeMesh } from './fadeMesh';
@@ -9,6 +10,7 @@ import { createFadeMesh } from './fadeMesh';
 /**
  * The scene layer of the viewed site. It holds no GL resources while no site is shown. At a site it
  * sets `frame.isOccluded(direction)`, which tells whether a surface hides that part of the sky.
+ * That function keeps its identity for as long as its results stay valid.
  */
 export function createMonumentLayer({ uniforms, requestFrame }) {
   const object = new Group();
@@ -16,6 +18,10 @@ export function createMonumentLayer({ uniforms, requestFrame }) {
   const fade = createFadeMesh();
   let siteRenderer = null;
   let shownSite = null;
+  const getOcclusionTest = memoizeLastCall(
+    (computeHitDistanceM, eyePosition) => (direction) =>
+      computeHitDistanceM(eyePosition, direction) < Infinity,
+  );
 
   function dispose() {
     if (!siteRenderer) return;
@@ -49,14 +55,10 @@ export function createMonumentLayer({ uniforms, requestFrame }) {
     if (eye.isMoving()) requestFrame();
     shownSite = site;
     const eyePosition = eye.getPosition();
-    frame.isOccluded = (direction) => computeHitDistanceM(eyePosition, direction) < Infinity;
-    siteRenderer.update({
-      site,
-      sky,
-      viewpointId: viewpoint.id,
-      eyePosition,
-      isBuilt: countYearsUntilBuilt(site, inputs.jdUt) === 0,
-    });
+    const isBuilt = countYearsUntilBuilt(site, inputs.jdUt) === 0;
+    // isBuilt is only a cache key.
+    frame.isOccluded = getOcclusionTest(computeHitDistanceM, eyePosition, isBuilt);
+    siteRenderer.update({ site, sky, viewpointId: viewpoint.id, eyePosition, isBuilt });
   }
 
   return { object, update, dispose };
