@@ -20,11 +20,12 @@ const LAYOUT_LOADERS = {
   'ahu-akivi': () => require('../../assets/monuments/ahu-akivi.json'),
 };
 
-/** Returns the layout of a site (see docs/monuments.md), with the shared statue definitions. */
+/** Returns the layout of a site (see docs/monuments.md), with the shared definitions. */
 export function getMonumentLayout(siteId) {
   const loadLayout = LAYOUT_LOADERS[siteId];
   if (!loadLayout) throw new RangeError(`siteId must name a site, got "${siteId}"`);
   const layout = loadLayout();
   const statues = require('../../assets/monuments/shared/statues.json');
-  return { ...layout, definitions: { ...statues, ...layout.definitions } };
+  const fires = require('../../assets/monuments/shared/fires.json');
+  return { ...layout, definitions: { ...statues, ...fires, ...layout.definitions } };
 }

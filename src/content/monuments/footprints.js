@@ -2,22 +2,19 @@ import { convertToSitePoint, expandLayout } from './expandLayout';
 import { createEllipse, createPartPath, createRectangle } from './paths';
 
 const ELLIPSE_POINT_COUNT = 24;
-const THIN_POST_WIDTH_M = 0.5;
+const WALL_SHAPES = ['wall', 'palisade'];
 const ROUND_SHAPES = ['column', 'mound', 'ellipsoid', 'tree', 'mountain'];
 
 const findColumnMaximum = (rows, columnIndex) => Math.max(...rows.map((row) => row[columnIndex]));
 
 function createLocalFootprint(part) {
-  if (part.shape === 'wall') return { ...createPartPath(part), widthM: part.thickness };
+  if (WALL_SHAPES.includes(part.shape)) return { ...createPartPath(part), widthM: part.thickness };
   if (part.shape === 'bank') return { ...createPartPath(part), widthM: part.width };
   if (part.shape === 'sweep') {
     const offsets = part.profile.map(([offset]) => offset);
     return { ...createPartPath(part), widthM: Math.max(...offsets) - Math.min(...offsets) };
   }
-  // A palisade has over a thousand posts, each smaller than a dot on the plan.
-  const isThinPost = part.shape === 'column' && part.size[0] < THIN_POST_WIDTH_M;
-  const points = isThinPost ? createRectangle(...part.size) : createOutline(part);
-  return { points, isClosed: true, widthM: null };
+  return { points: createOutline(part), isClosed: true, widthM: null };
 }
 
 /** Returns the local plan outline of a part that covers an area. */

@@ -11,7 +11,9 @@ import {
   addSteppedPyramid,
 } from './shapes/buildings';
 import { addBank, addCliff, addPatch, addPrism, addSweep } from './shapes/earthworks';
-import { addEllipsoid, addLoft, addMound, addMountain, addStone, addTree } from './shapes/natural';
+import { addEllipsoid, addLoft, addMound, addMountain, addStone } from './shapes/natural';
+import { addPalisade } from './shapes/palisade';
+import { addShrub, addTree, addTuft } from './shapes/plants';
 import { createRoundRings } from './shapes/rings';
 import { addWall } from './shapes/walls';
 
@@ -26,13 +28,16 @@ const SHAPE_BUILDERS = {
   lotusTower: addLotusTower,
   mound: addMound,
   mountain: addMountain,
+  palisade: addPalisade,
   patch: addPatch,
   prism: addPrism,
+  shrub: addShrub,
   stairs: addStairs,
   steppedPyramid: addSteppedPyramid,
   stone: addStone,
   sweep: addSweep,
   tree: addTree,
+  tuft: addTuft,
   wall: addWall,
 };
 

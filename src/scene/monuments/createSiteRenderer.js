@@ -1,6 +1,7 @@
-import { Box3, Group, Vector3 } from 'three';
+import { Box3, Vector3 } from 'three';
 
 import { getMonumentLayout } from '../../content/monumentLayouts';
+import { createStaticGroup } from '../meshes/staticGroup';
 import { createUniforms, setUniforms } from '../uniforms';
 import { buildConditionalMesh, buildSiteMeshes } from './buildSiteMeshes';
 import { computeSiteLighting } from './lighting';
@@ -19,6 +20,7 @@ const REFLECTION_OBJECT_NAMES = ['reflectedMonument', 'reflectedLandscape'];
 const OUTLINE_OBJECT_NAMES = ['outlineDepth', 'outlineFaces', 'outlineEdges'];
 
 const ZERO_VECTOR = [0, 0, 0];
+const NO_FIRELIGHT = { at: ZERO_VECTOR, range: 0 };
 const INITIAL_UNIFORM_VALUES = {
   uEyePosition: ZERO_VECTOR,
   uGlarePosition: ZERO_VECTOR,
@@ -29,6 +31,11 @@ const INITIAL_UNIFORM_VALUES = {
   uGlowDirection: ZERO_VECTOR,
   uGlowColor: ZERO_VECTOR,
   uGroundAlbedo: ZERO_VECTOR,
+  uFirePosition: ZERO_VECTOR,
+  uFireColor: ZERO_VECTOR,
+  uFireRangeM: 0,
+  uMistOpacity: 0,
+  uPoolHeightM: 0,
   uBacklight: 0,
   uSaturation: 1,
   uHazeDistanceM: DEFAULT_HAZE_DISTANCE_M,
@@ -121,13 +128,14 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     setUniforms(uniforms, {
       uEyePosition: eyePosition,
       uGlarePosition: eyePosition,
+      uPoolHeightM: poolHeightM,
       uReflectedEyePosition: [eastM, northM, 2 * poolHeightM - upM],
     });
     shadowMaps.setEye(eyePosition, layout.detailRadius ?? DEFAULT_DETAIL_RADIUS_M);
   }
 
   return {
-    object: new Group().add(...shadowMaps.lights, ...Object.values(objects)),
+    object: createStaticGroup(...shadowMaps.lights, ...Object.values(objects)),
 
     /** `state` is { site, viewpointId, eyePosition, isBuilt, sky }; fields compare by identity. */
     update(state) {
@@ -139,6 +147,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
         opaqueMeshes = [ground, landscape, state.isBuilt ? monument : conditionalMesh];
         replaceGeometry(objects.conditionalParts, createGeometry(conditionalMesh));
         updateVisibility(objects, state.isBuilt);
+        const firelight = (state.isBuilt && layout.firelight) || NO_FIRELIGHT;
+        setUniforms(uniforms, { uFirePosition: firelight.at, uFireRangeM: firelight.range });
       }
       if (hasChanged('site', 'isBuilt')) shadowMaps.setBounds(bounds);
       if (hasChanged('site', 'eyePosition', 'isBuilt')) moveEye(state.eyePosition);

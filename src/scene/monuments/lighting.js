@@ -7,26 +7,26 @@ import { addScaledVector, convertHorizontalToVector, scaleVector } from '../../a
 // Rows are [Sun altitude in degrees, linear red, green, blue]. The values include the adaptation of
 // the eye, which keeps a monument readable at night.
 const SUNLIGHT = [
-  [-1, 1.5, 0.52, 0.14],
+  [-1, 1.6, 0.62, 0.17],
   [3, 1.9, 0.92, 0.36],
   [12, 2.35, 1.6, 0.88],
   [25, 1.8, 1.58, 1.24],
   [60, 1.6, 1.52, 1.36],
 ];
 const SKYLIGHT = [
-  [-18, 0.062, 0.074, 0.135],
-  [-10, 0.074, 0.084, 0.16],
-  [-5, 0.12, 0.12, 0.21],
-  [0, 0.2, 0.19, 0.28],
-  [8, 0.22, 0.25, 0.36],
+  [-18, 0.066, 0.092, 0.2],
+  [-10, 0.09, 0.112, 0.24],
+  [-5, 0.17, 0.175, 0.31],
+  [0, 0.25, 0.24, 0.35],
+  [8, 0.25, 0.28, 0.4],
   [30, 0.28, 0.35, 0.5],
 ];
 // Light from the bright part of the twilight sky, which arrives from the Sun's azimuth.
 const TWILIGHT_GLOW = [
   [-14, 0, 0, 0],
-  [-7, 0.1, 0.05, 0.045],
-  [-2, 0.42, 0.2, 0.11],
-  [3, 0.36, 0.22, 0.12],
+  [-7, 0.15, 0.07, 0.055],
+  [-2, 0.52, 0.24, 0.12],
+  [3, 0.46, 0.26, 0.13],
   [20, 0.08, 0.08, 0.08],
 ];
 const GLOW_ALTITUDE_DEG = 15;
@@ -38,6 +38,17 @@ const BACKLIGHT = [
   [-4, 0.55],
   [4, 0.62],
   [25, 0],
+];
+// [Sun altitude in degrees, opacity of distant ground mist].
+const MIST = [
+  [-12, 0.55],
+  [-3, 0.7],
+  [2, 0.65],
+  [15, 0.15],
+];
+const FIRELIGHT = [
+  [-8, 1.25, 0.43, 0.08],
+  [4, 0, 0, 0],
 ];
 const NIGHT_SATURATION = 0.45;
 
@@ -75,6 +86,8 @@ export function computeSiteLighting({ bodies: { sun, moon }, lighting }, skyline
     uGlowColor: interpolateColor(TWILIGHT_GLOW, effectiveSunAltitudeDeg),
     uGlowDirection: convertHorizontalToVector(sun.azimuthDeg, GLOW_ALTITUDE_DEG),
     uBacklight: interpolateTable(BACKLIGHT, effectiveSunAltitudeDeg),
+    uMistOpacity: interpolateTable(MIST, effectiveSunAltitudeDeg),
+    uFireColor: interpolateColor(FIRELIGHT, effectiveSunAltitudeDeg),
     uSaturation: interpolateLinear(1, NIGHT_SATURATION, nightFraction),
   };
 }

@@ -1,12 +1,13 @@
 /**
  * color: sRGB albedo. stain: the colour of lichen, dry grass or weathering. mottling: the strength
  * of stains and grain, 0 to 1. bump: surface relief, 0 to 1. course: masonry course height in
- * metres. finish: a key of FINISH_CODES.
+ * metres. finish: a key of FINISH_CODES. textureScale: an integer that enlarges all of this detail,
+ * for surfaces that are seen from far away.
  */
 const MATERIALS = {
   sarsen: { color: '#918c82', stain: '#5c604e', mottling: 0.9, bump: 0.8 },
   bluestone: { color: '#6c727a', stain: '#50564c', mottling: 0.8, bump: 0.7 },
-  gneiss: { color: '#9a968e', stain: '#5d6253', mottling: 1, bump: 0.9 },
+  gneiss: { color: '#9a968e', stain: '#5d6253', mottling: 1, bump: 0.9, finish: 'foliated' },
   rock: { color: '#857c70', stain: '#575247', mottling: 0.9, bump: 1 },
   limestone: { color: '#cdb78f', stain: '#a08a66', mottling: 0.65, bump: 0.5 },
   limestoneBlocks: { color: '#c4b79c', stain: '#807868', mottling: 0.75, bump: 0.35, course: 0.45 },
@@ -19,8 +20,8 @@ const MATERIALS = {
   earth: { color: '#8d7250', stain: '#6a573d', mottling: 0.7, bump: 0.5 },
   chalk: { color: '#c9c6b0', stain: '#7f8c55', mottling: 0.9, bump: 0.5 },
   sand: { color: '#d2b07c', stain: '#b48f5e', mottling: 0.55, bump: 0.35 },
-  grass: { color: '#587434', stain: '#7f8442', mottling: 0.8, bump: 0.6 },
-  dryGrass: { color: '#9c8f55', stain: '#6f7440', mottling: 0.85, bump: 0.6 },
+  grass: { color: '#587434', stain: '#8a8a46', mottling: 0.8, bump: 0.6, finish: 'grass' },
+  dryGrass: { color: '#9c8f55', stain: '#6f7440', mottling: 0.85, bump: 0.6, finish: 'grass' },
   ditch: { color: '#34421f', stain: '#423b26', mottling: 0.8, bump: 0.6 },
   foliage: { color: '#35562a', stain: '#587033', mottling: 1, bump: 1 },
   wood: { color: '#7d5d3f', stain: '#54432f', mottling: 0.7, bump: 0.5 },
@@ -28,10 +29,21 @@ const MATERIALS = {
   recess: { color: '#1d1813', stain: '#1d1813', mottling: 0, bump: 0 },
   water: { color: '#1f3a3c', stain: '#1f3a3c', mottling: 0, bump: 0.06, finish: 'water' },
   sea: { color: '#1c4a6b', stain: '#1c4a6b', mottling: 0, bump: 0.3, finish: 'water' },
+  flame: { color: '#ff8a2a', stain: '#ff8a2a', mottling: 0, bump: 0, finish: 'unlit' },
+  flameCore: { color: '#ffdf8a', stain: '#ffdf8a', mottling: 0, bump: 0, finish: 'unlit' },
   guideLine: { color: '#fbbf24', stain: '#fbbf24', mottling: 0, bump: 0, finish: 'unlit' },
 };
 
-export const FINISH_CODES = { matte: 0, strata: 1, carved: 2, water: 3, unlit: 4 };
+export const FINISH_CODES = {
+  matte: 0,
+  strata: 1,
+  carved: 2,
+  water: 3,
+  unlit: 4,
+  grass: 5,
+  foliated: 6,
+  rippled: 7,
+};
 
 /** Course heights are stored in one byte, in units of this length. */
 export const COURSE_UNIT_M = 0.02;
@@ -40,17 +52,26 @@ const parseColorBytes = (hex) =>
   [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
 
 /**
- * Returns { color, stain, surface } as arrays of bytes for the material `name`. A layout's
- * `materials` overrides fields of a built-in material, or adds one that extends `base`.
+ * Returns `textureScale` and the byte arrays `color`, `stain` and `surface` of the material `name`.
+ * A layout's `materials` overrides fields of a built-in material, or adds one that extends `base`.
  */
 export function resolveMaterial(layout, name) {
   const overrides = layout.materials?.[name];
   const base = MATERIALS[overrides?.base ?? name];
   if (!base) throw new RangeError(`material must be built in or have a base, got "${name}"`);
-  const { color, stain, mottling, bump, course = 0, finish = 'matte' } = { ...base, ...overrides };
+  const {
+    color,
+    stain,
+    mottling,
+    bump,
+    course = 0,
+    finish = 'matte',
+    textureScale = 1,
+  } = { ...base, ...overrides };
   return {
     color: parseColorBytes(color),
     stain: parseColorBytes(stain),
+    textureScale,
     surface: [mottling * 255, bump * 255, course / COURSE_UNIT_M, FINISH_CODES[finish]].map(
       Math.round,
     ),

@@ -115,7 +115,9 @@ export function createMeshBuilder() {
         positions: new Float32Array(positions),
         normals,
         colors: createByteAttribute(({ material, shade }) => packBytes(material.color, shade)),
-        stains: createByteAttribute(({ material }) => packBytes(material.stain, 0)),
+        stains: createByteAttribute(({ material }) =>
+          packBytes(material.stain, material.textureScale),
+        ),
         surfaces: createByteAttribute(({ material }) =>
           packBytes(material.surface, material.surface[3]),
         ),

@@ -3,6 +3,7 @@ import { SKY_COLOR_GLSL } from '../../shaders/skyColor';
 import { COURSE_UNIT_M, FINISH_CODES } from '../materials';
 import { SHADOWS_GLSL } from './shadows';
 import { SURFACE_DETAIL_GLSL } from './surfaceDetail';
+import { SURFACE_LIGHTING_GLSL } from './surfaceLighting';
 
 // Outline edges are drawn slightly nearer than their faces, so that they pass the depth test.
 const EDGE_DISTANCE_FACTOR = 0.997;
@@ -19,6 +20,7 @@ export const SURFACE_VERTEX_SHADER = /* glsl */ `
   flat varying vec3 vColor;
   flat varying vec3 vStain;
   flat varying vec4 vSurface;
+  flat varying float vTextureScale;
 
   void main() {
     vOffset = position - uEyePosition;
@@ -26,6 +28,7 @@ export const SURFACE_VERTEX_SHADER = /* glsl */ `
     vColor = pow(aColor.rgb, vec3(2.2)) * 2.0 * aColor.a;
     vStain = pow(aStain.rgb, vec3(2.2)) * 2.0 * aColor.a;
     vSurface = aSurface * vec4(1.0, 1.0, 255.0 * ${COURSE_UNIT_M}, 255.0);
+    vTextureScale = 255.0 * aStain.a;
     vec3 offset = vOffset;
     #ifdef IS_REFLECTION
       offset.z = -offset.z;
@@ -70,34 +73,15 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
   ${SKY_COLOR_GLSL}
   ${SURFACE_DETAIL_GLSL}
   ${SHADOWS_GLSL}
+  ${SURFACE_LIGHTING_GLSL}
   uniform vec3 uEyePosition;
-  uniform vec3 uLightDirection;
-  uniform vec3 uDirectColor;
-  uniform vec3 uSkylightColor;
-  uniform vec3 uGlowDirection;
-  uniform vec3 uGlowColor;
-  uniform vec3 uGroundAlbedo;
   uniform float uHazeDistanceM;
+  uniform float uMistOpacity;
+  uniform float uPoolHeightM;
   uniform vec3 uGlarePosition;
-  uniform float uBacklight;
   uniform float uSaturation;
 
-  const vec3 INTERIOR_LIGHT = vec3(0.022, 0.022, 0.03);
-
-  vec3 computeIrradiance(vec3 viewDirection, vec3 normal, float upwardness, float directVisibility, float skyVisibility) {
-    // Grass and grit stand upright, so level ground catches more of a low Sun than a plane does.
-    float grazing = 0.3 * smoothstep(0.85, 1.0, upwardness) * (1.0 - uLightDirection.z);
-    vec3 direct = uDirectColor * max(dot(normal, uLightDirection) + grazing, 0.0);
-    vec3 groundLight = uGroundAlbedo * (uSkylightColor + uDirectColor * (0.1 + 0.7 * max(uLightDirection.z, 0.0)));
-    // The fixed horizontal gradient keeps adjacent faces distinct under a uniform night sky.
-    vec3 ambient = uSkylightColor * (0.72 + dot(normal, vec3(0.2, -0.12, 0.3)))
-      + groundLight * 0.5 * (1.0 - normal.z)
-      + uGlowColor * max(0.25 + 0.75 * dot(normal, uGlowDirection), 0.0);
-    vec3 bounce = (0.14 * uSkylightColor + 0.06 * uDirectColor + INTERIOR_LIGHT) * (0.65 - 0.6 * dot(normal, viewDirection) + 0.3 * normal.z);
-    // Facing a low Sun, the eye adapts to the sky and shaded faces become silhouettes.
-    float adaptation = 1.0 - uBacklight * smoothstep(0.1, 0.9, dot(viewDirection, uGlowDirection));
-    return direct * directVisibility + adaptation * mix(bounce, ambient, skyVisibility);
-  }
+  const float MIST_DISTANCE_M = 650.0;
 
   vec3 convertToDisplay(vec3 radiance) {
     return pow(1.0 - exp(-1.35 * radiance), vec3(1.0 / 1.9));
@@ -107,7 +91,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
   vec3 computeGlare(vec3 viewDirection) {
     float separation = distance(viewDirection, uLightDirection);
     float eyeVisibility = textureLod(uNearShadowMap, (uNearShadowMatrix * vec4(uGlarePosition, 1.0)).xyz, 0.0);
-    float falloff = 0.34 * exp(-30.0 * separation) + 0.11 * exp(-8.0 * separation);
+    float falloff = 0.34 * exp(-26.0 * separation) + 0.19 * exp(-7.5 * separation);
     falloff += 0.25 * exp(-90.0 * separation);
     return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility;
   }
@@ -140,19 +124,30 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     #endif
 
     float upwardness = normal.z;
-    vec3 albedo = applySurfaceDetail(position, normal);
-    // Level ground is darkened, most at night, so that the monument and the controls stand out.
-    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation) * mix(1.0, 0.7 * uSaturation, smoothstep(0.8, 1.0, upwardness));
-    vec3 color = convertToDisplay(albedo * computeIrradiance(viewDirection, normal, upwardness, directVisibility, skyVisibility));
+    vec3 albedo = applySurfaceDetail(position, vOffset, normal);
+    // Level ground is darkened, so that the monument and the controls stand out.
+    float levelness = smoothstep(0.8, 1.0, upwardness);
+    albedo *= mix(1.0, 0.5 + 0.22 * uSaturation, levelness);
+    vec3 fireOffset = uFirePosition - uEyePosition;
+    vec3 radiance = albedo * computeFirelight(fireOffset - vOffset, normal);
+    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation);
+    radiance += albedo * computeIrradiance(viewDirection, normal, levelness, directVisibility, skyVisibility);
+    radiance += computeSheen(viewDirection, normal, levelness, directVisibility, skyVisibility) * albedo / (0.1 + albedo.g + 4.0 * albedo.g * albedo.g);
+    vec3 color = convertToDisplay(radiance);
     if (hasFinish(${FINISH_CODES.water})) color = applyReflection(color, viewDirection, normal, directVisibility);
 
     vec3 hazeColor = computeSkyColor(normalize(vec3(viewDirection.xy, max(viewDirection.z, 0.0) + 0.08)));
     color = mix(color, 0.85 * hazeColor, 1.0 - exp(-distanceM / uHazeDistanceM));
-    color += computeGlare(viewDirection);
+    float mist = (1.0 - exp(-distanceM / MIST_DISTANCE_M)) * (1.0 - smoothstep(-0.08, 0.08, viewDirection.z));
+    color = mix(color, 0.8 * hazeColor, uMistOpacity * mist);
+    vec3 glare = computeGlare(viewDirection) + computeFireHalo(fireOffset, viewDirection, distanceM);
+    color = 1.0 - (1.0 - color) * exp(-1.6 * glare);
     if (hasFinish(${FINISH_CODES.unlit})) color = 0.8 * sqrt(vColor);
     #ifdef IS_REFLECTION
       float ripple = sampleNoise(vec2(50.0 * atan(viewDirection.x, viewDirection.y), 650.0 * viewDirection.z)).x;
       color = mix(0.68 * color, 0.7 * hazeColor, 0.1 + 0.16 * ripple);
+      // A surface below the water level would be mirrored above the ground.
+      if (position.z < uPoolHeightM) discard;
     #endif
     gl_FragColor = vec4(convertOutputColor(color), 1.0);
   }

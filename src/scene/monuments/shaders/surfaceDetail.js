@@ -1,12 +1,13 @@
 import { FINISH_CODES } from '../materials';
 import { NOISE_TEXTURE_SIZE } from '../noiseTexture';
 
-/** Declares applySurfaceDetail: stains, grain, masonry and carving, without texture coordinates. */
+/** Declares applySurfaceDetail: stains, grain and the finishes, without texture coordinates. */
 export const SURFACE_DETAIL_GLSL = /* glsl */ `
   uniform sampler2D uNoiseTexture;
   flat varying vec3 vColor;
   flat varying vec3 vStain;
   flat varying vec4 vSurface;
+  flat varying float vTextureScale;
 
   const mat2 OCTAVE_ROTATION = mat2(0.8, 0.6, -0.6, 0.8);
 
@@ -52,11 +53,24 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     return 1.0 - 0.4 * mix(cut, 0.2, smoothstep(0.25, 0.7, pixel));
   }
 
+  // Returns a signed brightness for upright blades on level ground at eyeOffset from the eye. A
+  // blade hides a constant interval of log(distance), so the noise is sampled in log-polar space.
+  float computeGrassBlades(vec3 eyeOffset) {
+    const float BLADES_PER_METRE = 80.0;
+    const float ROWS_PER_OCTAVE = 24.0;
+    float octave = log2(max(length(eyeOffset.xy), 0.1));
+    vec2 point = vec2(atan(eyeOffset.x, eyeOffset.y + 1e-6) * BLADES_PER_METRE * exp2(floor(octave)), ROWS_PER_OCTAVE * octave);
+    point += vec2(2.2, 2.0) * sampleNoise(point * vec2(0.5, 0.35)).wy;
+    float blades = mix(sampleNoise(point).x, sampleNoise(point * vec2(2.0, 1.0)).x, fract(octave));
+    float tufts = sampleNoise(point * vec2(0.25, 0.8)).z;
+    return (blades + 0.45 * tufts) * smoothstep(0.0, 1.5, octave) * smoothstep(-7.0, -2.5, eyeOffset.z);
+  }
+
   // Returns the albedo at a site position and perturbs the normal.
-  vec3 applySurfaceDetail(vec3 position, inout vec3 normal) {
+  vec3 applySurfaceDetail(vec3 position, vec3 eyeOffset, inout vec3 normal) {
     bool isLevel = abs(normal.z) > 0.8;
     float along = abs(normal.x) > 1.07 * abs(normal.y) ? position.y : position.x;
-    vec2 point = isLevel ? position.xy : vec2(along, position.z);
+    vec2 point = (isLevel ? position.xy : vec2(along, position.z)) / vTextureScale;
     float pixelM = max(fwidth(point.x), fwidth(point.y));
     // Rain stretches stains vertically; bedding planes stretch them horizontally.
     vec2 stretch = hasFinish(${FINISH_CODES.strata}) ? vec2(0.1, 2.2) : vec2(1.4, 0.55);
@@ -78,6 +92,19 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
         : computeMasonry(point + 0.12 * vSurface.y * (medium.yz + coarse.yz), pixelM, vSurface.z);
     }
     vec3 relief = 0.45 * coarse.xyz + 0.5 * medium.xyz + 0.45 * fine.xyz;
+    if (hasFinish(${FINISH_CODES.grass})) {
+      albedo *= 1.0 + vec3(1.15, 0.95, 0.7) * computeGrassBlades(eyeOffset);
+    } else if (hasFinish(${FINISH_CODES.foliated})) {
+      float across = position.x + 0.8 * position.y + 0.13 * position.z + 0.1 * coarse.z;
+      vec4 bands = sampleNoise(vec2(7.0 * across, 0.35 * position.z)) + 0.7 * sampleNoise(vec2(26.0 * across, position.z));
+      albedo *= 1.0 + 0.95 * bands.x + vec3(0.22, 0.0, -0.14) * bands.w;
+      relief += 0.6 * bands.yzx;
+    } else if (hasFinish(${FINISH_CODES.rippled})) {
+      float phase = 17.0 * (point.x + 0.6 * point.y) + 14.0 * coarse.z + 2.0 * medium.z;
+      float strength = smoothstep(-0.25, 0.3, broad.z) * (1.0 - smoothstep(0.03, 0.14, pixelM));
+      albedo *= 1.0 + 0.13 * strength * sin(phase);
+      relief.x += strength * cos(phase);
+    }
     normal = normalize(normal + vSurface.y * (isLevel ? 0.35 : 0.8) * relief);
     return albedo;
   }

@@ -45,7 +45,7 @@ export function addBank(builder, part, context) {
 }
 
 export function addCliff(builder, part) {
-  const { profile, heights, displacement } = part;
+  const { profile, heights, displacement, smooth = true } = part;
   const stations = listPathStations(part);
   const heightTable = stations.map(({ distance }, index) => [distance, heights?.[index] ?? 1]);
   const rings = subdivideStations(stations, displacement[1] / 2).map((station) => {
@@ -54,7 +54,7 @@ export function addCliff(builder, part) {
   });
   // The constant seed makes adjacent cliffs meet without a gap.
   displaceRings(rings, 0, ...displacement);
-  builder.addLoft(rings, { isSmooth: true, isClosed: false });
+  builder.addLoft(rings, { isSmooth: smooth, isClosed: false });
   [rings[0], rings[rings.length - 1]].forEach((endRing) => builder.addLoft([endRing]));
 }
 

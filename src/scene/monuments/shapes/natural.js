@@ -1,6 +1,5 @@
 import { interpolateLinear } from '../../../astronomy/angles';
 import { computeHash, computeSignedHash } from '../../../content/monuments/hash';
-import { computeArcPoint } from '../../../content/monuments/paths';
 import { computeFractalNoise } from '../noise';
 import { createRoundRings, createSphereProfile, displaceRings, scaleProfile } from './rings';
 
@@ -63,65 +62,6 @@ export function addMountain(builder, { size, seed, roughness = 0.5, sharpness = 
     });
   });
   builder.addLoft(rings, { isSmooth: true, hasCaps: false });
-}
-
-const CROWN_PROFILE = createSphereProfile(4);
-// prettier-ignore
-const CONIFER_PROFILE = [[0.15, 1], [0.45, 0.45], [0.43, 0.72], [0.72, 0.22], [0.7, 0.42], [1, 0]];
-
-function addBroadleafCrown(builder, { size: [width, depth, height], seed, detail = 1 }) {
-  const lobeCount = [1, 4, 9][detail];
-  const lobeScale = [1, 0.62, 0.46][detail];
-  for (let index = 0; index < lobeCount; index += 1) {
-    const spread = index === 0 ? 0 : (1 - lobeScale) * (0.4 + 0.3 * computeHash(seed, index));
-    const [x, y] = computeArcPoint([width * spread, depth * spread], index * 137.5);
-    const lobeHeight = 0.85 * lobeScale * height;
-    const drop = index === 0 ? 0 : 0.25 + 0.5 * computeHash(seed + 1, index);
-    const lobeSize = [width * lobeScale, depth * lobeScale, lobeHeight];
-    const sections = scaleProfile(CROWN_PROFILE, lobeSize, (height - lobeHeight) * (1 - drop));
-    const rings = createRoundRings(
-      sections.map((section) => [...section, y, x]),
-      7,
-    );
-    displaceRings(rings, seed + index, 0.11 * lobeSize[0], 0.2 * lobeSize[0]);
-    builder.addLoft(rings, { isSmooth: true });
-  }
-}
-
-function addPalmCrown(builder, { size: [width, , height], seed }) {
-  const FROND_COUNT = 14;
-  for (let index = 0; index < FROND_COUNT; index += 1) {
-    const [x, y] = computeArcPoint(width / 2, index * 137.5);
-    const rise = interpolateLinear(-0.3, 1.5, index / FROND_COUNT) + 0.2 * computeHash(seed, index);
-    const reach = 1 - 0.25 * Math.abs(rise - 0.3);
-    // prettier-ignore
-    const rings = [[0, 0.02], [0.55, 0.13], [1, 0.01]].map(([along, halfWidth]) => {
-      const z = height + (width / 2) * (rise * along - 0.65 * along * along - 0.6);
-      return [-halfWidth, halfWidth].map((side) => [
-        x * along * reach + y * side,
-        y * along * reach - x * side,
-        z + 0.3 * width * side,
-      ]);
-    });
-    builder.addLoft(rings);
-  }
-}
-
-export function addTree(builder, part, { getMaterial }) {
-  const { size, style = 'broadleaf', detail = 1 } = part;
-  const [width, , height] = size;
-  const trunkWidth = 0.07 * width;
-  const trunkHeight = style === 'palm' ? height - 0.3 * width : 0.6 * height;
-  const trunkSections = [
-    [-1, trunkWidth, trunkWidth],
-    [trunkHeight, 0.6 * trunkWidth, 0.6 * trunkWidth],
-  ];
-  builder.beginPart(part, getMaterial('wood'));
-  builder.addLoft(createRoundRings(trunkSections, 3 + detail), { isSmooth: true, hasCaps: false });
-  builder.beginPart(part, getMaterial('foliage'));
-  if (style === 'palm') addPalmCrown(builder, part);
-  else if (style === 'broadleaf') addBroadleafCrown(builder, part);
-  else builder.addLoft(createRoundRings(scaleProfile(CONIFER_PROFILE, size), 6));
 }
 
 export function addLoft(builder, part) {
