@@ -27,14 +27,16 @@ const VARIANT_STYLES = StyleSheet.create({
 });
 
 export const MAX_FONT_SCALE = 1.3;
-const MAX_BODY_FONT_SCALE = 2;
+/** The limit for titles, and for labels that share one row of a 360-point window. */
+export const COMPACT_FONT_SCALE = 1.15;
+const VARIANT_MAX_FONT_SCALES = { display: COMPACT_FONT_SCALE, title: COMPACT_FONT_SCALE, body: 2 };
 
 /** `color` is the name of a theme colour. The `figure` variants have tabular digits. */
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
   const colorStyles = useStyles(createColorStyles);
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'body' ? MAX_BODY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         VARIANT_STYLES[variant],
         colorStyles[color],

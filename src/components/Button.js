@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { PressFeedback } from './PressFeedback';
 import { TOUCH_TARGET_SIZE } from './theme';
@@ -14,8 +14,20 @@ const LABEL_COLORS = {
   link: 'accentText',
 };
 
-/** `variant` is 'primary', 'secondary', 'danger', 'pill' (over the sky) or 'link'. */
-export function Button({ label, icon, variant = 'primary', isBusy, disabled, style, ...props }) {
+/**
+ * `variant` is 'primary', 'secondary', 'danger', 'pill' (over the sky) or 'link'. `isCompact` limits
+ * the label to COMPACT_FONT_SCALE.
+ */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact = variant === 'pill',
+  isBusy,
+  disabled,
+  style,
+  ...props
+}) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
@@ -31,7 +43,13 @@ export function Button({ label, icon, variant = 'primary', isBusy, disabled, sty
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={labelColor} />}
-      <AppText variant="button" color={labelColor} isCentered style={styles.label}>
+      <AppText
+        variant="button"
+        color={labelColor}
+        isCentered
+        maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressFeedback>
@@ -55,7 +73,7 @@ const createStyles = ({ colors, radii }) => ({
   danger: { backgroundColor: colors.dangerTint },
   pill: {
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: TOUCH_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.hairline,

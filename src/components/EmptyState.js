@@ -17,7 +17,7 @@ export function EmptyState({ icon, illustration, title, message, children }) {
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -27,6 +27,7 @@ export function EmptyState({ icon, illustration, title, message, children }) {
 
 const createStyles = ({ colors }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: 24 },
+  message: { marginBottom: 6 },
   badge: {
     width: 72,
     height: 72,

@@ -5,10 +5,16 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 const ScalablePressable = Animated.createAnimatedComponent(Pressable);
 const SPRING_CONFIG = { duration: 160, dampingRatio: 0.8 };
-const DISABLED_STYLE = { opacity: 0.45 };
+export const DISABLED_STYLE = { opacity: 0.45 };
 
 /** The base of every control: a button that shrinks to `pressedScale` while it is held. */
-export function PressFeedback({ pressedScale = 0.95, style, onPress, ...pressableProps }) {
+export function PressFeedback({
+  pressedScale = 0.95,
+  disabledStyle = DISABLED_STYLE,
+  style,
+  onPress,
+  ...pressableProps
+}) {
   const navigation = useContext(NavigationContext);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -25,7 +31,7 @@ export function PressFeedback({ pressedScale = 0.95, style, onPress, ...pressabl
       onPress={handlePress}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      style={[style, pressableProps.disabled && DISABLED_STYLE, scaleStyle]}
+      style={[style, pressableProps.disabled && disabledStyle, scaleStyle]}
     />
   );
 }

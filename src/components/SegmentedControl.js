@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE } from './AppText';
 import { triggerSelectionHaptic } from './haptics';
 import { PressFeedback } from './PressFeedback';
 import { TOUCH_TARGET_SIZE } from './theme';
@@ -33,7 +33,7 @@ export function SegmentedControl({ label, options, value, onValueChange, style }
               variant="label"
               color={isSelected ? 'text' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {option.label}

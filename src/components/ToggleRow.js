@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { triggerSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { DISABLED_STYLE } from './PressFeedback';
 import { useStyles } from './ThemeContext';
 
 const THUMB_TRAVEL = 18;
@@ -29,10 +30,12 @@ export function ToggleRow({ title, subtitle, icon, value, disabled, onValueChang
       subtitle={subtitle}
       hasChevron={false}
       disabled={disabled}
+      // Only the switch dims, because `subtitle` says why it is disabled.
+      disabledStyle={null}
       onPress={toggleValue}
       leading={icon && <Icon name={icon} color={value ? 'accentText' : 'textSecondary'} />}
       trailing={
-        <View style={[styles.track, value && styles.activeTrack]}>
+        <View style={[styles.track, value && styles.activeTrack, disabled && DISABLED_STYLE]}>
           <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
         </View>
       }

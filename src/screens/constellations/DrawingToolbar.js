@@ -69,7 +69,7 @@ export const DrawingToolbar = memo(function DrawingToolbar({
         aria-label={t('lineCount', { lineCount, maxLineCount: MAX_LINE_COUNT })}
         style={styles.tool}
       >
-        <AppText variant="figure" color="userConstellation">
+        <AppText variant="figure" color="userConstellation" maxFontSizeMultiplier={1}>
           {`${lineCount}/${MAX_LINE_COUNT}`}
         </AppText>
         <AppText variant="small" color="textSecondary">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useFigureProjection } from '../../components/FigureChart';
@@ -97,7 +97,7 @@ export const Flashcard = memo(function Flashcard({
         <AppText
           role="heading"
           variant={isRevealed ? 'title' : 'subtitle'}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {isRevealed ? name : t('question')}
         </AppText>

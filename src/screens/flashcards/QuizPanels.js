@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -47,17 +47,24 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
     <>
       <View style={styles.row}>
         <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={feedbackColor} />
-        <AppText variant="button" color={feedbackColor} numberOfLines={2} style={styles.fill}>
+        <AppText
+          variant="button"
+          color={feedbackColor}
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.fill}
+        >
           {feedback}
         </AppText>
         <Button
+          isCompact
           variant="link"
           icon="telescope"
           label={t('skyLink')}
           onPress={() => showConstellation(answerId)}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.notes}>
+      <ScrollView style={styles.scrollArea} contentContainerStyle={styles.notes}>
         {Object.entries(NOTE_STYLES).map(([key, { icon, color }]) => (
           <View
             key={key}
@@ -83,7 +90,12 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
             style={styles.fill}
           />
         ) : (
-          <AppText variant="caption" color="amber" style={styles.fill}>
+          <AppText
+            variant="caption"
+            color="amber"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.fill}
+          >
             {t('flashcards.willReturn')}
           </AppText>
         )}
@@ -103,7 +115,8 @@ const styles = StyleSheet.create({
   choice: { flex: 1, minHeight: 44, paddingVertical: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
-  notes: { gap: 8, paddingBottom: 8 },
+  scrollArea: { marginBottom: 8 },
+  notes: { gap: 8 },
   note: { flexDirection: 'row', gap: 10 },
   noteText: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
 import { selectViewedPlace } from '../../store/selectors';
@@ -20,7 +20,12 @@ export function PlaceButton() {
       style={styles.button}
     >
       <Icon name="location-outline" size={15} />
-      <AppText variant="label" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </AppText>
     </PillButton>
@@ -28,6 +33,6 @@ export function PlaceButton() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, gap: 5, paddingLeft: 12, paddingRight: 14 },
+  button: { flexShrink: 1, gap: 4, paddingLeft: 10, paddingRight: 11 },
   name: { flexShrink: 1, fontSize: 14 },
 });

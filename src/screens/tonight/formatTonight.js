@@ -10,6 +10,7 @@ import {
   formatDayMonth,
   formatWeekday,
 } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
 import { computeClockChangeMinutes, hasMoonriseOnEveningDate } from './model/nightClock';
 
 const t = i18n.getFixedT(null, 'tonight');
@@ -89,11 +90,11 @@ export function formatEvent(event, place) {
 /** "Rises 12:59 · Sets 01:13" */
 export function formatPass({ isUp, events }, place) {
   if (events.length === 0) return t(isUp ? 'pass.alwaysUp' : 'pass.alwaysDown');
-  return events
-    .map(({ jdUt, isAscending }) =>
+  return joinDetails(
+    events.map(({ jdUt, isAscending }) =>
       t(isAscending ? 'pass.rises' : 'pass.sets', { time: formatClockTime(jdUt, place) }),
-    )
-    .join(' · ');
+    ),
+  );
 }
 
 export function formatDarkness({ kind, darkWindow }, place) {

@@ -15,7 +15,7 @@ export const DateJumps = memo(function DateJumps({ getTodayDayCount, onJump, onB
   const { t } = useTranslation('widgets', { keyPrefix: 'maya' });
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
-  const buttonProps = { variant: 'secondary', style: styles.button };
+  const buttonProps = { isCompact: true, variant: 'secondary', style: styles.button };
 
   function jumpToDay(dayCount) {
     closeSheet();

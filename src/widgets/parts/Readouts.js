@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 
 /** A row of equal columns. `items` is [{ label, value, color? }]; `color` names a theme colour. */
 export function Readouts({ items }) {
@@ -17,10 +17,16 @@ export function Readouts({ items }) {
 const Readout = memo(function Readout({ label, value, color }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.readout}>
-      <AppText variant="small" color="textSecondary">
+      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
-      <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="figure"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
     </View>

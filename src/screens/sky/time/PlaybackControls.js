@@ -40,7 +40,7 @@ export function PlaybackControls({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   center: { flex: 1 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -14,7 +14,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createAdjustableProps } from '../../../components/accessibility';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { triggerSelectionHaptic } from '../../../components/haptics';
 import { listWheelValues } from './listWheelValues';
 
@@ -115,7 +115,12 @@ function WheelRow({ value, position, text }) {
   });
   return (
     <Animated.View aria-hidden style={[styles.row, rowStyle]}>
-      <AppText variant="figure" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.text}>
+      <AppText
+        variant="figure"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </Animated.View>

@@ -11,7 +11,7 @@ import {
 } from '../../../astronomy/night/intervals';
 import { findEveningTime } from '../../../astronomy/night/night';
 import { computeView } from '../../../astronomy/night/viewing';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SCREEN_PADDING } from '../../../components/theme';
@@ -114,13 +114,20 @@ export function NightCard({ summary, nowJdUt }) {
         onCursorChange={moveCursor}
       />
       <View style={styles.footer}>
-        <AppText variant="small">
+        <AppText variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatSunEvent(night.sunsetJdUt, 'graph.sunset', 'graph.noSunset')}
         </AppText>
-        <AppText aria-hidden variant="small" color="textSecondary" isCentered style={styles.hint}>
+        <AppText
+          aria-hidden
+          variant="small"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={styles.hint}
+        >
           {t('graph.hint')}
         </AppText>
-        <AppText variant="small">
+        <AppText variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatSunEvent(night.sunriseJdUt, 'graph.sunrise', 'graph.noSunrise')}
         </AppText>
       </View>
