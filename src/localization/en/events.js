@@ -17,6 +17,13 @@ export const events = {
       decemberSolstice: 'Summer solstice',
     },
   },
+  panorama: {
+    labels: {
+      rise: 'The eastern horizon, with the sunrise points of the solstices and equinoxes',
+      set: 'The western horizon, with the sunset points of the solstices and equinoxes',
+    },
+    seasons: { summer: 'Summer', equinoxes: 'Equinoxes', winter: 'Winter' },
+  },
   outcomes: { alwaysUp: 'The Sun does not set', alwaysDown: 'The Sun does not rise' },
   notices: {
     alwaysUp: 'The Sun does not set here on this day. This is the sky at midnight.',

@@ -1,33 +1,35 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressFeedback } from '../../../components/PressFeedback';
 import { useStyles } from '../../../components/ThemeContext';
 
-/** Buttons in two columns. Each of `tiles` is { title, details: [text], icon?, onPress }. */
+/** Buttons in two columns. Each of `tiles` is { title, details: [text], onPress }. */
 export function EventTiles({ tiles }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.grid}>
-      {tiles.map(({ title, details, icon, onPress }) => (
+      {tiles.map(({ title, details, onPress }) => (
         <PressFeedback
           key={title}
           aria-label={[title, ...details].join(', ')}
           onPress={onPress}
           style={styles.tile}
         >
-          <AppText variant="label">{title}</AppText>
-          <View style={styles.body}>
-            <View style={styles.details}>
-              {details.map((detail) => (
-                <AppText key={detail} variant="caption" color="textSecondary">
-                  {detail}
-                </AppText>
-              ))}
+          <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
+            {title}
+          </AppText>
+          {details.map((detail, index) => (
+            <View key={detail} style={styles.detailRow}>
+              <AppText variant="caption" color="textSecondary" style={styles.detail}>
+                {detail}
+              </AppText>
+              {index === details.length - 1 && (
+                <Icon name="arrow-forward" size={16} color="accentText" />
+              )}
             </View>
-            {icon && <Icon name={icon} color="amber" />}
-          </View>
+          ))}
         </PressFeedback>
       ))}
     </View>
@@ -39,7 +41,6 @@ const createStyles = ({ colors, radii }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '45%',
-    gap: 2,
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radii.button,
@@ -47,6 +48,7 @@ const createStyles = ({ colors, radii }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.raised,
   },
-  body: { flexDirection: 'row', alignItems: 'flex-end' },
-  details: { flex: 1 },
+  title: { fontSize: 14, marginBottom: 2 },
+  detailRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  detail: { flex: 1 },
 });

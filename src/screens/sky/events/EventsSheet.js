@@ -11,6 +11,7 @@ import { formatBearing } from '../../../utils/formatDirection';
 import { formatClockTime, formatDayMonth, formatYear } from '../../../utils/formatTime';
 import { getLocalDateTime } from '../../../utils/localTime';
 import { EventTiles } from './EventTiles';
+import { HorizonPanorama } from './HorizonPanorama';
 import { MarkerControls } from './MarkerControls';
 import { getMarkerGroups } from './markerGroups';
 import { createSeasonEventPreset, listSeasonEvents } from './seasonEvents';
@@ -55,7 +56,6 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
     if (outcome !== 'found') return { ...tile, details: [date, t(`outcomes.${outcome}`)] };
     return {
       ...tile,
-      icon: season.endsWith('Solstice') ? 'sunny' : 'contrast',
       details: [
         `${date} · ${formatClockTime(seasonEvent.jdUt, place)}`,
         formatBearing(azimuthDeg, 1),
@@ -76,6 +76,7 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
 
   return (
     <Sheet isVisible isBackdropClear header={header} onClose={onClose}>
+      <HorizonPanorama seasonEvents={seasonEvents} event={event} place={place} />
       <SegmentedControl
         label={t('eventLabel')}
         options={['rise', 'set'].map((value) => ({ value, label: t(`events.${value}`) }))}
