@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -27,6 +27,30 @@ function FollowButton() {
   );
 }
 
+function FigureRow({ figures }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, value }) => (
+        <View key={label ?? value} accessible style={styles.figure}>
+          {label && (
+            <AppText
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+          )}
+          <AppText variant="figure" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.value}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function ObjectCard({ objectId, canFollow }) {
   const { t } = useTranslation('sky');
   const styles = useStyles(createStyles);
@@ -42,35 +66,19 @@ function ObjectCard({ objectId, canFollow }) {
           <AppText role="heading" variant="subtitle">
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {type}
           </AppText>
         </View>
         {canFollow && <FollowButton />}
         <IconButton icon="close" label={t('info.close')} onPress={() => selectObject(null)} />
       </View>
-      <View style={styles.figures}>
-        {figures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.figure}>
-            <AppText variant="small" color="textSecondary">
-              {label}
-            </AppText>
-            <AppText variant="figure">{value}</AppText>
-          </View>
-        ))}
-      </View>
-      <View style={styles.figures}>
-        {events.map(({ label, value }) => (
-          <View key={label ?? value} accessible style={[styles.figure, styles.event]}>
-            {label && (
-              <AppText variant="small" color="textSecondary">
-                {label}
-              </AppText>
-            )}
-            <AppText variant="captionFigure">{value}</AppText>
-          </View>
-        ))}
-      </View>
+      <FigureRow figures={figures} />
+      <FigureRow figures={events} />
     </Card>
   );
 }
@@ -88,15 +96,15 @@ export function InfoCard({ canFollow = true }) {
 
 const createStyles = ({ colors }) => ({
   card: {
-    gap: 6,
+    gap: 5,
     paddingHorizontal: 14,
-    paddingVertical: 12,
+    paddingVertical: 10,
     backgroundColor: colors.panel,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   activeButton: { backgroundColor: colors.accentTint, borderColor: colors.accent },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  figure: { minWidth: '31%' },
-  event: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  figure: { minWidth: '30%', flexShrink: 1 },
+  value: { lineHeight: 18 },
 });

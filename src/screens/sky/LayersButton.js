@@ -24,8 +24,8 @@ const LAYER_ICONS = {
   ecliptic: 'planet-outline',
   grid: 'globe-outline',
   celestialPole: 'locate-outline',
-  daylight: 'partly-sunny-outline',
   sunPath: 'sunny-outline',
+  daylight: 'partly-sunny-outline',
   ground: 'image-outline',
 };
 
@@ -48,8 +48,14 @@ function LayerTile({ layerName, isVisible }) {
       onPress={toggleLayer}
       style={[styles.tile, isVisible && styles.activeTile]}
     >
-      <Icon name={LAYER_ICONS[layerName]} color={isVisible ? 'accentText' : 'textSecondary'} />
-      <AppText variant="small" color={isVisible ? 'text' : 'textSecondary'} isCentered>
+      <View style={[styles.badge, isVisible && styles.activeBadge]}>
+        <Icon
+          name={LAYER_ICONS[layerName]}
+          size={17}
+          color={isVisible ? 'onAccent' : 'textSecondary'}
+        />
+      </View>
+      <AppText variant="small" color={isVisible ? 'text' : 'textSecondary'} style={styles.label}>
         {label}
       </AppText>
     </PressFeedback>
@@ -97,16 +103,28 @@ export function LayersButton() {
 const createStyles = ({ colors, radii }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
-    flexBasis: '30%',
+    flexBasis: '45%',
     flexGrow: 1,
-    minHeight: 72,
-    padding: 4,
-    gap: 4,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: 8,
+    minHeight: 48,
+    paddingVertical: 3,
+    paddingLeft: 8,
+    paddingRight: 4,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  activeTile: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
+  activeTile: { backgroundColor: colors.raised },
+  badge: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.chip,
+    backgroundColor: colors.raised,
+  },
+  activeBadge: { backgroundColor: colors.accent },
+  label: { flex: 1 },
 });

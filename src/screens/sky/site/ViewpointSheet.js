@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { useStyles } from '../../../components/ThemeContext';
 import { useAppStoreApi } from '../../../store/StoreContext';
+import { HeadingDial } from './HeadingDial';
 
 function formatAlignments(site, viewpointId) {
   return site.alignments
@@ -15,6 +17,7 @@ function formatAlignments(site, viewpointId) {
 
 export function ViewpointSheet({ site, selectedId, isVisible, onClose }) {
   const { t } = useTranslation('monuments');
+  const styles = useStyles(createStyles);
   const store = useAppStoreApi();
 
   function moveToViewpoint(viewpoint) {
@@ -29,18 +32,43 @@ export function ViewpointSheet({ site, selectedId, isVisible, onClose }) {
     <Sheet isVisible={isVisible} isBackdropClear title={t('viewpointsTitle')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('viewpointsTitle')}>
         {site.viewpoints.map((viewpoint) => (
-          <ListRow
+          <View
             key={viewpoint.id}
-            role="radio"
-            aria-checked={viewpoint.id === selectedId}
-            title={viewpoint.name}
-            subtitle={formatAlignments(site, viewpoint.id)}
-            trailing={viewpoint.id === selectedId && <Icon name="checkmark" color="accentText" />}
-            hasChevron={false}
-            onPress={() => moveToViewpoint(viewpoint)}
-          />
+            style={[styles.option, viewpoint.id === selectedId && styles.selectedOption]}
+          >
+            <ListRow
+              role="radio"
+              aria-checked={viewpoint.id === selectedId}
+              title={viewpoint.name}
+              subtitle={formatAlignments(site, viewpoint.id)}
+              leading={
+                <View style={styles.dial}>
+                  <HeadingDial
+                    azimuthDeg={viewpoint.azDeg}
+                    isActive={viewpoint.id === selectedId}
+                  />
+                </View>
+              }
+              trailing={viewpoint.id === selectedId && <Icon name="checkmark" color="accentText" />}
+              hasChevron={false}
+              onPress={() => moveToViewpoint(viewpoint)}
+            />
+          </View>
         ))}
       </View>
     </Sheet>
   );
 }
+
+const createStyles = ({ colors, radii }) => ({
+  option: {
+    marginHorizontal: -6,
+    paddingLeft: 6,
+    paddingRight: 12,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selectedOption: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+  dial: { marginVertical: -5 },
+});
