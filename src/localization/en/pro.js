@@ -16,6 +16,7 @@ export const pro = {
       detail: 'With all the famous nights of history',
     },
   },
+  free: 'Free',
   today: 'Today',
   buy: 'Buy for {{price}}',
   buyWithoutPrice: 'Buy Pro',

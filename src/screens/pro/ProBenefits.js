@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -7,19 +6,17 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
-import { useStyles, useTheme } from '../../components/ThemeContext';
+import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
 import { getSites } from '../../content/sites';
-import { getSiteThumbnail } from '../../content/siteThumbnails';
-import { FREE_START_YEAR, PRO_START_YEAR } from '../../store/accessPolicy';
+import { PRO_START_YEAR } from '../../store/accessPolicy';
 import { selectIsPro } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { formatYear } from '../../utils/formatTime';
+import { listContentPictures, listSitePictures } from './benefitPictures';
+import { TimeRangeBar } from './TimeRangeBar';
 
 const CARD_PADDING = 14;
-// The time range on each side of the free limit.
-const PRO_SPAN_MILLENNIA = 12;
-const FREE_SPAN_MILLENNIA = 5;
 
 function BenefitCard({ index, icon, title, detail, children }) {
   const styles = useStyles(createStyles);
@@ -39,53 +36,23 @@ function BenefitCard({ index, icon, title, detail, children }) {
   );
 }
 
-function TimeRangeBar() {
-  const { t } = useTranslation('pro');
-  const { colors } = useTheme();
-  const styles = useStyles(createStyles);
-  return (
-    <View aria-hidden style={styles.timeRange}>
-      <View style={{ flex: PRO_SPAN_MILLENNIA }}>
-        <LinearGradient
-          colors={[colors.amber, colors.amberBorder]}
-          start={[0, 0]}
-          end={[1, 0]}
-          style={styles.bar}
-        />
-        <View style={styles.barLabels}>
-          <AppText variant="small" color="amber">
-            {formatYear(PRO_START_YEAR)}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {formatYear(FREE_START_YEAR)}
-          </AppText>
-        </View>
-      </View>
-      <View style={{ flex: FREE_SPAN_MILLENNIA }}>
-        <View style={[styles.bar, { backgroundColor: colors.selected }]} />
-        <AppText variant="small" color="textSecondary" style={styles.endLabel}>
-          {t('today')}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
-function SiteStrip({ sites }) {
+/** `pictures` is [{ key, title, image }]. */
+function PictureStrip({ pictures }) {
   const styles = useStyles(createStyles);
   return (
     <FlatList
       horizontal
-      data={sites}
+      data={pictures}
       initialNumToRender={4}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
-      renderItem={({ item: site }) => (
-        <View style={styles.site}>
-          <ThemedImage source={getSiteThumbnail(site.id)} style={styles.thumbnail} />
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {site.name}
+      renderItem={({ item: { title, image } }) => (
+        <View style={styles.picture}>
+          <ThemedImage source={image} style={styles.thumbnail} />
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {title}
           </AppText>
         </View>
       )}
@@ -96,11 +63,8 @@ function SiteStrip({ sites }) {
 /** `featuredSiteId` is the locked site that opened the screen, if any. It is shown first. */
 export function ProBenefits({ featuredSiteId }) {
   const { t } = useTranslation('pro', { keyPrefix: 'benefits' });
-  const proSites = getSites().filter((site) => site.pro);
-  const orderedSites = [
-    ...proSites.filter(({ id }) => id === featuredSiteId),
-    ...proSites.filter(({ id }) => id !== featuredSiteId),
-  ];
+  const sitePictures = listSitePictures(featuredSiteId);
+
   return (
     <>
       <BenefitCard
@@ -115,16 +79,18 @@ export function ProBenefits({ featuredSiteId }) {
         index={1}
         icon="compass-outline"
         title={t('sites.title', { count: getSites().length })}
-        detail={t('sites.detail', { count: proSites.length })}
+        detail={t('sites.detail', { count: sitePictures.length })}
       >
-        <SiteStrip sites={orderedSites} />
+        <PictureStrip pictures={sitePictures} />
       </BenefitCard>
       <BenefitCard
         index={2}
         icon="school-outline"
         title={t('stories.title')}
         detail={t('stories.detail')}
-      />
+      >
+        <PictureStrip pictures={listContentPictures()} />
+      </BenefitCard>
     </>
   );
 }
@@ -140,12 +106,8 @@ const createStyles = ({ colors, radii }) => ({
     backgroundColor: colors.amberTint,
   },
   ownedBadge: { backgroundColor: colors.accentTint },
-  timeRange: { flexDirection: 'row', gap: 3, paddingBottom: 12 },
-  bar: { height: 6, marginBottom: 6, borderRadius: 3 },
-  barLabels: { flexDirection: 'row', justifyContent: 'space-between' },
-  endLabel: { textAlign: 'right' },
   strip: { marginHorizontal: -CARD_PADDING },
   stripContent: { gap: 8, paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
-  site: { width: 132, gap: 5 },
+  picture: { width: 132, gap: 5 },
   thumbnail: { height: 68, borderRadius: radii.chip, backgroundColor: colors.nightSky },
 });
