@@ -4,6 +4,7 @@ export const stories = {
   freeView: 'Free view',
   exitToFreeView: 'Exit to free view',
   exploreSky: 'Explore this sky',
+  about: 'About this story',
   dateAndTime: '{{date}} · {{clockTime}}',
   statuses: {
     established: 'An established alignment',

@@ -11,6 +11,7 @@ import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
 import { addOpacity } from '../../utils/hexColor';
+import { AboutStoryButton } from './AboutStoryButton';
 
 // From top to bottom. The long tail leaves no visible edge on a bright sky.
 const SCRIM_OPACITIES = [0.65, 0.6, 0.4, 0.18, 0.05, 0];
@@ -41,7 +42,10 @@ export function StoryHeader({ story, stepIndex }) {
           </AppText>
           {alignment && <AppText variant="small">{t(`statuses.${alignment.status}`)}</AppText>}
         </View>
-        <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
+        <View style={styles.buttons}>
+          <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
+          <AboutStoryButton story={story} alignment={alignment} />
+        </View>
       </View>
     </View>
   );
@@ -49,8 +53,9 @@ export function StoryHeader({ story, stepIndex }) {
 
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: -80, left: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: -30, left: 0, pointerEvents: 'none' },
   segment: { flex: 1, height: 3, backgroundColor: addOpacity(colors.text, 0.28) },
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
+  buttons: { gap: 8 },
   title: { flex: 1, paddingTop: 7 },
 });
