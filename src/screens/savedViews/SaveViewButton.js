@@ -10,8 +10,8 @@ import { MAX_SAVED_VIEW_COUNT } from '../../store/savedViewSlice';
 import { useAppStoreApi, useServices } from '../../store/StoreContext';
 import { createRecordId } from '../../store/userCollection';
 import { suggestViewName } from './suggestViewName';
-import { ViewChart } from './ViewChart';
 import { ViewDetails } from './ViewDetails';
+import { ViewPicture } from './ViewPicture';
 import { captureView } from './viewSnapshot';
 
 const PREVIEW_SIZE = 64;
@@ -46,7 +46,7 @@ function SaveViewDialog({ view, onClose }) {
       onCancel={onClose}
     >
       <View style={styles.preview}>
-        <ViewChart view={view} width={PREVIEW_SIZE} height={PREVIEW_SIZE} style={styles.chart} />
+        <ViewPicture view={view} size={PREVIEW_SIZE} />
         <View style={styles.details}>
           <ViewDetails view={view} />
         </View>
@@ -104,6 +104,5 @@ export function SaveViewButton({ controller }) {
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  chart: { borderRadius: 12 },
   details: { flex: 1 },
 });

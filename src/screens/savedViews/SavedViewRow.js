@@ -11,10 +11,10 @@ import { ProChip } from '../../components/ProChip';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
 import { isSkyLocked } from '../../store/accessPolicy';
 import { useAppStore } from '../../store/StoreContext';
-import { ViewChart } from './ViewChart';
 import { formatViewDate, ViewDetails } from './ViewDetails';
+import { ViewPicture } from './ViewPicture';
 
-const CHART_SIZE = 104;
+const PICTURE_SIZE = 104;
 
 function SwipeBackground() {
   const { t } = useTranslation('userData');
@@ -67,7 +67,7 @@ export const SavedViewRow = memo(function SavedViewRow({ view, onOpen, onDelete 
           onPress={openView}
           style={styles.row}
         >
-          <ViewChart view={view} width={CHART_SIZE} height={CHART_SIZE} style={styles.chart} />
+          <ViewPicture view={view} size={PICTURE_SIZE} />
           <View style={styles.text}>
             <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
               {view.name}
@@ -91,7 +91,6 @@ export const SavedViewRow = memo(function SavedViewRow({ view, onOpen, onDelete 
 const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8 },
-  chart: { borderRadius: 13 },
   text: { flex: 1, gap: 3 },
   name: { fontSize: 18, lineHeight: 22, textAlign: 'left' },
   lock: { position: 'absolute', top: 12, left: 12 },

@@ -16,17 +16,20 @@ import { computeViewSky } from './viewSky';
 
 // A narrower chart would hold no stars, and a wider one no recognizable figure.
 const FOV_RANGE_DEG = [30, 70];
+const MAX_GROUND_FRACTION = 0.12;
 const MAGNITUDE_LIMIT = 4.2;
 const LUMINARY_RADIUS = 7;
 const PLANET_RADIUS = 1.8;
 const LUMINARY_IDS = ['sun', 'moon'];
 
 /** A small picture of a saved view: its sky colour, stars, Sun, Moon, planets and horizon. */
-export const ViewChart = memo(function ViewChart({ view, width, height, style }) {
+export const ViewChart = memo(function ViewChart({ view, width, height }) {
   const gradientId = useSvgId('sky');
-  const { place, azDeg, altDeg, layers } = view;
+  const { place, azDeg, layers } = view;
   const { time, sun, sunAltitudeDeg, limitingMagnitude, visibleBodies } = computeViewSky(view);
   const fovDeg = clampValue(view.fovDeg, ...FOV_RANGE_DEG);
+  const minAltDeg = layers.ground === false ? -90 : (0.5 - MAX_GROUND_FRACTION) * fovDeg;
+  const altDeg = Math.max(view.altDeg, minAltDeg);
   const projection = createHorizonProjection({
     width,
     height,
@@ -50,7 +53,7 @@ export const ViewChart = memo(function ViewChart({ view, width, height, style })
   const isDark = sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG;
 
   return (
-    <SvgPicture width={width} height={height} style={style}>
+    <SvgPicture width={width} height={height}>
       <SkyGradient
         id={gradientId}
         horizonY={horizonY}
