@@ -55,6 +55,15 @@ export function createStarPaths(chartStars, scaleMagnitude) {
   return { faintPath, colorPaths };
 }
 
+function isBeyondOneEdge(start, end, { width, height }) {
+  return (
+    (start.x < 0 && end.x < 0) ||
+    (start.y < 0 && end.y < 0) ||
+    (start.x > width && end.x > width) ||
+    (start.y > height && end.y > height)
+  );
+}
+
 /** Joins the stars of each { hipA, hipB }, and stops `gap` points short of their discs. */
 export function createFigurePath(projection, lines, { scaleMagnitude, gap }) {
   // The margin spans about 55° of sky, and excludes the antipode, where lines would cross the chart.
@@ -63,7 +72,7 @@ export function createFigurePath(projection, lines, { scaleMagnitude, gap }) {
   for (const { hipA, hipB } of lines) {
     const start = projectStar(getStar(hipA));
     const end = start && projectStar(getStar(hipB));
-    if (!end) continue;
+    if (!end || isBeyondOneEdge(start, end, projection)) continue;
     const deltaX = end.x - start.x;
     const deltaY = end.y - start.y;
     const length = Math.hypot(deltaX, deltaY);
