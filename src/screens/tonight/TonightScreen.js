@@ -61,10 +61,10 @@ const TonightPage = memo(function TonightPage({ nowJdUt }) {
         </StaggeredEntrance>
         <StaggeredEntrance index={3}>
           <PlanetSections summary={summary} />
-          <ShowerSection summary={summary} />
         </StaggeredEntrance>
         <DeferredContent>
           <StaggeredEntrance index={4}>
+            <ShowerSection summary={summary} />
             <ConstellationSection night={night} />
             <MoonPhaseSection nowJdUt={nowJdUt} place={place} />
             <UpcomingSection night={night} nowJdUt={nowJdUt} />

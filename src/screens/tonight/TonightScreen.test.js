@@ -62,6 +62,18 @@ test('the summary is shown before the 30-day search runs', async () => {
   expect(screen.getByText('Winter solstice')).toBeOnTheScreen();
 });
 
+test('the 30-day search waits while another screen has focus', async () => {
+  const { navigation } = await renderTonight();
+  await act(async () => navigation.navigate('Search'));
+  await act(async () => jest.advanceTimersByTime(200));
+  await act(async () => navigation.goBack());
+  expect(screen.getByText('Looking ahead…')).toBeOnTheScreen();
+
+  await act(async () => jest.advanceTimersByTime(200));
+
+  expect(screen.getByText('Winter solstice')).toBeOnTheScreen();
+});
+
 test('the screen rolls over to the coming night at sunrise', async () => {
   await renderTonight('2026-12-15T08:04:58Z');
   expect(screen.getByText('Mon 14 December')).toBeOnTheScreen();
