@@ -19,7 +19,7 @@ const CROPS = {
   'ice-ages': { y: 4, width: 308 },
   'pole-drift': { y: 20 },
   'zodiac-ages': { y: 14, hasText: true },
-  'lost-stars': { y: 74, width: 240, actions: [createSliderAction(0.43)] },
+  'lost-stars': { y: 69, width: 240, actions: [createSliderAction(0.43)] },
   'maya-calendar': { y: 44, hasText: true },
   'egyptian-calendar': { y: 15, actions: [createSliderAction(0.48)] },
   'chinese-calendar': { y: 5, hasText: true },

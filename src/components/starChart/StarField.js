@@ -13,12 +13,12 @@ const MIN_GLOW_STAR_RADIUS = 1.4;
 const CORE_RADIUS_RATIO = 0.7;
 
 /** `chartStars` are ordered brightest first. */
-export function StarField({ chartStars, scaleMagnitude }) {
+export function StarField({ chartStars, scaleMagnitude, maxGlowCount = MAX_GLOW_COUNT }) {
   const { convertColor } = useTheme();
   const glowId = useSvgId('glow');
   const { faintPath, colorPaths } = createStarPaths(chartStars, scaleMagnitude);
   const glows = chartStars
-    .slice(0, MAX_GLOW_COUNT)
+    .slice(0, maxGlowCount)
     .map((point) => ({ ...point, radius: computeStarRadius(point.star.mag, scaleMagnitude) }))
     .filter(({ radius }) => radius >= MIN_GLOW_STAR_RADIUS);
   const glowClassIndices = [...new Set(glows.map(({ star }) => getColorClassIndex(star)))];

@@ -96,7 +96,7 @@ export const cycleWidgets = {
     caption: 'Month {{monthIndex}} · {{kind}}',
     bestView: 'Best view on Earth',
     sideView: 'From space',
-    turns: '{{turnCount}} turns',
+    turns: 'turns',
     saros_one: '1 saros',
     saros_other: '{{count}} saroses',
     clocks: { phase: 'Phase', node: 'Node', distance: 'Distance' },

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { GradientPath } from '../../components/svg/GradientPath';
-import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { createLinePath, createPolygonPath, formatPoint } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatYear } from '../../utils/formatTime';
@@ -54,14 +55,24 @@ function AltitudeCurve({ sighting }) {
   );
 }
 
+const PlotHandle = memo(function PlotHandle() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <DragHandle x={0} y={0} radius={8} />
+      <Circle r={3.5} fill={colors.text} />
+    </>
+  );
+});
+
 /** The culmination altitude of the sighting's star over YEAR_RANGE, with a handle at `year`. */
 export function AltitudePlot({ sighting, year, altitudeDeg }) {
-  const { colors } = useTheme();
   const point = createProjection(sighting)({ x: year, y: altitudeDeg });
   return (
     <WidgetCanvas height={HEIGHT} background={<AltitudeCurve sighting={sighting} />}>
-      <DragHandle {...point} radius={8} />
-      <Circle cx={point.x} cy={point.y} r={3.5} fill={colors.text} />
+      <G transform={`translate(${formatPoint(point)})`}>
+        <PlotHandle />
+      </G>
     </WidgetCanvas>
   );
 }

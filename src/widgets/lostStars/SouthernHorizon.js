@@ -22,8 +22,7 @@ import { PICTURE_HEIGHT, computeFraming, getStarField } from './lostStarsModel';
 
 const SCALE_MAGNITUDE = 5.5;
 const LINE_OPTIONS = { scaleMagnitude: SCALE_MAGNITUDE, gap: 1.5 };
-const COLORS = { highlight: '#8fa8ff', ground: '#06222e' };
-const GROUND_PATH = createRectanglePath(0, 0, CANVAS_WIDTH, PICTURE_HEIGHT);
+const COLORS = { highlight: '#8fa8ff' };
 
 // The horizon is at y = 0.
 const SKY_LAYERS = [
@@ -32,7 +31,14 @@ const SKY_LAYERS = [
     fill: ['#060a1c', '#0a1230', '#101b48', '#1c2a62', '#3c4080', '#a8708c'],
   },
   { glow: { x: 20, y: 0, radius: 62 }, fill: '#ffab70', transform: 'scale(2.6 1)' },
-  { d: GROUND_PATH, fill: ['#17607a', '#0d3454', '#0a2040', '#08142c'] },
+  {
+    d: createRectanglePath(0, 0, CANVAS_WIDTH, PICTURE_HEIGHT),
+    fill: ['#17607a', '#0d3454', '#0a2040', '#08142c'],
+  },
+];
+// Dims the lower half of the chart.
+const GROUND_TINT_LAYERS = [
+  { d: createRectanglePath(0, PICTURE_HEIGHT, CANVAS_WIDTH, PICTURE_HEIGHT), fill: '#06222e59' },
 ];
 
 /** The southern sky at the moment when the sighting's star culminates, with translucent ground. */
@@ -80,13 +86,8 @@ export function SouthernHorizon({ sighting, year, culmination }) {
           strokeOpacity={0.4}
           strokeWidth={0.6}
         />
-        <StarField chartStars={chartStars} scaleMagnitude={SCALE_MAGNITUDE} />
-        <Path
-          d={GROUND_PATH}
-          transform={`translate(0 ${PICTURE_HEIGHT})`}
-          fill={palette.ground}
-          fillOpacity={0.35}
-        />
+        <StarField chartStars={chartStars} scaleMagnitude={SCALE_MAGNITUDE} maxGlowCount={6} />
+        <Illustration layers={GROUND_TINT_LAYERS} />
         <Path
           d={createLinePath(diurnalArc)}
           fill="none"

@@ -29,11 +29,11 @@ export const SIGHTINGS = {
   orionBritain: { ...ORION, ...STONEHENGE, unitsPerDegree: 2.9, altitudeRangeDeg: [-10, 39] },
 };
 
-// No corner of the picture is ever farther than this from the sighting's star.
-const FIELD_RADIUS_DEG = 82;
+// By `hip`: no corner of the picture is ever farther than this from the star.
+const FIELD_RADII_DEG = { [CRUX.hip]: 58, [ORION.hip]: 82 };
 const FIELD_MAGNITUDE_LIMIT = 4.6;
 // Constellations are outlined if their centre is this near to the sighting's star.
-const NEIGHBOUR_RADIUS_DEG = 36;
+const NEIGHBOUR_RADIUS_DEG = 32;
 
 /** Returns the `stars`, brightest first, and the neighbouring constellation `lines` around `hip`. */
 export const getStarField = memoizeByKey((hip) => {
@@ -43,7 +43,7 @@ export const getStarField = memoizeByKey((hip) => {
     computeSeparationDeg(getDirection(object), getDirection(centerStar));
   return {
     stars: getBrightStars(FIELD_MAGNITUDE_LIMIT).filter(
-      (star) => computeOffsetDeg(star) < FIELD_RADIUS_DEG,
+      (star) => computeOffsetDeg(star) < FIELD_RADII_DEG[hip],
     ),
     lines: getConstellations()
       .filter(({ id }) => id !== centerStar.constellationId)

@@ -40,6 +40,7 @@ export function ClockFaces() {
 export function CycleClocks({ cycles }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
   const { colors } = useTheme();
+  const unit = t('turns');
   return cycles.map(({ id, turnCount }, index) => {
     const center = computeCenter(index);
     const isAligned = Math.abs(turnCount - Math.round(turnCount)) < TOLERANCE_TURNS;
@@ -65,7 +66,7 @@ export function CycleClocks({ cycles }) {
           anchor="start"
           color={color}
         >
-          {t('turns', { turnCount: turnCount.toFixed(2) })}
+          {`${turnCount.toFixed(2)} ${unit}`}
         </SvgLabel>
       </G>
     );

@@ -4,7 +4,7 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
 import { GradientPath } from '../../components/svg/GradientPath';
-import { MoonFigure } from '../../components/svg/MoonFigure';
+import { createCirclePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
 import { sampleRange } from '../../utils/ranges';
@@ -34,6 +34,14 @@ const COLORS = { sunlight: '#ffdf9a', scatter: '#4f7cf0', shadow: '#02030a' };
 const SUN_RAYS_PATH = sampleRange(0, 12, 12, (index) =>
   createRectanglePath(VIEW_SIZE.width, 30 + 9 * index, 40 + 60 * computeJitter(index), 0.7),
 ).join('');
+
+const MOON_LAYERS = [
+  {
+    d: createCirclePath({ x: MOON.x, y: 0 }, MOON.radius),
+    fill: ['#fffaf0', '#e6e4dc', '#b4b2b0', '#30344a', '#1c2036', '#14182c'],
+    isHorizontal: true,
+  },
+];
 
 const SpaceBackdrop = memo(function SpaceBackdrop() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
@@ -76,24 +84,24 @@ const SpaceBackdrop = memo(function SpaceBackdrop() {
   );
 });
 
+/** Every scene stays mounted, because `kind` changes on most frames of a drag. */
 function Backdrop({ kind }) {
+  const sceneKind = kind === 'hybrid' ? 'total' : kind;
   return (
     <>
-      <Illustration layers={SCENE_LAYERS[kind]} />
+      {Object.keys(SCENE_LAYERS).map((key) => (
+        <GroundScene key={key} kind={key} isVisible={key === sceneKind} />
+      ))}
       <SpaceBackdrop />
     </>
   );
 }
 
-const SunlitMoon = memo(function SunlitMoon() {
+const GroundScene = memo(function GroundScene({ kind, isVisible }) {
   return (
-    <MoonFigure
-      x={MOON.x}
-      y={0}
-      radius={MOON.radius}
-      illuminatedFraction={0.5}
-      brightLimbAngleDeg={270}
-    />
+    <G display={isVisible ? 'inline' : 'none'}>
+      <Illustration layers={SCENE_LAYERS[kind]} />
+    </G>
   );
 });
 
@@ -117,7 +125,7 @@ function ShadowCone({ newMoon: { kind, gamma, penumbraRadius } }) {
         d={createConePath(axisEndX - (kind === 'annular' ? ANNULAR_GAP : 0), 0.3)}
         fill={shadow}
       />
-      <SunlitMoon />
+      <Illustration layers={MOON_LAYERS} />
       {isCentral && <Circle cx={axisEndX} r={2.6} fill={shadow} stroke={amber} strokeWidth={1.2} />}
     </G>
   );

@@ -86,7 +86,7 @@ const TOTALITY_LAYERS = [
   { d: OBSERVERS_PATH, fill: '#05070f', transform: 'translate(128 137) scale(-1.15 1.15)' },
 ];
 
-/** The sky, Sun and land, by the `kind` of computeLunarShadow. */
+/** The sky, Sun and land, by the `kind` of computeLunarShadow. A hybrid eclipse uses `total`. */
 export const SCENE_LAYERS = {
   none: createSceneLayers(['#12306c', '#2c5ca4', '#86b0d8'], '#40608c', createSunLayers(72)),
   partial: createSceneLayers(
@@ -95,6 +95,5 @@ export const SCENE_LAYERS = {
     [SUN_DISC],
   ),
   annular: createSceneLayers(['#0a163c', '#1a2f64', '#7a7c9c'], '#2c365c', createSunLayers(54)),
-  hybrid: TOTALITY_LAYERS,
   total: TOTALITY_LAYERS,
 };
