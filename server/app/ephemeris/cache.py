@@ -25,23 +25,32 @@ class EphemerisCache:
         self._engine = engine
         self._compute_ephemeris = compute_ephemeris
         self._computation_lock = asyncio.Lock()
+        self._pending_loads: dict[tuple[Body, datetime.date], asyncio.Task[Ephemeris]] = {}
 
     async def get_ephemeris(self, body: Body, date: datetime.date) -> Ephemeris:
-        if ephemeris := await run_in_threadpool(self._read_row, body, date):
-            return ephemeris
+        """Concurrent calls with the same `body` and `date` share one load."""
+        key = (body, date)
+        if key not in self._pending_loads:
+            self._pending_loads[key] = asyncio.create_task(self._load_ephemeris(body, date))
+            self._pending_loads[key].add_done_callback(lambda _: self._pending_loads.pop(key))
+        # Cancelling one request must not cancel the load for the others.
+        return await asyncio.shield(self._pending_loads[key])
+
+    async def _load_ephemeris(self, body: Body, date: datetime.date) -> Ephemeris:
+        if cached_ephemeris := await run_in_threadpool(self._read_row, body, date):
+            return cached_ephemeris
         # The computation holds the GIL, so serializing it costs no throughput. A waiting request
         # occupies no thread, so a queue here delays neither cached answers nor purchases.
         async with self._computation_lock:
-            ephemeris = await run_in_threadpool(self._read_row, body, date)
-            return ephemeris or await run_in_threadpool(self._create_row, body, date)
+            ephemeris = await run_in_threadpool(self._compute_ephemeris, body, date)
+        await run_in_threadpool(self._insert_row, body, date, ephemeris)
+        return ephemeris
 
     def _read_row(self, body: Body, date: datetime.date) -> Ephemeris | None:
         with self._engine.connect() as connection:
             row = connection.execute(SELECT_ROW, {"body": body.value, "date": date}).first()
         return None if row is None else Ephemeris.model_validate(row, from_attributes=True)
 
-    def _create_row(self, body: Body, date: datetime.date) -> Ephemeris:
-        ephemeris = self._compute_ephemeris(body, date)
+    def _insert_row(self, body: Body, date: datetime.date, ephemeris: Ephemeris) -> None:
         with self._engine.connect() as connection:
             connection.execute(INSERT_ROW, {"body": body.value, "date": date, **dict(ephemeris)})
-        return ephemeris
