@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StaggeredEntrance } from './StaggeredEntrance';
@@ -5,6 +6,9 @@ import { SCREEN_PADDING } from './theme';
 import { CARD_GAP } from './useCardWidth';
 
 const INITIAL_ROW_COUNT = 6;
+// In screen heights. Until the first scroll, only one screen of rows is mounted in advance.
+const INITIAL_WINDOW_SIZE = 3;
+const SCROLLED_WINDOW_SIZE = 5;
 
 /** Staggers the first screen of a CardList. Rows that scroll into view appear at once. */
 export function CardEntrance({ index, children }) {
@@ -18,12 +22,14 @@ const RowSeparator = () => <View style={styles.separator} />;
 
 /** A FlatList of cards with charts. Each chart holds a bitmap, so few are mounted at a time. */
 export function CardList(listProps) {
+  const [windowSize, setWindowSize] = useState(INITIAL_WINDOW_SIZE);
   return (
     <FlatList
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={4}
       ItemSeparatorComponent={RowSeparator}
-      windowSize={5}
+      windowSize={windowSize}
+      onScroll={() => setWindowSize(SCROLLED_WINDOW_SIZE)}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       {...listProps}
