@@ -15,6 +15,9 @@ async function waitForSky(page) {
 
 defineScreenshot('list-stories', createSectionOptions('stories'));
 defineScreenshot('list-nights', createSectionOptions('nights'));
+defineScreenshot('story-sources', { route: 'Story', params: { storyId: 'stonehenge' } }, (page) =>
+  getButton(page, 'About this story').click(),
+);
 
 for (const { id, pro, steps } of getStories()) {
   const options = { pro, route: 'Story', params: { storyId: id } };

@@ -8,6 +8,8 @@ import { DISABLED_STYLE } from './PressFeedback';
 import { useStyles } from './ThemeContext';
 
 const THUMB_TRAVEL = 18;
+// Red mode's textSecondary is as bright as an active track.
+const INACTIVE_THUMB_COLOR = '#a1a1aa';
 
 /** The platform switch is not used: on iOS it draws highlights that red mode cannot recolour. */
 export function ToggleRow({ title, subtitle, icon, value, disabled, onValueChange }) {
@@ -43,9 +45,14 @@ export function ToggleRow({ title, subtitle, icon, value, disabled, onValueChang
   );
 }
 
-const createStyles = ({ colors, isRed }) => ({
+const createStyles = ({ colors, isRed, convertColor }) => ({
   track: { width: 46, height: 28, padding: 3, borderRadius: 14, backgroundColor: colors.selected },
   activeTrack: { backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.textSecondary },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: convertColor(INACTIVE_THUMB_COLOR),
+  },
   activeThumb: { backgroundColor: isRed ? colors.onAccent : colors.text },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -55,7 +55,12 @@ function LayerTile({ layerName, isVisible }) {
           color={isVisible ? 'onAccent' : 'textSecondary'}
         />
       </View>
-      <AppText variant="small" color={isVisible ? 'text' : 'textSecondary'} style={styles.label}>
+      <AppText
+        variant="small"
+        color={isVisible ? 'text' : 'textSecondary'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressFeedback>
@@ -111,7 +116,7 @@ const createStyles = ({ colors, radii }) => ({
     minHeight: 48,
     paddingVertical: 3,
     paddingLeft: 8,
-    paddingRight: 4,
+    paddingRight: 12,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.hairline,

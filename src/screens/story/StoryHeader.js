@@ -8,17 +8,20 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressSegments } from '../../components/ProgressSegments';
 import { Scrim } from '../../components/Scrim';
 import { SCREEN_PADDING } from '../../components/theme';
-import { useStyles } from '../../components/ThemeContext';
+import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
 import { addOpacity } from '../../utils/hexColor';
 import { AboutStoryButton } from './AboutStoryButton';
 
 // From top to bottom. The long tail leaves no visible edge on a bright sky.
 const SCRIM_OPACITIES = [0.65, 0.6, 0.4, 0.18, 0.05, 0];
+// Red text has too little luminance to stand out from a red daytime sky.
+const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.9, 0.6, 0.2, 0];
 
 export function StoryHeader({ story, stepIndex }) {
   const { t } = useTranslation('stories');
   const styles = useStyles(createStyles);
+  const { isRed } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { title, placeId, steps } = story;
@@ -28,7 +31,7 @@ export function StoryHeader({ story, stepIndex }) {
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
-      <Scrim opacities={SCRIM_OPACITIES} style={styles.scrim} />
+      <Scrim opacities={isRed ? RED_SCRIM_OPACITIES : SCRIM_OPACITIES} style={styles.scrim} />
       <ProgressSegments
         label={t('progress', { number: stepIndex + 1, total: steps.length })}
         filledCount={stepIndex + 1}

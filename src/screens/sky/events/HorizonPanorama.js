@@ -14,6 +14,8 @@ import { formatCompassPoint } from '../../../utils/formatSky';
 import { HORIZON_Y, PANORAMA_HEIGHT, layoutPanorama } from './panoramaLayout';
 
 const TWILIGHT_SUN_ALTITUDE_DEG = -5;
+// At full brightness, a red twilight hides the red Sun.
+const RED_SKY_OPACITY = 0.4;
 const SUN_RADIUS = 8;
 const COMPASS_TICK_LENGTH = 5;
 const COMPASS_LABEL_Y = 14;
@@ -28,7 +30,7 @@ function getSeasonLabelKey(season, place) {
 /** The skyline of `place`, with the Sun's rising or setting point and track in each season. */
 export const HorizonPanorama = memo(function HorizonPanorama({ seasonEvents, event, place }) {
   const { t } = useTranslation('events', { keyPrefix: 'panorama' });
-  const { colors, radii } = useTheme();
+  const { colors, radii, isRed } = useTheme();
   const gradientId = useSvgId('sky');
   const width = useCardWidth();
   const { skylinePoints, compassPoints, suns } = layoutPanorama({
@@ -56,7 +58,12 @@ export const HorizonPanorama = memo(function HorizonPanorama({ seasonEvents, eve
         zenithY={-HORIZON_Y}
         sunAltitudeDeg={TWILIGHT_SUN_ALTITUDE_DEG}
       />
-      <Rect width={width} height={PANORAMA_HEIGHT} fill={`url(#${gradientId})`} />
+      <Rect
+        width={width}
+        height={PANORAMA_HEIGHT}
+        fill={`url(#${gradientId})`}
+        opacity={isRed ? RED_SKY_OPACITY : 1}
+      />
       {suns.map(({ season, point, trackPoints, isDiscVisible }) => (
         <G key={season}>
           <Path

@@ -90,6 +90,7 @@ const createStyles = ({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 4,
     paddingLeft: 8,
     paddingRight: 4,
   },

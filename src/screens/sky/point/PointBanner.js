@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { StaggeredEntrance } from '../../../components/StaggeredEntrance';
 import { useStyles } from '../../../components/ThemeContext';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -15,11 +15,19 @@ export function PointBanner({ title, message, leading, trailing, isWarning }) {
     <StaggeredEntrance style={[styles.banner, isWarning && styles.warning]}>
       {leading}
       <View accessible style={styles.text}>
-        <AppText variant="label" color={isWarning ? 'amber' : 'text'}>
+        <AppText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          variant="label"
+          color={isWarning ? 'amber' : 'text'}
+        >
           {title}
         </AppText>
         {Boolean(message) && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+          >
             {message}
           </AppText>
         )}

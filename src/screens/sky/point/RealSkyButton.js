@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PillButton } from '../../../components/PillButton';
 import { useStyles } from '../../../components/ThemeContext';
@@ -32,10 +32,20 @@ export function RealSkyButton() {
       style={styles.button}
     >
       <Icon name={difference === 'place' ? 'earth' : 'time-outline'} size={16} color="amber" />
-      <AppText variant="caption" color="amber" style={styles.status}>
+      <AppText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="caption"
+        color="amber"
+        style={styles.status}
+      >
         {t(difference)}
       </AppText>
-      <AppText variant="button" color="accentText" style={styles.action}>
+      <AppText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="button"
+        color="accentText"
+        style={styles.action}
+      >
         {t('action')}
       </AppText>
     </PillButton>
