@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { AppText, COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
-import { PressFeedback } from './PressFeedback';
+import { DISABLED_STYLE, PressFeedback } from './PressFeedback';
 import { TOUCH_TARGET_SIZE } from './theme';
 import { useStyles, useTheme } from './ThemeContext';
 
@@ -37,6 +37,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      disabledStyle={!isBusy && DISABLED_STYLE}
       pressedScale={0.97}
       style={[styles.button, styles[variant], style]}
       {...props}

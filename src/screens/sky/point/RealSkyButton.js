@@ -55,5 +55,5 @@ export function RealSkyButton() {
 const createStyles = ({ colors }) => ({
   button: { alignSelf: 'center', maxWidth: '100%', borderColor: colors.amberBorder },
   status: { flexShrink: 1 },
-  action: { marginLeft: 6, fontSize: 13 },
+  action: { flexShrink: 0, marginLeft: 6, fontSize: 13 },
 });
