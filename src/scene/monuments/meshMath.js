@@ -32,7 +32,7 @@ function blendCapNormal(positions, normals, firstVertex, pointCount, sign) {
   const CAP_WEIGHT = 1.3;
   const getPoint = (fraction) => {
     const offset = 3 * (firstVertex + Math.floor(fraction * pointCount));
-    return positions.slice(offset, offset + 3);
+    return [positions[offset], positions[offset + 1], positions[offset + 2]];
   };
   const capNormal = computeCrossProduct(
     subtractVectors(getPoint(0.25), getPoint(0.75)),

@@ -28,13 +28,15 @@ export function listPathStations(part) {
 
 /** Returns the station at `distance` metres along `stations`. */
 export function interpolateStation(stations, distance) {
-  const endIndex = stations.findIndex((station) => station.distance >= distance);
-  const end = stations[endIndex] ?? stations[stations.length - 1];
-  if (endIndex <= 0 || end.distance === distance) return end;
+  let endIndex = 0;
+  while (endIndex < stations.length - 1 && stations[endIndex].distance < distance) endIndex += 1;
+  const end = stations[endIndex];
+  if (endIndex === 0 || end.distance <= distance) return end;
   const start = stations[endIndex - 1];
   const fraction = (distance - start.distance) / (end.distance - start.distance);
   return {
-    ...start.nextSegment,
+    leftX: start.nextSegment.leftX,
+    leftY: start.nextSegment.leftY,
     x: interpolateLinear(start.x, end.x, fraction),
     y: interpolateLinear(start.y, end.y, fraction),
     distance,
@@ -70,12 +72,15 @@ export function addWall(builder, part) {
 
   function createCrossSection(lowerDistance, upperDistance, lowerZ, upperZ) {
     const lower = interpolateStation(stations, lowerDistance);
-    const upper = interpolateStation(stations, upperDistance);
+    const upper =
+      upperDistance === lowerDistance ? lower : interpolateStation(stations, upperDistance);
+    const lowerHalfM = getHalfThickness(lowerZ);
+    const upperHalfM = getHalfThickness(upperZ);
     return [
-      offsetStation(lower, -getHalfThickness(lowerZ), lowerZ),
-      offsetStation(upper, -getHalfThickness(upperZ), upperZ),
-      offsetStation(upper, getHalfThickness(upperZ), upperZ),
-      offsetStation(lower, getHalfThickness(lowerZ), lowerZ),
+      offsetStation(lower, -lowerHalfM, lowerZ),
+      offsetStation(upper, -upperHalfM, upperZ),
+      offsetStation(upper, upperHalfM, upperZ),
+      offsetStation(lower, lowerHalfM, lowerZ),
     ];
   }
 
