@@ -80,6 +80,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
   uniform float uPoolHeightM;
   uniform vec3 uGlarePosition;
   uniform float uSaturation;
+  uniform float glowStrength;
 
   const float MIST_DISTANCE_M = 650.0;
 
@@ -93,7 +94,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     float eyeVisibility = textureLod(uNearShadowMap, (uNearShadowMatrix * vec4(uGlarePosition, 1.0)).xyz, 0.0);
     float falloff = 0.34 * exp(-26.0 * separation) + 0.19 * exp(-7.5 * separation);
     falloff += 0.25 * exp(-90.0 * separation);
-    return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility;
+    return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility * mix(0.15, 1.0, glowStrength);
   }
 
   vec3 applyReflection(vec3 color, vec3 viewDirection, vec3 normal, float directVisibility) {
