@@ -38,14 +38,18 @@ function NotBuiltChip() {
   );
 }
 
-/** Sky View's viewpoint picker and building-date notice. Renders nothing away from a site. */
+/**
+ * Sky View's viewpoint picker and building-date notice. Renders nothing away from a site, or while
+ * the info card is open: together they would cover half of a small screen.
+ */
 export function SiteControls() {
   const { t } = useTranslation('monuments');
   const styles = useStyles(createStyles);
   const site = useAppStore(selectShownSite);
   const viewpointId = useAppStore((state) => state.viewpointId);
+  const hasSelection = useAppStore((state) => state.selectedObjectId !== null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (!site) return null;
+  if (!site || hasSelection) return null;
 
   const { id, name } = getViewpoint(site, viewpointId);
   return (

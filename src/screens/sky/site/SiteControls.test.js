@@ -16,6 +16,12 @@ test('there is no viewpoint picker away from a site', async () => {
   expect(screen.queryByRole('button')).toBeNull();
 });
 
+test('there is no viewpoint picker while an object is selected', async () => {
+  const store = await renderAtStonehenge(2000);
+  act(() => store.getState().selectObject('sun'));
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
 test('choosing a viewpoint moves there and faces its alignment', async () => {
   const store = await renderAtStonehenge(2000);
   fireEvent.press(screen.getByRole('button', { name: 'Viewpoint: Outside the circle' }));
