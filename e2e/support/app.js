@@ -17,7 +17,7 @@ export const test = baseTest.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`);
     });
     page.on('request', (request) => {
       if (!LOCAL_URL_PATTERN.test(request.url())) errors.push(`External request: ${request.url()}`);
