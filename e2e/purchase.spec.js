@@ -68,7 +68,9 @@ test('acceptance 11: Buy in airplane mode shows "Needs connection" and unlocks n
   context,
 }) => {
   await openAppWithApi(page, { route: 'Pro' });
-  await page.waitForLoadState('networkidle');
+  // The preview downloads the pictures that a phone has on disk.
+  await getButton(page, BUY_LABEL).waitFor();
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await context.setOffline(true);
 
   await getButton(page, BUY_LABEL).click();
