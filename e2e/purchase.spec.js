@@ -14,6 +14,19 @@ async function openAppWithApi(page, options) {
   await openApp(page, { ...(apiUrl && { api: apiUrl }), ...options });
 }
 
+/** A phone has its pictures on disk, whereas the preview downloads each when it is first shown. */
+async function keepAssetsAvailableOffline(page) {
+  await page.route('/assets/**', async (route) => {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({
+      status: response.status,
+      contentType: response.headers.get('content-type'),
+      body,
+    });
+  });
+}
+
 /** Drags the year wheel about four rows back from 2999 BC. */
 async function scrollPastFreeLimit(page) {
   const jd = convertToJulianDay({ year: -2998, month: 6, day: 1, hour: 0 });
@@ -67,10 +80,9 @@ test('acceptance 11: Buy in airplane mode shows "Needs connection" and unlocks n
   page,
   context,
 }) => {
+  await keepAssetsAvailableOffline(page);
   await openAppWithApi(page, { route: 'Pro' });
-  // The preview downloads the pictures that a phone has on disk.
   await getButton(page, BUY_LABEL).waitFor();
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await context.setOffline(true);
 
   await getButton(page, BUY_LABEL).click();

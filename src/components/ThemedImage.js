@@ -20,7 +20,7 @@ export function ThemedImage({ source, style }) {
           />
         </Svg>
       ) : (
-        <Image source={source} loading="eager" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );
