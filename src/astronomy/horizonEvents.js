@@ -48,7 +48,7 @@ export function computeLimbClearanceDeg(position, skyline) {
  */
 export function findSkylineEvent(event, computePosition, skyline, startJdUt) {
   const computeClearance = (jdUt) => computeLimbClearanceDeg(computePosition(jdUt), skyline);
-  const computeAltitude = (jdUt) => computePosition(jdUt).altitudeDeg;
+  const computeAltitudeDeg = (jdUt) => computePosition(jdUt).altitudeDeg;
   // The last gleam is the first gleam with time reversed.
   const [originJdUt, direction] = event === 'rise' ? [startJdUt, 1] : [startJdUt + 1, -1];
 
@@ -62,7 +62,11 @@ export function findSkylineEvent(event, computePosition, skyline, startJdUt) {
     const jdUt = originJdUt + direction * elapsedDays;
     clearanceDeg = computeClearance(jdUt);
     // A climbing body that passes behind a tower has not set, and the reverse is no rise.
-    if (wasHidden && clearanceDeg >= 0 && computeAltitude(jdUt) > computeAltitude(previousJdUt)) {
+    if (
+      wasHidden &&
+      clearanceDeg >= 0 &&
+      computeAltitudeDeg(jdUt) > computeAltitudeDeg(previousJdUt)
+    ) {
       return findRoot(computeClearance, previousJdUt, jdUt, TOLERANCE_DAYS);
     }
   }

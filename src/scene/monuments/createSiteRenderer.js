@@ -10,7 +10,7 @@ import { computeBounds } from './meshMath';
 import { createNoiseTexture } from './noiseTexture';
 import { computeHitDistanceM } from './rayCast';
 import { createShadowMaps } from './shadowMaps';
-import { createGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
+import { createSiteGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
 import { buildSkylineMesh } from './skylineMesh';
 
 const DEFAULT_DETAIL_RADIUS_M = 80;
@@ -42,19 +42,19 @@ const INITIAL_UNIFORM_VALUES = {
 };
 
 function assignGeometries(objects, meshes, skylineMesh) {
-  const monument = createGeometry(meshes.monument);
-  const landscape = createGeometry(meshes.landscape);
+  const monument = createSiteGeometry(meshes.monument);
+  const landscape = createSiteGeometry(meshes.landscape);
   const geometries = {
-    ground: createGeometry(meshes.ground),
-    skyline: createGeometry(skylineMesh),
-    pool: createGeometry(meshes.pool),
+    ground: createSiteGeometry(meshes.ground),
+    skyline: createSiteGeometry(skylineMesh),
+    pool: createSiteGeometry(meshes.pool),
     reflectedMonument: monument,
     reflectedLandscape: landscape,
     monument,
     landscape,
     outlineDepth: monument,
     outlineFaces: monument,
-    outlineEdges: createGeometry({ ...meshes.monument, indices: meshes.monument.edgeIndices }),
+    outlineEdges: createSiteGeometry({ ...meshes.monument, indices: meshes.monument.edgeIndices }),
   };
   Object.entries(geometries).forEach(([name, geometry]) =>
     replaceGeometry(objects[name], geometry),
@@ -145,7 +145,7 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
         const conditionalMesh = buildConditionalMesh(layout, state);
         const { ground, landscape, monument } = meshes;
         opaqueMeshes = [ground, landscape, state.isBuilt ? monument : conditionalMesh];
-        replaceGeometry(objects.conditionalParts, createGeometry(conditionalMesh));
+        replaceGeometry(objects.conditionalParts, createSiteGeometry(conditionalMesh));
         updateVisibility(objects, state.isBuilt);
         const firelight = (state.isBuilt && layout.firelight) || NO_FIRELIGHT;
         setUniforms(uniforms, { uFirePosition: firelight.at, uFireRangeM: firelight.range });

@@ -20,7 +20,7 @@ import {
 } from './shaders/surface';
 
 /** Wraps the result of a mesh builder's buildArrays. */
-export function createGeometry({ positions, normals, colors, stains, surfaces, indices }) {
+export function createSiteGeometry({ positions, normals, colors, stains, surfaces, indices }) {
   const geometry = new BufferGeometry()
     .setAttribute('position', new BufferAttribute(positions, 3))
     .setAttribute('normal', new BufferAttribute(normals, 3))
