@@ -7,15 +7,17 @@ import { App } from '../src/App';
 import { applyStartOptions } from './applyStartOptions';
 import { createDevServices } from './createDevServices';
 import { readDevOptions } from './options';
+import { simulateFontScale } from './simulateFontScale';
+
+const options = readDevOptions();
+const services = createDevServices(options);
 
 if (Platform.OS === 'web') {
   require('@lottiefiles/dotlottie-react').setWasmUrl('/dotlottie-player.wasm');
   // A sideways swipe, as on a flashcard, would otherwise go back in the browser's history.
   document.documentElement.style.overscrollBehavior = 'none';
+  if (options.fontScale) simulateFontScale(Number(options.fontScale));
 }
-
-const options = readDevOptions();
-const services = createDevServices(options);
 
 registerRootComponent(function DevRoot() {
   if (options.backdrop) {

@@ -2,6 +2,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { expect, openApp, test } from '../../e2e/support/app';
+import { findLayoutFaults } from '../../e2e/support/layoutFaults';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 // Time for bundled textures to decode and for the sky to draw them.
@@ -21,21 +22,25 @@ async function countNonRedPixels(pngBuffer) {
 /**
  * Opens the app with `options` (those of openApp), runs `prepareState(page, capture)` and saves
  * screenshots/<project>/<name>.png. `await capture(suffix)` saves a state on the way as
- * <name>-<suffix>.png. In the red projects every picture must pass the red-mode pixel check.
+ * <name>-<suffix>.png. Every state must pass the layout check, and in the red projects the pixel
+ * check.
  */
 export function defineScreenshot(name, options = {}, prepareState) {
   test(name, async ({ page }, { project }) => {
-    const { isRed } = project.metadata;
+    const { insets, isRed, fontScale } = project.metadata;
 
     async function saveScreenshot(fileName) {
       await page.waitForTimeout(SETTLE_DURATION_MS);
       const filePath = path.join(OUTPUT_DIRECTORY, project.name, `${fileName}.png`);
       const pngBuffer = await page.screenshot({ path: filePath });
+      expect.soft(await findLayoutFaults(page), fileName).toEqual([]);
       if (isRed) expect.soft(await countNonRedPixels(pngBuffer), fileName).toBe(0);
     }
 
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const redOptions = isRed && { settings: { ...options.settings, redMode: true } };
-    await openApp(page, { ...options, ...redOptions });
+    await openApp(page, { ...options, ...redOptions, fontScale });
     await prepareState?.(page, (suffix) => saveScreenshot(`${name}-${suffix}`));
     await saveScreenshot(name);
   });

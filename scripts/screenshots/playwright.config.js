@@ -2,8 +2,13 @@ const { defineConfig } = require('@playwright/test');
 
 const { browserOptions, previewServers } = require('../../e2e/support/browserConfig');
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
-const LARGE_VIEWPORT = { width: 430, height: 932 };
+// The insets are those of an Android phone with gesture navigation, and of a 6.7-inch iPhone.
+const SMALL_DEVICE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 24 } };
+const LARGE_DEVICE = { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } };
+
+function createProject(name, { viewport, insets = {}, isRed = false, fontScale = 1 }) {
+  return { name, use: { viewport }, metadata: { insets, isRed, fontScale } };
+}
 
 module.exports = defineConfig({
   testMatch: '*.shots.js',
@@ -20,11 +25,12 @@ module.exports = defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'phone' },
-    { name: 'small', use: { viewport: SMALL_VIEWPORT } },
-    { name: 'large', use: { viewport: LARGE_VIEWPORT } },
-    { name: 'small-red', use: { viewport: SMALL_VIEWPORT }, metadata: { isRed: true } },
-    { name: 'large-red', use: { viewport: LARGE_VIEWPORT }, metadata: { isRed: true } },
+    createProject('phone', { viewport: browserOptions.viewport }),
+    createProject('small', SMALL_DEVICE),
+    createProject('large', LARGE_DEVICE),
+    createProject('small-red', { ...SMALL_DEVICE, isRed: true }),
+    createProject('large-red', { ...LARGE_DEVICE, isRed: true }),
+    createProject('small-130', { ...SMALL_DEVICE, fontScale: 1.3 }),
   ],
   webServer: previewServers,
 });
