@@ -36,7 +36,7 @@ export function Sheet({ isVisible, isBackdropClear, ...panelProps }) {
   );
 }
 
-function SheetPanel({ title, header, action, isScrollable = true, onClose, children }) {
+function SheetPanel({ title, header, action, isScrollable = true, onLayout, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -58,7 +58,7 @@ function SheetPanel({ title, header, action, isScrollable = true, onClose, child
 
   const insetStyle = { marginTop: insets.top + 24, paddingBottom: insets.bottom };
   return (
-    <Animated.View style={[styles.panel, insetStyle, slideStyle]}>
+    <Animated.View style={[styles.panel, insetStyle, slideStyle]} onLayout={onLayout}>
       <GestureDetector gesture={dismissGesture}>
         <View collapsable={false}>
           <View style={styles.handle} />
