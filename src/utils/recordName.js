@@ -2,8 +2,8 @@ export const MAX_NAME_LENGTH = 40;
 
 // The longest emoji sequence has 15 UTF-16 code units.
 const MAX_NAME_CODE_UNIT_COUNT = 15 * MAX_NAME_LENGTH;
-// Joined parts, variation selectors, skin tones and tags extend the emoji before them.
-const EMOJI_EXTENSION_PATTERN = /\u200d.|\ufe0f|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/gu;
+// Joined parts, combining marks, skin tones and tags extend the character before them.
+const EXTENSION_PATTERN = /\u200d.|\p{M}|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/gu;
 const FLAG_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}/gu;
 // Zero-width characters and direction marks, which keyboards and pasted text can contain.
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0f/g;
@@ -20,9 +20,9 @@ export function computeNameKey(name) {
   return normalizeName(foldedName.replace(INVISIBLE_PATTERN, ''));
 }
 
-/** Counts code points, and each emoji sequence as one. Hermes has no Intl.Segmenter. */
+/** Approximates the number of grapheme clusters. Hermes has no Intl.Segmenter. */
 function countCharacters(name) {
-  return [...name.replace(EMOJI_EXTENSION_PATTERN, '').replace(FLAG_PATTERN, 'F')].length;
+  return [...name.replace(EXTENSION_PATTERN, '').replace(FLAG_PATTERN, 'F')].length;
 }
 
 /** Returns 'nameEmpty', 'nameTooLong' or null for a normalized `name`. */

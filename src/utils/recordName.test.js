@@ -36,3 +36,8 @@ describe.each(['a', 'ن', '🫖', '👍🏽', '🇳🇿', '👨‍👩‍👧'])
 test('a chain of 1,000 joined emoji is too long', () => {
   expect(findNameError(`👨${'\u200d👨'.repeat(1000)}`)).toBe('nameTooLong');
 });
+
+test('a vowel sign does not count toward the length of a name', () => {
+  expect(findNameError('ता'.repeat(40))).toBeNull();
+  expect(findNameError('ता'.repeat(41))).toBe('nameTooLong');
+});
