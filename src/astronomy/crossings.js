@@ -10,7 +10,7 @@ const SLOPE_STEP_DAYS = 5e-5;
  * Returns { jdUt, value } samples of the interval, ends included, between which `computeValue` is
  * monotonic. Adding each extremum keeps a search from stepping over a brief rise or set.
  */
-function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
+export function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
   const stepCount = Math.max(1, Math.ceil((endJdUt - startJdUt) / MAX_STEP_DAYS));
   const stepDays = (endJdUt - startJdUt) / stepCount;
   const samples = [];
@@ -34,9 +34,15 @@ function sampleWithExtrema(computeValue, { startJdUt, endJdUt }) {
   return samples.sort((first, second) => first.jdUt - second.jdUt);
 }
 
-/** Returns each zero of `computeValue` in the interval as { jdUt, isAscending }, in time order. */
-export function findZeroCrossings(computeValue, interval) {
-  const samples = sampleWithExtrema(computeValue, interval);
+/**
+ * Returns each zero of `computeValue` in the interval as { jdUt, isAscending }, in time order. A
+ * function that is not smooth needs its own `samples`, with at most one zero between neighbours.
+ */
+export function findZeroCrossings(
+  computeValue,
+  interval,
+  samples = sampleWithExtrema(computeValue, interval),
+) {
   const crossings = [];
   for (let index = 1; index < samples.length; index += 1) {
     const before = samples[index - 1];
@@ -51,10 +57,10 @@ export function findZeroCrossings(computeValue, interval) {
 }
 
 /** Returns the parts of `interval` in which `computeValue` is positive, in time order. */
-export function findPositiveIntervals(computeValue, interval) {
+export function findPositiveIntervals(computeValue, interval, samples) {
   const intervals = [];
   let startJdUt = computeValue(interval.startJdUt) > 0 ? interval.startJdUt : null;
-  for (const { jdUt, isAscending } of findZeroCrossings(computeValue, interval)) {
+  for (const { jdUt, isAscending } of findZeroCrossings(computeValue, interval, samples)) {
     if (!isAscending) {
       intervals.push({ startJdUt, endJdUt: jdUt });
     }

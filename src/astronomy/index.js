@@ -53,7 +53,7 @@ export { computeLunarNodeLongitude } from './moonTheory';
 export { AU_KM } from './physicalConstants';
 export { computeObliquity, computePrecessionMatrix } from './precession';
 export { applyRefraction, removeRefraction } from './refraction';
-export { findRiseSet, findStarRiseSet, findStarTransit, findTransit } from './riseSet';
+export { findRiseSet, findTransit } from './riseSet';
 export { BODY_NAMES, PLANET_NAMES, computeAstrometricPositions } from './solarSystem';
 export { computeStarDirection, computeStarMotion, computeStarPosition } from './stars';
 export {

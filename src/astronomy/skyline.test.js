@@ -1,4 +1,4 @@
-import { FLAT_SKYLINE, interpolateSkyline } from './skyline';
+import { FLAT_SKYLINE, interpolateSkyline, listPointAltitudes } from './skyline';
 
 const SKYLINE = [
   [10, 2],
@@ -18,4 +18,13 @@ test.each([
 
 test('a one-point skyline is level', () => {
   expect(interpolateSkyline(FLAT_SKYLINE, 123)).toBe(0);
+});
+
+test.each([
+  [20, 100, []],
+  [5, 120, [2, 12]],
+  [120, 5, [2, 12]],
+  [340, 20, [6, 2]],
+])('the points between azimuths %d° and %d° have the altitudes %j', (first, second, expected) => {
+  expect(listPointAltitudes(SKYLINE, first, second)).toEqual(expected);
 });

@@ -3,7 +3,7 @@ import { computeGleamAzimuth } from '../astronomy/horizonEvents';
 import { LUNAR_INCLINATION_DEG } from '../astronomy/physicalConstants';
 import { i18n } from '../localization/i18n';
 import { formatDegrees } from '../utils/formatSky';
-import { getSkyline, getSkylineAltitude } from './sites';
+import { getSkylineAltitude } from './sites';
 import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from './skyMoments';
 
 const t = i18n.getFixedT(null, 'events');
@@ -51,7 +51,7 @@ function computeTrackAzimuth({ track, event }, place, jdUt) {
     event,
     declinationDeg: sign * (obliquityDeg + offsetDeg),
     latitudeDeg: place.lat,
-    skyline: getSkyline(place),
+    skyline: place.skyline,
   });
 }
 

@@ -1,17 +1,16 @@
 import { applyRefraction } from '../astronomy';
-import { computeLimbClearanceDeg } from '../astronomy/horizonEvents';
+import { computeLimbClearance } from '../astronomy/riseSet';
 import { i18n } from '../localization/i18n';
 import { formatDirection } from '../utils/formatDirection';
 import { formatClockTime } from '../utils/formatTime';
-import { getSkyline } from './sites';
 import { findObjectRiseSet } from './skyObjectEvents';
 import { getSkyObject } from './skyObjects';
 
 const t = i18n.getFixedT(null, 'search');
 
 /** Takes a result of computeObjectState. At a site, the horizon is its skyline. */
-export function isAboveHorizon(state, place) {
-  return computeLimbClearanceDeg(state, getSkyline(place)) > 0;
+export function isAboveHorizon({ direction, angularRadiusDeg = 0 }, place) {
+  return computeLimbClearance(direction, angularRadiusDeg, place.skyline) > 0;
 }
 
 /** "SE 33°", from a result of computeObjectState. */

@@ -78,11 +78,6 @@ export function resolveStoredPlace(place) {
 }
 
 /** Returns the apparent skyline altitude in degrees; 0 for a place that is not a site. */
-export function getSkylineAltitude(place, azimuthDeg) {
-  return interpolateSkyline(getSkyline(place), azimuthDeg);
-}
-
-/** Returns the place's [azimuthDeg, apparentAltitudeDeg] profile; flat if it is not a site. */
-export function getSkyline(place) {
-  return getPlaceSite(place)?.skyline ?? FLAT_SKYLINE;
+export function getSkylineAltitude({ skyline = FLAT_SKYLINE }, azimuthDeg) {
+  return interpolateSkyline(skyline, azimuthDeg);
 }

@@ -1,22 +1,15 @@
 import {
-  BODY_NAMES,
   MINUTES_PER_DAY,
   SECONDS_PER_DAY,
   computeDeltaTUncertainty,
   convertToJulianDay,
-  createAstronomicalTime,
+  convertVectorToHorizontal,
   findSolarLongitudeInYear,
 } from '../astronomy';
-import {
-  computeLimbClearanceDeg,
-  createBodyPositionFunction,
-  findMeridianCrossing,
-  findSkylineEvent,
-} from '../astronomy/horizonEvents';
+import { computeHorizonClearance, findGleam } from '../astronomy/riseSet';
 import { findClosestApproach, findGreatestLunarEclipse } from '../astronomy/separationEvents';
 import { convertLocalToJulianDay, getLocalDateTime } from '../utils/localTime';
-import { getSkyline } from './sites';
-import { computeObjectState } from './skyObjects';
+import { createObjectTrack, findObjectTransit } from './skyObjectEvents';
 
 export const SEASON_LONGITUDES_DEG = {
   marchEquinox: 0,
@@ -29,12 +22,6 @@ const MAX_DATE_MARGIN_DAYS = 0.25;
 const YEAR_END_MARGIN_DAYS = 3;
 const MIDNIGHT_MARGIN_DAYS = 1 / SECONDS_PER_DAY;
 
-function createPositionFunction(objectId, startJdUt, place) {
-  return BODY_NAMES.includes(objectId)
-    ? createBodyPositionFunction(objectId, startJdUt, place)
-    : (jdUt) => computeObjectState(objectId, createAstronomicalTime(jdUt), place);
-}
-
 // Events are searched in the mean solar day, so that a sunset after civil midnight keeps its date.
 function computeMeanMidnight(noonJdUt, place) {
   const offsetDays = 0.5 + place.lon / 360;
@@ -43,24 +30,25 @@ function computeMeanMidnight(noonJdUt, place) {
 
 function findDayEvent({ event, objectId = 'sun', altitudeDeg }, noonJdUt, place) {
   const startJdUt = computeMeanMidnight(noonJdUt, place);
-  const computeDiscPosition = createPositionFunction(objectId, startJdUt, place);
-  const computeCenterPosition = (jdUt) => ({ ...computeDiscPosition(jdUt), angularRadiusDeg: 0 });
-  const [computePosition, skyline] =
-    altitudeDeg === undefined
-      ? [computeDiscPosition, getSkyline(place)]
-      : [computeCenterPosition, [[0, altitudeDeg]]];
-
-  const eventJdUt =
-    event === 'transit'
-      ? findMeridianCrossing(computePosition, startJdUt)
-      : findSkylineEvent(event, computePosition, skyline, startJdUt);
-  const createResult = (jdUt, outcome) => ({ jdUt, outcome, position: computePosition(jdUt) });
+  if (event === 'transit') {
+    return { jdUt: findObjectTransit(objectId, startJdUt, place), outcome: 'found' };
+  }
+  const track = createObjectTrack(objectId, startJdUt, place);
+  // `altitudeDeg` is that of the object's centre, so the object is then treated as a point.
+  const [body, skyline] =
+    altitudeDeg === undefined ? [objectId, place.skyline] : [null, [[0, altitudeDeg]]];
+  const eventJdUt = findGleam(event, body, track, skyline, startJdUt);
+  const createResult = (jdUt, outcome) => ({
+    jdUt,
+    outcome,
+    position: convertVectorToHorizontal(track(jdUt)),
+  });
   if (eventJdUt !== null) {
     return createResult(eventJdUt, 'found');
   }
   const midnightJdUt = startJdUt + MIDNIGHT_MARGIN_DAYS;
   const isOnPreviousDate = midnightJdUt < noonJdUt - 0.5;
-  return computeLimbClearanceDeg(computePosition(startJdUt + 0.5), skyline) > 0
+  return computeHorizonClearance(track(startJdUt + 0.5), body, skyline) > 0
     ? createResult(midnightJdUt + (isOnPreviousDate ? 1 : 0), 'alwaysUp')
     : createResult(startJdUt + 0.5, 'alwaysDown');
 }

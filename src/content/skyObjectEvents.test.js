@@ -1,6 +1,13 @@
 import { parseJulianDay } from '../../test/time';
-import { applyRefraction, computeBodyState, createAstronomicalTime } from '../astronomy';
-import { getSitePlace, getSkylineAltitude } from './sites';
+import {
+  SECONDS_PER_DAY,
+  applyRefraction,
+  computeBodyState,
+  createAstronomicalTime,
+} from '../astronomy';
+import { createNight } from '../astronomy/night/night';
+import { getSitePlace, getSites, getSkylineAltitude } from './sites';
+import { resolveMoment } from './skyMoments';
 import { findObjectRiseSet } from './skyObjectEvents';
 
 test('at a site, sunrise is the first gleam over its skyline', () => {
@@ -11,3 +18,20 @@ test('at a site, sunrise is the first gleam over its skyline', () => {
   expect(skylineDeg).toBeGreaterThan(2);
   expect(applyRefraction(sun.altitudeDeg + sun.angularRadiusDeg)).toBeCloseTo(skylineDeg, 2);
 });
+
+test.each(getSites().map(({ id }) => id))(
+  'Tonight, the info card and events list the same sunrise all year at %s',
+  (siteId) => {
+    const place = getSitePlace(siteId);
+    const firstNightIndex = parseJulianDay('2026-01-01T12:00Z');
+    for (let dayIndex = 0; dayIndex < 365; dayIndex += 2) {
+      const { midnightJdUt, sunriseJdUt } = createNight(firstNightIndex + dayIndex, place);
+      const times = [
+        sunriseJdUt,
+        findObjectRiseSet('sun', midnightJdUt, place).riseJdUt,
+        resolveMoment({ event: 'rise' }, place, midnightJdUt + 0.5).jdUt,
+      ];
+      expect((Math.max(...times) - Math.min(...times)) * SECONDS_PER_DAY).toBeLessThan(1);
+    }
+  },
+);

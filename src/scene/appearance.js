@@ -2,7 +2,8 @@
 import { DEG_TO_RAD, RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
 import { computeRamp } from '../astronomy/interpolation';
 import { getDeepSkyObjects } from '../content/deepSkyObjects';
-import { getSkyline, getSkylineAltitude } from '../content/sites';
+import { FLAT_SKYLINE } from '../astronomy/skyline';
+import { getSkylineAltitude } from '../content/sites';
 import { isObjectPresent } from '../content/skyObjects';
 import { convertAngleToPoints } from './camera/projection';
 import { memoizeLastCall } from './memoizeLastCall';
@@ -18,8 +19,8 @@ export function computeSkylineClearanceDeg({ inputs }, direction) {
   return altitudeDeg - getSkylineAltitude(inputs.place, azimuthDeg);
 }
 
-const getSkylinePeakSine = memoizeLastCall((place) =>
-  Math.sin(Math.max(...getSkyline(place).map(([, altitudeDeg]) => altitudeDeg)) * DEG_TO_RAD),
+const getSkylinePeakSine = memoizeLastCall(({ skyline = FLAT_SKYLINE }) =>
+  Math.sin(Math.max(...skyline.map(([, altitudeDeg]) => altitudeDeg)) * DEG_TO_RAD),
 );
 
 export function isBelowSkyline(frame, direction) {

@@ -2,6 +2,7 @@ import { computeBodyState } from '../bodies';
 import { createAstronomicalTime } from '../deltaT';
 import { computeMoonPhase, findMoonPhase, findPreviousMoonPhase } from '../longitudeEvents';
 import { computeIlluminatedFraction } from '../phaseAppearance';
+import { findUpIntervals } from '../riseSet';
 import {
   DAYS_PER_HOUR,
   computeDurationDays,
@@ -10,7 +11,7 @@ import {
 } from './intervals';
 import { ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG, findDarkIntervals } from './night';
 import { computeNightBodies } from './planets';
-import { findPass, findUpIntervals } from './viewing';
+import { findPass } from './viewing';
 
 const PRINCIPAL_PHASES_DEG = [0, 90, 180, 270];
 const MIN_DARK_WINDOW_DAYS = DAYS_PER_HOUR / 4;
@@ -24,7 +25,7 @@ export function computeNightMoon(night) {
   return {
     ...moon,
     illuminatedFraction: computeIlluminatedFraction(moon.elongationDeg),
-    upIntervals: findUpIntervals('moon', moon.track, night),
+    upIntervals: findUpIntervals('moon', moon.track, night.place.skyline, night),
     pass: findPass('moon', moon.track, night, moon.bestView.jdUt),
   };
 }

@@ -2,9 +2,15 @@
 import { computeSolarHourAngle } from '../bodies';
 import { findPositiveIntervals } from '../crossings';
 import { createAstronomicalTime } from '../deltaT';
-import { computeAltitude, computeHorizonClearance } from '../riseSet';
+import { computeAltitude, findUpIntervals } from '../riseSet';
 import { createBodyTracks } from '../tracks';
-import { DAYS_PER_HOUR, clampTime, createIntervalAround, roundTime } from './intervals';
+import {
+  DAYS_PER_HOUR,
+  clampTime,
+  createIntervalAround,
+  invertIntervals,
+  roundTime,
+} from './intervals';
 
 export const ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG = -18;
 export const NAUTICAL_TWILIGHT_ALTITUDE_DEG = -12;
@@ -31,8 +37,8 @@ export function createNight(nightIndex, place) {
   const day = { startJdUt: noonJdUt, endJdUt: findSolarNoon(nightIndex + 1, place) };
   const midnightJdUt = noonJdUt + 0.5;
   const sunTrack = createBodyTracks(['sun'], day, place).sun;
-  const [sunDownInterval] = findPositiveIntervals(
-    (jdUt) => -computeHorizonClearance(sunTrack(jdUt), 'sun', place.skyline),
+  const [sunDownInterval] = invertIntervals(
+    findUpIntervals('sun', sunTrack, place.skyline, day),
     day,
   );
   const sunsetJdUt = sunDownInterval?.startJdUt > day.startJdUt ? sunDownInterval.startJdUt : null;

@@ -5,9 +5,9 @@ import { createNightTracks } from './night';
 import {
   computeSunAltitudeLimit,
   computeView,
-  computeViewClearance,
   findPass,
   findViewing,
+  isHighEnough,
 } from './viewing';
 
 const OPTICAL_AIDS = { uranus: 'binoculars', neptune: 'telescope' };
@@ -37,7 +37,7 @@ export function computeNightBodies(bodies, night) {
 export function listPlanetsAt(planets, night, jdUt) {
   if (night.isMidnightSun) return [];
   return planets
-    .filter(({ track }) => computeViewClearance(track(jdUt), night.place) > 0)
+    .filter(({ track }) => isHighEnough(track(jdUt), night.place))
     .map((planet) => ({
       ...planet,
       view: computeView(planet.track, jdUt),

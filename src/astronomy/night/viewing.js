@@ -1,7 +1,12 @@
 // When and where an object is seen. A view is { jdUt, azimuthDeg, altitudeDeg }, airless.
-import { findMaximum, findPositiveIntervals, findZeroCrossings } from '../crossings';
+import { findMaximum, findPositiveIntervals } from '../crossings';
 import { interpolateTable } from '../interpolation';
-import { computeAltitude, computeHorizonClearance } from '../riseSet';
+import {
+  computeAltitude,
+  computeHorizonClearance,
+  findUnobstructedIntervals,
+  listRisesAndSets,
+} from '../riseSet';
 import { convertVectorToHorizontal } from '../vectors';
 import { createIntervalAround, intersectIntervals } from './intervals';
 import { findDarkIntervals, getTrackInterval } from './night';
@@ -45,21 +50,28 @@ function findFallbackView(track, night) {
     : findHighestView(track, [createIntervalAround(night.midnightJdUt, 0.5)]);
 }
 
-/** Returns the degrees by which an object is above both MIN_ALTITUDE_DEG and the skyline. */
-export function computeViewClearance(position, place) {
-  const clearanceDeg = computeAltitude(position) - MIN_ALTITUDE_DEG;
-  return place.skyline
-    ? Math.min(clearanceDeg, computeHorizonClearance(position, null, place.skyline))
-    : clearanceDeg;
+/** Returns true if `position` is above both MIN_ALTITUDE_DEG and the skyline. */
+export function isHighEnough(position, { skyline }) {
+  return (
+    computeAltitude(position) > MIN_ALTITUDE_DEG &&
+    computeHorizonClearance(position, null, skyline) > 0
+  );
+}
+
+function findHighIntervals(track, night) {
+  const { skyline } = night.place;
+  const intervals = findIntervalsAbove(track, MIN_ALTITUDE_DEG, night);
+  if (!skyline) return intervals;
+  return intersectIntervals(intervals, findUnobstructedIntervals(null, track, skyline, night));
 }
 
 /**
- * Returns `visibleIntervals`, in which computeViewClearance is positive and the Sun below
+ * Returns `visibleIntervals`, in which isHighEnough holds and the Sun is below
  * `sunAltitudeLimitDeg`, and `bestView`, the highest in them. Every object has a best view.
  */
 export function findViewing(track, night, sunAltitudeLimitDeg) {
   const visibleIntervals = intersectIntervals(
-    findPositiveIntervals((jdUt) => computeViewClearance(track(jdUt), night.place), night),
+    findHighIntervals(track, night),
     findDarkIntervals(night, sunAltitudeLimitDeg),
   );
   const bestView =
@@ -69,29 +81,20 @@ export function findViewing(track, night, sunAltitudeLimitDeg) {
   return { visibleIntervals, bestView };
 }
 
-/** Returns the parts of the night between the body's rise and its set. */
-export function findUpIntervals(body, track, night) {
-  return findPositiveIntervals(
-    (jdUt) => computeHorizonClearance(track(jdUt), body, night.place.skyline),
-    night,
-  );
-}
-
 /**
  * Returns { isUp, events } for the body's pass across the sky at `jdUt`. `events` holds the rise
  * before and the set after it as { jdUt, isAscending }, in time order. Near the poles, where one
  * of them can be days away, the nearest on the other side replaces it, or it is left out.
  */
 export function findPass(body, track, night, jdUt) {
-  const computeClearanceDeg = (sampleJdUt) =>
-    computeHorizonClearance(track(sampleJdUt), body, night.place.skyline);
-  const crossings = findZeroCrossings(computeClearanceDeg, getTrackInterval(night));
+  const { skyline } = night.place;
+  const crossings = listRisesAndSets(body, track, skyline, getTrackInterval(night));
   const rises = crossings.filter(({ isAscending }) => isAscending);
   const sets = crossings.filter(({ isAscending }) => !isAscending);
   const rise = rises.findLast((crossing) => crossing.jdUt <= jdUt) ?? rises[0];
   const set = sets.find((crossing) => crossing.jdUt >= jdUt) ?? sets.at(-1);
   return {
-    isUp: computeClearanceDeg(jdUt) > 0,
+    isUp: computeHorizonClearance(track(jdUt), body, skyline) > 0,
     events: crossings.filter((crossing) => crossing === rise || crossing === set),
   };
 }

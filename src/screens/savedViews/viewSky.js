@@ -2,6 +2,7 @@ import { computeBodyStates, createAstronomicalTime } from '../../astronomy';
 import { ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG } from '../../astronomy/night/night';
 import { computeLimitingMagnitude } from '../../astronomy/visibility';
 import { isAboveHorizon } from '../../content/objectStatus';
+import { resolveStoredPlace } from '../../content/sites';
 
 const BODIES_BY_PROMINENCE = ['sun', 'moon', 'venus', 'jupiter', 'mars', 'saturn', 'mercury'];
 
@@ -17,7 +18,7 @@ export function computeViewSky({ jd, place, layers }) {
     layers.daylight === false ? ASTRONOMICAL_TWILIGHT_ALTITUDE_DEG : sun.altitudeDeg;
   const limitingMagnitude = computeLimitingMagnitude(sunAltitudeDeg);
   const visibleBodies = BODIES_BY_PROMINENCE.map((id) => ({ id, ...bodyStates[id] })).filter(
-    (body) => isAboveHorizon(body, place) && body.magnitude < limitingMagnitude,
+    (body) => isAboveHorizon(body, resolveStoredPlace(place)) && body.magnitude < limitingMagnitude,
   );
   return { time, sun, sunAltitudeDeg, limitingMagnitude, visibleBodies };
 }

@@ -14,7 +14,6 @@ import { computeOrbitDeclination } from '../../astronomy/diurnalCircle';
 import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { LUNAR_INCLINATION_DEG } from '../../astronomy/physicalConstants';
-import { FLAT_SKYLINE } from '../../astronomy/skyline';
 import { listIntegers, sampleRange } from '../../utils/ranges';
 import { computeCircleVector } from '../parts/orthographicView';
 
@@ -43,8 +42,12 @@ export function findStandstills(firstYear, lastYear) {
 export const STANDSTILLS = findStandstills(FIRST_YEAR, LAST_YEAR);
 
 export function computeRiseAzimuth(body, declinationDeg) {
-  const observer = { latitudeDeg: STONEHENGE_LATITUDE_DEG, skyline: FLAT_SKYLINE };
-  return computeGleamAzimuth({ body, event: 'rise', declinationDeg, ...observer });
+  return computeGleamAzimuth({
+    body,
+    event: 'rise',
+    declinationDeg,
+    latitudeDeg: STONEHENGE_LATITUDE_DEG,
+  });
 }
 
 // Rows of [declinationDeg, azimuthDeg]. A frame needs 15 moonrises, each a search of its own.

@@ -7,9 +7,8 @@ import {
   findSeasonEvents,
   findTransit,
 } from '../../astronomy';
-import { findPositiveIntervals } from '../../astronomy/crossings';
 import { computeDayLengthHours } from '../../astronomy/diurnalCircle';
-import { computeHorizonClearance } from '../../astronomy/riseSet';
+import { findUpIntervals } from '../../astronomy/riseSet';
 import { createBodyTracks } from '../../astronomy/tracks';
 import { convertLocalToJulianDay, getLocalDateTime } from '../../utils/localTime';
 import { listIntegers, sampleRange } from '../../utils/ranges';
@@ -54,10 +53,9 @@ export function createSolarDay({ place, firstNoonJdUt }, dayIndex) {
   const noonJdUt = findTransit('sun', firstNoonJdUt + dayIndex - 0.5, place);
   const interval = { startJdUt: noonJdUt - 0.5, endJdUt: noonJdUt + 0.5 };
   const track = createBodyTracks(['sun'], interval, place).sun;
-  const [daylight] = findPositiveIntervals(
-    (jdUt) => computeHorizonClearance(track(jdUt), 'sun'),
-    interval,
-  ).sort((a, b) => b.endJdUt - b.startJdUt - (a.endJdUt - a.startJdUt));
+  const [daylight] = findUpIntervals('sun', track, null, interval).sort(
+    (a, b) => b.endJdUt - b.startJdUt - (a.endJdUt - a.startJdUt),
+  );
   const createEvent = (jdUt) => ({
     jdUt,
     azimuthDeg: convertVectorToHorizontal(track(jdUt)).azimuthDeg,

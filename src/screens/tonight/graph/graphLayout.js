@@ -1,6 +1,6 @@
 import { clampValue, interpolateLinear } from '../../../astronomy';
 import { computeDurationDays } from '../../../astronomy/night/intervals';
-import { findUpIntervals } from '../../../astronomy/night/viewing';
+import { findUpIntervals } from '../../../astronomy/riseSet';
 
 const LABEL_WIDTH = 54;
 const LANE_HEIGHT = 15;
@@ -15,7 +15,10 @@ function listLanes({ night, moon, planets, darkness, eveningPlanets, dawnPlanets
   const listedIds = [...eveningPlanets, ...dawnPlanets].map(({ id }) => id);
   const planetLanes = planets
     .filter(({ id, visibleIntervals }) => visibleIntervals.length > 0 || listedIds.includes(id))
-    .map((planet) => ({ ...planet, upIntervals: findUpIntervals(planet.id, planet.track, night) }));
+    .map((planet) => ({
+      ...planet,
+      upIntervals: findUpIntervals(planet.id, planet.track, night.place.skyline, night),
+    }));
   return [
     night.isMidnightSun && { id: 'sun', upIntervals: [], visibleIntervals: [night] },
     { ...moon, visibleIntervals: moon.upIntervals },
