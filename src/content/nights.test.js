@@ -2,7 +2,12 @@ import * as v from 'valibot';
 
 import { NIGHT_FRAMES } from '../../test/skyFrames';
 import { computeTargetVisibility, FULL_VISIBILITY } from '../../test/skyVisibility';
-import { computeBodyStates, computeSeparationDeg, createAstronomicalTime } from '../astronomy';
+import {
+  MINUTES_PER_DAY,
+  computeBodyStates,
+  computeSeparationDeg,
+  createAstronomicalTime,
+} from '../astronomy';
 import { computeLunarEclipse, computeSolarObscuration } from '../astronomy/eclipses';
 import { isSkyLocked } from '../store/accessPolicy';
 import { PLACE_SCHEMA } from '../store/placeSchema';
@@ -10,6 +15,7 @@ import { getPresetPlace } from '../store/skyViewSlice';
 import { formatFullDate } from '../utils/formatTime';
 import { getNight, getNights, resolveNightPreset } from './nights';
 import { getNightThumbnail } from './nightThumbnails';
+import { computeObjectState } from './skyObjects';
 
 // The limits are three segments and two lines of caption on the smallest phone.
 const VIEW_SCHEMA = v.object({
@@ -69,7 +75,7 @@ describe.each(getNights())('$id', (night) => {
   });
 });
 
-// Expected values are from Swiss Ephemeris 2.10.
+// Expected values are quoted in the text or, where more precise, from Swiss Ephemeris 2.10.
 describe('the computed sky agrees with the text', () => {
   test.each([
     [0, '29 May 7 BC (Julian)', 0.98],
@@ -84,6 +90,15 @@ describe('the computed sky agrees with the text', () => {
   test('the five planets of 1953 BC span 4.3°, from Venus to Jupiter', () => {
     const { venus, jupiter } = resolveView('five-planets');
     expect(computeSeparationDeg(venus.direction, jupiter.direction)).toBeCloseTo(4.33, 1);
+  });
+
+  test('four planets of 1953 BC span one lunar diameter, 0.5°', () => {
+    const { mercury, venus, mars, saturn } = resolveView('five-planets', 1);
+    const directions = [mercury, venus, mars, saturn].map(({ direction }) => direction);
+    const separationsDeg = directions.flatMap((first) =>
+      directions.map((second) => computeSeparationDeg(first, second)),
+    );
+    expect(Math.max(...separationsDeg)).toBeCloseTo(0.5, 1);
   });
 
   test('Venus and Jupiter are closer than the eye resolves, 1′, but their discs do not touch', () => {
@@ -101,6 +116,33 @@ describe('the computed sky agrees with the text', () => {
   test('the eclipse of 1504 has umbral magnitude 1.096', () => {
     const { sun, moon } = resolveView('columbus-eclipse');
     expect(computeLunarEclipse(sun, moon).umbralMagnitude).toBeCloseTo(1.096, 1);
+  });
+
+  test.each([
+    [22, true],
+    [25, false],
+  ])('%i minutes after its maximum the eclipse of 1504 is total: %s', (minutes, isTotal) => {
+    const { preset, place } = resolveView('columbus-eclipse');
+    const time = createAstronomicalTime(preset.jd + minutes / MINUTES_PER_DAY);
+    const { sun, moon } = computeBodyStates(time, place);
+    expect(computeLunarEclipse(sun, moon).umbralMagnitude > 1).toBe(isTotal);
+  });
+
+  test.each([
+    [0, ['mars', 'jupiter', 'saturn']],
+    [2, ['saturn']],
+  ])('in view %i the planets within 10° of Kepler’s star are %j', (viewIndex, expectedIds) => {
+    const { preset, place, ...bodies } = resolveView('kepler-star', viewIndex);
+    const star = computeObjectState('supernova:1604', createAstronomicalTime(preset.jd), place);
+    const nearbyIds = ['mars', 'jupiter', 'saturn'].filter(
+      (id) => computeSeparationDeg(bodies[id].direction, star.direction) < 10,
+    );
+    expect(nearbyIds).toEqual(expectedIds);
+  });
+
+  test('Jupiter and Saturn are 0.1° apart in 2020', () => {
+    const { jupiter, saturn } = resolveView('great-conjunction');
+    expect(computeSeparationDeg(jupiter.direction, saturn.direction)).toBeCloseTo(0.1, 2);
   });
 
   test('the Sun is up in the daytime view of the supernova of 1054', () => {
