@@ -1,6 +1,7 @@
 const STEPS_PER_SEGMENT = 6;
 // Resting before the release leaves the drag no velocity.
 const REST_DURATION_MS = 150;
+const DOUBLE_TAP_INTERVAL_SECONDS = 0.2;
 
 /** Moves a finger through page positions. Unlike a mouse, it can scroll the page. */
 export async function dragFinger(page, points) {
@@ -35,4 +36,24 @@ export async function pinchOut(page, y = 250) {
     await sendTouches('touchMove', [160 - offset / 2, 230 + offset]);
   }
   await sendTouches('touchEnd', []);
+}
+
+/**
+ * Taps the page position `point` twice. The second tap waits for `waitForResult()`, but is stamped
+ * DOUBLE_TAP_INTERVAL_SECONDS after the first, so the machine's speed does not matter.
+ */
+export async function tapTwice(page, point, waitForResult) {
+  const session = await page.context().newCDPSession(page);
+  async function sendTap(timestamp) {
+    const sendTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    await sendTouch('touchStart', [point]);
+    await sendTouch('touchEnd', []);
+  }
+
+  const startSeconds = Date.now() / 1000;
+  await sendTap(startSeconds);
+  await waitForResult();
+  await sendTap(startSeconds + DOUBLE_TAP_INTERVAL_SECONDS);
+  await page.waitForTimeout(REST_DURATION_MS);
 }

@@ -4,10 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FieldTrackerContext } from './FormScrollView';
 import { NoticeBanner } from './NoticeBanner';
 import { useTheme } from './ThemeContext';
+import { useGuardedPress } from './useGuardedPress';
 
 /** The window of a sheet or dialog. A backdrop tap and Android's Back both call `onClose`. */
 export function ModalLayer({ isBackdropClear, onClose, style, children }) {
   const { colors } = useTheme();
+  const backdropPressProps = useGuardedPress(onClose);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
@@ -15,7 +17,7 @@ export function ModalLayer({ isBackdropClear, onClose, style, children }) {
         <Pressable
           accessible={false}
           focusable={false}
-          onPress={onClose}
+          {...backdropPressProps}
           style={[
             StyleSheet.absoluteFill,
             !isBackdropClear && { backgroundColor: colors.backdrop },

@@ -3,6 +3,8 @@ import { useContext } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { useGuardedPress } from './useGuardedPress';
+
 const ScalablePressable = Animated.createAnimatedComponent(Pressable);
 const SPRING_CONFIG = { duration: 160, dampingRatio: 0.8 };
 export const DISABLED_STYLE = { opacity: 0.45 };
@@ -23,12 +25,13 @@ export function PressFeedback({
   function handlePress(event) {
     if (!navigation || navigation.isFocused()) onPress?.(event);
   }
+  const pressProps = useGuardedPress(handlePress, pressableProps['aria-label']);
 
   return (
     <ScalablePressable
       role="button"
       {...pressableProps}
-      onPress={handlePress}
+      {...pressProps}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
       style={[style, pressableProps.disabled && disabledStyle, scaleStyle]}
