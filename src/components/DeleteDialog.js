@@ -4,7 +4,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 /** Confirms the deletion of `record`, { id, name }, then calls `onDelete(id)`. Null hides it. */
 export function DeleteDialog({ record, onDelete, onClose }) {
-  const { t } = useTranslation('userData');
+  const { t } = useTranslation('components');
   if (!record) return null;
 
   function confirmDeletion() {
@@ -17,9 +17,9 @@ export function DeleteDialog({ record, onDelete, onClose }) {
       isVisible
       isDestructive
       icon="trash-outline"
-      title={t('deleteTitle', { name: record.name })}
-      message={t('deleteMessage')}
-      confirmLabel={t('delete')}
+      title={t('deleteDialog.title', { name: record.name })}
+      message={t('deleteDialog.message')}
+      confirmLabel={t('common:delete')}
       onConfirm={confirmDeletion}
       onCancel={onClose}
     />

@@ -5,9 +5,9 @@ import { Button } from './Button';
 import { Callout } from './Callout';
 
 export function LocationFailureCallout({ status }) {
-  const { t } = useTranslation('place');
+  const { t } = useTranslation('components', { keyPrefix: 'deviceLocation' });
   return (
-    <Callout icon="location-outline" message={t(`locationFailure.${status}`)}>
+    <Callout icon="location-outline" message={t(`failures.${status}`)}>
       {status === 'blocked' && (
         <Button variant="pill" label={t('openSettings')} onPress={() => Linking.openSettings()} />
       )}

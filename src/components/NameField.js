@@ -5,12 +5,12 @@ import { TextField } from './TextField';
 
 /** The name of a saved view or constellation. `errorCode` is the result of the last save. */
 export function NameField({ errorCode, ...fieldProps }) {
-  const { t } = useTranslation('userData');
+  const { t } = useTranslation('components');
   return (
     <TextField
-      label={t('name')}
+      label={t('common:name')}
       enterKeyHint="done"
-      error={errorCode && t(`errors.${errorCode}`, { maxNameLength: MAX_NAME_LENGTH })}
+      error={errorCode && t(`nameField.errors.${errorCode}`, { maxNameLength: MAX_NAME_LENGTH })}
       {...fieldProps}
     />
   );

@@ -15,7 +15,7 @@ const ICONS_BY_STATUS = {
 
 /** Renders nothing for a status that needs no explanation. `message` is the store's own text. */
 export function PurchaseResultCallout({ status, message }) {
-  const { t } = useTranslation('pro', { keyPrefix: 'results' });
+  const { t } = useTranslation('components', { keyPrefix: 'purchaseResult' });
   const icon = ICONS_BY_STATUS[status];
   if (!icon) return null;
   return (

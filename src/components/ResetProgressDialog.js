@@ -5,14 +5,14 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 /** Confirms and then removes the answers to `lesson`, or to every lesson if none is given. */
 export function ResetProgressDialog({ isVisible, lesson, onClose }) {
-  const { t } = useTranslation('learn');
+  const { t } = useTranslation('components', { keyPrefix: 'resetProgress' });
   const store = useAppStoreApi();
   const scope = lesson ? 'lesson' : 'course';
 
   async function resetProgress() {
     const { resetLessonProgress, showNotice } = store.getState();
     onClose();
-    if (await resetLessonProgress(lesson && [lesson.id])) showNotice(t('reset.done'));
+    if (await resetLessonProgress(lesson && [lesson.id])) showNotice(t('done'));
   }
 
   return (
@@ -20,9 +20,9 @@ export function ResetProgressDialog({ isVisible, lesson, onClose }) {
       isVisible={isVisible}
       isDestructive
       icon="refresh"
-      title={t(`reset.${scope}.title`)}
-      message={t(`reset.${scope}.message`)}
-      confirmLabel={t('reset.confirm')}
+      title={t(`${scope}.title`)}
+      message={t(`${scope}.message`)}
+      confirmLabel={t('confirm')}
       onConfirm={resetProgress}
       onCancel={onClose}
     />

@@ -5,12 +5,12 @@ import { IconButton } from './IconButton';
 
 /** Opens Search. `origin` is the route parameter of SearchScreen. */
 export function SearchButton({ origin }) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <IconButton
       icon="search"
-      label={t('title')}
+      label={t('search')}
       onPress={() => navigation.navigate('Search', { origin })}
     />
   );

@@ -12,7 +12,7 @@ import { SkyObjectPicture } from './SkyObjectPicture';
 
 /** A sky object and where it is at `time`. `alias`, the nickname searched for, is the subtitle. */
 export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, place, onSelect }) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation('components', { keyPrefix: 'skyObjectRow' });
   const object = getSkyObject(objectId);
   const state = computeObjectState(objectId, time, place);
   const subtitle = alias ? t('alias', { alias }) : formatObjectType(object, state);

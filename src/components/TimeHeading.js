@@ -8,7 +8,7 @@ import { Chip } from './Chip';
 
 /** The year with its Julian tag, above one line that joins the non-empty `details`. */
 export function TimeHeading({ localTime, details, accessory }) {
-  const { t } = useTranslation('time');
+  const { t } = useTranslation('components', { keyPrefix: 'timeHeading' });
 
   return (
     <View>

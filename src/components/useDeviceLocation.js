@@ -10,7 +10,7 @@ import { formatCoordinates } from '../utils/formatSky';
  * location service, or to 'superseded' if the user chose a home place while it was waiting.
  */
 export function useDeviceLocation() {
-  const { t } = useTranslation('place');
+  const { t } = useTranslation('components', { keyPrefix: 'deviceLocation' });
   const { location, clock } = useServices();
   const store = useAppStoreApi();
   const [isLocating, setIsLocating] = useState(false);

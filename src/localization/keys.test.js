@@ -13,6 +13,8 @@ const SCOPE_PATTERN =
 // Groups: the literal key of t(key), or both keys of t(condition ? key : otherKey).
 const CALL_PATTERN =
   /\bt\(\s*(?:[^,;()?`]+ \? )?['`]([^'`]+)['`](?:\s+: ['`]([^'`]+)['`])?\s*[,)]/g;
+// Groups: the namespace of useTranslation(namespace), or that of t('namespace:key').
+const NAMESPACE_PATTERN = /useTranslation\('(\w+)'|\bt\(['`](\w+):/g;
 
 /** Returns the 'namespace:path' of each string in `resources`. */
 function listResourceKeys(resources, prefix) {
@@ -41,8 +43,11 @@ const RESOURCE_KEYS = Object.entries(namespaces).flatMap(([namespace, resources]
 );
 
 function listMissingKeys(source) {
+  const scopes = listScopes(source);
+  // i18next also prepends a keyPrefix to a key that names its namespace, and then finds nothing.
+  const qualifiedScopes = scopes.every((scope) => scope.endsWith('.')) ? [] : [''];
   const hasResource = (key) =>
-    (key.includes(':') ? [''] : listScopes(source))
+    (/^\w+:/.test(key) ? qualifiedScopes : scopes)
       .map((scope) => createKeyPattern(scope + key))
       .some((pattern) => RESOURCE_KEYS.some((resourceKey) => pattern.test(resourceKey)));
   const code = source.replace(BLOCK_COMMENT_PATTERN, '');
@@ -50,22 +55,40 @@ function listMissingKeys(source) {
   return keys.filter((key) => key !== undefined && !hasResource(key));
 }
 
+/** Returns 'filePath: fault' for each result of `listFaults(source)` in the files of `directory`. */
+function scanSourceFiles(directory, listFaults) {
+  return fs
+    .readdirSync(directory, { recursive: true })
+    .filter((filePath) => filePath.endsWith('.js') && !filePath.endsWith('.test.js'))
+    .flatMap((filePath) => {
+      const source = fs.readFileSync(path.join(directory, filePath), 'utf8');
+      return listFaults(source).map((fault) => `${filePath}: ${fault}`);
+    });
+}
+
 test('the check reports each form of missing key', () => {
   const source = [
     "const { t } = useTranslation('time', { keyPrefix: 'months' });",
-    "t('long.0'); t(`short.${index}`); t('common:close');",
-    "t('long.12'); t(`narrow.${index}`); t(isLong ? 'long.1' : 'brief.1'); t('sky:close');",
+    "t('long.0'); t(`short.${index}`);",
+    "t('long.12'); t(`narrow.${index}`); t(isLong ? 'long.1' : 'brief.1'); t('common:close');",
   ].join('\n');
-  expect(listMissingKeys(source)).toEqual(['long.12', 'narrow.${index}', 'brief.1', 'sky:close']);
+  expect(listMissingKeys(source)).toEqual([
+    'long.12',
+    'narrow.${index}',
+    'brief.1',
+    'common:close',
+  ]);
 });
 
 test('every literal key in the source has an English string', () => {
-  const missingKeys = fs
-    .readdirSync(SOURCE_DIRECTORY, { recursive: true })
-    .filter((filePath) => filePath.endsWith('.js') && !filePath.endsWith('.test.js'))
-    .flatMap((filePath) => {
-      const source = fs.readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8');
-      return listMissingKeys(source).map((key) => `${filePath}: ${key}`);
-    });
-  expect(missingKeys).toEqual([]);
+  expect(scanSourceFiles(SOURCE_DIRECTORY, listMissingKeys)).toEqual([]);
+});
+
+test('a shared component reads no namespace of a feature', () => {
+  const listFeatureNamespaces = (source) =>
+    [...source.matchAll(NAMESPACE_PATTERN)]
+      .map((match) => match[1] ?? match[2])
+      .filter((namespace) => !['common', 'components'].includes(namespace));
+  const componentDirectory = path.join(SOURCE_DIRECTORY, 'components');
+  expect(scanSourceFiles(componentDirectory, listFeatureNamespaces)).toEqual([]);
 });

@@ -13,5 +13,5 @@ export function getMoonPhaseIndex(phaseDeg) {
 
 /** Names a phase, such as "Waxing crescent". */
 export function formatMoonPhase(phaseDeg) {
-  return i18n.t(`tonight:moon.phases.${getMoonPhaseIndex(phaseDeg)}`);
+  return i18n.t(`moonPhases.${getMoonPhaseIndex(phaseDeg)}`);
 }

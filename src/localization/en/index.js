@@ -2,6 +2,7 @@
 export { beginner } from './beginner';
 export { calendarWidgets } from './calendarWidgets';
 export { common } from './common';
+export { components } from './components';
 export { cycleWidgets } from './cycleWidgets';
 export { events } from './events';
 export { widgets } from './widgets';

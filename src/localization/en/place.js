@@ -6,18 +6,9 @@ export const place = {
   },
   useLocation: 'Use my location',
   locating: 'Finding you…',
-  openSettings: 'Open phone settings',
-  locationFailure: {
-    denied: 'No problem. Tell Thuban where you are instead.',
-    blocked:
-      'Location is turned off for Thuban. Enter a place, or allow it in your phone’s settings.',
-    timeout: 'Finding you took too long. Enter a place, or try again.',
-    unavailable: 'Your phone could not find its location. Enter a place, or try again.',
-  },
   title: { home: 'Your place', visit: 'See the sky from' },
   sourceLabel: 'How to choose a place',
   sources: { coordinates: 'Coordinates', city: 'City', site: 'Ancient site' },
-  nearCity: 'Near {{city}}',
   changePlace: 'Change place, now {{name}}',
   returnHome: 'Return to {{name}}',
   coordinates: {
@@ -26,7 +17,12 @@ export const place = {
     submit: 'Use this place',
     readsAs: 'Reads as {{value}}',
     pasteHint: 'You can paste both coordinates from a map app into either field.',
-    hemispheres: { N: 'North', S: 'South', E: 'East', W: 'West' },
+    hemispheres: {
+      north: { letter: 'N', name: 'North' },
+      south: { letter: 'S', name: 'South' },
+      east: { letter: 'E', name: 'East' },
+      west: { letter: 'W', name: 'West' },
+    },
     latitude: {
       label: 'Latitude',
       hemisphereLabel: 'North or south',
@@ -58,7 +54,7 @@ export const place = {
     label: 'City name',
     placeholder: 'Search 7,000 cities',
     promptTitle: 'Any nearby city will do',
-    promptMessage: 'The sky looks almost the same for 50 km around. The search works offline.',
+    promptMessage: 'The sky looks almost the same for 50\u00a0km around. The search works offline.',
     emptyTitle: 'No city found',
     emptyMessage: 'Try the nearest larger city, or enter your coordinates.',
   },

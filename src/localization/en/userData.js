@@ -1,18 +1,6 @@
 export const userData = {
-  name: 'Name',
   save: 'Save',
-  delete: 'Delete',
   deleteNamed: 'Delete {{name}}',
-  deleteTitle: 'Delete “{{name}}”?',
-  deleteMessage: 'This cannot be undone.',
-  errors: {
-    nameEmpty: 'Give it a name first.',
-    nameTooLong: 'Use a name of {{maxNameLength}} characters or fewer.',
-    nameTaken: 'You already have a constellation with this name.',
-    linesEmpty: 'Join at least two stars first.',
-    limitReached: 'Your saved views are full. Delete one to make room.',
-    writeFailed: 'Not saved yet. Your work is still here, so try again.',
-  },
   views: {
     save: 'Save view',
     saved: 'Saved. Find it in Explore, under Saved.',

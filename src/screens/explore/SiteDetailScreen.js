@@ -92,7 +92,7 @@ export function SiteDetailScreen({ route }) {
           <Section title={t('approximations')}>
             <Footnote>{site.approximations}</Footnote>
           </Section>
-          <Section title={t('sources')}>
+          <Section title={t('common:sources')}>
             {site.sources.map((source) => (
               <Footnote key={source}>{source}</Footnote>
             ))}

@@ -36,8 +36,8 @@ export function CoordinateField({ axis, entry, onChange, onSubmit }) {
           label={t(`${axis}.hemisphereLabel`)}
           options={hemispheres.map((value) => ({
             value,
-            label: value,
-            accessibilityLabel: t(`hemispheres.${value}`),
+            label: t(`hemispheres.${value}.letter`),
+            accessibilityLabel: t(`hemispheres.${value}.name`),
           }))}
           value={hemisphere}
           style={styles.hemispheres}

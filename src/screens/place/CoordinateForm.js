@@ -15,8 +15,8 @@ const MAX_NAME_LENGTH = 40;
 
 function createEntries({ latitudeText, longitudeText }) {
   return {
-    latitude: { text: latitudeText, hemisphere: 'N', isCommitted: false },
-    longitude: { text: longitudeText, hemisphere: 'E', isCommitted: false },
+    latitude: { text: latitudeText, hemisphere: 'north', isCommitted: false },
+    longitude: { text: longitudeText, hemisphere: 'east', isCommitted: false },
   };
 }
 

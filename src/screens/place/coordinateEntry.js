@@ -3,8 +3,16 @@ import { formatLatitude, formatLongitude } from '../../utils/formatSky';
 
 // `hemispheres` lists the positive hemisphere first.
 export const AXES = {
-  latitude: { hemispheres: ['N', 'S'], parseText: parseLatitude, formatValue: formatLatitude },
-  longitude: { hemispheres: ['E', 'W'], parseText: parseLongitude, formatValue: formatLongitude },
+  latitude: {
+    hemispheres: ['north', 'south'],
+    parseText: parseLatitude,
+    formatValue: formatLatitude,
+  },
+  longitude: {
+    hemispheres: ['east', 'west'],
+    parseText: parseLongitude,
+    formatValue: formatLongitude,
+  },
 };
 
 /**

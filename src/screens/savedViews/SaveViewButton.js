@@ -54,7 +54,7 @@ function SaveViewDialog({ view, onClose }) {
       <NameField
         isLabelHidden
         selectTextOnFocus
-        placeholder={t('name')}
+        placeholder={t('common:name')}
         value={name}
         errorCode={errorCode}
         onChangeText={changeName}

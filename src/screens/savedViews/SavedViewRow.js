@@ -17,7 +17,7 @@ import { ViewPicture } from './ViewPicture';
 const PICTURE_SIZE = 104;
 
 function SwipeBackground() {
-  const { t } = useTranslation('userData');
+  const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.swipeBackground}>
       <Icon name="trash-outline" color="danger" />

@@ -24,7 +24,7 @@ function formatCheck(t, { differenceSeconds, fetchedAt }) {
 }
 
 export function EphemerisCheckRow() {
-  const { t } = useTranslation('pro');
+  const { t } = useTranslation('tonight');
   const { colors } = useTheme();
   const status = useAppStore((state) => state.ephemerisStatus);
   const checkEphemeris = useAppStore((state) => state.checkEphemeris);
@@ -51,7 +51,7 @@ export function EphemerisCheckRow() {
       </PressFeedback>
       <View aria-live="polite" style={styles.result}>
         {status === 'failed' && (
-          <Chip tone="amber" icon="cloud-offline-outline" label={t('results.offline.title')} />
+          <Chip tone="amber" icon="cloud-offline-outline" label={t('ephemeris.failed')} />
         )}
         <AppText variant="caption" color="textSecondary" isCentered>
           {latestCheck ? formatCheck(t, latestCheck) : t('ephemeris.hint')}
