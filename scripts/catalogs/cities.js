@@ -3,6 +3,24 @@ const lookUpTimeZone = require('@photostructure/tz-lookup');
 const { resolveSourcePath } = require('./files');
 const { roundDecimals } = require('./positions');
 
+// Names that the source misspells, or that are no longer in use.
+const NAME_CORRECTIONS = {
+  'Ad Damman': 'Dammam',
+  Århus: 'Aarhus',
+  Banghazi: 'Benghazi',
+  Dnipropetrovsk: 'Dnipro',
+  Jullundur: 'Jalandhar',
+  Lvov: 'Lviv',
+  Mudangiang: 'Mudanjiang',
+  Piraiévs: 'Piraeus',
+  Rangoon: 'Yangon',
+  Sevastapol: 'Sevastopol',
+  Shenyeng: 'Shenyang',
+  Shijianzhuang: 'Shijiazhuang',
+  Ujungpandang: 'Makassar',
+  Vishakhapatnam: 'Visakhapatnam',
+};
+
 /**
  * The source's zones predate several zone changes, and the boundary look-up errs near borders.
  * The look-up is used when its zone belongs to the city's country.
@@ -29,7 +47,7 @@ function buildCities() {
   const regions = [...new Set(cities.map((city) => city.region))];
   const timeZones = [...new Set(cities.map((city) => city.timeZone))];
   const rows = cities.map(({ city, region, lat, lng, timeZone }) => [
-    city,
+    NAME_CORRECTIONS[city] ?? city,
     regions.indexOf(region),
     roundDecimals(lat, 2),
     roundDecimals(lng, 2),

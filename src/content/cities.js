@@ -1,5 +1,6 @@
 import { DEG_TO_RAD, normalizeSignedDegrees } from '../astronomy';
 import { normalizeSearchText } from '../utils/searchText';
+import cityAliases from './cityAliases.json';
 
 const MAX_RESULT_COUNT = 20;
 // About 50 km.
@@ -7,25 +8,36 @@ const MAX_NEARBY_DISTANCE_DEG = 0.45;
 
 let cities = null;
 
+/** A postal code that begins its region's name, such as "CA", matches without an alias. */
+function listRegionAliases(regionName) {
+  return cityAliases.regions[regionName] ?? [];
+}
+
+/** Puts a space before every word of `names`, so that " word" matches only the start of a word. */
+function createSearchText(names) {
+  return names.map((name) => ` ${normalizeSearchText(name)}`).join('');
+}
+
 /** The catalogue, largest city first. It is loaded on first use, to keep it out of the launch. */
 function getCities() {
   if (!cities) {
     const { regions, timeZones, rows } = require('./generated/cities.json');
-    const regionSearchTexts = regions.map((region) => ` ${normalizeSearchText(region)}`);
-    cities = rows.map(([name, regionIndex, lat, lon, timeZoneIndex], index) => ({
-      place: {
-        id: `city:${index}`,
-        name,
-        lat,
-        lon,
-        elevationM: 0,
-        source: 'manual',
-        timeZone: timeZones[timeZoneIndex],
-      },
-      region: regions[regionIndex],
-      nameSearchText: normalizeSearchText(name),
-      regionSearchText: regionSearchTexts[regionIndex],
-    }));
+    const regionSearchTexts = regions.map((region) =>
+      createSearchText([region, ...region.split(', ').flatMap(listRegionAliases)]),
+    );
+    cities = rows.map(([name, regionIndex, lat, lon, timeZoneIndex], index) => {
+      const searchNames = [name, ...(cityAliases.cities[name] ?? [])].map(normalizeSearchText);
+      const timeZone = timeZones[timeZoneIndex];
+      return {
+        place: { id: `city:${index}`, name, lat, lon, elevationM: 0, source: 'manual', timeZone },
+        region: regions[regionIndex],
+        searchNames,
+        nameSearchText: ` ${searchNames.join(' ')}`,
+        // `region` omits a province that has the city's own name, such as New York.
+        regionSearchText:
+          regionSearchTexts[regionIndex] + createSearchText(listRegionAliases(name)),
+      };
+    });
   }
   return cities;
 }
@@ -36,9 +48,6 @@ const QUERY_WORD_VARIANTS = new Map([
   ['st', ['st', 'saint']],
   ['fort', ['fort', 'ft ']],
   ['mount', ['mount', 'mt ']],
-  ['uk', ['uk', 'united kingdom']],
-  ['us', ['us', 'united states']],
-  ['usa', ['usa', 'united states']],
 ]);
 
 /** Returns [{ place, region }] for text such as "sao paulo" or "Portland, Maine", best first. */
@@ -53,10 +62,10 @@ export function searchCities(query) {
   // Exact names, then names with the first word of the query, then matches by region alone.
   const matchesByRank = [[], [], []];
   for (const city of getCities()) {
-    const text = ` ${city.nameSearchText}${city.regionSearchText}`;
+    const text = city.nameSearchText + city.regionSearchText;
     if (!prefixesByWord.every((prefixes) => hasWord(text, prefixes))) continue;
-    if (city.nameSearchText === searchText) matchesByRank[0].push(city);
-    else matchesByRank[hasWord(` ${city.nameSearchText}`, prefixesByWord[0]) ? 1 : 2].push(city);
+    if (city.searchNames.includes(searchText)) matchesByRank[0].push(city);
+    else matchesByRank[hasWord(city.nameSearchText, prefixesByWord[0]) ? 1 : 2].push(city);
   }
   return matchesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }

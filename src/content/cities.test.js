@@ -1,4 +1,5 @@
 import { findNearestCity, searchCities } from './cities';
+import cityAliases from './cityAliases.json';
 
 test.each([
   ['london', 'London', 'United Kingdom'],
@@ -9,11 +10,28 @@ test.each([
   ['Saint Petersburg', 'St. Petersburg', 'Russia'],
   ['washington dc', 'Washington, D.C.', 'United States'],
   ['Birmingham USA', 'Birmingham', 'Alabama'],
+  ['London, England', 'London', 'United Kingdom'],
+  ['New York, NY', 'New York', 'United States'],
+  ['Portland, ME', 'Portland', 'Maine'],
+  ['Sydney NS Canada', 'Sydney', 'Nova Scotia'],
+  ['newcastle nsw', 'Newcastle', 'New South Wales'],
+  ['LA', 'Los Angeles', 'California'],
+  ['München', 'Munich', 'Germany'],
+  ['roma', 'Rome', 'Italy'],
+  ['bangalore', 'Bengaluru', 'India'],
+  ['Shenyang', 'Shenyang', 'China'],
 ])('%p finds %s first', (query, name, region) => {
   expect(searchCities(query)[0]).toMatchObject({
     place: { name },
     region: expect.stringContaining(region),
   });
+});
+
+test('every city alias finds its city first', () => {
+  const unmatchedAliases = Object.entries(cityAliases.cities).flatMap(([name, aliases]) =>
+    aliases.filter((alias) => searchCities(alias)[0]?.place.name !== name),
+  );
+  expect(unmatchedAliases).toEqual([]);
 });
 
 test.each(['', '  ', 'xqzv', '(*'])('%p finds no city', (query) => {
