@@ -24,7 +24,8 @@ const SELECTION = [
   { id: 'NGC869', sourceId: 'NGC 869', name: 'Double Cluster' },
   { id: 'NGC5139', sourceId: 'NGC 5139', name: 'Omega Centauri' },
   { id: 'NGC104', sourceId: 'NGC 104', name: '47 Tucanae' },
-  { id: 'NGC3372', sourceId: 'NGC 3372', name: 'Carina Nebula' },
+  { id: 'NGC3372', sourceId: 'NGC 3372', name: 'Carina Nebula', aliases: ['Eta Carinae Nebula'] },
+  { id: 'NGC4755', sourceId: 'NGC 4755', name: 'Jewel Box' },
   { id: 'IC2602', sourceId: 'IC 2602', name: 'Southern Pleiades' },
   { id: 'NGC3532', sourceId: 'NGC 3532', name: 'Wishing Well Cluster' },
   { id: 'Mel111', sourceId: 'Cr 256', name: 'Coma Star Cluster' },
@@ -41,7 +42,7 @@ const SELECTION = [
 ];
 
 function buildDeepSkyObjects() {
-  const features = ['messier.json', 'dsos.bright.json'].flatMap(
+  const features = ['messier.json', 'dsos.bright.json', 'dsos.6.json'].flatMap(
     (fileName) => readCelestialData(fileName).features,
   );
   return SELECTION.map(({ id, sourceId = id, name, aliases = [], positionAngleDeg = 0 }) => {

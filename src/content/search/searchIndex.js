@@ -1,5 +1,6 @@
 import { i18n } from '../../localization/i18n';
 import { normalizeSearchText } from '../../utils/searchText';
+import flashcardDecks from '../flashcardDecks.json';
 import { formatStarDesignation, listSkyObjects } from '../skyObjects';
 
 // In code point order from α; final sigma has its own code point.
@@ -48,8 +49,13 @@ function getKeywords(type) {
   return keywordsByType.get(type);
 }
 
+function getKeywordType(kind, record) {
+  if (kind === 'constellation' && flashcardDecks.zodiac.includes(record.id)) return 'zodiac';
+  return kind === 'deepSky' ? record.type : kind;
+}
+
 function formatSecondaryWords({ kind, record }) {
-  const keywords = getKeywords(kind === 'deepSky' ? record.type : kind);
+  const keywords = getKeywords(getKeywordType(kind, record));
   if (record?.bayer) return `${keywords} ${normalizeObjectName(formatStarDesignation(record))}`;
   return kind === 'constellation' ? `${keywords} ${normalizeObjectName(record.id)}` : keywords;
 }

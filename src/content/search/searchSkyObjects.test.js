@@ -15,6 +15,11 @@ describe.each([
       'great bear': 'Ursa Major',
       scorpio: 'Scorpius',
       'milky way': 'Sagittarius',
+      'the saucepan': 'Saucepan',
+      coalsack: 'Crux',
+      emu: 'Crux',
+      'eta carinae': 'Carina Nebula',
+      beetlejuice: 'Betelgeuse',
     },
   ],
   [
@@ -52,6 +57,7 @@ describe.each([
       'α CMa': 'Sirius',
       'tau ceti': 'τ Ceti',
       'HIP 68756': 'Thuban',
+      'NGC 4755': 'Jewel Box',
       UMa: 'Ursa Major',
     },
   ],
@@ -88,6 +94,12 @@ test('a kind lists its members', () => {
     'Uranus',
     'Neptune',
   ]);
+});
+
+test('"zodiac" lists the twelve constellations of the signs', () => {
+  expect(searchNames('zodiac').sort().join(' ')).toBe(
+    'Aquarius Aries Cancer Capricornus Gemini Leo Libra Pisces Sagittarius Scorpius Taurus Virgo',
+  );
 });
 
 test.each(['', '   ', '.*', 'zzzz', '🔭', 'hip', 'hip 0', '__proto__'])(

@@ -38,6 +38,7 @@ export const search = {
     planet: 'planets',
     star: 'stars',
     constellation: 'constellations',
+    zodiac: 'zodiac constellations, signs',
     asterism: 'asterisms, patterns',
     pole: 'poles',
     shower: 'meteor showers, meteors, shooting stars',
