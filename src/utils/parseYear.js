@@ -3,6 +3,8 @@ const ERA = '(BCE|BC|AD|CE)';
 const YEAR_PATTERN = new RegExp(
   String.raw`^${ERA}? ?(-)? ?(\d{1,3}(?:[,.' ]\d{3})+|\d+) ?${ERA}?$`,
 );
+// "c.", "ca." and the like, once their full stops are removed. "CE" is an era.
+const CIRCA_PATTERN = /^(?:CIRCA|ABOUT|AROUND|CA?|~) ?(?=\d|-|AD|BC|CE)/;
 
 function normalizeYearText(text) {
   return text
@@ -12,11 +14,12 @@ function normalizeYearText(text) {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/’/g, "'")
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(CIRCA_PATTERN, '');
 }
 
 /**
- * Parses "2500 BC", "AD 50", "15,000 bce" or "1054". "-2500" means 2500 BC.
+ * Parses "c. 2500 BC", "AD 50", "15,000 bce" or "1054". "-2500" means 2500 BC.
  * Returns { year }, which is astronomical, or { errorCode }.
  */
 export function parseYear(text) {

@@ -14,6 +14,12 @@ test.each([
   ['A.D. 50', 50],
   ['50 CE', 50],
   [' 1054 ', 1054],
+  ['CE 50', 50],
+  ['c. 2500 BC', -2499],
+  ['ca.1450', 1450],
+  ['c. AD 900', 900],
+  ['about 3200 BC', -3199],
+  ['~1100', 1100],
 ])('%p is the astronomical year %p', (text, year) => {
   expect(parseYear(text)).toEqual({ year });
 });
