@@ -7,6 +7,7 @@ import {
 import { computeTransitAltitude } from '../../../astronomy/diurnalCircle';
 import {
   DAYS_PER_HOUR,
+  containsTime,
   intersectIntervals,
   sumDurationDays,
 } from '../../../astronomy/night/intervals';
@@ -88,7 +89,8 @@ function listLimitations(radiant, night, moon) {
   if (altitudeDeg < 0) return ['belowHorizon'];
   if (radiant.visibleIntervals.length === 0) {
     const isEverHigh = findIntervalsAbove(radiant.track, LOW_RADIANT_DEG, night).length > 0;
-    return [isEverHigh || night.isMidnightSun ? 'brightSky' : 'lowRadiant'];
+    const isUpOnlyByDay = !containsTime(night, radiant.bestView.jdUt);
+    return [isEverHigh || isUpOnlyByDay || night.isMidnightSun ? 'brightSky' : 'lowRadiant'];
   }
   return [
     ...(altitudeDeg < LOW_RADIANT_DEG ? ['lowRadiant'] : []),

@@ -41,6 +41,7 @@ test.each([
   { name: 'Eta Lyrids', date: '2027-05-10', place: SYDNEY, expected: ['lowRadiant'] },
   { name: 'Ursids', date: '2026-12-22', place: SYDNEY, expected: ['belowHorizon'] },
   { name: 'Perseids', date: '2026-08-12', place: TROMSO, expected: ['brightSky'] },
+  { name: 'Quadrantids', date: '2027-01-09', place: SYDNEY, expected: ['brightSky'] },
 ])(
   'the $name of $date at $place.name are limited by $expected',
   ({ name, date, place, expected }) => {
