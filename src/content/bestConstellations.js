@@ -5,6 +5,7 @@ import {
   createAstronomicalTime,
   transformVector,
 } from '../astronomy';
+import { clampTime } from '../astronomy/night/intervals';
 import {
   CIVIL_TWILIGHT_ALTITUDE_DEG,
   NAUTICAL_TWILIGHT_ALTITUDE_DEG,
@@ -32,15 +33,24 @@ function computeProminences() {
   return prominences;
 }
 
+/** The evening time, or `earliestJdUt` if that is later, but not after the stars have faded. */
+function findListTime(night, earliestJdUt) {
+  const eveningJdUt = findEveningTime(night);
+  const darkInterval = findDarkIntervals(night, NAUTICAL_TWILIGHT_ALTITUDE_DEG).at(-1);
+  return darkInterval && earliestJdUt > eveningJdUt
+    ? clampTime(darkInterval, earliestJdUt)
+    : eveningJdUt;
+}
+
 /**
  * Returns { jdUt, constellations }: those that are highest and brightest at that time of the
- * evening, each as { id, record, view, bestView }. `jdUt` is null if no stars come out.
+ * night, each as { id, record, view, bestView }. `jdUt` is null if no stars come out.
  */
-export function findBestConstellations(night) {
+export function findBestConstellations(night, earliestJdUt = night.startJdUt) {
   if (findDarkIntervals(night, CIVIL_TWILIGHT_ALTITUDE_DEG).length === 0) {
     return { jdUt: null, constellations: [] };
   }
-  const jdUt = findEveningTime(night);
+  const jdUt = findListTime(night, earliestJdUt);
   const time = createAstronomicalTime(jdUt);
   const skyMatrix = computeSkyMatrix(time, night.place);
   const prominences = computeProminences();
