@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  CIVIL_TWILIGHT_ALTITUDE_DEG,
-  createNearestNight,
-  createNightTracks,
-} from '../../astronomy/night/night';
-import { findViewing } from '../../astronomy/night/viewing';
+import { findBodyViewOnDate } from '../../content/bodyView';
 import { createSightPreset } from '../../content/sightPreset';
 import { MoonExplorer } from '../../widgets/moonExplorer/MoonExplorer';
 import { ExplorerLayout } from './ExplorerLayout';
 
-/** The Moon can be down at the instant of a phase, so this is its best time in the nearest night. */
 function createMoonPreset(jdUt, place) {
-  const night = createNearestNight(jdUt, place);
-  const { moon } = createNightTracks(['moon'], night);
-  const { bestView } = findViewing(moon, night, CIVIL_TWILIGHT_ALTITUDE_DEG);
-  return createSightPreset({ objectIds: ['moon'], view: bestView });
+  return createSightPreset({ objectIds: ['moon'], view: findBodyViewOnDate('moon', jdUt, place) });
 }
 
 export function MoonExplorerScreen() {

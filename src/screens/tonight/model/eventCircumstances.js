@@ -6,6 +6,7 @@ import { findPairing } from '../../../astronomy/night/pairings';
 import { computeNightBodies } from '../../../astronomy/night/planets';
 import { computeView } from '../../../astronomy/night/viewing';
 import { createBodyTracks } from '../../../astronomy/tracks';
+import { findBodyViewOnDate } from '../../../content/bodyView';
 import { computeNightRadiant } from './showers';
 
 const ECLIPSE_SEARCH_RADIUS_DAYS = 5 * DAYS_PER_HOUR;
@@ -27,12 +28,13 @@ export function findBodyView(body, jdUt, place) {
 }
 
 export function createPlanetEvent(kind, planet, jdUt, place) {
-  const [{ bestView, visibleIntervals, opticalAid }] = computeNightBodies(
+  const [{ visibleIntervals, opticalAid }] = computeNightBodies(
     [planet],
     createNearestNight(jdUt, place),
   );
   const isVisible = visibleIntervals.length > 0;
-  return { kind, jdUt, objectIds: [planet], view: bestView, isVisible, opticalAid };
+  const view = findBodyViewOnDate(planet, jdUt, place);
+  return { kind, jdUt, objectIds: [planet], view, isVisible, opticalAid };
 }
 
 export function createShowerEvent(shower, peakJdUt, place) {
