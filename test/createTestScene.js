@@ -16,7 +16,7 @@ TextureLoader.prototype.load = () => new Texture();
  * Resolves to the real store, controller and scene, without React or GL.
  * `drawFrame(deltaMs)` returns the frame.
  */
-export async function createTestScene({ preset, isMotionReduced } = {}) {
+export async function createTestScene({ preset, isMotionReduced, isViewFitted } = {}) {
   // The network services are left out: Node's fetch cannot load in the benchmark's --jitless mode.
   const store = await createAppStore({ storage: createMemoryStorage(), clock: createTestClock() });
   store.setState({ entitlement: DEV_PRO_ENTITLEMENT });
@@ -28,6 +28,7 @@ export async function createTestScene({ preset, isMotionReduced } = {}) {
   const labelInsets = { top: 0, bottom: 0 };
   const selectInputs = createSceneInputSelector({
     hasLabels: true,
+    isViewFitted,
     labelInsets,
     fontScale: 1,
   });

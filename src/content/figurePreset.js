@@ -44,12 +44,11 @@ function findViewingNight({ raDeg, decDeg }, place, nowJdUt) {
  */
 export function createFigurePreset(lines, { homePlace, nowJdUt, viewport }) {
   const center = convertVectorToEquatorial(computeFigureCenter(lines, nowJdUt));
-  const createPreset = ({ jdUt, azimuthDeg, altitudeDeg }) => ({
-    jd: jdUt,
-    azDeg: azimuthDeg,
-    altDeg: applyRefraction(altitudeDeg),
-    fovDeg: computeFigureFieldOfView(lines, jdUt, viewport),
-  });
+  const createPreset = ({ jdUt, azimuthDeg, altitudeDeg }) => {
+    const sightLine = { azDeg: azimuthDeg, altDeg: applyRefraction(altitudeDeg) };
+    const fovDeg = computeFigureFieldOfView(lines, jdUt, viewport);
+    return { jd: jdUt, ...sightLine, fovDeg, sightLine };
+  };
 
   const homeNight = findViewingNight(center, homePlace, nowJdUt);
   if (homeNight?.isTonight) return createPreset(homeNight.view);

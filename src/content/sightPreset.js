@@ -20,6 +20,7 @@ export function createSightPreset({ objectIds, view, extent }) {
     azDeg: view.azimuthDeg,
     altDeg,
     fovDeg: extent ? ECLIPSE_FIELD_OF_VIEW_DEG : wideFovDeg,
+    sightLine: { azDeg: view.azimuthDeg, altDeg },
     selectedObjectId: objectIds[0],
     highlight: objectIds.slice(1),
     layers: altDeg < 0 ? { ground: false } : {},

@@ -13,6 +13,7 @@ function FocusedSkyCanvas({
   controller: parentController,
   isInteractive = true,
   hasLabels = true,
+  isViewFitted = false,
   labelInsets: { top = 0, bottom = 0 } = {},
   fixedSky,
 }) {
@@ -22,8 +23,14 @@ function FocusedSkyCanvas({
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const selectInputs = useMemo(
     () =>
-      createSceneInputSelector({ fixedSky, hasLabels, labelInsets: { top, bottom }, fontScale }),
-    [fixedSky, hasLabels, top, bottom, fontScale],
+      createSceneInputSelector({
+        fixedSky,
+        hasLabels,
+        isViewFitted,
+        labelInsets: { top, bottom },
+        fontScale,
+      }),
+    [fixedSky, hasLabels, isViewFitted, top, bottom, fontScale],
   );
 
   useEffect(() => (fixedSky ? undefined : controller.connectStore()), [controller, fixedSky]);
@@ -46,6 +53,7 @@ function FocusedSkyCanvas({
  *
  * - `controller`: from useSkyController, for a parent that reads or drives the camera.
  * - `labelInsets`: { top, bottom } in points, which controls cover and labels avoid.
+ * - `isViewFitted`: shifts and shrinks the picture until the preset's subject is between the insets.
  * - `fixedSky`: a constant { jdUt, place, viewpointId, camera, layers }, drawn as a backdrop.
  */
 export function SkyCanvas(props) {

@@ -8,13 +8,13 @@ import { createSharedUniforms, updateSharedUniforms } from './uniforms';
 export const SCENE_OPTIONS = { matrixAutoUpdate: false };
 
 /** `axes` is the forward vector and then the up vector, as six numbers that compare by value. */
-function applyPose(camera, fovDeg, aspectRatio, ...axes) {
+function applyPose(camera, fovDeg, aspectRatio, shiftFraction, ...axes) {
   camera.position.set(0, 0, 0);
   camera.up.fromArray(axes, 3);
   camera.lookAt(axes[0], axes[1], axes[2]);
   camera.fov = fovDeg;
-  camera.aspect = aspectRatio;
-  camera.updateProjectionMatrix();
+  // This also sets the aspect ratio and updates the projection matrix.
+  camera.setViewOffset(aspectRatio, 1, 0, -shiftFraction, aspectRatio, 1);
 }
 
 /** Creates the three objects of the sky, in ENU with the camera at the origin. It uses no React. */
@@ -30,10 +30,20 @@ export function createSkyScene({ controller, requestFrame }) {
   /** Prepares one frame: moves three's `camera`, and updates the uniforms and every layer. */
   function updateScene({ inputs, camera, viewport, pixelRatio, deltaMs }) {
     const sky = getSkyState(inputs.jdUt, inputs.place, inputs.layers.daylight, orbitCache);
-    const view = controller.advanceView({ sky, viewport, deltaMs });
-    const { isMotionReduced } = controller;
-    const frame = { inputs, sky, view, pixelRatio, deltaMs, isMotionReduced, labels: [] };
-    applyChangedPose(camera, view.fovDeg, view.width / view.height, ...view.forward, ...view.up);
+    const fitInsets = inputs.isViewFitted ? inputs.labelInsets : undefined;
+    const view = controller.advanceView({ sky, viewport, fitInsets, deltaMs });
+    const frame = {
+      inputs,
+      sky,
+      view,
+      pixelRatio,
+      deltaMs,
+      isMotionReduced: controller.isMotionReduced,
+      coveredRectangles: controller.getCoveredRectangles(),
+      labels: [],
+    };
+    const { fovDeg, width, height, shiftPt, forward, up } = view;
+    applyChangedPose(camera, fovDeg, width / height, shiftPt / height, ...forward, ...up);
     updateSharedUniforms(uniforms, frame);
     for (const layer of layers) layer.update(frame);
     // The info card can open on top of the object that it describes.

@@ -86,11 +86,7 @@ function isTargetVisible(frame, { direction, distancePt }, point) {
 
 function findLabelledObjectId(frame, point) {
   const touchArea = createRectangle(point.x, point.y, 0, 2 * DIRECT_HIT_RADIUS_PT);
-  const label = frame.labels.find(
-    ({ rectangle, candidate }) =>
-      hasOverlap(touchArea, [rectangle]) &&
-      (candidate.isOverlay || isInOpenSky(frame, unprojectPoint(frame.view, point))),
-  );
+  const label = frame.labels.find(({ rectangle }) => hasOverlap(touchArea, [rectangle]));
   return label && getSkyObject(label.candidate.id)?.id;
 }
 

@@ -59,8 +59,8 @@ describe('at Newgrange', () => {
   });
 
   test('a label that the chamber hides cannot be tapped', async () => {
-    const frame = await drawSiriusFrom('chamber');
-    const { x, y } = frame.labels.find(({ candidate }) => candidate.text === 'Sirius');
-    expect(findTappedObjectId(frame, { x: x + 3, y })).toBeNull();
+    const { labels } = await drawSiriusFrom('overview');
+    const { x, y } = labels.find(({ candidate }) => candidate.text === 'Sirius');
+    expect(findTappedObjectId(await drawSiriusFrom('chamber'), { x: x + 3, y })).toBeNull();
   });
 });

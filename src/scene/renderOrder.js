@@ -11,9 +11,8 @@ export const RENDER_ORDER = {
   sun: 5,
   moon: 6,
   planets: 7,
-  skyLabels: 8,
   ground: 10,
   overlayShapes: 20,
-  overlayLabels: 21,
+  labels: 21,
   fade: 22,
 };

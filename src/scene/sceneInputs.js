@@ -18,6 +18,7 @@ export function createSceneInputSelector({ fixedSky, ...displayOptions }) {
     jdUt: fixedSky?.jdUt ?? state.jdUt,
     place: fixedSky?.place ?? selectViewedPlace(state),
     viewpointId: fixedSky?.viewpointId ?? state.viewpointId,
+    sightLine: fixedSky ? null : state.sightLine,
     layers: mergeLayers(state.settings, state.layerOverrides),
     magLimit: state.settings.magLimit,
     isRed: state.settings.redMode,

@@ -14,6 +14,7 @@ import {
   transposeMatrix,
 } from '../astronomy';
 import { computeLunarEclipse, computeSolarObscuration } from '../astronomy/eclipses';
+import { computeRamp } from '../astronomy/interpolation';
 import { computeMeanAxes } from '../astronomy/precession';
 import { computeCatalogDirection, getSkyObject } from '../content/skyObjects';
 import { computeSupernovaMagnitude, getSupernovae } from '../content/supernovae';
@@ -21,6 +22,9 @@ import { computeLighting } from './lighting';
 
 // Uranus and Neptune are drawn no fainter than this, so that a search for them finds something.
 const FAINTEST_PLANET_MAGNITUDE = 5.9;
+// The limiting magnitude is that of the whole sky, which is brighter within 10° of the Sun.
+const GLARE_ELONGATION_RANGE_DEG = [10, 5];
+const GLARE_LOSS_MAG = 3;
 
 /** Converts an airless ENU unit vector to the direction in which it is seen and drawn. */
 export function refractDirection(direction) {
@@ -33,11 +37,15 @@ export function refractDirection(direction) {
 }
 
 /** Returns the point sources that the star catalogue lacks: planets and active supernovae. */
-function listPointSources(bodies, time, skyMatrix) {
+function listPointSources(bodies, time, skyMatrix, glareLossMag) {
   const pointSources = PLANET_NAMES.map((id) => ({
     id,
     direction: bodies[id].apparentDirection,
-    magnitude: Math.min(bodies[id].magnitude, FAINTEST_PLANET_MAGNITUDE),
+    magnitude: Math.min(
+      bodies[id].magnitude +
+        glareLossMag * computeRamp(bodies[id].elongationDeg, ...GLARE_ELONGATION_RANGE_DEG),
+      FAINTEST_PLANET_MAGNITUDE,
+    ),
   }));
   for (const supernova of getSupernovae()) {
     const magnitude = computeSupernovaMagnitude(supernova, time.jdUt);
@@ -61,6 +69,7 @@ export function computeSkyState(jdUt, place, hasDaylight, orbitCache) {
   }
   const { sun, moon } = bodies;
   const solarObscuration = computeSolarObscuration(sun, moon);
+  const glareLossMag = hasDaylight ? GLARE_LOSS_MAG * (1 - solarObscuration) : 0;
   const lunarEclipse = computeLunarEclipse(sun, moon);
   const { equatorPole, eclipticPole, equinox } = computeMeanAxes(time.jdTt);
   return {
@@ -72,7 +81,7 @@ export function computeSkyState(jdUt, place, hasDaylight, orbitCache) {
     eclipticPole: transformVector(skyMatrix, eclipticPole),
     equinox: transformVector(skyMatrix, equinox),
     bodies,
-    pointSources: listPointSources(bodies, time, skyMatrix),
+    pointSources: listPointSources(bodies, time, skyMatrix, glareLossMag),
     solarObscuration,
     lunarEclipse,
     lighting: computeLighting({ sun, moon, solarObscuration, lunarEclipse, hasDaylight }),

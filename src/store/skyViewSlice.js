@@ -9,6 +9,7 @@ const EMPTY_ANNOTATIONS = {
   highlightIds: [],
   markers: [],
   layerOverrides: {},
+  sightLine: null,
 };
 
 const SUSPENDED_FIELD_NAMES = [
@@ -60,7 +61,10 @@ export function createSkyViewSlice({ set, get }) {
     selectObject: (selectedObjectId) => set({ selectedObjectId, isFollowing: false }),
     setFollowing: (isFollowing) => set({ isFollowing }),
     setMarkers: (markers) => set({ markers }),
-    setViewpoint: (viewpointId) => set({ viewpointId }),
+    setViewpoint: (viewpointId) => set({ viewpointId, sightLine: null }),
+
+    /** Asks the scene to change the viewpoint if a surface hides this apparent direction. */
+    requestSightLine: ({ azDeg, altDeg }) => set({ sightLine: { azDeg, altDeg } }),
 
     /** Asks the scene's camera controller to move. Omitted fields keep their saved values. */
     requestCamera(target, { isAnimated = true, durationMs } = {}) {
@@ -93,6 +97,7 @@ export function createSkyViewSlice({ set, get }) {
         highlightIds: preset.highlight ?? [],
         markers: preset.markers ?? [],
         layerOverrides: preset.layers ?? {},
+        sightLine: preset.sightLine ?? null,
       });
       state.openEventTime(preset.jd, options);
       state.requestCamera(preset, options);

@@ -6,6 +6,7 @@ import {
   normalizeSignedDegrees,
 } from '../../astronomy';
 import { computeEasedFraction } from '../../utils/easing';
+import { createViewFit } from './createViewFit';
 import { createView, projectDirection, unprojectPoint } from './projection';
 
 const MINIMUM_FOV_DEG = 1;
@@ -29,6 +30,7 @@ function constrainPose({ azDeg, altDeg, rollDeg = 0, fovDeg }) {
  * zero, so the target can keep moving, with a sensor or a followed object, while the view eases.
  */
 export function createCamera(initialPose) {
+  const viewFit = createViewFit();
   let target = constrainPose(initialPose);
   let viewport = { width: 1, height: 1 };
   let transition = null;
@@ -46,7 +48,7 @@ export function createCamera(initialPose) {
   }
 
   function getView() {
-    return createView(getPose(), viewport);
+    return createView(viewFit.fitPose(getPose(), viewport.height), viewport);
   }
 
   /** Changes the target pose and leaves a running transition to converge on it. */
@@ -123,8 +125,9 @@ export function createCamera(initialPose) {
     setTarget,
     setVelocity,
     zoomBy,
+    advanceFitInsets: viewFit.advanceInsets,
     getTarget: () => target,
-    isMoving: () => transition !== null || velocityPtS !== null,
+    isMoving: () => transition !== null || velocityPtS !== null || viewFit.isMoving(),
     stopMotion: () => moveTo({ ...getPose(), rollDeg: 0 }, 0),
     setViewport(size) {
       viewport = size;

@@ -1,7 +1,9 @@
 import { DEG_TO_RAD, convertVectorToHorizontal } from '../../astronomy';
 import { findTappedObjectId } from '../picking';
 import { getApparentDirection } from '../skyState';
+import { findClearViewpointId } from './clearViewpoint';
 import { createCamera } from './createCamera';
+import { NO_INSETS } from './createViewFit';
 import { convertQuaternionToAngles } from './projection';
 import { computeClearingTiltDeg, computeRevealTiltDeg } from './revealSelection';
 
@@ -21,6 +23,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
   let followedObjectId = null;
   let dragHandler = null;
   let tapPicker = null;
+  let coveredRectangles = [];
   let isExternallyOriented = false;
   let isSavePending = false;
   let isRevealPending = false;
@@ -68,8 +71,12 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     // On a small phone the info card reaches the centre of the view.
     const tiltDeg = frame ? computeClearingTiltDeg(frame, frame.view.height / 2) : 0;
     const pose = { azDeg: azimuthDeg, altDeg: altitudeDeg - tiltDeg };
-    if (followedObjectId === previousObjectId) camera.setTarget(pose);
-    else moveCamera(pose, MODE_CHANGE_DURATION_MS);
+    if (followedObjectId === previousObjectId) {
+      camera.setTarget(pose);
+    } else {
+      moveCamera(pose, MODE_CHANGE_DURATION_MS);
+      store.getState().requestSightLine({ azDeg: azimuthDeg, altDeg: altitudeDeg });
+    }
   }
 
   /** Tilts the view if the controls at the bottom cover the selected object. */
@@ -78,7 +85,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     if (isExternallyOriented || followedObjectId) return;
     const tiltDeg = computeRevealTiltDeg(frame);
     if (tiltDeg === 0) return;
-    moveCamera({ altDeg: frame.view.altDeg - tiltDeg }, MODE_CHANGE_DURATION_MS);
+    moveCamera({ altDeg: getCamera().altDeg - tiltDeg }, MODE_CHANGE_DURATION_MS);
     scheduleSave();
   }
 
@@ -116,8 +123,9 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     },
 
     /** Advances the camera by one frame and returns its view. */
-    advanceView({ sky, viewport, deltaMs }) {
+    advanceView({ sky, viewport, fitInsets = NO_INSETS, deltaMs }) {
       camera.setViewport(viewport);
+      camera.advanceFitInsets(fitInsets, isMotionReduced ? Infinity : deltaMs);
       followSelectedObject(sky);
       camera.advanceTime(deltaMs);
       if (camera.isMoving()) requestFrame?.();
@@ -127,6 +135,8 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
 
     publishFrame(drawnFrame) {
       frame = drawnFrame;
+      const { sightLine } = frame.inputs;
+      if (sightLine) store.getState().setViewpoint(findClearViewpointId(frame, sightLine));
       if (isRevealPending && !camera.isMoving()) revealSelection();
       frameListeners.forEach((listener) => listener(frame));
     },
@@ -166,6 +176,14 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     setTapPicker(picker) {
       tapPicker = picker;
     },
+
+    /** Takes the screen rectangles of controls in the middle of the sky, which labels avoid. */
+    setCoveredRectangles(rectangles) {
+      coveredRectangles = rectangles;
+      requestFrame?.();
+    },
+
+    getCoveredRectangles: () => coveredRectangles,
 
     pickTappedObjectId: (point) =>
       frame && (tapPicker?.(frame, point) ?? findTappedObjectId(frame, point)),

@@ -1,5 +1,6 @@
 // A pose is { azDeg, altDeg, rollDeg, fovDeg }, with a vertical field of view. A view adds the
 // viewport and the camera's axes in ENU. Screen positions are layout points from the top left.
+// An optional `shiftPt` moves the picture down the screen without changing its perspective.
 import {
   DEG_TO_RAD,
   RAD_TO_DEG,
@@ -12,7 +13,7 @@ import {
   scaleVector,
 } from '../../astronomy';
 
-export function createView({ azDeg, altDeg, rollDeg = 0, fovDeg }, { width, height }) {
+export function createView({ azDeg, altDeg, rollDeg = 0, fovDeg, shiftPt = 0 }, { width, height }) {
   const level = computeLevelAxes(azDeg, altDeg);
   const rollRad = rollDeg * DEG_TO_RAD;
   const up = addScaledVector(
@@ -23,7 +24,19 @@ export function createView({ azDeg, altDeg, rollDeg = 0, fovDeg }, { width, heig
   const focalLengthPt = height / 2 / Math.tan((fovDeg / 2) * DEG_TO_RAD);
   const { forward } = level;
   const right = computeCrossProduct(forward, up);
-  return { azDeg, altDeg, rollDeg, fovDeg, width, height, focalLengthPt, forward, up, right };
+  return {
+    azDeg,
+    altDeg,
+    rollDeg,
+    fovDeg,
+    shiftPt,
+    width,
+    height,
+    focalLengthPt,
+    forward,
+    up,
+    right,
+  };
 }
 
 /** Converts the camera-to-ENU rotation (view along −z, up along +y) to the angles of a pose. */
@@ -43,7 +56,7 @@ export function projectDirection(view, direction) {
   const scale = view.focalLengthPt / depth;
   return {
     x: view.width / 2 + computeDotProduct(direction, view.right) * scale,
-    y: view.height / 2 - computeDotProduct(direction, view.up) * scale,
+    y: view.height / 2 + view.shiftPt - computeDotProduct(direction, view.up) * scale,
   };
 }
 
@@ -51,7 +64,7 @@ export function projectDirection(view, direction) {
 export function unprojectPoint(view, { x, y }) {
   const center = scaleVector(view.forward, view.focalLengthPt);
   const horizontal = addScaledVector(center, view.right, x - view.width / 2);
-  return normalizeVector(addScaledVector(horizontal, view.up, view.height / 2 - y));
+  return normalizeVector(addScaledVector(horizontal, view.up, view.height / 2 + view.shiftPt - y));
 }
 
 /** Returns true for a result of projectDirection that is within `marginPt` of the viewport. */

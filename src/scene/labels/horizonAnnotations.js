@@ -3,13 +3,13 @@ import { clampValue, convertHorizontalToVector } from '../../astronomy';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
+import { addDaylightChip } from './daylightChip';
 import { createRectangle, hasOverlap } from './labelLayout';
 import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
 
 const COMPASS_OFFSET_PT = 18;
 const COMPASS_CHIP_HEIGHT_PT = 21;
-const COMPASS_CHIP_COLOR = [0, 0, 0];
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
 const MARKER_LINE_LENGTH_PT = 78;
@@ -30,25 +30,15 @@ function addCenteredLabel(overlay, run, x, y, rectangle) {
 
 /** Adds the compass points. By day each has a dark chip, for contrast against the lit ground. */
 export function addCompassPoints({ inputs, sky, view }, overlay) {
-  const chipOpacity = 0.8 * (1 - sky.lighting.nightFraction);
   for (const { text, direction, style } of COMPASS_POINTS) {
     const point = projectDirection(view, direction);
     if (!isPointInView(view, point, COMPASS_OFFSET_PT)) continue;
     const run = getTextRun(text, style, inputs.fontScale);
     const y = point.y + COMPASS_OFFSET_PT;
     const height = COMPASS_CHIP_HEIGHT_PT * inputs.fontScale;
+    if (y + height / 2 > view.height - inputs.labelInsets.bottom) continue;
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
-    if (chipOpacity > 0) {
-      overlay.shapes.push({
-        type: SHAPE_TYPES.chip,
-        x: point.x,
-        y,
-        width,
-        height,
-        color: COMPASS_CHIP_COLOR,
-        opacity: chipOpacity,
-      });
-    }
+    addDaylightChip(sky, overlay, { x: point.x, y, width, height });
     addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, width, height));
   }
 }

@@ -72,7 +72,8 @@ function centerLabelAnchor(constellation) {
 }
 
 function findRecordsInView({ sky, view }, field, magnitudeLimit) {
-  const radiusRad = Math.atan(Math.hypot(view.width, view.height) / 2 / view.focalLengthPt);
+  const radiusPt = Math.hypot(view.width / 2, view.height / 2 + Math.abs(view.shiftPt));
+  const radiusRad = Math.atan(radiusPt / view.focalLengthPt);
   return findRecordsInCone(field, sky, { axis: view.forward, radiusRad, magnitudeLimit });
 }
 
@@ -191,7 +192,6 @@ export function listLabelCandidates(frame) {
       y: point.y,
       gapPt,
       isExtended: style === LABEL_STYLES.deepSky,
-      isOverlay: false,
     });
   }
 

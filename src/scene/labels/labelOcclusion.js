@@ -1,30 +1,39 @@
 import { DEG_TO_RAD, computeDotProduct } from '../../astronomy';
+import { memoizeLastCall } from '../memoizeLastCall';
+import { computeSilhouette, isAboveSilhouette } from './silhouette';
 
 // An object that has moved 0.1° is tested again. Its last result applies until it has moved 0.4°.
 const RETEST_COSINE = Math.cos(0.1 * DEG_TO_RAD);
 const EXPIRY_COSINE = Math.cos(0.4 * DEG_TO_RAD);
+const ZENITH = [0, 0, 1];
+
+/** Returns the cache of one eye position. Under a roof, its `silhouette` is null. */
+function createOcclusionCache(isOccluded, meshes, eyePosition) {
+  return {
+    silhouette: isOccluded(ZENITH) ? null : computeSilhouette(meshes, eyePosition),
+    resultsById: new Map(),
+  };
+}
 
 /**
- * Creates a filter that stops monuments from cutting labels: it drops the candidate of a hidden
- * object, and sets `isOverlay` on that of a visible one. A ray cast is slow, so results are cached,
- * and a frame casts at most one ray, and none while the time or the eye position changes. A
- * candidate without a result is unchanged, so it is drawn behind the monument.
+ * Creates a filter that keeps only the label candidates of objects known to be in open sky. An
+ * object above the site's silhouette passes at once. Any other needs a ray cast, which is slow: a
+ * frame casts at most one, and none while the time changes. No candidate passes while the eye moves.
  */
 export function createOcclusionFilter(requestFrame) {
-  const resultsById = new Map();
-  let previousFrame = {};
+  const getCache = memoizeLastCall(createOcclusionCache);
+  let previousSky = null;
 
-  return function filterOccludedCandidates(frame, candidates) {
-    const { sky, isOccluded } = frame;
-    const hasSameSurfaces = isOccluded === previousFrame.isOccluded;
-    let canCastRay = hasSameSurfaces && sky === previousFrame.sky;
-    previousFrame = frame;
-    if (!hasSameSurfaces) resultsById.clear();
-    if (!isOccluded) return candidates;
+  return function filterOccludedCandidates({ sky, isOccluded, surfaces }, candidates) {
+    let canCastRay = sky === previousSky;
+    previousSky = sky;
+    if (!surfaces || candidates.length === 0) return candidates;
+    if (surfaces.isEyeMoving) return [];
+    const { silhouette, resultsById } = getCache(isOccluded, surfaces.meshes, surfaces.eyePosition);
 
     let hasPendingTest = false;
-    const visibleCandidates = candidates.filter((candidate) => {
-      const { id, direction } = candidate;
+    const visibleCandidates = candidates.filter(({ id, direction }) => {
+      if (silhouette && isAboveSilhouette(silhouette, direction)) return true;
       let result = resultsById.get(id);
       const cosine = result ? computeDotProduct(result.direction, direction) : -1;
       if (cosine < RETEST_COSINE && canCastRay) {
@@ -33,9 +42,8 @@ export function createOcclusionFilter(requestFrame) {
         canCastRay = false;
       } else if (cosine < RETEST_COSINE) {
         hasPendingTest = true;
-        if (cosine < EXPIRY_COSINE) return true;
+        if (cosine < EXPIRY_COSINE) return false;
       }
-      candidate.isOverlay = result.isVisible;
       return result.isVisible;
     });
     if (hasPendingTest) requestFrame();

@@ -115,3 +115,17 @@ test('chips of neighbouring horizon markers are stacked', async () => {
   expect(overlay.reservedRectangles).toHaveLength(3);
   expect(countOverlaps(overlay.reservedRectangles)).toBe(0);
 });
+
+test('the name of a selected figure is clear of its stars', async () => {
+  const preset = { ...NIGHT_PRESET, selectedObjectId: 'constellation:Ori' };
+  const { labels } = (await createTestScene({ preset })).drawFrame();
+  const getLabel = (text) => labels.find(({ candidate }) => candidate.text === text);
+  expect(getLabel('Orion').rectangle.top).toBeGreaterThan(getLabel('Rigel').candidate.y);
+});
+
+test('no label lies under a control in the middle of the sky', async () => {
+  const { controller, drawFrame } = await createTestScene({ preset: NIGHT_PRESET });
+  const control = { left: 100, top: 200, right: 290, bottom: 500 };
+  controller.setCoveredRectangles([control]);
+  expect(countOverlaps([control, ...drawFrame().labels.map(({ rectangle }) => rectangle)])).toBe(0);
+});

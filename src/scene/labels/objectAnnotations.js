@@ -3,13 +3,14 @@ import { computeDiscRadiusPt, isBelowSkyline } from '../appearance';
 import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { getApparentDirection } from '../skyState';
+import { findFigureLabelY } from './figureLabel';
 import { LABEL_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
 
 const POLE_IDS = ['pole:north', 'pole:south'];
 const MINIMUM_RING_RADIUS_PT = 13;
 const RING_MARGIN_PT = 7;
-const LABEL_GAP_PT = 3;
+const LABEL_GAP_PT = 6;
 const BELOW_SKYLINE_OPACITY = 0.55;
 
 /** Returns 0 for a constellation or an asterism, which is emphasized by its lines instead. */
@@ -52,13 +53,15 @@ export function addObjectRings(frame, overlay) {
       ? LABEL_STYLES.emphasized
       : LABEL_STYLES.reference;
     const run = getTextRun(object.name, style, inputs.fontScale);
+    const figureLabelY = object.record?.lines && findFigureLabelY(frame, object.record.lines);
     candidates.push({
       id,
       text: object.name,
       run,
-      ...point,
+      x: point.x,
+      y: figureLabelY ?? point.y,
       gapPt: radiusPt > 0 ? radiusPt + LABEL_GAP_PT : 0,
-      isOverlay: true,
+      hasDaylightChip: true,
       isExtended: object.kind === 'deepSky',
     });
     if (radiusPt === 0) continue;

@@ -1,4 +1,4 @@
-import { scaleVector } from '../../astronomy';
+import { addScaledVector, scaleVector } from '../../astronomy';
 import { createSkyMesh } from '../meshes/skyMesh';
 import { RENDER_ORDER } from '../renderOrder';
 import { DITHER_GLSL } from '../shaders/noise';
@@ -44,7 +44,7 @@ export function createAtmosphereLayer({ uniforms }) {
 
   function update({ view }) {
     setUniforms(rayUniforms, {
-      centerRay: view.forward,
+      centerRay: addScaledVector(view.forward, view.up, view.shiftPt / view.focalLengthPt),
       rightEdgeOffset: scaleVector(view.right, view.width / 2 / view.focalLengthPt),
       topEdgeOffset: scaleVector(view.up, view.height / 2 / view.focalLengthPt),
     });

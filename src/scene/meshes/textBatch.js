@@ -1,5 +1,6 @@
 import atlas from '../labels/generated/glyphAtlas.json';
 import { GLYPH_ATTRIBUTE_SIZES } from '../labels/textRuns';
+import { RENDER_ORDER } from '../renderOrder';
 import { OUTPUT_COLOR_GLSL } from '../shaders/outputColor';
 import { PROJECTION_GLSL } from '../shaders/projection';
 import { createQuadBatch } from './skyMesh';
@@ -53,14 +54,14 @@ void main() {
  * Creates one draw call of labels. `drawLabels` takes { run, x, y, opacity }, with the run from
  * getTextRun. Moving a label changes a uniform; glyphs are uploaded only when the runs change.
  */
-export function createTextBatch(uniforms, renderOrder) {
+export function createTextBatch(uniforms) {
   const placements = new Float32Array(LABEL_CAPACITY * 3);
   const { object, setInstances } = createQuadBatch({
     attributeSizes: GLYPH_ATTRIBUTE_SIZES,
     uniforms: { ...uniforms, labelPlacements: { value: placements } },
     vertexShader,
     fragmentShader,
-    renderOrder,
+    renderOrder: RENDER_ORDER.labels,
   });
   let uploadedRuns = [];
 

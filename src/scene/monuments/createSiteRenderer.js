@@ -158,6 +158,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
       previous = state;
     },
 
+    getOpaqueMeshes: () => opaqueMeshes,
+
     /** Returns the distance along a ray to the nearest opaque surface, or Infinity. */
     computeHitDistanceM: (...ray) =>
       Math.min(...opaqueMeshes.map((mesh) => computeHitDistanceM(mesh, ...ray))),

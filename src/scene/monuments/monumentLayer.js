@@ -10,7 +10,8 @@ import { createFadeMesh } from './fadeMesh';
 /**
  * The scene layer of the viewed site. It holds no GL resources while no site is shown. At a site it
  * sets `frame.isOccluded(direction)`, which tells whether a surface hides that part of the sky.
- * That function keeps its identity for as long as its results stay valid.
+ * That function keeps its identity for as long as its results stay valid. It also sets
+ * `frame.surfaces`, { meshes, eyePosition, isEyeMoving }, for other tests against the opaque meshes.
  */
 export function createMonumentLayer({ uniforms, requestFrame }) {
   const object = new Group();
@@ -59,6 +60,8 @@ export function createMonumentLayer({ uniforms, requestFrame }) {
     // isBuilt is only a cache key.
     frame.isOccluded = getOcclusionTest(computeHitDistanceM, eyePosition, isBuilt);
     siteRenderer.update({ site, sky, viewpointId: viewpoint.id, eyePosition, isBuilt });
+    const meshes = siteRenderer.getOpaqueMeshes();
+    frame.surfaces = { meshes, eyePosition, isEyeMoving: eye.isMoving() };
   }
 
   return { object, update, dispose };
