@@ -70,11 +70,11 @@ test('aligning on a star corrects a compass that is 20° out', async ({ page }) 
 test('an arrow leads to a search result', async ({ page }) => {
   await openPointMode(page, { pose: '200,30' });
   await chooseSearchResult(page, 'betel', 'Betelgeuse');
-  await expect(page.getByText('Betelgeuse: turn left')).toBeVisible();
+  await expect(page.getByText('Turn left')).toBeVisible();
   await expect(page.getByTestId('guide-arrow')).toHaveCSS('opacity', '1');
 
   await setSensorState(page, { headingDeg: 118 });
-  await expect(page.getByText('Betelgeuse: in the circle')).toBeVisible();
+  await expect(page.getByText('In the circle')).toBeVisible();
   await expect(page.getByTestId('guide-arrow')).toHaveCSS('opacity', '0');
 });
 

@@ -1,6 +1,7 @@
+import { TEST_NOW_ISO, parseJulianDay } from '../test/time';
 import { expect, getButton, openApp, test } from './support/app';
 import { chooseSearchResult, openSearch, typeSearchQuery } from './support/search';
-import { expectSkyDirection } from './support/sky';
+import { expectSkyDirection, getSky } from './support/sky';
 
 // Expected positions and times are those of astronomy-engine for the default home and time.
 test('from the sky, a nickname flies the view to its object', async ({ page }) => {
@@ -25,4 +26,11 @@ test('an object below the horizon shows when and where it rises', async ({ page 
   await chooseSearchResult(page, 'venus', 'Venus');
   await expect(page.getByRole('alert')).toContainText('It rises in this direction at 03:52');
   await expectSkyDirection(page, { azimuthDeg: 108, altitudeDeg: 2 });
+});
+
+test('from inside a chamber, a result moves the viewer outside', async ({ page }) => {
+  const preset = { placeId: 'newgrange', viewpointId: 'chamber', jd: parseJulianDay(TEST_NOW_ISO) };
+  await openApp(page, { pro: true, preset });
+  await chooseSearchResult(page, 'betel', 'Betelgeuse');
+  await expect(getSky(page)).toHaveAccessibleName(/Bellatrix/);
 });

@@ -15,7 +15,7 @@ defineScreenshot('point', { tab: 'Sky', pose: BETELGEUSE_POSE }, async (page, ca
   await capture('calibration');
   await getButton(page, 'Dismiss compass warning').click();
   await getButton(page, 'Betelgeuse, show details').click();
-  await page.getByText('in the circle').waitFor();
+  await page.getByText('In the circle').waitFor();
   await capture('selected');
   await setSensorState(page, { isSilent: true });
   await page.getByRole('alert').waitFor();
@@ -47,7 +47,7 @@ defineScreenshot(
     await capture('ground');
     await setSensorState(page, { altitudeDeg: 40 });
     await chooseSearchResult(page, 'vega', 'Vega');
-    await page.getByText('Vega: turn right').waitFor();
+    await page.getByText('Turn right').waitFor();
     await capture('turn');
     await chooseSearchResult(page, 'venus', 'Venus');
     await page.getByText('Below the horizon').waitFor();
@@ -73,5 +73,10 @@ defineScreenshot(
     pose: '180,20',
     settings: { ...RETURNING_USER, headingOffsetDeg: -12 },
   },
-  enterPointMode,
+  async (page, capture) => {
+    await enterPointMode(page);
+    await capture('site');
+    await chooseSearchResult(page, 'rigel', 'Rigel');
+    await page.getByText('Aim higher').waitFor();
+  },
 );

@@ -1,4 +1,10 @@
-import { getObjectRow, openSearch, typeSearchQuery } from '../../e2e/support/search';
+import {
+  chooseSearchResult,
+  getObjectRow,
+  openSearch,
+  typeSearchQuery,
+} from '../../e2e/support/search';
+import { TEST_NOW_ISO, parseJulianDay } from '../../test/time';
 import { defineScreenshot } from './defineScreenshot';
 
 defineScreenshot('search', { tab: 'Sky' }, async (page, capture) => {
@@ -20,3 +26,31 @@ defineScreenshot('search', { tab: 'Sky' }, async (page, capture) => {
   await getObjectRow(page, 'Venus').click();
   await page.getByLabel(/^Sky map, facing/).waitFor();
 });
+
+const CHAMBER_PRESET = {
+  placeId: 'newgrange',
+  viewpointId: 'chamber',
+  jd: parseJulianDay(TEST_NOW_ISO),
+  selectedObjectId: 'star:24436',
+  azDeg: 130,
+  altDeg: 12,
+  fovDeg: 65,
+};
+
+defineScreenshot('search-chamber', { pro: true, preset: CHAMBER_PRESET }, async (page, capture) => {
+  await page.getByText('Blocked from where you stand').waitFor();
+  await capture('blocked');
+  await chooseSearchResult(page, 'rigel', 'Rigel');
+  await page.getByLabel(/In view:.*Orion/).waitFor();
+});
+
+defineScreenshot(
+  'search-day',
+  { tab: 'Sky', now: '2026-07-14T11:00:00Z' },
+  async (page, capture) => {
+    await openSearch(page);
+    await capture('up-now');
+    await getObjectRow(page, 'Sirius').click();
+    await page.getByText('too bright').waitFor();
+  },
+);

@@ -28,6 +28,8 @@ export const events = {
   notices: {
     alwaysUp: 'The Sun does not set here on this day. This is the sky at midnight.',
     alwaysDown: 'The Sun does not rise here on this day. This is the sky at midday.',
+    monumentBehind: 'The sunlit monument is behind you. Turn round to see it.',
+    pointMode: 'Point mode is on. Face the horizon at {{bearing}} to see it.',
   },
   calendarDrift:
     'The Julian calendar drifts against the seasons, so our June solstice falls on {{date}}.',

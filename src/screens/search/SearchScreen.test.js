@@ -36,3 +36,9 @@ test('a result opens the live sky with the object selected and centred', async (
   // Polaris is within a degree of the pole, whose altitude is the latitude.
   expect(Math.abs(store.getState().camera.altDeg - 51.18)).toBeLessThan(1);
 });
+
+test('a result asks for a clear sight line to the object', async () => {
+  const { store } = await renderSearch('north star');
+  await fireEventAsync.press(screen.getByRole('button', { name: /^Polaris/ }));
+  expect(Math.abs(store.getState().sightLine.altDeg - 51.18)).toBeLessThan(1);
+});

@@ -39,6 +39,7 @@ export function useShowObject(origin, place) {
         );
         state.returnToNow({ isAnimated: false });
       }
+      state.requestSightLine(camera);
 
       const { name } = getSkyObject(objectId);
       if (!isObjectPresent(objectId, jdUt)) {

@@ -2,27 +2,24 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '../../components/BackButton';
-import { SearchButton } from '../../components/SearchButton';
 import { useStyles } from '../../components/ThemeContext';
+import { useLayoutHeight } from '../../components/useLayoutHeight';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
-import { SaveViewButton } from '../savedViews/SaveViewButton';
-import { EventsButton } from './events/EventsButton';
+import { useAppStore } from '../../store/StoreContext';
 import { InfoCard } from './InfoCard';
-import { LayersButton } from './LayersButton';
 import { NightPanel } from './night/NightPanel';
-import { PlaceButton } from './PlaceButton';
-import { CorrectionButtons, PointButton } from './point/PointButtons';
-import { PointMessages } from './point/PointMessages';
+import { PointPanel } from './point/PointPanel';
 import { Reticle } from './point/Reticle';
 import { usePointMode } from './point/usePointMode';
 import { PresetCaption } from './PresetCaption';
-import { ReturnHomeButton } from './ReturnHomeButton';
 import { SiteControls } from './site/SiteControls';
+import { SkyToolbar } from './SkyToolbar';
 import { TimeBar } from './time/TimeBar';
 
 const EDGE_MARGIN = 12;
+// Below this height, a card above the full time bar leaves under a third of the screen to the sky.
+const COMPACT_SCREEN_HEIGHT = 700;
 
 /** The Sky tab, and the stack route 'SkyView', which has a Back button and no tab bar. */
 export function SkyScreen({ route }) {
@@ -30,54 +27,52 @@ export function SkyScreen({ route }) {
   const controller = useSkyController();
   const pointMode = usePointMode(controller);
   const insets = useSafeAreaInsets();
+  const hasSelection = useAppStore((state) => state.selectedObjectId !== null);
+  const [screenHeight, handleScreenLayout] = useLayoutHeight();
+  const [topPanelHeight, handleTopPanelLayout] = useLayoutHeight();
+  const [bottomPanelHeight, handleBottomPanelLayout] = useLayoutHeight();
+  const [timeSheetTop, setTimeSheetTop] = useState(null);
+
+  const { caption, nightId } = route.params ?? {};
   const isStackRoute = route.name === 'SkyView';
+  const isNight = nightId !== undefined;
+  const hasCaption = (isNight || caption !== undefined) && !hasSelection;
+  const hasTimeSheet = timeSheetTop !== null;
   const paddingBottom = EDGE_MARGIN + (isStackRoute ? insets.bottom : 0);
-  const [topPanelHeight, setTopPanelHeight] = useState(0);
-  const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
+  const labelInsets = hasTimeSheet
+    ? { top: insets.top, bottom: screenHeight - timeSheetTop }
+    : { top: topPanelHeight, bottom: bottomPanelHeight };
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={handleScreenLayout}>
       <SkyCanvas
         controller={controller}
-        labelInsets={{ top: topPanelHeight, bottom: bottomPanelHeight }}
+        labelInsets={labelInsets}
+        isViewFitted={!pointMode.isActive && (hasTimeSheet || hasCaption)}
       />
       {pointMode.isActive && <Reticle controller={controller} />}
       <View
-        style={[styles.topPanel, { paddingTop: insets.top + EDGE_MARGIN }]}
-        onLayout={({ nativeEvent }) => setTopPanelHeight(nativeEvent.layout.height)}
+        style={[
+          styles.topPanel,
+          { paddingTop: insets.top + EDGE_MARGIN },
+          hasTimeSheet && styles.invisible,
+        ]}
+        onLayout={handleTopPanelLayout}
       >
-        <View style={styles.row}>
-          {isStackRoute ? <BackButton /> : <PlaceButton />}
-          <View style={[styles.row, styles.trailing]}>
-            <PointButton pointMode={pointMode} />
-            <EventsButton />
-            <LayersButton />
-            <SaveViewButton controller={controller} />
-          </View>
-        </View>
-        <View style={styles.row}>
-          {isStackRoute && <PlaceButton />}
-          <ReturnHomeButton />
-          <View style={[styles.row, styles.trailing]}>
-            {pointMode.isActive && <CorrectionButtons pointMode={pointMode} />}
-            <SearchButton origin={pointMode.isActive ? 'point' : 'sky'} />
-          </View>
-        </View>
-        {route.params?.caption && !pointMode.isActive && <PresetCaption {...route.params} />}
-        {pointMode.isActive && <PointMessages pointMode={pointMode} />}
+        <SkyToolbar controller={controller} pointMode={pointMode} hasBackButton={isStackRoute} />
+        {caption && !pointMode.isActive && <PresetCaption {...route.params} />}
       </View>
-      <View
-        style={[styles.bottomPanel, { paddingBottom }]}
-        onLayout={({ nativeEvent }) => setBottomPanelHeight(nativeEvent.layout.height)}
-      >
+      <View style={[styles.bottomPanel, { paddingBottom }]} onLayout={handleBottomPanelLayout}>
         <SiteControls />
-        {route.params?.nightId && (
-          <NightPanel nightId={route.params.nightId} isHidden={pointMode.isActive} />
-        )}
-        <InfoCard canFollow={!pointMode.isActive} />
-        {/* Above the time bar, the info card would cover the reticle of a small phone. */}
-        <View style={pointMode.isGuiding ? styles.hidden : styles.timeBar}>
-          <TimeBar />
+        {isNight && <NightPanel nightId={nightId} isHidden={pointMode.isActive} />}
+        {!pointMode.isActive && <InfoCard controller={controller} />}
+        {pointMode.panelName && <PointPanel pointMode={pointMode} />}
+        {/* The time bar runs the clock, so it stays mounted. */}
+        <View style={pointMode.panelName ? styles.hidden : styles.timeBar}>
+          <TimeBar
+            isCompact={screenHeight < COMPACT_SCREEN_HEIGHT && (hasSelection || isNight)}
+            onSheetTopChange={setTimeSheetTop}
+          />
         </View>
       </View>
     </View>
@@ -95,9 +90,8 @@ const OVERLAY = {
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   topPanel: { ...OVERLAY, top: 0 },
-  row: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
-  trailing: { marginLeft: 'auto' },
   timeBar: { gap: 8, pointerEvents: 'box-none' },
+  invisible: { opacity: 0 },
   hidden: { display: 'none' },
   bottomPanel: { ...OVERLAY, bottom: 0 },
 });

@@ -22,28 +22,37 @@ function formatEventTimes(eventTimes, place) {
     .map(([key, eventJdUt]) => ({ label: t(key), value: formatClockTime(eventJdUt, place) }));
 }
 
+/** Returns the last rise in the 24 hours before `jdUt`, or null. A star can have two in that time. */
+function findPreviousRise(objectId, jdUt, place) {
+  for (const offsetDays of [0.5, 1]) {
+    const { riseJdUt } = findObjectRiseSet(objectId, jdUt - offsetDays, place);
+    if (riseJdUt !== null && riseJdUt <= jdUt) return riseJdUt;
+  }
+  return null;
+}
+
 /**
- * Returns the next rise and set, and the transit of the current pass or else of the next. A second
- * day covers the Moon's 25-hour cycle.
+ * Returns the rise, transit and set of one pass: the current one if `isUp`, or else the next. A
+ * second day covers the Moon's 25-hour cycle.
  */
 function listEvents({ id, record }, jdUt, place, isUp) {
   const firstDay = findObjectRiseSet(id, jdUt, place);
   const highest = findObjectTransit(id, isUp ? jdUt - 0.5 : jdUt, place);
   if (firstDay.riseJdUt === null && firstDay.setJdUt === null) {
     // The Sun, Moon and planets change declination, so "never" would be wrong for them.
-    const key = `${isUp ? 'alwaysUp' : 'alwaysDown'}.${record ? 'fixed' : 'body'}`;
-    return [{ value: t(key) }, ...(isUp ? formatEventTimes({ highest }, place) : [])];
+    const value = t(record ? 'never' : 'notToday');
+    return isUp
+      ? [...formatEventTimes({ highest }, place), { label: t('sets'), value }]
+      : [{ label: t('rises'), value }];
   }
   const findEvent = (field) => firstDay[field] ?? findObjectRiseSet(id, jdUt + 1, place)[field];
-  return formatEventTimes(
-    { rises: findEvent('riseJdUt'), highest, sets: findEvent('setJdUt') },
-    place,
-  );
+  const rises = isUp ? findPreviousRise(id, jdUt, place) : findEvent('riseJdUt');
+  return formatEventTimes({ rises, highest, sets: findEvent('setJdUt') }, place);
 }
 
 /**
  * Returns the text of the info card: { name, type, figures, events }. A figure or event is
- * { label, value }, and an event such as "Never sets" has no label.
+ * { label, value }.
  */
 export function formatObjectInfo(objectId, jdUt, place) {
   const object = getSkyObject(objectId);

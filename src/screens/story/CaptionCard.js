@@ -32,31 +32,37 @@ function StoryTime() {
 }
 
 /** The sky's time and the step's text, above `children`. Enlarged text scrolls. */
-export function CaptionCard({ step, children }) {
+export function CaptionCard({ step, onLayout, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   return (
-    <View testID="story-card" style={[styles.card, { marginBottom: insets.bottom + EDGE_MARGIN }]}>
-      <StoryTime />
-      <ScrollView key={step.caption} alwaysBounceVertical={false} style={styles.scrollArea}>
-        <StaggeredEntrance style={styles.text}>
-          <AppText>{step.caption}</AppText>
-          {step.footnote && (
-            <AppText variant="small" color="textSecondary">
-              {step.footnote}
-            </AppText>
-          )}
-        </StaggeredEntrance>
-      </ScrollView>
-      {children}
+    <View
+      style={[styles.container, { paddingBottom: insets.bottom + EDGE_MARGIN }]}
+      onLayout={onLayout}
+    >
+      <View testID="story-card" style={styles.card}>
+        <StoryTime />
+        <ScrollView key={step.caption} alwaysBounceVertical={false} style={styles.scrollArea}>
+          <StaggeredEntrance style={styles.text}>
+            <AppText>{step.caption}</AppText>
+            {step.footnote && (
+              <AppText variant="small" color="textSecondary">
+                {step.footnote}
+              </AppText>
+            )}
+          </StaggeredEntrance>
+        </ScrollView>
+        {children}
+      </View>
     </View>
   );
 }
 
 const createStyles = ({ colors }) => ({
+  container: { maxHeight: '58%', pointerEvents: 'box-none' },
   card: {
-    maxHeight: '55%',
+    flexShrink: 1,
     gap: 8,
     marginHorizontal: EDGE_MARGIN,
     padding: 14,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ProgressSegments } from '../../components/ProgressSegments';
 import { Scrim } from '../../components/Scrim';
@@ -18,19 +17,19 @@ const SCRIM_OPACITIES = [0.65, 0.6, 0.4, 0.18, 0.05, 0];
 // Red text has too little luminance to stand out from a red daytime sky.
 const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.9, 0.6, 0.2, 0];
 
-export function StoryHeader({ story, stepIndex }) {
+export function StoryHeader({ story, stepIndex, onLayout }) {
   const { t } = useTranslation('stories');
   const styles = useStyles(createStyles);
   const { isRed } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { title, placeId, steps } = story;
+  const { placeId, steps } = story;
   const alignment = getSite(placeId).alignments.find(
     ({ id }) => id === steps[stepIndex].alignmentId,
   );
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
+    <View style={[styles.header, { paddingTop: insets.top + 12 }]} onLayout={onLayout}>
       <Scrim opacities={isRed ? RED_SCRIM_OPACITIES : SCRIM_OPACITIES} style={styles.scrim} />
       <ProgressSegments
         label={t('progress', { number: stepIndex + 1, total: steps.length })}
@@ -39,16 +38,8 @@ export function StoryHeader({ story, stepIndex }) {
         segmentStyle={styles.segment}
       />
       <View style={styles.row}>
-        <View style={styles.title}>
-          <AppText role="heading" variant="subtitle">
-            {title}
-          </AppText>
-          {alignment && <AppText variant="small">{t(`statuses.${alignment.status}`)}</AppText>}
-        </View>
-        <View style={styles.buttons}>
-          <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
-          <AboutStoryButton story={story} alignment={alignment} />
-        </View>
+        <AboutStoryButton story={story} alignment={alignment} />
+        <IconButton icon="close" label={t('common:close')} onPress={() => navigation.goBack()} />
       </View>
     </View>
   );
@@ -56,9 +47,13 @@ export function StoryHeader({ story, stepIndex }) {
 
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: -30, left: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: -70, left: 0, pointerEvents: 'none' },
   segment: { flex: 1, height: 3, backgroundColor: addOpacity(colors.text, 0.28) },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
-  buttons: { gap: 8 },
-  title: { flex: 1, paddingTop: 7 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { useStyles } from '../../components/ThemeContext';
+import { useLayoutHeight } from '../../components/useLayoutHeight';
 import { getStory } from '../../content/stories';
 import { resolveStepPresets } from '../../content/storyPresets';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -21,6 +22,8 @@ export function StoryScreen({ route }) {
   const controller = useSkyController();
   const { navigateToSkyView } = useAppNavigation();
   const [{ stepIndex, isAnimated }, setPosition] = useState({ stepIndex: 0, isAnimated: false });
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight();
+  const [captionHeight, handleCaptionLayout] = useLayoutHeight();
   const story = getStory(route.params.storyId);
   const step = story.steps[stepIndex];
   const presets = useMemo(
@@ -42,9 +45,14 @@ export function StoryScreen({ route }) {
 
   return (
     <View style={styles.screen}>
-      <SkyCanvas controller={controller} hasLabels={false} />
-      <StoryHeader story={story} stepIndex={stepIndex} />
-      <CaptionCard step={step}>
+      <SkyCanvas
+        controller={controller}
+        hasLabels={false}
+        isViewFitted
+        labelInsets={{ top: headerHeight, bottom: captionHeight }}
+      />
+      <StoryHeader story={story} stepIndex={stepIndex} onLayout={handleHeaderLayout} />
+      <CaptionCard step={step} onLayout={handleCaptionLayout}>
         <StoryControls
           stepIndex={stepIndex}
           stepCount={story.steps.length}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
 import { useAppStoreApi } from '../../../store/StoreContext';
+import { formatBearing } from '../../../utils/formatDirection';
 import { EventsSheet } from './EventsSheet';
 import { getMarkerContext } from './markerGroups';
 import { useMarkerRefresh } from './useMarkerRefresh';
 
-export function EventsButton() {
+/** With `isPointing`, the sensors hold the camera, so a notice says which way to face instead. */
+export function EventsButton({ isPointing }) {
   const { t } = useTranslation('events');
   const store = useAppStoreApi();
   const [sheetContext, setSheetContext] = useState(null);
@@ -20,6 +22,13 @@ export function EventsButton() {
     setSheetContext(getMarkerContext(store.getState()));
   }
 
+  function handleAim(azimuthDeg) {
+    setSheetContext(null);
+    if (!isPointing) return;
+    const bearing = formatBearing(azimuthDeg);
+    store.getState().showNotice(t('notices.pointMode', { bearing }), 'warning');
+  }
+
   return (
     <>
       <IconButton icon="sunny-outline" label={t('title')} onPress={openSheet} />
@@ -28,6 +37,7 @@ export function EventsButton() {
           context={sheetContext}
           event={event}
           onEventChange={setEvent}
+          onAim={handleAim}
           onClose={() => setSheetContext(null)}
         />
       )}

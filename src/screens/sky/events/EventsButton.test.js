@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { DEV_PRO_ENTITLEMENT } from '../../../../dev/applyStartOptions';
 import { SYDNEY, TROMSO } from '../../../../test/places';
 import { renderScreen } from '../../../../test/renderApp';
 import { resolveSkyPreset } from '../../../content/skyPresets';
@@ -15,8 +16,9 @@ function formatViewedDate(store) {
   return formatFullDate(selectTargetJdUt(store.getState()), selectViewedPlace(store.getState()));
 }
 
-async function renderAtSite(placeId, year) {
+async function renderAtSite(placeId, year, stateChanges = {}) {
   const { store } = await renderScreen(EventsButton);
+  await act(async () => store.setState(stateChanges));
   const preset = resolveSkyPreset({ placeId, moment: { year, month: 12, day: 30 } });
   await act(async () => store.getState().applySkyPreset(preset));
   await pressButton('Events');
@@ -36,6 +38,23 @@ test('a sunset event faces the setting Sun from the alignment’s viewpoint', as
   expect(store.getState()).toMatchObject({
     viewpointId: 'avenue',
     camera: { azDeg: expect.closeTo(230, 0) },
+  });
+});
+
+describe('a sunrise at Abu Simbel', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await renderAtSite('abu-simbel', -1200, { entitlement: DEV_PRO_ENTITLEMENT });
+    await pressButton(/^Spring equinox/);
+  });
+
+  test('says that the façade is behind the viewer', () => {
+    expect(store.getState().notice.message).toMatch(/monument is behind you/);
+  });
+
+  test('keeps the horizon above the controls', () => {
+    expect(store.getState().camera.altDeg).toBeLessThan(10);
   });
 });
 

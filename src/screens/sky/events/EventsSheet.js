@@ -14,7 +14,11 @@ import { EventTiles } from './EventTiles';
 import { HorizonPanorama } from './HorizonPanorama';
 import { MarkerControls } from './MarkerControls';
 import { getMarkerGroups } from './markerGroups';
-import { createSeasonEventPreset, listSeasonEvents } from './seasonEvents';
+import {
+  createSeasonEventPreset,
+  isFacingAwayFromMonument,
+  listSeasonEvents,
+} from './seasonEvents';
 
 const GREGORIAN_JUNE_SOLSTICE = { month: 6, day: 21, toleranceDays: 2 };
 
@@ -26,8 +30,11 @@ function hasCalendarDrift(solsticeJdUt, place) {
   );
 }
 
-/** `context` is { place, jdUt, nowJdUt }, and `event` is 'rise' or 'set'. */
-export function EventsSheet({ context, event, onEventChange, onClose }) {
+/**
+ * `context` is { place, jdUt, nowJdUt }, and `event` is 'rise' or 'set'. A tile calls
+ * `onAim(azimuthDeg)`, which must close the sheet, before it turns the camera.
+ */
+export function EventsSheet({ context, event, onEventChange, onAim, onClose }) {
   const { t } = useTranslation('events');
   const store = useAppStoreApi();
   const { navigateToSkyView } = useAppNavigation();
@@ -37,12 +44,14 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
 
   function showSeasonEvent(seasonEvent) {
     const { markers, showNotice } = store.getState();
-    onClose();
-    navigateToSkyView(
-      createSeasonEventPreset(seasonEvent, { ...context, markerGroups: getMarkerGroups(markers) }),
-    );
+    const markerGroups = getMarkerGroups(markers);
+    const preset = createSeasonEventPreset(seasonEvent, { ...context, markerGroups });
+    onAim(seasonEvent.azimuthDeg);
+    navigateToSkyView(preset);
     if (seasonEvent.outcome !== 'found') {
       showNotice(t(`notices.${seasonEvent.outcome}`), 'warning');
+    } else if (isFacingAwayFromMonument(preset)) {
+      showNotice(t('notices.monumentBehind'), 'warning');
     }
   }
 
@@ -89,7 +98,7 @@ export function EventsSheet({ context, event, onEventChange, onClose }) {
           {t('calendarDrift', { date: formatDayMonth(solsticeJdUt, place) })}
         </AppText>
       )}
-      <MarkerControls context={context} event={event} onClose={onClose} />
+      <MarkerControls context={context} event={event} onAim={onAim} />
     </Sheet>
   );
 }

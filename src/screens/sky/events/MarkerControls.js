@@ -23,9 +23,9 @@ const MIN_COMPARISON_DAYS = 400 * DAYS_PER_JULIAN_YEAR;
 const GROUP_ICONS = { sun: 'sunny-outline', moon: 'moon-outline', today: 'swap-horizontal' };
 
 /** Switches for the horizon markers. Their tiles turn the camera to the markers of `event`. */
-export function MarkerControls({ context, event, onClose }) {
+export function MarkerControls({ context, event, onAim }) {
   const { t } = useTranslation('events');
-  const { setMarkers, setViewpoint, requestCamera, setLayerVisibility } =
+  const { setMarkers, setViewpoint, requestCamera, requestSightLine, setLayerVisibility } =
     useAppStoreApi().getState();
   const markers = useAppStore((state) => state.markers);
   const hasSunPath = useAppStore((state) => selectLayers(state).sunPath);
@@ -40,9 +40,10 @@ export function MarkerControls({ context, event, onClose }) {
   };
 
   function faceMarkers(targetMarkers) {
-    const { viewpointId, ...camera } = createMarkerView(targetMarkers, context);
-    onClose();
+    const { viewpointId, sightLine, ...camera } = createMarkerView(targetMarkers, context);
+    onAim(camera.azDeg);
     if (viewpointId) setViewpoint(viewpointId);
+    if (sightLine) requestSightLine(sightLine);
     requestCamera(camera);
   }
 

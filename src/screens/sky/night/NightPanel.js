@@ -84,7 +84,7 @@ export function NightPanel({ nightId, isHidden }) {
 }
 
 const createStyles = ({ colors }) => ({
-  card: { gap: 2, padding: 6, paddingTop: 4, backgroundColor: colors.panel },
+  card: { gap: 2, padding: 6, paddingTop: 4, borderRadius: 24, backgroundColor: colors.background },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

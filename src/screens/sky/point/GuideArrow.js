@@ -8,15 +8,15 @@ import { useTheme } from '../../../components/ThemeContext';
 import { CENTER_RADIUS_PT } from '../../../scene/picking';
 import { getApparentDirection } from '../../../scene/skyState';
 import { computeGuidance } from './guidance';
-import { useGuideTarget } from './useGuideTarget';
+import { useIsGuidanceSafe } from './useIsGuidanceSafe';
 
-export const ARROW_ORBIT_RADIUS = CENTER_RADIUS_PT + 30;
+export const ARROW_ORBIT_RADIUS = CENTER_RADIUS_PT + 26;
 const SIZE = 2 * ARROW_ORBIT_RADIUS;
 
 /** An arrow that orbits the reticle and points toward the object. Frames move it without React. */
 export function GuideArrow({ controller, objectId }) {
   const { colors } = useTheme();
-  const { isSafe } = useGuideTarget(objectId);
+  const isSafe = useIsGuidanceSafe(objectId);
   const angleDeg = useSharedValue(null);
   const arrowStyle = useAnimatedStyle(() => ({
     opacity: angleDeg.get() === null ? 0 : 1,
@@ -38,7 +38,7 @@ export function GuideArrow({ controller, objectId }) {
     <Animated.View testID="guide-arrow" style={[styles.arrow, arrowStyle]}>
       <SvgPicture width={SIZE} height={SIZE}>
         <Path
-          d={`M${SIZE / 2} 2l12 23l-12 -6l-12 6z`}
+          d={`M${SIZE / 2} 2l11 20l-11 -5l-11 5z`}
           fill={colors.accentText}
           stroke={colors.overlay}
           strokeWidth={1.5}

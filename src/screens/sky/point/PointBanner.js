@@ -22,32 +22,25 @@ export function PointBanner({ title, message, leading, trailing, isWarning }) {
         >
           {title}
         </AppText>
-        {Boolean(message) && (
-          <AppText
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            variant="caption"
-            color="textSecondary"
-          >
-            {message}
-          </AppText>
-        )}
+        <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="caption" color="textSecondary">
+          {message}
+        </AppText>
       </View>
       {trailing}
     </StaggeredEntrance>
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: radii.card,
+    padding: 14,
+    borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.panel,
+    backgroundColor: colors.background,
   },
   warning: { borderColor: colors.amberBorder },
   text: { flex: 1 },

@@ -119,7 +119,7 @@ test('an alignment at the wrong altitude is refused', async () => {
 test('no arrow leads to the Sun', async () => {
   const { store } = await renderPointMode();
   await act(() => store.getState().selectObject('sun'));
-  expect(screen.getByText('Never look at the Sun')).toBeOnTheScreen();
+  expect(screen.getByText(/^Never look at the Sun/)).toBeOnTheScreen();
   expect(screen.queryByTestId('guide-arrow')).toBeNull();
 });
 
@@ -127,5 +127,11 @@ test('the guide says when a target below the horizon rises', async () => {
   const { store } = await renderPointMode();
   await act(() => store.getState().selectObject('venus'));
   await drawFrame(store);
-  expect(screen.getByText('Below the horizon · Rises 03:52')).toBeOnTheScreen();
+  expect(screen.getByTestId('info-card')).toHaveTextContent(/Below the horizon.*Rises03:52/);
+});
+
+test('an event jump says which way to face', async () => {
+  const { store } = await renderPointMode();
+  ['Events', /^Summer solstice/].forEach(pressButton);
+  expect(store.getState().notice.message).toMatch(/Face the horizon at NE 49°/);
 });

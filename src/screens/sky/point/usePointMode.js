@@ -5,6 +5,13 @@ import { useIsScreenActive } from '../../../components/useIsScreenActive';
 import { useAppStore, useAppStoreApi, useServices } from '../../../store/StoreContext';
 import { startPointSession } from './pointSession';
 
+/** Returns the most urgent of PointPanel's cards, or null. */
+function selectPanelName({ selectedObjectId, settings }, needsCalibration) {
+  if (needsCalibration) return 'calibration';
+  if (selectedObjectId) return 'guide';
+  return settings.hasSeenDriftHint ? null : 'hint';
+}
+
 /** The state of Point mode for one sky screen. Sensors run only while that screen is active. */
 export function usePointMode(controller) {
   const { t } = useTranslation('point');
@@ -14,8 +21,11 @@ export function usePointMode(controller) {
   const [isAvailable, setIsAvailable] = useState(false);
   const [isEnabled, setIsEnabled] = useState(false);
   const [isCalibrationPoor, setIsCalibrationPoor] = useState(false);
+  const [isCalibrationDismissed, setIsCalibrationDismissed] = useState(false);
   const isActive = useIsScreenActive() && isEnabled;
-  const isGuiding = useAppStore((state) => isActive && state.selectedObjectId !== null);
+  const panelName = useAppStore((state) =>
+    isActive ? selectPanelName(state, isCalibrationPoor && !isCalibrationDismissed) : null,
+  );
 
   useEffect(() => {
     services.motion.isAvailable().then(setIsAvailable);
@@ -37,6 +47,7 @@ export function usePointMode(controller) {
     return () => {
       session.stop();
       setIsCalibrationPoor(false);
+      setIsCalibrationDismissed(false);
     };
   }, [isActive, controller, store, services, t]);
 
@@ -44,9 +55,9 @@ export function usePointMode(controller) {
     controller,
     isAvailable,
     isActive,
-    isGuiding,
-    isCalibrationPoor,
+    panelName,
     setIsEnabled,
+    dismissCalibration: () => setIsCalibrationDismissed(true),
     getLineOfSight: () => sessionRef.current.getLineOfSight(),
   };
 }

@@ -19,7 +19,11 @@ import { TimeRuler } from './TimeRuler';
 import { TimeSheet } from './TimeSheet';
 import { useSkyClock } from './useSkyClock';
 
-export function TimeBar() {
+/**
+ * `isCompact` leaves out the ruler. `onSheetTopChange` gets the distance in points from the top of
+ * the window to the time sheet, or null when that closes.
+ */
+export function TimeBar({ isCompact, onSheetTopChange }) {
   const styles = useStyles(createStyles);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const store = useAppStoreApi();
@@ -28,6 +32,7 @@ export function TimeBar() {
 
   function closeSheet() {
     setIsSheetVisible(false);
+    onSheetTopChange(null);
     store.getState().dismissTimeLimit();
   }
 
@@ -40,16 +45,21 @@ export function TimeBar() {
   return (
     <>
       {!isSheetVisible && <TimeLimitPrompt onUnlock={openProScreen} />}
-      <View testID="time-bar" style={styles.bar}>
+      <View testID="time-bar" style={[styles.bar, isCompact && styles.compactBar]}>
         <View style={styles.row}>
           <TimeSummaryButton onPress={() => setIsSheetVisible(true)} />
           <PlaybackButton />
           <NowButton />
         </View>
         <ClockNotes />
-        <TimeRuler />
+        {!isCompact && <TimeRuler />}
       </View>
-      <TimeSheet isVisible={isSheetVisible} onClose={closeSheet} onUnlock={openProScreen} />
+      <TimeSheet
+        isVisible={isSheetVisible}
+        onLayout={({ nativeEvent }) => onSheetTopChange(nativeEvent.layout.y)}
+        onClose={closeSheet}
+        onUnlock={openProScreen}
+      />
     </>
   );
 }
@@ -113,6 +123,7 @@ const createStyles = ({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.background,
   },
+  compactBar: { paddingBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   summary: { flex: 1, minHeight: TOUCH_TARGET_SIZE },
 });

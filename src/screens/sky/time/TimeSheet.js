@@ -14,7 +14,7 @@ import { PlaybackControls } from './PlaybackControls';
 import { TimeLimitPrompt } from './TimeLimitPrompt';
 import { YearEntry } from './YearEntry';
 
-export function TimeSheet({ isVisible, onClose, onUnlock }) {
+export function TimeSheet({ isVisible, onLayout, onClose, onUnlock }) {
   return (
     <Sheet
       isVisible={isVisible}
@@ -22,6 +22,7 @@ export function TimeSheet({ isVisible, onClose, onUnlock }) {
       isScrollable={false}
       header={<EraHeading />}
       action={<NowButton />}
+      onLayout={onLayout}
       onClose={onClose}
     >
       <TimeControls onUnlock={onUnlock} />

@@ -1,18 +1,14 @@
 import { useMemo } from 'react';
 
 import { createAstronomicalTime } from '../../../astronomy';
-import { formatNextRise, isAboveHorizon } from '../../../content/objectStatus';
-import { computeObjectState, getSkyObject } from '../../../content/skyObjects';
+import { computeObjectState } from '../../../content/skyObjects';
 import { selectJdUt, selectViewedPlace } from '../../../store/selectors';
 import { useAppStore } from '../../../store/StoreContext';
 import { useThrottledStoreValue } from '../../../store/useThrottledStoreValue';
 import { isNearSun } from './sunSafety';
 
-/**
- * Returns { name, riseText, isSafe } for the object that the arrow leads to. `riseText` is null above
- * the horizon. `isSafe` is false for the Sun, and for a direction near the real Sun.
- */
-export function useGuideTarget(objectId) {
+/** Returns false for the Sun, and for an object in a direction near the real Sun. */
+export function useIsGuidanceSafe(objectId) {
   const jdUt = useThrottledStoreValue(selectJdUt);
   const viewedPlace = useAppStore(selectViewedPlace);
   const homePlace = useAppStore((state) => state.settings.place);
@@ -21,12 +17,6 @@ export function useGuideTarget(objectId) {
   return useMemo(() => {
     const state = computeObjectState(objectId, createAstronomicalTime(jdUt), viewedPlace);
     const realSun = computeObjectState('sun', createAstronomicalTime(getNowJdUt()), homePlace);
-    return {
-      name: getSkyObject(objectId).name,
-      riseText: isAboveHorizon(state, viewedPlace)
-        ? null
-        : formatNextRise(objectId, jdUt, viewedPlace),
-      isSafe: objectId !== 'sun' && !isNearSun(state.direction, realSun),
-    };
+    return objectId !== 'sun' && !isNearSun(state.direction, realSun);
   }, [objectId, jdUt, viewedPlace, homePlace, getNowJdUt]);
 }

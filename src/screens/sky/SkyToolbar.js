@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton } from '../../components/BackButton';
+import { SearchButton } from '../../components/SearchButton';
+import { SaveViewButton } from '../savedViews/SaveViewButton';
+import { EventsButton } from './events/EventsButton';
+import { LayersButton } from './LayersButton';
+import { PlaceButton } from './PlaceButton';
+import { CorrectionButtons, PointButton } from './point/PointButtons';
+import { RealSkyButton } from './point/RealSkyButton';
+import { ReturnHomeButton } from './ReturnHomeButton';
+
+/** The rows of buttons at the top of the sky. */
+export function SkyToolbar({ controller, pointMode, hasBackButton }) {
+  return (
+    <>
+      <View style={styles.row}>
+        {hasBackButton ? <BackButton /> : <PlaceButton />}
+        <View style={[styles.row, styles.trailing]}>
+          <PointButton pointMode={pointMode} />
+          <EventsButton isPointing={pointMode.isActive} />
+          <LayersButton />
+          <SaveViewButton controller={controller} />
+        </View>
+      </View>
+      <View style={styles.row}>
+        {hasBackButton && <PlaceButton />}
+        {!pointMode.isActive && <ReturnHomeButton />}
+        <View style={[styles.row, styles.trailing]}>
+          {pointMode.isActive && <CorrectionButtons pointMode={pointMode} />}
+          <SearchButton origin={pointMode.isActive ? 'point' : 'sky'} />
+        </View>
+      </View>
+      {pointMode.isActive && <RealSkyButton />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
+  trailing: { marginLeft: 'auto' },
+});
