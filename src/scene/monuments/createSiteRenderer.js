@@ -22,23 +22,23 @@ const OUTLINE_OBJECT_NAMES = ['outlineDepth', 'outlineFaces', 'outlineEdges'];
 const ZERO_VECTOR = [0, 0, 0];
 const NO_FIRELIGHT = { at: ZERO_VECTOR, range: 0 };
 const INITIAL_UNIFORM_VALUES = {
-  uEyePosition: ZERO_VECTOR,
-  uGlarePosition: ZERO_VECTOR,
-  uReflectedEyePosition: ZERO_VECTOR,
-  uLightDirection: ZERO_VECTOR,
-  uDirectColor: ZERO_VECTOR,
-  uSkylightColor: ZERO_VECTOR,
-  uGlowDirection: ZERO_VECTOR,
-  uGlowColor: ZERO_VECTOR,
-  uGroundAlbedo: ZERO_VECTOR,
-  uFirePosition: ZERO_VECTOR,
-  uFireColor: ZERO_VECTOR,
-  uFireRangeM: 0,
-  uMistOpacity: 0,
-  uPoolHeightM: 0,
-  uBacklight: 0,
-  uSaturation: 1,
-  uHazeDistanceM: DEFAULT_HAZE_DISTANCE_M,
+  eyePosition: ZERO_VECTOR,
+  glarePosition: ZERO_VECTOR,
+  reflectedEyePosition: ZERO_VECTOR,
+  lightDirection: ZERO_VECTOR,
+  directColor: ZERO_VECTOR,
+  skylightColor: ZERO_VECTOR,
+  glowDirection: ZERO_VECTOR,
+  glowColor: ZERO_VECTOR,
+  groundAlbedo: ZERO_VECTOR,
+  firePosition: ZERO_VECTOR,
+  fireColor: ZERO_VECTOR,
+  fireRangeM: 0,
+  mistOpacity: 0,
+  poolHeightM: 0,
+  backlight: 0,
+  saturation: 1,
+  hazeDistanceM: DEFAULT_HAZE_DISTANCE_M,
 };
 
 function assignGeometries(objects, meshes, skylineMesh) {
@@ -89,7 +89,7 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     ...createUniforms({
       ...INITIAL_UNIFORM_VALUES,
       ...shadowMaps.getUniformValues(),
-      uNoiseTexture: noiseTexture,
+      noiseTexture,
     }),
   };
   const objects = createSiteObjects(uniforms);
@@ -117,8 +117,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     bounds.set(new Vector3(...minimum), new Vector3(...maximum));
     const groundColor = resolveMaterial(layout, layout.ground.material).color;
     setUniforms(uniforms, {
-      uGroundAlbedo: groundColor.map((byte) => (byte / 255) ** 2.2),
-      uHazeDistanceM: layout.ground.hazeDistance ?? DEFAULT_HAZE_DISTANCE_M,
+      groundAlbedo: groundColor.map((byte) => (byte / 255) ** 2.2),
+      hazeDistanceM: layout.ground.hazeDistance ?? DEFAULT_HAZE_DISTANCE_M,
     });
   }
 
@@ -126,10 +126,10 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     const [eastM, northM, upM] = eyePosition;
     const poolHeightM = objects.pool.geometry.attributes.position.array[2] ?? 0;
     setUniforms(uniforms, {
-      uEyePosition: eyePosition,
-      uGlarePosition: eyePosition,
-      uPoolHeightM: poolHeightM,
-      uReflectedEyePosition: [eastM, northM, 2 * poolHeightM - upM],
+      eyePosition,
+      glarePosition: eyePosition,
+      poolHeightM,
+      reflectedEyePosition: [eastM, northM, 2 * poolHeightM - upM],
     });
     shadowMaps.setEye(eyePosition, layout.detailRadius ?? DEFAULT_DETAIL_RADIUS_M);
   }
@@ -148,13 +148,13 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
         replaceGeometry(objects.conditionalParts, createSiteGeometry(conditionalMesh));
         updateVisibility(objects, state.isBuilt);
         const firelight = (state.isBuilt && layout.firelight) || NO_FIRELIGHT;
-        setUniforms(uniforms, { uFirePosition: firelight.at, uFireRangeM: firelight.range });
+        setUniforms(uniforms, { firePosition: firelight.at, fireRangeM: firelight.range });
       }
       if (hasChanged('site', 'isBuilt')) shadowMaps.setBounds(bounds);
       if (hasChanged('site', 'eyePosition', 'isBuilt')) moveEye(state.eyePosition);
       if (hasChanged('site', 'sky'))
         setUniforms(uniforms, computeSiteLighting(state.sky, state.site.skyline));
-      if (shadowMaps.scheduleRendering(uniforms.uLightDirection.value)) requestFrame();
+      if (shadowMaps.scheduleRendering(uniforms.lightDirection.value)) requestFrame();
       previous = state;
     },
 

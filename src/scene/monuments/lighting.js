@@ -80,14 +80,14 @@ export function computeSiteLighting({ bodies: { sun, moon }, lighting }, skyline
       );
   const skyColor = interpolateColor(SKYLIGHT, effectiveSunAltitudeDeg);
   return {
-    uLightDirection: direction,
-    uDirectColor: directColor,
-    uSkylightColor: addScaledVector(skyColor, directColor, isNight ? MOONLIT_SKY_FRACTION : 0),
-    uGlowColor: interpolateColor(TWILIGHT_GLOW, effectiveSunAltitudeDeg),
-    uGlowDirection: convertHorizontalToVector(sun.azimuthDeg, GLOW_ALTITUDE_DEG),
-    uBacklight: interpolateTable(BACKLIGHT, effectiveSunAltitudeDeg),
-    uMistOpacity: interpolateTable(MIST, effectiveSunAltitudeDeg),
-    uFireColor: interpolateColor(FIRELIGHT, effectiveSunAltitudeDeg),
-    uSaturation: interpolateLinear(1, NIGHT_SATURATION, nightFraction),
+    lightDirection: direction,
+    directColor: directColor,
+    skylightColor: addScaledVector(skyColor, directColor, isNight ? MOONLIT_SKY_FRACTION : 0),
+    glowColor: interpolateColor(TWILIGHT_GLOW, effectiveSunAltitudeDeg),
+    glowDirection: convertHorizontalToVector(sun.azimuthDeg, GLOW_ALTITUDE_DEG),
+    backlight: interpolateTable(BACKLIGHT, effectiveSunAltitudeDeg),
+    mistOpacity: interpolateTable(MIST, effectiveSunAltitudeDeg),
+    fireColor: interpolateColor(FIRELIGHT, effectiveSunAltitudeDeg),
+    saturation: interpolateLinear(1, NIGHT_SATURATION, nightFraction),
   };
 }

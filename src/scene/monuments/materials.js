@@ -1,3 +1,5 @@
+import { parseHexColor } from '../../utils/hexColor';
+
 /**
  * color: sRGB albedo. stain: the colour of lichen, dry grass or weathering. mottling: the strength
  * of stains and grain, 0 to 1. bump: surface relief, 0 to 1. course: masonry course height in
@@ -48,8 +50,7 @@ export const FINISH_CODES = {
 /** Course heights are stored in one byte, in units of this length. */
 export const COURSE_UNIT_M = 0.02;
 
-const parseColorBytes = (hex) =>
-  [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
+const convertToByte = (fraction) => Math.round(255 * fraction);
 
 /**
  * Returns `textureScale` and the byte arrays `color`, `stain` and `surface` of the material `name`.
@@ -69,11 +70,14 @@ export function resolveMaterial(layout, name) {
     textureScale = 1,
   } = { ...base, ...overrides };
   return {
-    color: parseColorBytes(color),
-    stain: parseColorBytes(stain),
+    color: parseHexColor(color).map(convertToByte),
+    stain: parseHexColor(stain).map(convertToByte),
     textureScale,
-    surface: [mottling * 255, bump * 255, course / COURSE_UNIT_M, FINISH_CODES[finish]].map(
-      Math.round,
-    ),
+    surface: [
+      convertToByte(mottling),
+      convertToByte(bump),
+      Math.round(course / COURSE_UNIT_M),
+      FINISH_CODES[finish],
+    ],
   };
 }

@@ -84,7 +84,7 @@ describe('changing viewpoint', () => {
     updateLayer();
     updateLayer({ viewpointId: 'centre' });
     updateLayer({ viewpointId: 'centre', deltaMs: EYE_TRANSITION_DURATION_MS / 2 });
-    expect(getUniform('uEyePosition')[1]).toBeCloseTo(
+    expect(getUniform('eyePosition')[1]).toBeCloseTo(
       (getPosition('overview')[1] + getPosition('centre')[1]) / 2,
     );
   });
@@ -110,9 +110,9 @@ describe('changing viewpoint', () => {
 
       for (const { id: viewpointId } of [...site.viewpoints.slice(1), site.viewpoints[0]]) {
         for (let frameIndex = 0; frameIndex <= 21; frameIndex += 1) {
-          const start = new Vector3(...getUniform('uEyePosition'));
+          const start = new Vector3(...getUniform('eyePosition'));
           updateLayer({ place, viewpointId, deltaMs: EYE_TRANSITION_DURATION_MS / 20 });
-          const step = new Vector3(...getUniform('uEyePosition')).sub(start);
+          const step = new Vector3(...getUniform('eyePosition')).sub(start);
           const isBlack = getObject('fade').material.uniforms.fadeOpacity.value > 0.98;
           if (isBlack || step.length() === 0) continue;
           const raycaster = new Raycaster(start, step.clone().normalize(), 0, step.length());
@@ -138,7 +138,7 @@ describe('changing viewpoint', () => {
     const { updateLayer, getUniform } = createTestLayer();
     updateLayer();
     updateLayer({ viewpointId: 'centre', isMotionReduced: true });
-    expect(getUniform('uEyePosition')).toEqual(getPosition('centre'));
+    expect(getUniform('eyePosition')).toEqual(getPosition('centre'));
   });
 });
 
@@ -151,13 +151,13 @@ describe('direct light', () => {
   ])('%s (JD %d), isLit is %s', (_, jdUt, isLit) => {
     const { updateLayer, getUniform } = createTestLayer();
     updateLayer({ jdUt });
-    expect(getUniform('uDirectColor')[0] > 0).toBe(isLit);
+    expect(getUniform('directColor')[0] > 0).toBe(isLit);
   });
 
   test('comes from the Moon at night', () => {
     const { updateLayer, getUniform } = createTestLayer();
     updateLayer({ jdUt: FULL_MOON_JD });
     const { moon } = computeSkyState(FULL_MOON_JD, getSitePlace('stonehenge'), true).bodies;
-    expect(computeSeparationDeg(getUniform('uLightDirection'), moon.direction)).toBeLessThan(0.1);
+    expect(computeSeparationDeg(getUniform('lightDirection'), moon.direction)).toBeLessThan(0.1);
   });
 });

@@ -110,12 +110,12 @@ export function createShadowMaps() {
     getUniformValues() {
       const farShadow = (farDirection ? farLight : nearLight).shadow;
       return {
-        uNearShadowMap: nearLight.shadow.map?.depthTexture ?? null,
-        uFarShadowMap: farShadow.map?.depthTexture ?? null,
-        uZenithMap: zenithLight.shadow.map?.depthTexture ?? null,
-        uNearShadowMatrix: nearLight.shadow.matrix,
-        uFarShadowMatrix: farShadow.matrix,
-        uZenithMatrix: zenithLight.shadow.matrix,
+        nearShadowMap: nearLight.shadow.map?.depthTexture ?? null,
+        farShadowMap: farShadow.map?.depthTexture ?? null,
+        zenithMap: zenithLight.shadow.map?.depthTexture ?? null,
+        nearShadowMatrix: nearLight.shadow.matrix,
+        farShadowMatrix: farShadow.matrix,
+        zenithMatrix: zenithLight.shadow.matrix,
       };
     },
   };

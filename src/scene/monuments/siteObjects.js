@@ -24,9 +24,9 @@ export function createSiteGeometry({ positions, normals, colors, stains, surface
   const geometry = new BufferGeometry()
     .setAttribute('position', new BufferAttribute(positions, 3))
     .setAttribute('normal', new BufferAttribute(normals, 3))
-    .setAttribute('aColor', new BufferAttribute(colors, 4, true))
-    .setAttribute('aStain', new BufferAttribute(stains, 4, true))
-    .setAttribute('aSurface', new BufferAttribute(surfaces, 4, true))
+    .setAttribute('baseColor', new BufferAttribute(colors, 4, true))
+    .setAttribute('stainColor', new BufferAttribute(stains, 4, true))
+    .setAttribute('surfaceParameters', new BufferAttribute(surfaces, 4, true))
     .setIndex(new BufferAttribute(indices, 1));
   // Nothing is culled or sorted by distance; a preset sphere saves three's pass over the vertices.
   geometry.boundingSphere = new Sphere();
@@ -56,7 +56,7 @@ export function createSiteObjects(uniforms) {
   const createMesh = (material) => new Mesh(undefined, material);
   const surfaceMaterial = createMaterial();
   const reflectionMaterial = createMaterial({
-    uniforms: { ...uniforms, uEyePosition: uniforms.uReflectedEyePosition },
+    uniforms: { ...uniforms, eyePosition: uniforms.reflectedEyePosition },
     defines: { IS_REFLECTION: true },
     side: BackSide,
   });
@@ -65,7 +65,7 @@ export function createSiteObjects(uniforms) {
     ground: createMesh(surfaceMaterial),
     skyline: createMesh(
       createMaterial({
-        uniforms: { ...uniforms, uEyePosition: { value: [0, 0, 0] } },
+        uniforms: { ...uniforms, eyePosition: { value: [0, 0, 0] } },
         defines: { IS_SKYLINE: true, IS_AT_FAR_PLANE: true },
         depthWrite: false,
       }),

@@ -1,11 +1,11 @@
 /** Declares computeDirectVisibility and computeSkyVisibility, which read the maps of shadowMaps.js. */
 export const SHADOWS_GLSL = /* glsl */ `
-  uniform sampler2DShadow uNearShadowMap;
-  uniform sampler2DShadow uFarShadowMap;
-  uniform sampler2DShadow uZenithMap;
-  uniform mat4 uNearShadowMatrix;
-  uniform mat4 uFarShadowMatrix;
-  uniform mat4 uZenithMatrix;
+  uniform sampler2DShadow nearShadowMap;
+  uniform sampler2DShadow farShadowMap;
+  uniform sampler2DShadow zenithMap;
+  uniform mat4 nearShadowMatrix;
+  uniform mat4 farShadowMatrix;
+  uniform mat4 zenithMatrix;
 
   // Projects a point that is lifted off its face by the filter's footprint, to avoid self-shadowing.
   vec3 projectToMap(mat4 matrix, float texel, vec3 position, vec3 faceNormal) {
@@ -29,20 +29,20 @@ export const SHADOWS_GLSL = /* glsl */ `
   }
 
   float computeDirectVisibility(vec3 position, vec3 faceNormal) {
-    float texel = 1.0 / float(textureSize(uNearShadowMap, 0).x);
-    vec3 point = projectToMap(uNearShadowMatrix, texel, position, faceNormal);
-    if (computeCoverage(point) > 0.0) return filterShadow(uNearShadowMap, point, texel);
-    texel = 1.0 / float(textureSize(uFarShadowMap, 0).x);
-    point = projectToMap(uFarShadowMatrix, texel, position, faceNormal);
+    float texel = 1.0 / float(textureSize(nearShadowMap, 0).x);
+    vec3 point = projectToMap(nearShadowMatrix, texel, position, faceNormal);
+    if (computeCoverage(point) > 0.0) return filterShadow(nearShadowMap, point, texel);
+    texel = 1.0 / float(textureSize(farShadowMap, 0).x);
+    point = projectToMap(farShadowMatrix, texel, position, faceNormal);
     if (computeCoverage(point) == 0.0) return 1.0;
-    return filterShadow(uFarShadowMap, point, texel);
+    return filterShadow(farShadowMap, point, texel);
   }
 
   // Estimates the visible fraction of the sky from probes above the surface that are open to the zenith.
   float computeSkyVisibility(vec3 position, vec3 normal, float distanceM) {
     const int PROBE_COUNT = 6;
     const mat2 GOLDEN_ANGLE_ROTATION = mat2(-0.737, 0.675, -0.675, -0.737);
-    float coverage = computeCoverage((uZenithMatrix * vec4(position, 1.0)).xyz);
+    float coverage = computeCoverage((zenithMatrix * vec4(position, 1.0)).xyz);
     if (coverage == 0.0) return 1.0;
     float dither = fract(52.9829 * fract(dot(gl_FragCoord.xy, vec2(0.0671106, 0.00583715))));
     vec2 direction = vec2(cos(6.2832 * dither), sin(6.2832 * dither));
@@ -51,7 +51,7 @@ export const SHADOWS_GLSL = /* glsl */ `
     for (int index = 0; index < PROBE_COUNT; index++) {
       float radiusM = reachM * (float(index) + 1.0 + dither) / float(PROBE_COUNT);
       vec3 probe = position + normal * (0.2 + 0.85 * radiusM) + vec3(direction * radiusM, 0.0);
-      openCount += textureLod(uZenithMap, (uZenithMatrix * vec4(probe, 1.0)).xyz, 0.0);
+      openCount += textureLod(zenithMap, (zenithMatrix * vec4(probe, 1.0)).xyz, 0.0);
       direction = GOLDEN_ANGLE_ROTATION * direction;
     }
     return mix(1.0, openCount / float(PROBE_COUNT), coverage);

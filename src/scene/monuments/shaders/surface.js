@@ -8,13 +8,13 @@ import { SURFACE_LIGHTING_GLSL } from './surfaceLighting';
 // Outline edges are drawn slightly nearer than their faces, so that they pass the depth test.
 const EDGE_DISTANCE_FACTOR = 0.997;
 
-// The scene's camera stays at the origin, so positions are made relative to uEyePosition here.
+// The scene's camera stays at the origin, so positions are made relative to eyePosition here.
 export const SURFACE_VERTEX_SHADER = /* glsl */ `
   const float NEAR_PLANE_M = 0.1;
-  uniform vec3 uEyePosition;
-  attribute vec4 aColor;
-  attribute vec4 aStain;
-  attribute vec4 aSurface;
+  uniform vec3 eyePosition;
+  attribute vec4 baseColor;
+  attribute vec4 stainColor;
+  attribute vec4 surfaceParameters;
   varying vec3 vOffset;
   varying vec3 vNormal;
   flat varying vec3 vColor;
@@ -23,12 +23,12 @@ export const SURFACE_VERTEX_SHADER = /* glsl */ `
   flat varying float vTextureScale;
 
   void main() {
-    vOffset = position - uEyePosition;
+    vOffset = position - eyePosition;
     vNormal = normal / max(length(normal), 1e-9);
-    vColor = pow(aColor.rgb, vec3(2.2)) * 2.0 * aColor.a;
-    vStain = pow(aStain.rgb, vec3(2.2)) * 2.0 * aColor.a;
-    vSurface = aSurface * vec4(1.0, 1.0, 255.0 * ${COURSE_UNIT_M}, 255.0);
-    vTextureScale = 255.0 * aStain.a;
+    vColor = pow(baseColor.rgb, vec3(2.2)) * 2.0 * baseColor.a;
+    vStain = pow(stainColor.rgb, vec3(2.2)) * 2.0 * baseColor.a;
+    vSurface = surfaceParameters * vec4(1.0, 1.0, 255.0 * ${COURSE_UNIT_M}, 255.0);
+    vTextureScale = 255.0 * stainColor.a;
     vec3 offset = vOffset;
     #ifdef IS_REFLECTION
       offset.z = -offset.z;
@@ -74,12 +74,12 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
   ${SURFACE_DETAIL_GLSL}
   ${SHADOWS_GLSL}
   ${SURFACE_LIGHTING_GLSL}
-  uniform vec3 uEyePosition;
-  uniform float uHazeDistanceM;
-  uniform float uMistOpacity;
-  uniform float uPoolHeightM;
-  uniform vec3 uGlarePosition;
-  uniform float uSaturation;
+  uniform vec3 eyePosition;
+  uniform float hazeDistanceM;
+  uniform float mistOpacity;
+  uniform float poolHeightM;
+  uniform vec3 glarePosition;
+  uniform float saturation;
   uniform float glowStrength;
 
   const float MIST_DISTANCE_M = 650.0;
@@ -90,11 +90,11 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
 
   // The veil around a light that the eye can see.
   vec3 computeGlare(vec3 viewDirection) {
-    float separation = distance(viewDirection, uLightDirection);
-    float eyeVisibility = textureLod(uNearShadowMap, (uNearShadowMatrix * vec4(uGlarePosition, 1.0)).xyz, 0.0);
+    float separation = distance(viewDirection, lightDirection);
+    float eyeVisibility = textureLod(nearShadowMap, (nearShadowMatrix * vec4(glarePosition, 1.0)).xyz, 0.0);
     float falloff = 0.34 * exp(-26.0 * separation) + 0.19 * exp(-7.5 * separation);
     falloff += 0.25 * exp(-90.0 * separation);
-    return uDirectColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility * mix(0.15, 1.0, glowStrength);
+    return directColor * vec3(1.0, 1.35, 1.2) * falloff * eyeVisibility * mix(0.15, 1.0, glowStrength);
   }
 
   vec3 applyReflection(vec3 color, vec3 viewDirection, vec3 normal, float directVisibility) {
@@ -102,8 +102,8 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     // Waves tilt toward the viewer, so rough water reflects a higher and darker part of the sky.
     vec3 skyDirection = normalize(vec3(reflected.xy, abs(reflected.z) + vSurface.y));
     float reflectance = (0.25 + 0.6 * pow(1.0 - abs(viewDirection.z), 4.0)) * (1.0 - 1.6 * vSurface.y);
-    vec3 deviation = (reflected - uLightDirection) * vec3(40.0, 40.0, 7.0);
-    vec3 glint = uDirectColor * directVisibility * 0.5 * exp(-dot(deviation, deviation));
+    vec3 deviation = (reflected - lightDirection) * vec3(40.0, 40.0, 7.0);
+    vec3 glint = directColor * directVisibility * 0.5 * exp(-dot(deviation, deviation));
     return mix(color, computeSkyColor(skyDirection), reflectance) + glint;
   }
 
@@ -119,8 +119,8 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
       float skyVisibility = 1.0;
     #else
       writeDepth(distanceM);
-      vec3 position = vOffset + uEyePosition;
-      float directVisibility = uDirectColor.r > 0.0 ? computeDirectVisibility(position, faceNormal) : 0.0;
+      vec3 position = vOffset + eyePosition;
+      float directVisibility = directColor.r > 0.0 ? computeDirectVisibility(position, faceNormal) : 0.0;
       float skyVisibility = computeSkyVisibility(position, normal, distanceM);
     #endif
 
@@ -128,19 +128,19 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     vec3 albedo = applySurfaceDetail(position, vOffset, normal);
     // Level ground is darkened, so that the monument and the controls stand out.
     float levelness = smoothstep(0.8, 1.0, upwardness);
-    albedo *= mix(1.0, 0.5 + 0.22 * uSaturation, levelness);
-    vec3 fireOffset = uFirePosition - uEyePosition;
+    albedo *= mix(1.0, 0.5 + 0.22 * saturation, levelness);
+    vec3 fireOffset = firePosition - eyePosition;
     vec3 radiance = albedo * computeFirelight(fireOffset - vOffset, normal);
-    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, uSaturation);
+    albedo = mix(vec3(dot(albedo, vec3(0.33))), albedo, saturation);
     radiance += albedo * computeIrradiance(viewDirection, normal, levelness, directVisibility, skyVisibility);
     radiance += computeSheen(viewDirection, normal, levelness, directVisibility, skyVisibility) * albedo / (0.1 + albedo.g + 4.0 * albedo.g * albedo.g);
     vec3 color = convertToDisplay(radiance);
     if (hasFinish(${FINISH_CODES.water})) color = applyReflection(color, viewDirection, normal, directVisibility);
 
     vec3 hazeColor = computeSkyColor(normalize(vec3(viewDirection.xy, max(viewDirection.z, 0.0) + 0.08)));
-    color = mix(color, 0.85 * hazeColor, 1.0 - exp(-distanceM / uHazeDistanceM));
+    color = mix(color, 0.85 * hazeColor, 1.0 - exp(-distanceM / hazeDistanceM));
     float mist = (1.0 - exp(-distanceM / MIST_DISTANCE_M)) * (1.0 - smoothstep(-0.08, 0.08, viewDirection.z));
-    color = mix(color, 0.8 * hazeColor, uMistOpacity * mist);
+    color = mix(color, 0.8 * hazeColor, mistOpacity * mist);
     vec3 glare = computeGlare(viewDirection) + computeFireHalo(fireOffset, viewDirection, distanceM);
     color = 1.0 - (1.0 - color) * exp(-1.6 * glare);
     if (hasFinish(${FINISH_CODES.unlit})) color = 0.8 * sqrt(vColor);
@@ -148,7 +148,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
       float ripple = sampleNoise(vec2(50.0 * atan(viewDirection.x, viewDirection.y), 650.0 * viewDirection.z)).x;
       color = mix(0.68 * color, 0.7 * hazeColor, 0.1 + 0.16 * ripple);
       // A surface below the water level would be mirrored above the ground.
-      if (position.z < uPoolHeightM) discard;
+      if (position.z < poolHeightM) discard;
     #endif
     gl_FragColor = vec4(convertOutputColor(color), 1.0);
   }

@@ -3,7 +3,7 @@ import { NOISE_TEXTURE_SIZE } from '../noiseTexture';
 
 /** Declares applySurfaceDetail: stains, grain and the finishes, without texture coordinates. */
 export const SURFACE_DETAIL_GLSL = /* glsl */ `
-  uniform sampler2D uNoiseTexture;
+  uniform sampler2D noiseTexture;
   flat varying vec3 vColor;
   flat varying vec3 vStain;
   flat varying vec4 vSurface;
@@ -17,11 +17,11 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
 
   // Returns four independent values in [-0.5, 0.5], with features one unit across.
   vec4 sampleNoise(vec2 point) {
-    return texture(uNoiseTexture, point / ${NOISE_TEXTURE_SIZE}.0) - 0.5;
+    return texture(noiseTexture, point / ${NOISE_TEXTURE_SIZE}.0) - 0.5;
   }
 
   vec4 getCellNoise(vec2 cell) {
-    return texelFetch(uNoiseTexture, ivec2(floor(cell)) & ${NOISE_TEXTURE_SIZE - 1}, 0) - 0.5;
+    return texelFetch(noiseTexture, ivec2(floor(cell)) & ${NOISE_TEXTURE_SIZE - 1}, 0) - 0.5;
   }
 
   // Returns a brightness factor. Joints and blocks fade out before they become smaller than a pixel.
