@@ -6,7 +6,8 @@ import { createHeightFunction } from './terrain';
 
 export const SITE_FRAME = { matrix: [1, 0, 0, 0, 1, 0, 0, 0, 1], origin: [0, 0, 0] };
 const MIRROR_MATRIX = [-1, 0, 0, 0, 1, 0, 0, 0, 1];
-const NATURAL_SHAPES = ['tree', 'mountain'];
+export const PLANT_SHAPES = ['tree', 'shrub', 'tuft'];
+const NATURAL_SHAPES = [...PLANT_SHAPES, 'mountain'];
 
 const deriveSeed = (seed, index) => Math.floor(computeHash(seed, index) * 2 ** 30);
 

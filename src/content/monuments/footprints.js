@@ -2,7 +2,7 @@ import { convertToSitePoint, expandLayout } from './expandLayout';
 import { createEllipse, createPartPath, createRectangle } from './paths';
 
 const ELLIPSE_POINT_COUNT = 24;
-const WALL_SHAPES = ['wall', 'palisade'];
+const WALL_SHAPES = ['wall', 'ruin', 'palisade'];
 const ROUND_SHAPES = ['column', 'mound', 'ellipsoid', 'tree', 'mountain'];
 
 const findColumnMaximum = (rows, columnIndex) => Math.max(...rows.map((row) => row[columnIndex]));

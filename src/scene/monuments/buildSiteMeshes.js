@@ -1,4 +1,4 @@
-import { expandLayout, SITE_FRAME } from '../../content/monuments/expandLayout';
+import { expandLayout, PLANT_SHAPES, SITE_FRAME } from '../../content/monuments/expandLayout';
 import { createHeightFunction } from '../../content/monuments/terrain';
 import { resolveMaterial } from './materials';
 import { createMeshBuilder } from './meshBuilder';
@@ -10,7 +10,7 @@ import {
   addStairs,
   addSteppedPyramid,
 } from './shapes/buildings';
-import { addBank, addCliff, addPatch, addPrism, addSweep } from './shapes/earthworks';
+import { addBank, addCliff, addPatch, addPrism, addRuin, addSweep } from './shapes/earthworks';
 import { addEllipsoid, addLoft, addMound, addMountain, addStone } from './shapes/natural';
 import { addPalisade } from './shapes/palisade';
 import { addShrub, addTree, addTuft } from './shapes/plants';
@@ -31,6 +31,7 @@ const SHAPE_BUILDERS = {
   palisade: addPalisade,
   patch: addPatch,
   prism: addPrism,
+  ruin: addRuin,
   shrub: addShrub,
   stairs: addStairs,
   steppedPyramid: addSteppedPyramid,
@@ -42,8 +43,8 @@ const SHAPE_BUILDERS = {
 };
 
 const DEFAULT_GROUND_RADIUS_M = 2500;
-// Trees farther from the origin join the ground mesh, which the shadow passes do not draw.
-const TREE_SHADOW_RADIUS_M = 200;
+const MESH_NAMES = ['ground', 'pool', 'landscape', 'plants', 'distantPlants', 'monument'];
+const PLANT_SHADOW_RADIUS_M = 200;
 
 /** Adds a polar grid whose cells grow with the distance from the origin. */
 function addGround(builder, ground, { getHeightM, getMaterial }) {
@@ -68,8 +69,10 @@ function createBuildContext(layout) {
   };
 }
 
-function isDistantTree({ shape, origin }) {
-  return shape === 'tree' && Math.hypot(origin[0], origin[1]) > TREE_SHADOW_RADIUS_M;
+function selectMeshName({ shape, origin, reflective, isNatural }) {
+  if (reflective) return 'pool';
+  if (!PLANT_SHAPES.includes(shape)) return isNatural ? 'landscape' : 'monument';
+  return Math.hypot(origin[0], origin[1]) > PLANT_SHADOW_RADIUS_M ? 'distantPlants' : 'plants';
 }
 
 function addPart(builder, part, context) {
@@ -81,23 +84,14 @@ function addPart(builder, part, context) {
 
 /**
  * Returns the vertex arrays of the meshes of `layout`: `ground`, `pool` (reflective water),
- * `landscape` (natural parts, present in every era) and `monument`.
+ * `landscape` (natural rock), `plants`, `distantPlants` (which cast no shadow) and `monument`.
  */
 export function buildSiteMeshes(layout) {
   const context = createBuildContext(layout);
-  const [ground, pool, landscape, monument] = Array.from({ length: 4 }, createMeshBuilder);
-  addGround(ground, layout.ground, context);
-  expandLayout(layout).forEach((part) => {
-    if (part.reflective) addPart(pool, part, context);
-    else if (isDistantTree(part)) addPart(ground, part, context);
-    else addPart(part.isNatural ? landscape : monument, part, context);
-  });
-  return {
-    ground: ground.buildArrays(),
-    pool: pool.buildArrays(),
-    landscape: landscape.buildArrays(),
-    monument: monument.buildArrays(),
-  };
+  const builders = Object.fromEntries(MESH_NAMES.map((name) => [name, createMeshBuilder()]));
+  addGround(builders.ground, layout.ground, context);
+  expandLayout(layout).forEach((part) => addPart(builders[selectMeshName(part)], part, context));
+  return Object.fromEntries(MESH_NAMES.map((name) => [name, builders[name].buildArrays()]));
 }
 
 /** Returns the vertex arrays of a viewpoint's guide lines, or of the rock that was later cut away. */

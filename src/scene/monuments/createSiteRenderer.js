@@ -15,8 +15,8 @@ import { buildSkylineMesh } from './skylineMesh';
 
 const DEFAULT_DETAIL_RADIUS_M = 80;
 const DEFAULT_HAZE_DISTANCE_M = 9000;
-const BUILT_OBJECT_NAMES = ['pool', 'reflectedMonument', 'reflectedLandscape', 'monument'];
-const REFLECTION_OBJECT_NAMES = ['reflectedMonument', 'reflectedLandscape'];
+const BUILT_OBJECT_NAMES = ['pool', 'reflectedMonument', 'reflectedPlants', 'monument'];
+const REFLECTION_OBJECT_NAMES = ['reflectedMonument', 'reflectedPlants'];
 const OUTLINE_OBJECT_NAMES = ['outlineDepth', 'outlineFaces', 'outlineEdges'];
 
 const ZERO_VECTOR = [0, 0, 0];
@@ -43,15 +43,17 @@ const INITIAL_UNIFORM_VALUES = {
 
 function assignGeometries(objects, meshes, skylineMesh) {
   const monument = createSiteGeometry(meshes.monument);
-  const landscape = createSiteGeometry(meshes.landscape);
+  const plants = createSiteGeometry(meshes.plants);
   const geometries = {
     ground: createSiteGeometry(meshes.ground),
     skyline: createSiteGeometry(skylineMesh),
     pool: createSiteGeometry(meshes.pool),
     reflectedMonument: monument,
-    reflectedLandscape: landscape,
+    reflectedPlants: plants,
     monument,
-    landscape,
+    landscape: createSiteGeometry(meshes.landscape),
+    plants,
+    distantPlants: createSiteGeometry(meshes.distantPlants),
     outlineDepth: monument,
     outlineFaces: monument,
     outlineEdges: createSiteGeometry({ ...meshes.monument, indices: meshes.monument.edgeIndices }),
@@ -143,8 +145,8 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
       if (hasChanged('site')) loadSite(state.site);
       if (hasChanged('site', 'viewpointId', 'isBuilt')) {
         const conditionalMesh = buildConditionalMesh(layout, state);
-        const { ground, landscape, monument } = meshes;
-        opaqueMeshes = [ground, landscape, state.isBuilt ? monument : conditionalMesh];
+        const { monument, ...surroundings } = meshes;
+        opaqueMeshes = [...Object.values(surroundings), state.isBuilt ? monument : conditionalMesh];
         replaceGeometry(objects.conditionalParts, createSiteGeometry(conditionalMesh));
         updateVisibility(objects, state.isBuilt);
         const firelight = (state.isBuilt && layout.firelight) || NO_FIRELIGHT;

@@ -25,7 +25,9 @@ const MATERIALS = {
   grass: { color: '#587434', stain: '#8a8a46', mottling: 0.8, bump: 0.6, finish: 'grass' },
   dryGrass: { color: '#9c8f55', stain: '#6f7440', mottling: 0.85, bump: 0.6, finish: 'grass' },
   ditch: { color: '#34421f', stain: '#423b26', mottling: 0.8, bump: 0.6 },
-  foliage: { color: '#35562a', stain: '#587033', mottling: 1, bump: 1 },
+  foliage: { color: '#3f5730', stain: '#65723c', mottling: 1, bump: 0.7, finish: 'leafy' },
+  forest: { color: '#36522c', stain: '#78766a', mottling: 1, bump: 0.7, finish: 'forest' },
+  hills: { color: '#5a6c40', stain: '#7f7d4c', mottling: 0.9, bump: 0.5, finish: 'eroded' },
   wood: { color: '#7d5d3f', stain: '#54432f', mottling: 0.7, bump: 0.5 },
   thatch: { color: '#a88d55', stain: '#75633f', mottling: 0.8, bump: 0.7, finish: 'strata' },
   recess: { color: '#1d1813', stain: '#1d1813', mottling: 0, bump: 0 },
@@ -45,6 +47,11 @@ export const FINISH_CODES = {
   grass: 5,
   foliated: 6,
   rippled: 7,
+  leafy: 8,
+  forest: 9,
+  eroded: 10,
+  stony: 11,
+  varnished: 12,
 };
 
 /** Course heights are stored in one byte, in units of this length. */

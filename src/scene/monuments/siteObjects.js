@@ -19,6 +19,8 @@ import {
   SURFACE_VERTEX_SHADER,
 } from './shaders/surface';
 
+const SHADOW_CASTER_NAMES = ['monument', 'landscape', 'plants'];
+
 /** Wraps the result of a mesh builder's buildArrays. */
 export function createSiteGeometry({ positions, normals, colors, stains, surfaces, indices }) {
   const geometry = new BufferGeometry()
@@ -55,9 +57,11 @@ export function createSiteObjects(uniforms) {
     });
   const createMesh = (material) => new Mesh(undefined, material);
   const surfaceMaterial = createMaterial();
+  // Discarding fragments disables early depth rejection, so only plants use this variant.
+  const plantMaterial = createMaterial({ defines: { HAS_LEAF_GAPS: true } });
   const reflectionMaterial = createMaterial({
     uniforms: { ...uniforms, eyePosition: uniforms.reflectedEyePosition },
-    defines: { IS_REFLECTION: true },
+    defines: { IS_REFLECTION: true, HAS_LEAF_GAPS: true },
     side: BackSide,
   });
 
@@ -75,9 +79,11 @@ export function createSiteObjects(uniforms) {
       createMaterial({ defines: { IS_AT_FAR_PLANE: true }, depthFunc: AlwaysDepth }),
     ),
     reflectedMonument: createMesh(reflectionMaterial),
-    reflectedLandscape: createMesh(reflectionMaterial),
+    reflectedPlants: createMesh(reflectionMaterial),
     monument: createMesh(surfaceMaterial),
     landscape: createMesh(surfaceMaterial),
+    plants: createMesh(plantMaterial),
+    distantPlants: createMesh(plantMaterial),
     // Writes no depth, so the outline of a rock-cut temple shows through the uncut rock.
     conditionalParts: createMesh(createMaterial({ depthWrite: false })),
     outlineDepth: createMesh(createOutlineMaterial({ colorWrite: false })),
@@ -90,7 +96,7 @@ export function createSiteObjects(uniforms) {
   Object.entries(objects).forEach(([name, object], index, entries) => {
     object.name = name;
     object.frustumCulled = false;
-    object.castShadow = name === 'monument' || name === 'landscape';
+    object.castShadow = SHADOW_CASTER_NAMES.includes(name);
     object.renderOrder = RENDER_ORDER.ground + index / entries.length;
   });
   return objects;

@@ -23,6 +23,16 @@ function computeSeaWeight(sea, azimuthDeg) {
   return clampValue(insetDeg / COAST_TRANSITION_DEG, 0, 1);
 }
 
+/** Returns `skyline` with `section` in place of its points in the same range of azimuth. */
+function replaceSection(skyline, section) {
+  if (!section) return skyline;
+  return [
+    ...skyline.filter(([azimuthDeg]) => azimuthDeg < section[0][0]),
+    ...section,
+    ...skyline.filter(([azimuthDeg]) => azimuthDeg > section[section.length - 1][0]),
+  ];
+}
+
 function listColumns(skyline, sea) {
   const regularAzimuths = Array.from(
     { length: 360 / AZIMUTH_STEP_DEG },
@@ -47,11 +57,12 @@ function createRow(columns, distanceM, getAltitudeDeg) {
 
 /**
  * Returns the vertex arrays of a ring of hills, relative to the eye, whose crest follows `skyline`
- * exactly. Triangles are ordered far to near, for drawing without a depth test.
+ * exactly, except where the monument forms the skyline. Triangles are ordered far to near, for
+ * drawing without a depth test.
  */
 export function buildSkylineMesh(layout, skyline) {
-  const { material, horizonMaterial = material, sea } = layout.ground;
-  const columns = listColumns(skyline, sea);
+  const { horizonMaterial = 'hills', sea, hillsBehindMonument } = layout.ground;
+  const columns = listColumns(replaceSection(skyline, hillsBehindMonument), sea);
   const skirt = createRow(columns, SKIRT.distanceM, () => SKIRT.altitudeDeg);
   const builder = createMeshBuilder();
   const addRows = (materialName, rows) => {

@@ -114,7 +114,9 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     vec3 normal = selectNormal(faceNormal);
     #ifdef IS_SKYLINE
       if (vOffset.z < 0.0) normal = vec3(0.0, 0.0, 1.0);
-      vec3 position = 0.012 * (vOffset + vec3(viewDirection.xy * 3.0 * vOffset.z, 0.0));
+      // Hills are textured by direction, because their slopes are seen almost edge-on.
+      float radius = 70.0 + 130.0 * viewDirection.z + 0.002 * distanceM;
+      vec3 position = vTextureScale * vec3(radius * normalize(viewDirection.xy), 100.0 * viewDirection.z);
       float directVisibility = 1.0;
       float skyVisibility = 1.0;
     #else
@@ -149,6 +151,11 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
       color = mix(0.68 * color, 0.7 * hazeColor, 0.1 + 0.16 * ripple);
       // A surface below the water level would be mirrored above the ground.
       if (position.z < poolHeightM) discard;
+    #endif
+    #ifdef HAS_LEAF_GAPS
+      // Palm fronds and grass blades are flat-shaded, and keep their outline.
+      bool isCrown = hasFinish(${FINISH_CODES.leafy}) && dot(vNormal, vNormal) > 0.01;
+      if (isLeafGap(position, selectNormal(faceNormal), viewDirection, distanceM) && isCrown) discard;
     #endif
     gl_FragColor = vec4(convertOutputColor(color), 1.0);
   }

@@ -1,5 +1,6 @@
 import { FINISH_CODES } from '../materials';
 import { NOISE_TEXTURE_SIZE } from '../noiseTexture';
+import { TERRAIN_DETAIL_GLSL } from './terrainDetail';
 
 /** Declares applySurfaceDetail: stains, grain and the finishes, without texture coordinates. */
 export const SURFACE_DETAIL_GLSL = /* glsl */ `
@@ -24,11 +25,15 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     return texelFetch(noiseTexture, ivec2(floor(cell)) & ${NOISE_TEXTURE_SIZE - 1}, 0) - 0.5;
   }
 
+  ${TERRAIN_DETAIL_GLSL}
+
   // Returns a brightness factor. Joints and blocks fade out before they become smaller than a pixel.
   float computeMasonry(vec2 point, float pixelM, float courseM) {
-    vec2 cell = point / (courseM * vec2(2.1, 1.0));
+    // Rammed earth and other bedded materials have long courses with few vertical joints.
+    vec2 aspect = vec2(hasFinish(${FINISH_CODES.strata}) ? 40.0 : 2.1, 1.0);
+    vec2 cell = point / (courseM * aspect);
     cell.x += 7.0 * getCellNoise(vec2(0.0, cell.y)).x;
-    vec2 edge = (0.5 - abs(fract(cell) - 0.5)) * vec2(2.1, 1.0);
+    vec2 edge = (0.5 - abs(fract(cell) - 0.5)) * aspect;
     float pixel = pixelM / courseM;
     float joint = 1.0 - smoothstep(0.0, 0.06 + pixel, min(edge.x, edge.y));
     float visibility = 1.0 - smoothstep(0.3, 1.2, pixel);
@@ -66,6 +71,15 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     return (blades + 0.45 * tufts) * smoothstep(0.0, 1.5, octave) * smoothstep(-7.0, -2.5, eyeOffset.z);
   }
 
+  // Tells whether a point near the outline of a crown lies in a gap between its leaves.
+  bool isLeafGap(vec3 position, vec3 normal, vec3 viewDirection, float distanceM) {
+    vec2 plan = abs(viewDirection.x) > abs(viewDirection.y) ? position.yx : position.xy;
+    vec2 point = vec2(plan.x, abs(viewDirection.z) > 0.7 ? plan.y : position.z) / vTextureScale;
+    float clumps = mix(sampleNoise(point * 26.0).w, sampleNoise(OCTAVE_ROTATION * point * 0.8).x, smoothstep(20.0, 90.0, distanceM));
+    clumps += 0.9 * sampleNoise(point * 3.1).y + 0.6 * sampleNoise(point * 11.0).z;
+    return -dot(normal, viewDirection) < 0.4 + 0.7 * clumps;
+  }
+
   // Returns the albedo at a site position and perturbs the normal.
   vec3 applySurfaceDetail(vec3 position, vec3 eyeOffset, inout vec3 normal) {
     bool isLevel = abs(normal.z) > 0.8;
@@ -80,7 +94,15 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     vec4 fine = sampleNoise(point * OCTAVE_ROTATION * 19.0);
 
     float stain = smoothstep(-0.35, 0.6, 0.7 * broad.x + 0.7 * coarse.w + 0.5 * medium.w + 0.25 * fine.w);
-    vec3 albedo = mix(vColor, vStain, stain * vSurface.x);
+    bool isForest = hasFinish(${FINISH_CODES.forest});
+    vec3 gullies = vec3(0.0);
+    if (isForest || hasFinish(${FINISH_CODES.eroded})) {
+      gullies = computeGullies(0.1 * position.xy / vTextureScale + 0.1 * coarse.xy);
+      normal = normalize(normal + vec3(gullies.xy * min(0.15 + 4.0 * length(normal.xy), 0.8), 0.0));
+    }
+    // In a forest, the stain colour is the bare rock of the steepest faces.
+    if (isForest) stain = 1.0 - smoothstep(0.1, 0.24, normal.z + 0.45 * coarse.w + 0.3 * medium.w + 0.4 * gullies.z);
+    vec3 albedo = mix(vColor, vStain, stain * vSurface.x) * (1.0 - 0.9 * gullies.z);
     albedo *= 1.0 + vSurface.x * (0.2 * broad.y + 0.3 * medium.x + 0.4 * fine.x);
     // Pits and cracks keep rough stone from looking flat under frontal light.
     float pits = smoothstep(0.15, 0.5, fine.y + 0.7 * medium.y);
@@ -104,6 +126,26 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
       float strength = smoothstep(-0.25, 0.3, broad.z) * (1.0 - smoothstep(0.03, 0.14, pixelM));
       albedo *= 1.0 + 0.13 * strength * sin(phase);
       relief.x += strength * cos(phase);
+    } else if (isForest || hasFinish(${FINISH_CODES.leafy})) {
+      albedo *= 1.0 + vec3(1.1, 0.95, 0.5) * (medium.z + 0.6 * fine.z);
+      albedo *= isForest ? 1.0 : 0.85 + 0.4 * normal.z;
+      relief *= 1.6;
+    } else if (hasFinish(${FINISH_CODES.varnished})) {
+      float streaks = sampleNoise(point * vec2(2.6, 0.12)).x + sampleNoise(point * vec2(0.55, 0.06)).y;
+      float beds = sampleNoise(vec2(0.02 * point.x, 1.7 * point.y + 0.3 * coarse.z)).z;
+      albedo *= isLevel ? 1.0 : (1.0 - 0.42 * smoothstep(0.0, 0.45, streaks)) * (1.05 + 0.4 * beds);
+    } else if (hasFinish(${FINISH_CODES.stony})) {
+      vec3 viewDirection = normalize(eyeOffset);
+      vec2 warped = point + 0.035 * fine.xy + 0.06 * medium.xy;
+      float density = 0.3 + 0.6 * broad.z + 0.6 * coarse.z;
+      vec4 pebble = computeDome(2.9 * warped, viewDirection, density + 0.2);
+      vec4 cobble = computeDome(0.8 * warped, viewDirection, density);
+      if (cobble.z > pebble.z) pebble = cobble;
+      albedo *= 1.0 + pebble.z * (0.5 * pebble.w - 0.08) + 0.9 * dot(pebble.xy, viewDirection.xy);
+      // Beyond the range of the pebbles, the ground undulates.
+      vec3 swell = sampleGully(0.013 * point + 0.25 * broad.zw) * smoothstep(40.0, 200.0, length(eyeOffset));
+      albedo *= 1.0 - 0.7 * swell.z;
+      normal.xy += 0.7 * pebble.xy + 0.3 * swell.xy;
     }
     normal = normalize(normal + vSurface.y * (isLevel ? 0.35 : 0.8) * relief);
     return albedo;

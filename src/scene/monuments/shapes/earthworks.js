@@ -3,11 +3,13 @@ import { ShapeUtils, Vector2 } from 'three';
 import { interpolateTable } from '../../../astronomy/interpolation';
 import { convertToSitePoint } from '../../../content/monuments/expandLayout';
 import { createOutline } from '../../../content/monuments/footprints';
+import { computeHash } from '../../../content/monuments/hash';
 import { displaceRings } from './rings';
 import { interpolateStation, listPathStations, offsetStation } from './walls';
 
 const DRAPE_STEP_M = 12;
 const PATCH_LIFT_M = 0.04;
+const RUIN_STEP_PER_THICKNESS = 6;
 // Pairs of [width fraction, height fraction].
 // prettier-ignore
 const BANK_PROFILE = [[-0.5, 0], [-0.3, 0.5], [-0.12, 1], [0.12, 1], [0.3, 0.5], [0.5, 0]];
@@ -44,14 +46,32 @@ export function addBank(builder, part, context) {
   addSweep(builder, { ...part, profile, smooth: true }, context);
 }
 
-export function addCliff(builder, part) {
-  const { profile, heights, displacement, smooth = true } = part;
+/** Returns one ring of `profile` every `stepM` along the path, scaled by the part's `heights`. */
+function createProfileRings(part, profile, stepM) {
   const stations = listPathStations(part);
-  const heightTable = stations.map(({ distance }, index) => [distance, heights?.[index] ?? 1]);
-  const rings = subdivideStations(stations, displacement[1] / 2).map((station) => {
+  const heightTable = stations.map(({ distance }, index) => [distance, part.heights?.[index] ?? 1]);
+  return subdivideStations(stations, stepM).map((station) => {
     const heightFactor = interpolateTable(heightTable, station.distance);
     return profile.map(([leftM, z]) => offsetStation(station, leftM, z * heightFactor));
   });
+}
+
+export function addRuin(builder, part) {
+  const { height, thickness, decay = 0.25, seed } = part;
+  const halfM = thickness / 2;
+  // prettier-ignore
+  const profile = [[-halfM, 0], [-halfM, height], [halfM, height], [halfM, 0]];
+  const rings = createProfileRings(part, profile, RUIN_STEP_PER_THICKNESS * thickness);
+  const steppedRings = rings.slice(1).flatMap((endRing, index) => {
+    const heightFactor = 1 - decay * computeHash(seed, index) ** 2;
+    return [rings[index], endRing].map((ring) => ring.map(([x, y, z]) => [x, y, z * heightFactor]));
+  });
+  builder.addLoft(steppedRings, { isClosed: false, hasCaps: true });
+}
+
+export function addCliff(builder, part) {
+  const { profile, displacement, smooth = true } = part;
+  const rings = createProfileRings(part, profile, displacement[1] / 2);
   // The constant seed makes adjacent cliffs meet without a gap.
   displaceRings(rings, 0, ...displacement);
   builder.addLoft(rings, { isSmooth: smooth, isClosed: false });

@@ -83,18 +83,19 @@ export function addShrub(builder, { size: [width, depth, height], seed }) {
   builder.addLoft(rings.slice(1), { isSmooth: true });
 }
 
-// prettier-ignore
-const TWO_SIDED_TRIANGLE = [[0, 1, 2], [0, 2, 1]];
-
 export function addTuft(builder, { size: [width, depth, height], seed, blades = 12 }) {
+  const points = [];
+  const triangles = [];
   for (let index = 0; index < blades; index += 1) {
     const spread = 0.15 + 0.85 * computeHash(seed, index);
     const [x, y] = computeArcPoint([width / 2, depth / 2], index * 137.5);
-    const points = [
-      [0.3 * spread * x - 0.05 * y, 0.3 * spread * y + 0.05 * x, 0],
-      [0.3 * spread * x + 0.05 * y, 0.3 * spread * y - 0.05 * x, 0],
+    const first = points.length;
+    points.push(
+      [0.3 * spread * x - 0.035 * y, 0.3 * spread * y + 0.035 * x, 0],
+      [0.3 * spread * x + 0.035 * y, 0.3 * spread * y - 0.035 * x, 0],
       [spread * x, spread * y, height * (1 - 0.5 * spread * spread)],
-    ];
-    builder.addFaces(points, TWO_SIDED_TRIANGLE);
+    );
+    triangles.push([first, first + 1, first + 2], [first, first + 2, first + 1]);
   }
+  builder.addFaces(points, triangles);
 }
