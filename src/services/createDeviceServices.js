@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as Sensors from 'expo-sensors';
-import { Platform } from 'react-native';
 
 import { createApi } from './api';
 import { createDeviceClock } from './clock';
 import { createDeviceLocation } from './location';
-import { createMotion } from './motion/createMotion';
+import { createDeviceMotion } from './motion/createDeviceMotion';
 import { createDeviceNetwork } from './network';
 
 /**
@@ -17,7 +15,7 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     clock: createDeviceClock(),
     location: createDeviceLocation(),
-    motion: createMotion(Sensors, Platform.OS),
+    motion: createDeviceMotion(),
     network: createDeviceNetwork(),
     api: createApi(apiUrl),
   };
