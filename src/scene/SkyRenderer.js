@@ -8,6 +8,8 @@ const GL_OPTIONS = { alpha: false, antialias: true, stencil: false };
 const PIXEL_RATIO_RANGE = [1, 3];
 const NOMINAL_FRAME_MS = 1000 / 60;
 const SURFACE_RESIZE_DELAY_MS = 150;
+// With a positive priority, fiber leaves the call of `gl.render` to the frame callback.
+const RENDER_PRIORITY = 1;
 
 function SceneRoot({ store, controller, selectInputs }) {
   const invalidate = useThree((state) => state.invalidate);
@@ -44,6 +46,9 @@ function SceneRoot({ store, controller, selectInputs }) {
   }, [store, selectInputs, invalidate]);
 
   useFrame((state, deltaSeconds) => {
+    // On iOS, expo-gl runs no command while the app is inactive, as it is under Control Centre.
+    // A blocking call would then stop the JS thread until the app returns.
+    if (AppState.currentState !== 'active') return;
     // expo-gl queues frames without limit, so a GPU that is slower than the display would fall ever
     // further behind. flushEXP, which browsers lack, blocks until the previous frame is submitted.
     state.gl.getContext().flushEXP?.();
@@ -57,8 +62,9 @@ function SceneRoot({ store, controller, selectInputs }) {
         ? deltaSeconds * 1000
         : Math.min(deltaSeconds * 1000, 2 * NOMINAL_FRAME_MS),
     });
+    state.gl.render(state.scene, state.camera);
     isAnimatingRef.current = controller.isMoving();
-  });
+  }, RENDER_PRIORITY);
 
   return <primitive object={scene.root} />;
 }

@@ -1,5 +1,6 @@
 import { useFrame } from '@react-three/fiber';
 import { render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
 import { SkyRenderer } from './SkyRenderer';
@@ -22,11 +23,25 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('each frame waits for the command queue of expo-gl', () => {
-  const context = { flushEXP: jest.fn() };
+/** Runs one frame in `appState`, and returns the names of the GL methods that it called. */
+function listFrameCalls(appState) {
+  const calls = [];
+  const gl = {
+    getContext: () => ({ flushEXP: () => calls.push('flushEXP') }),
+    render: () => calls.push('render'),
+  };
+  AppState.currentState = appState;
   const [handleFrame] = useFrame.mock.lastCall;
-  handleFrame({ ...mockFiberState, gl: { getContext: () => context } }, 0.016);
-  expect(context.flushEXP).toHaveBeenCalledTimes(1);
+  handleFrame({ ...mockFiberState, gl }, 0.016);
+  return calls;
+}
+
+test('each frame waits for the command queue of expo-gl before it renders', () => {
+  expect(listFrameCalls('active')).toEqual(['flushEXP', 'render']);
+});
+
+test.each(['inactive', 'background'])('a frame makes no GL call in the %s state', (appState) => {
+  expect(listFrameCalls(appState)).toEqual([]);
 });
 
 test('one more frame is requested after the native surface has its size', () => {
