@@ -20,6 +20,11 @@ function IllustrationLayer({ layer: { layers, glow, fill, stroke, ...svgProps } 
   return <Path fill={fill ? convertColor(fill) : 'none'} {...pathProps} />;
 }
 
+/** iOS retains a transform or stroke prop that is removed, so a change of fields must remount. */
+function createLayerKey(layer, index) {
+  return `${index}:${Object.keys(layer).filter((name) => layer[name] !== undefined)}`;
+}
+
 /**
  * Draws static `layers` from back to front, with their hex colours converted for red mode. A layer
  * is a path, { d, fill?, stroke? }, a Glow, { glow: { x, y, radius }, fill }, or a group,
@@ -29,7 +34,7 @@ export const Illustration = memo(function Illustration({ layers, ...groupProps }
   return (
     <G strokeLinecap="round" strokeLinejoin="round" {...groupProps}>
       {layers.map((layer, index) => (
-        <IllustrationLayer key={index} layer={layer} />
+        <IllustrationLayer key={createLayerKey(layer, index)} layer={layer} />
       ))}
     </G>
   );
