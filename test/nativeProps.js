@@ -5,6 +5,10 @@ import { StyleSheet } from 'react-native';
 const NUMBER_PATTERN = /[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/g;
 const PATH_ARGUMENT_COUNTS = { m: 2, l: 2, h: 1, v: 1, c: 6, s: 4, q: 4, t: 2, a: 7 };
 const BOOLEAN_PROP_NAMES = ['accessible', 'aria-hidden', 'aria-selected', 'aria-checked'];
+// react-native-svg on iOS ignores the removal of these props from a mounted element.
+const RETAINED_SVG_PROP_NAMES = ['matrix', 'strokeWidth', 'strokeDasharray', 'propList'];
+
+const previousPropsByNode = new WeakMap();
 
 /** Android's path parser throws on what a browser skips. */
 export function isValidPathData(pathData) {
@@ -47,6 +51,13 @@ function isExpandingNestedRow(node) {
   );
 }
 
+/** Returns the retained props that `node` had at the previous check and now lacks. */
+function listRemovedSvgProps(node) {
+  const previousProps = previousPropsByNode.get(node) ?? {};
+  previousPropsByNode.set(node, node.props);
+  return RETAINED_SVG_PROP_NAMES.filter((name) => name in previousProps && !(name in node.props));
+}
+
 function listHostErrors(node, radialGradientIds) {
   const { type, props, children } = node;
   const { children: _children, ref: _ref, style, ...attributes } = props;
@@ -68,6 +79,10 @@ function listHostErrors(node, radialGradientIds) {
     radialGradientIds.includes(props.fill?.brushRef) &&
       (props.d === '' || sizes.some((size) => size <= 0)) &&
       'Android throws for a radial gradient on an empty shape',
+    ...(isSvg ? listRemovedSvgProps(node) : []).map((name) => `iOS retains the removed ${name}`),
+    props.adjustsFontSizeToFit &&
+      getStyle(node).lineHeight &&
+      'iOS can shrink text with adjustsFontSizeToFit and a lineHeight to 4 points',
     isExpandingNestedRow(node) && 'grows inside a nested row that has no width',
     !booleans.every(isOptionalBoolean) && 'an accessibility state is not a boolean',
     type !== 'Text' && children.some((child) => typeof child === 'string') && 'text outside a Text',

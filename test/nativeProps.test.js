@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Svg, { Circle, RadialGradient, Stop } from 'react-native-svg';
 
 import { RangeSlider } from '../src/components/RangeSlider';
@@ -73,6 +73,7 @@ test('the check reports each kind of error', () => {
         </RadialGradient>
         <Circle cx={NaN} r={0} fill="url(#glow)" />
       </Svg>
+      <Text adjustsFontSizeToFit style={{ lineHeight: 20 }} />
       {0}
     </View>,
   );
@@ -83,7 +84,15 @@ test('the check reports each kind of error', () => {
     'Stop: a phone ignores the alpha of #ffffff80',
     'RNSVGCircle: a number is not finite',
     'RNSVGCircle: Android throws for a radial gradient on an empty shape',
+    'Text: iOS can shrink text with adjustsFontSizeToFit and a lineHeight to 4 points',
   ]);
+});
+
+test('the check reports a transform that is removed from a mounted SVG element', () => {
+  render(<Circle r={1} transform="scale(2)" />, { wrapper: Svg });
+  expect(listNativePropErrors()).toEqual([]);
+  screen.rerender(<Circle r={1} />);
+  expect(listNativePropErrors()).toEqual(['RNSVGCircle: iOS retains the removed matrix']);
 });
 
 test.each(getLessons())('the widget of $id has valid native props', async ({ widget }) => {
@@ -92,6 +101,8 @@ test.each(getLessons())('the widget of $id has valid native props', async ({ wid
   for (let index = 1; index < screen.queryAllByRole('radio').length; index += 1) {
     fireEvent.press(screen.getAllByRole('radio')[index]);
     errors.push(...sweepControls());
+    fireEvent.press(screen.getAllByRole('radio')[0]);
+    errors.push(...listNativePropErrors());
   }
   expect([...new Set(errors)]).toEqual([]);
 });

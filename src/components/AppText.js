@@ -31,14 +31,23 @@ export const MAX_FONT_SCALE = 1.3;
 export const COMPACT_FONT_SCALE = 1.15;
 const VARIANT_MAX_FONT_SCALES = { display: COMPACT_FONT_SCALE, title: COMPACT_FONT_SCALE, body: 2 };
 
+/**
+ * With adjustsFontSizeToFit, iOS shrinks the font until the line fits the frame. A fixed lineHeight
+ * that exceeds the frame by a rounding error never fits, and the font ends at 4 points.
+ */
+function createShrinkableStyle({ lineHeight, ...style }) {
+  return { ...style, minHeight: lineHeight };
+}
+
 /** `color` is the name of a theme colour. The `figure` variants have tabular digits. */
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
   const colorStyles = useStyles(createColorStyles);
+  const variantStyle = VARIANT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
-        VARIANT_STYLES[variant],
+        textProps.adjustsFontSizeToFit ? createShrinkableStyle(variantStyle) : variantStyle,
         colorStyles[color],
         isCentered && { textAlign: 'center' },
         style,
