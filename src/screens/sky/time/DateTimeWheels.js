@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View, useWindowDimensions } from 'react-native';
 
-import { useStyles } from '../../../components/ThemeContext';
+import { useStyles, useTheme } from '../../../components/ThemeContext';
 import { useCurrentYear, useViewedTime } from '../../../components/useViewedTime';
 import { FREE_START_YEAR, PRO_START_YEAR } from '../../../store/accessPolicy';
 import { selectIsPro, selectTargetJdUt } from '../../../store/selectors';
@@ -11,13 +11,15 @@ import { listDaysOfMonth, replaceLocalFields } from '../../../utils/localTime';
 import { PickerWheel } from './PickerWheel';
 import { SnappingWheel, WHEEL_ROW_HEIGHT } from './SnappingWheel';
 
-// The platform picker is a wheel on iOS only.
-const Wheel = Platform.OS === 'ios' ? PickerWheel : SnappingWheel;
 const COMPACT_WINDOW_HEIGHT = 760;
 
 export function DateTimeWheels() {
   const { t } = useTranslation('time');
   const styles = useStyles(createStyles);
+  const { isRed } = useTheme();
+  // The platform picker is a wheel on iOS only. It draws its own selection band, always in grey.
+  const hasPlatformWheel = Platform.OS === 'ios' && !isRed;
+  const Wheel = hasPlatformWheel ? PickerWheel : SnappingWheel;
   const store = useAppStoreApi();
   const isPro = useAppStore(selectIsPro);
   const currentYear = useCurrentYear();
@@ -58,7 +60,7 @@ export function DateTimeWheels() {
 
   return (
     <View style={styles.wheels}>
-      <View style={styles.selection} />
+      {!hasPlatformWheel && <View style={styles.selection} />}
       {Object.entries(columns).map(([field, { flex, ...wheelProps }]) => (
         <View key={field} style={{ flex }}>
           <Wheel

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { createAdjustableProps } from '../../../components/accessibility';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RangeSlider } from '../../../components/RangeSlider';
@@ -41,25 +40,22 @@ export function EraScrubber() {
   }
 
   return (
-    <View
-      {...createAdjustableProps({
-        label: t('era'),
-        valueText: formatYear(year),
-        onAdjust: (direction) => setYear(year + direction * SCREEN_READER_STEP_YEARS),
-      })}
-    >
-      <View aria-hidden>
+    <View>
+      <View>
         <RangeSlider
           testID="era-slider"
+          label={t('era')}
+          valueText={formatYear(year)}
           value={dragStartPosition ?? position}
           lowerLimit={isPro ? 0 : lockPosition}
           onSlidingStart={() => setDragStartPosition(position)}
           onValueChange={scrubToPosition}
           onSlidingComplete={finishScrubbing}
+          onAdjust={(direction) => setYear(year + direction * SCREEN_READER_STEP_YEARS)}
         />
         {!isPro && <LockedTrack fraction={lockPosition} />}
       </View>
-      <View style={styles.labels}>
+      <View aria-hidden style={styles.labels}>
         {!isPro && <Icon name="lock-closed" size={11} color="textSecondary" />}
         <AppText variant="small" color="textSecondary" style={styles.startLabel}>
           {formatYear(PRO_START_YEAR)}

@@ -1,6 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { StyleSheet, View } from 'react-native';
 
+import { clampValue } from '../../../astronomy';
+import { createAdjustableProps } from '../../../components/accessibility';
 import { useTheme } from '../../../components/ThemeContext';
 import { listWheelValues } from './listWheelValues';
 
@@ -24,13 +26,18 @@ export function PickerWheel({
   const { colors, fonts } = useTheme();
   const center = WINDOW_STEP * Math.round(value / WINDOW_STEP);
   const values = listWheelValues({ center, radius: WINDOW_RADIUS, minimum, maximum });
+  // The picker's own accessibilityLabel does not reach the native wheel.
+  const adjustableProps = createAdjustableProps({
+    label,
+    valueText: formatValue(value),
+    onAdjust: (direction) => onValueChange(clampValue(value + direction, minimum, maximum)),
+  });
+
   return (
-    <View style={styles.clip}>
+    <View {...adjustableProps} style={styles.clip}>
       <Picker
-        accessibilityLabel={label}
         selectedValue={String(value)}
         onValueChange={(itemValue) => onValueChange(Number(itemValue))}
-        selectionColor="transparent"
         itemStyle={{ height, color: colors.text, fontFamily: fonts.medium, fontSize: 17 }}
         style={styles.picker}
       >
