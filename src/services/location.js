@@ -9,7 +9,13 @@ async function readPosition() {
   // An error of one kilometre moves the sky by about half an arcminute. Below High, Android locates
   // by Wi-Fi and mobile networks instead of GPS, which fails at a remote observing site.
   const accuracy = Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Low;
-  const { coords } = await Location.getCurrentPositionAsync({ accuracy });
+  // With GPS alone enabled, Android's settings dialog asks for Google's network location, and a
+  // refusal fails the request.
+  const mayShowUserSettingsDialog = !(await Location.hasServicesEnabledAsync());
+  const { coords } = await Location.getCurrentPositionAsync({
+    accuracy,
+    mayShowUserSettingsDialog,
+  });
   return {
     status: 'located',
     position: { lat: coords.latitude, lon: coords.longitude, elevationM: coords.altitude ?? 0 },

@@ -6,6 +6,7 @@ import { createDeviceLocation } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { Low: 2, High: 4 },
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
 }));
 
@@ -31,7 +32,16 @@ test('Android requests high accuracy, so that GPS works without a network', asyn
   await requestPosition();
   expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
     accuracy: Platform.select({ android: Location.Accuracy.High, ios: Location.Accuracy.Low }),
+    mayShowUserSettingsDialog: false,
   });
+});
+
+test('the settings dialog is allowed while location services are off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  await requestPosition();
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: true }),
+  );
 });
 
 test('a failed fix is unavailable', async () => {
