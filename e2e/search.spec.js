@@ -34,3 +34,11 @@ test('from inside a chamber, a result moves the viewer outside', async ({ page }
   await chooseSearchResult(page, 'betel', 'Betelgeuse');
   await expect(getSky(page)).toHaveAccessibleName(/Bellatrix/);
 });
+
+test('by day, the card of a hidden star leads to its transit that night', async ({ page }) => {
+  await openApp(page, { tab: 'Sky', now: '2026-12-14T12:00:00Z' });
+  await chooseSearchResult(page, 'sirius', 'Sirius');
+  await getButton(page, 'Show me').click();
+  await expectSkyDirection(page, { azimuthDeg: 180, altitudeDeg: 22 });
+  await expect(getSky(page)).toHaveAccessibleName(/Canis Major/);
+});

@@ -32,6 +32,10 @@ function createDuskPreset(sunAltitudeDeg, azDeg) {
 const NIGHT_PRESET = { jd: WINTER_NIGHT_JD, azDeg: 163, altDeg: 27, fovDeg: 90 };
 
 defineSkyScreenshot('noon', { jd: WINTER_NOON_JD, azDeg: 174, altDeg: 19, fovDeg: 80 });
+defineScreenshot('sky-day', { tab: 'Sky', now: '2026-12-14T12:00:00Z' }, async (page, capture) => {
+  await capture('live');
+  await getButton(page, 'Show the stars').click();
+});
 defineSkyScreenshot('sunset', createDuskPreset(0.2, 228));
 defineSkyScreenshot('twilight-civil', createDuskPreset(-3, 232));
 defineSkyScreenshot('twilight-civil-east', createDuskPreset(-3, 60));

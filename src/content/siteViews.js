@@ -1,5 +1,4 @@
 import { i18n } from '../localization/i18n';
-import { formatCompassPoint } from '../utils/formatSky';
 import { convertJulianDayToEpochYear } from '../astronomy';
 import { getLocalDateTime } from '../utils/localTime';
 import { computeArcPoint } from './monuments/paths';
@@ -17,11 +16,10 @@ export function getFacingViewpointId(azimuthDeg) {
 function createFacingViewpoint(site, azDeg) {
   const { centre, distanceM, eyeHeightM, offsetDeg, altDeg, fovDeg } = site.eventOrbit;
   const [eastM, northM] = computeArcPoint(-distanceM, azDeg + offsetDeg);
+  const octantIndex = Math.round((azDeg + offsetDeg + 180) / 45) % 8;
   return {
     id: getFacingViewpointId(azDeg),
-    name: i18n.t('events:facingViewpoint', {
-      direction: formatCompassPoint(azDeg + offsetDeg + 180),
-    }),
+    name: i18n.t(`events:facingViewpoints.${octantIndex}`),
     position: [centre[0] + eastM, centre[1] + northM, eyeHeightM],
     azDeg,
     altDeg,

@@ -61,6 +61,8 @@ export function createSkyViewSlice({ set, get }) {
     selectObject: (selectedObjectId) => set({ selectedObjectId, isFollowing: false }),
     setFollowing: (isFollowing) => set({ isFollowing }),
     setMarkers: (markers) => set({ markers }),
+    overrideLayer: (layerName, isVisible) =>
+      set({ layerOverrides: { ...get().layerOverrides, [layerName]: isVisible } }),
     setViewpoint: (viewpointId) => set({ viewpointId, sightLine: null }),
 
     /** Asks the scene to change the viewpoint if a surface hides this apparent direction. */

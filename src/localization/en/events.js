@@ -57,7 +57,16 @@ export const events = {
     minorSouth: 'Southern minor',
     majorSouth: 'Southern major',
   },
-  facingViewpoint: 'From the {{direction}}',
+  facingViewpoints: [
+    'From the north',
+    'From the north-east',
+    'From the east',
+    'From the south-east',
+    'From the south',
+    'From the south-west',
+    'From the west',
+    'From the north-west',
+  ],
   bearing: { rise: 'Rises {{direction}} {{azimuth}}', set: 'Sets {{direction}} {{azimuth}}' },
   markers: {
     sun: { rise: '{{season}} sunrise', set: '{{season}} sunset' },

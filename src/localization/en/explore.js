@@ -7,7 +7,6 @@ export const explore = {
   alignments: 'Alignments',
   suggestedDates: 'Suggested dates',
   approximations: 'What is approximate',
-  sources: 'Sources',
   notAffiliated: 'Thuban is not affiliated with any site authority.',
   plan: {
     label: 'Plan of {{name}}, north at the top, with a numbered line for each alignment',

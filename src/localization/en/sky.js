@@ -9,10 +9,10 @@ export const sky = {
     lookUp: 'Look up',
     lookDown: 'Look down',
   },
+  showStars: 'Show the stars',
+  showDaylight: 'Show daylight',
   layers: {
     title: 'Layers',
-    redMode: 'Night red mode',
-    redModeHint: 'Keeps your eyes used to the dark',
     names: {
       constellationLines: 'Constellation lines',
       constellationNames: 'Constellation names',
@@ -32,6 +32,8 @@ export const sky = {
     close: 'Close details',
     follow: 'Follow',
     following: 'Following',
+    show: 'Show me',
+    daylightOff: 'It is well up only by day at this time of year, so daylight is switched off.',
     magnitude: 'Magnitude',
     altitude: 'Altitude',
     azimuth: 'Azimuth',

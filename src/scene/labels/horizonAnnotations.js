@@ -9,6 +9,8 @@ import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
 import { getTextRun } from './textRuns';
 
 const COMPASS_OFFSET_PT = 18;
+// A compass point stays above the controls until they cover this much sky.
+const MAXIMUM_COMPASS_LIFT_PT = 60;
 const COMPASS_CHIP_HEIGHT_PT = 21;
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
@@ -34,9 +36,10 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
     const point = projectDirection(view, direction);
     if (!isPointInView(view, point, COMPASS_OFFSET_PT)) continue;
     const run = getTextRun(text, style, inputs.fontScale);
-    const y = point.y + COMPASS_OFFSET_PT;
     const height = COMPASS_CHIP_HEIGHT_PT * inputs.fontScale;
-    if (y + height / 2 > view.height - inputs.labelInsets.bottom) continue;
+    const lowestY = view.height - inputs.labelInsets.bottom - height / 2 - CHIP_SPACING_PT;
+    if (point.y > lowestY + MAXIMUM_COMPASS_LIFT_PT) continue;
+    const y = Math.min(point.y + COMPASS_OFFSET_PT, lowestY);
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
     addDaylightChip(sky, overlay, { x: point.x, y, width, height });
     addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, width, height));

@@ -4,7 +4,7 @@ import { parseJulianDay } from '../../../test/time';
 import { getSkyObject, listSkyObjects } from '../../content/skyObjects';
 import { getStars } from '../../content/stars';
 import { describeView } from '../describeView';
-import { addMarkers } from './horizonAnnotations';
+import { addCompassPoints, addMarkers } from './horizonAnnotations';
 import { canShapeText } from './textRuns';
 
 const NIGHT_PRESET = {
@@ -128,4 +128,14 @@ test('no label lies under a control in the middle of the sky', async () => {
   const control = { left: 100, top: 200, right: 290, bottom: 500 };
   controller.setCoveredRectangles([control]);
   expect(countOverlaps([control, ...drawFrame().labels.map(({ rectangle }) => rectangle)])).toBe(0);
+});
+
+test('a compass point moves up when the time bar reaches the horizon', async () => {
+  const { labelInsets, drawFrame } = await createTestScene({
+    preset: { ...NIGHT_PRESET, altDeg: 0, azDeg: 180 },
+  });
+  labelInsets.bottom = 390;
+  const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+  addCompassPoints(drawFrame(), overlay);
+  expect(overlay.reservedRectangles[0].bottom).toBeLessThan(390);
 });

@@ -4,6 +4,8 @@ import { Button } from '../../components/Button';
 import { useStyles } from '../../components/ThemeContext';
 import { useAppStore } from '../../store/StoreContext';
 import { ObjectCard } from './ObjectCard';
+import { ShowObjectButton } from './ShowObjectButton';
+import { useHiddenReason } from './useHiddenReason';
 
 function FollowButton() {
   const { t } = useTranslation('sky');
@@ -20,11 +22,18 @@ function FollowButton() {
   );
 }
 
-/** The selected object's card, with a Follow button. It renders nothing without a selection. */
+/** The selected object's card outside Point mode. */
 export function InfoCard({ controller }) {
   const objectId = useAppStore((state) => state.selectedObjectId);
-  if (!objectId) return null;
-  return <ObjectCard controller={controller} objectId={objectId} accessory={<FollowButton />} />;
+  const isFollowing = useAppStore((state) => state.isFollowing);
+  const hiddenReason = useHiddenReason(controller);
+  const accessory =
+    hiddenReason && !isFollowing ? (
+      <ShowObjectButton objectId={objectId} hiddenReason={hiddenReason} />
+    ) : (
+      <FollowButton />
+    );
+  return <ObjectCard objectId={objectId} hiddenReason={hiddenReason} accessory={accessory} />;
 }
 
 const createStyles = ({ colors }) => ({

@@ -8,24 +8,19 @@ import { IconButton } from '../../components/IconButton';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles } from '../../components/ThemeContext';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { findHiddenReason } from '../../scene/hiddenReason';
-import { useFrameValue } from '../../scene/useFrameValue';
 import { selectJdUt, selectViewedPlace } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { useThrottledStoreValue } from '../../store/useThrottledStoreValue';
 import { formatObjectInfo } from './objectInfo';
-
-const VISIBILITY_CHECK_INTERVAL_MS = 300;
 
 function CardText(textProps) {
   return <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} {...textProps} />;
 }
 
 /** Shows `sunWarning`, or else why the sky does not show the object. */
-function StatusStrip({ controller, sunWarning }) {
+function StatusStrip({ hiddenReason, sunWarning }) {
   const { t } = useTranslation('sky');
   const styles = useStyles(createStyles);
-  const hiddenReason = useFrameValue(controller, findHiddenReason, VISIBILITY_CHECK_INTERVAL_MS);
   useAnnouncement(sunWarning);
   if (!sunWarning && !hiddenReason) return null;
   return (
@@ -57,7 +52,7 @@ function FigureRow({ figures }) {
 }
 
 /** Describes the selected object. `accessory` is an element beside the close button. */
-export function ObjectCard({ controller, objectId, accessory, sunWarning = null }) {
+export function ObjectCard({ objectId, hiddenReason, accessory, sunWarning = null }) {
   const { t } = useTranslation('sky');
   const styles = useStyles(createStyles);
   const jdUt = useThrottledStoreValue(selectJdUt);
@@ -68,7 +63,7 @@ export function ObjectCard({ controller, objectId, accessory, sunWarning = null 
   return (
     <StaggeredEntrance>
       <Card testID="info-card" style={styles.card}>
-        <StatusStrip key={objectId} controller={controller} sunWarning={sunWarning} />
+        <StatusStrip hiddenReason={hiddenReason} sunWarning={sunWarning} />
         <View style={styles.content}>
           <View style={styles.header}>
             <View style={styles.flexible}>

@@ -7,6 +7,7 @@ import { useLayoutHeight } from '../../components/useLayoutHeight';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
 import { useAppStore } from '../../store/StoreContext';
+import { DaylightButton } from './DaylightButton';
 import { InfoCard } from './InfoCard';
 import { NightPanel } from './night/NightPanel';
 import { PointPanel } from './point/PointPanel';
@@ -64,8 +65,9 @@ export function SkyScreen({ route }) {
       </View>
       <View style={[styles.bottomPanel, { paddingBottom }]} onLayout={handleBottomPanelLayout}>
         <SiteControls />
+        {!hasSelection && <DaylightButton />}
         {isNight && <NightPanel nightId={nightId} isHidden={pointMode.isActive} />}
-        {!pointMode.isActive && <InfoCard controller={controller} />}
+        {hasSelection && !pointMode.isActive && <InfoCard controller={controller} />}
         {pointMode.panelName && <PointPanel pointMode={pointMode} />}
         {/* The time bar runs the clock, so it stays mounted. */}
         <View style={pointMode.panelName ? styles.hidden : styles.timeBar}>

@@ -38,10 +38,7 @@ export function AboutStoryButton({ story, alignment }) {
         {alignment && (
           <NoteList title={status} notes={[alignment.note]} variant="body" color="text" />
         )}
-        <NoteList
-          title={t('explore:sources')}
-          notes={[...site.sources, ...(story.sources ?? [])]}
-        />
+        <NoteList title={t('common:sources')} notes={[...site.sources, ...(story.sources ?? [])]} />
         <NoteList title={t('explore:approximations')} notes={[site.approximations]} />
       </Sheet>
     </>

@@ -1,6 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { DEV_PRO_ENTITLEMENT } from '../../../../dev/applyStartOptions';
 import { SYDNEY, TROMSO } from '../../../../test/places';
 import { renderScreen } from '../../../../test/renderApp';
 import { resolveSkyPreset } from '../../../content/skyPresets';
@@ -16,9 +15,8 @@ function formatViewedDate(store) {
   return formatFullDate(selectTargetJdUt(store.getState()), selectViewedPlace(store.getState()));
 }
 
-async function renderAtSite(placeId, year, stateChanges = {}) {
-  const { store } = await renderScreen(EventsButton);
-  await act(async () => store.setState(stateChanges));
+async function renderAtSite(placeId, year, options) {
+  const { store } = await renderScreen(EventsButton, options);
   const preset = resolveSkyPreset({ placeId, moment: { year, month: 12, day: 30 } });
   await act(async () => store.getState().applySkyPreset(preset));
   await pressButton('Events');
@@ -45,7 +43,7 @@ describe('a sunrise at Abu Simbel', () => {
   let store;
 
   beforeEach(async () => {
-    store = await renderAtSite('abu-simbel', -1200, { entitlement: DEV_PRO_ENTITLEMENT });
+    store = await renderAtSite('abu-simbel', -1200, { pro: true });
     await pressButton(/^Spring equinox/);
   });
 

@@ -65,7 +65,7 @@ test('an event without an alignment is seen from the far side of the monument', 
   const { viewpointId } = createSeasonEventPreset(seasonEvent, { place });
   const { distanceM, eyeHeightM } = getSite('goseck').eventOrbit;
   expect(getViewpoint(getSite('goseck'), viewpointId)).toMatchObject({
-    name: 'From the W',
+    name: 'From the west',
     position: [-distanceM, expect.closeTo(0), eyeHeightM],
   });
 });

@@ -9,6 +9,7 @@ import { getApparentDirection } from '../../../scene/skyState';
 import { useFrameValue } from '../../../scene/useFrameValue';
 import { formatDegrees } from '../../../utils/formatSky';
 import { ObjectCard } from '../ObjectCard';
+import { useHiddenReason } from '../useHiddenReason';
 import { computeGuidance } from './guidance';
 import { useIsGuidanceSafe } from './useIsGuidanceSafe';
 
@@ -57,11 +58,12 @@ function Instruction({ controller, objectId }) {
 /** Point mode's info card. It says in words what GuideArrow shows, or why there is no arrow. */
 export function GuideCard({ controller, objectId }) {
   const { t } = useTranslation('point', { keyPrefix: 'guide' });
+  const hiddenReason = useHiddenReason(controller);
   const isSafe = useIsGuidanceSafe(objectId);
   return (
     <ObjectCard
-      controller={controller}
       objectId={objectId}
+      hiddenReason={hiddenReason}
       accessory={isSafe && <Instruction controller={controller} objectId={objectId} />}
       sunWarning={isSafe ? null : t(objectId === 'sun' ? 'sunWarning' : 'nearSunWarning')}
     />

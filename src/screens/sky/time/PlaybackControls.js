@@ -14,7 +14,7 @@ export function PlaybackControls({ children }) {
 
   function getPlayButtonProps(direction, label) {
     return playback.isPlaying && playback.direction === direction
-      ? { icon: 'pause', label: t('pause'), isActive: true, onPress: pausePlayback }
+      ? { icon: 'pause', label: t('common:pause'), isActive: true, onPress: pausePlayback }
       : { icon: 'play', label, onPress: () => startPlayback(direction) };
   }
 
