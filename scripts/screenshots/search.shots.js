@@ -1,9 +1,5 @@
-import {
-  chooseSearchResult,
-  getObjectRow,
-  openSearch,
-  typeSearchQuery,
-} from '../../e2e/support/search';
+import { getButton } from '../../e2e/support/app';
+import { getObjectRow, openSearch, typeSearchQuery } from '../../e2e/support/search';
 import { TEST_NOW_ISO, parseJulianDay } from '../../test/time';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -40,8 +36,8 @@ const CHAMBER_PRESET = {
 defineScreenshot('search-chamber', { pro: true, preset: CHAMBER_PRESET }, async (page, capture) => {
   await page.getByText('Blocked from where you stand').waitFor();
   await capture('blocked');
-  await chooseSearchResult(page, 'rigel', 'Rigel');
-  await page.getByLabel(/In view:.*Orion/).waitFor();
+  await getButton(page, 'Show me').click();
+  await page.getByLabel(/In view:.*Saiph/).waitFor();
 });
 
 defineScreenshot(

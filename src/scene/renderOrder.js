@@ -13,6 +13,7 @@ export const RENDER_ORDER = {
   planets: 7,
   ground: 10,
   overlayShapes: 20,
-  labels: 21,
-  fade: 22,
+  labelShadows: 21,
+  labels: 22,
+  fade: 23,
 };

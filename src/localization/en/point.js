@@ -1,7 +1,7 @@
 export const point = {
   title: 'Point mode',
   facingGround: 'Raise your phone to the sky',
-  sensorsSilent: 'The motion sensors are not answering, so Point mode is off. Drag to look around.',
+  sensorsSilent: 'The motion sensors are not answering. Point mode is off.',
   resetOffset: 'Reset compass correction of {{offset}}',
   showDetails: '{{name}}, show details',
   hint: {

@@ -35,6 +35,8 @@ export const sky = {
     show: 'Show me',
     daylightOff: 'It is well up only by day at this time of year, so daylight is switched off.',
     magnitude: 'Magnitude',
+    covered: 'Covered',
+    percent: '{{percent}}%',
     altitude: 'Altitude',
     azimuth: 'Azimuth',
     rises: 'Rises',

@@ -21,8 +21,8 @@ function getStarDirections(lines) {
 }
 
 /**
- * Returns the screen height at which the name of the figure `lines` crosses none of them: below its
- * lowest star, or else above its highest. Returns null if controls cover both.
+ * Returns the screen height at which the name of the figure `lines` crosses none of them: above its
+ * highest star, or else below its lowest. Returns null if controls cover both.
  */
 export function findFigureLabelY({ inputs, sky, view }, lines) {
   const { top, bottom } = inputs.labelInsets;
@@ -39,7 +39,7 @@ export function findFigureLabelY({ inputs, sky, view }, lines) {
   }
 
   return (
-    findOffsetY(Math.min(...heights), STAR_CLEARANCE_PT) ??
-    findOffsetY(Math.max(...heights), -STAR_CLEARANCE_PT)
+    findOffsetY(Math.max(...heights), -STAR_CLEARANCE_PT) ??
+    findOffsetY(Math.min(...heights), STAR_CLEARANCE_PT)
   );
 }

@@ -75,7 +75,8 @@ export function addMarkers(frame, overlay) {
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
     const offsetPt = marker.hasShortLine ? SHORT_MARKER_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
-    let y = point.y - offsetPt - height / 2;
+    const roomPt = point.y - frame.inputs.labelInsets.top - height - CHIP_SPACING_PT;
+    let y = point.y - clampValue(roomPt, 0, offsetPt) - height / 2;
     while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
       y -= height + CHIP_SPACING_PT;
     }

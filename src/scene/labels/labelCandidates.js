@@ -191,6 +191,7 @@ export function listLabelCandidates(frame) {
       x: point.x,
       y: point.y,
       gapPt,
+      isBody: style === LABEL_STYLES.body,
       isExtended: style === LABEL_STYLES.deepSky,
     });
   }

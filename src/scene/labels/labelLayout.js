@@ -9,6 +9,8 @@ const SIDE_OFFSETS = [
   [0, 1],
   [0, -1],
 ];
+// In a conjunction, neighbouring planets can block all four sides.
+const BODY_OFFSETS = [...SIDE_OFFSETS, [0, -1.6], [0, 1.6]];
 // On the anchor, then one line below and above it, then shifted to either side.
 const CENTERED_OFFSETS = [
   [0, 0],
@@ -52,7 +54,8 @@ function createPlacement({ run, x, y, gapPt }, offset) {
 
 /** Returns the free placement that covers the fewest stars, or undefined. */
 function findBestPlacement(candidate, { bounds, listStarRectangles }, occupiedRectangles) {
-  const placements = (candidate.gapPt > 0 ? SIDE_OFFSETS : CENTERED_OFFSETS)
+  const sideOffsets = candidate.isBody ? BODY_OFFSETS : SIDE_OFFSETS;
+  const placements = (candidate.gapPt > 0 ? sideOffsets : CENTERED_OFFSETS)
     .map((offset) => createPlacement(candidate, offset))
     .filter(
       ({ rectangle }) => isInside(rectangle, bounds) && !hasOverlap(rectangle, occupiedRectangles),
@@ -84,7 +87,7 @@ function placeLabel(candidate, previous, options, occupiedRectangles) {
  * Creates a layout that places labels in priority order and drops those that fit nowhere. A label
  * keeps its side while it can, so that it does not jump during a pan, and fades in and out.
  *
- * A candidate is { id, run, x, y, gapPt }: beside its anchor by `gapPt`, or centred on it for 0.
+ * A candidate is { id, run, x, y, gapPt, isBody }: beside its anchor by `gapPt`, or centred on it for 0.
  * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
  * `options` is { bounds, reservedRectangles, listStarRectangles(candidate), deltaMs }.
  */

@@ -120,7 +120,7 @@ test('the name of a selected figure is clear of its stars', async () => {
   const preset = { ...NIGHT_PRESET, selectedObjectId: 'constellation:Ori' };
   const { labels } = (await createTestScene({ preset })).drawFrame();
   const getLabel = (text) => labels.find(({ candidate }) => candidate.text === text);
-  expect(getLabel('Orion').rectangle.top).toBeGreaterThan(getLabel('Rigel').candidate.y);
+  expect(getLabel('Orion').rectangle.bottom).toBeLessThan(getLabel('Betelgeuse').candidate.y);
 });
 
 test('no label lies under a control in the middle of the sky', async () => {
@@ -138,4 +138,17 @@ test('a compass point moves up when the time bar reaches the horizon', async () 
   const overlay = { shapes: [], labels: [], reservedRectangles: [] };
   addCompassPoints(drawFrame(), overlay);
   expect(overlay.reservedRectangles[0].bottom).toBeLessThan(390);
+});
+
+test('a marker’s chip stays below the controls at the top', async () => {
+  const markers = [
+    { id: 'post', kind: 'landmark', label: 'Post', azimuthDeg: 163, altitudeDeg: 27 },
+  ];
+  const { labelInsets, drawFrame } = await createTestScene({
+    preset: { ...NIGHT_PRESET, markers },
+  });
+  labelInsets.top = 330;
+  const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+  addMarkers(drawFrame(), overlay);
+  expect(overlay.reservedRectangles[0].top).toBeGreaterThan(330);
 });

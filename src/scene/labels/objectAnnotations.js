@@ -9,6 +9,8 @@ import { getTextRun } from './textRuns';
 
 const POLE_IDS = ['pole:north', 'pole:south'];
 const MINIMUM_RING_RADIUS_PT = 13;
+// A larger Sun or Moon needs no ring, which would cover the corona of an eclipse.
+const MAXIMUM_DISC_RING_RADIUS_PT = 26;
 const RING_MARGIN_PT = 7;
 const LABEL_GAP_PT = 6;
 const BELOW_SKYLINE_OPACITY = 0.55;
@@ -64,7 +66,7 @@ export function addObjectRings(frame, overlay) {
       hasDaylightChip: true,
       isExtended: object.kind === 'deepSky',
     });
-    if (radiusPt === 0) continue;
+    if (radiusPt === 0 || (id in sky.bodies && radiusPt > MAXIMUM_DISC_RING_RADIUS_PT)) continue;
     overlay.shapes.push({
       type: getShapeType(object, inputs.selectedObjectId),
       ...point,

@@ -3,7 +3,8 @@ import { GLYPH_ATTRIBUTE_SIZES } from '../labels/textRuns';
 import { RENDER_ORDER } from '../renderOrder';
 import { OUTPUT_COLOR_GLSL } from '../shaders/outputColor';
 import { PROJECTION_GLSL } from '../shaders/projection';
-import { createQuadBatch } from './skyMesh';
+import { createQuadBatch, createSkyMesh } from './skyMesh';
+import { createStaticGroup } from './staticGroup';
 
 const LABEL_CAPACITY = 96;
 
@@ -34,7 +35,20 @@ void main() {
 }
 `;
 
-const fragmentShader = /* glsl */ `
+const shadowFragmentShader = /* glsl */ `
+${OUTPUT_COLOR_GLSL}
+${VARYINGS_GLSL}
+uniform sampler2D glyphTexture;
+
+void main() {
+  float field = texture2D(glyphTexture, vUv).r;
+  // In red mode a daytime sky is as bright as the text, so the shadow becomes a solid outline.
+  float shadow = mix(0.34 * smoothstep(0.0, 0.6, field), smoothstep(0.0, 0.2, field), redMode);
+  gl_FragColor = vec4(0.0, 0.0, 0.0, shadow * vColor.a);
+}
+`;
+
+const fillFragmentShader = /* glsl */ `
 ${OUTPUT_COLOR_GLSL}
 ${VARYINGS_GLSL}
 uniform sampler2D glyphTexture;
@@ -42,26 +56,33 @@ uniform sampler2D glyphTexture;
 void main() {
   float field = texture2D(glyphTexture, vUv).r;
   float coverage = clamp(0.5 + (field - 0.5) * vFieldRangePx, 0.0, 1.0);
-  // In red mode a daytime sky is as bright as the text, so the shadow becomes a solid outline.
-  float shadow = mix(0.34 * smoothstep(0.0, 0.6, field), smoothstep(0.0, 0.2, field), redMode);
   // Red has a fifth of the luminance of white, so red text needs nearly its full intensity.
   vec3 color = convertOutputColor(mix(vColor.rgb, vec3(1.0), 0.8 * redMode));
-  gl_FragColor = vec4(color * coverage, max(coverage, shadow)) * vColor.a;
+  gl_FragColor = vec4(color, 1.0) * coverage * vColor.a;
 }
 `;
 
 /**
- * Creates one draw call of labels. `drawLabels` takes { run, x, y, opacity }, with the run from
+ * Creates the meshes of all labels. `drawLabels` takes { run, x, y, opacity }, with the run from
  * getTextRun. Moving a label changes a uniform; glyphs are uploaded only when the runs change.
+ * Shadows are a separate draw call, so that none covers the neighbouring glyph.
  */
 export function createTextBatch(uniforms) {
   const placements = new Float32Array(LABEL_CAPACITY * 3);
-  const { object, setInstances } = createQuadBatch({
-    attributeSizes: GLYPH_ATTRIBUTE_SIZES,
+  const meshOptions = {
     uniforms: { ...uniforms, labelPlacements: { value: placements } },
     vertexShader,
-    fragmentShader,
+  };
+  const { object: fills, setInstances } = createQuadBatch({
+    ...meshOptions,
+    attributeSizes: GLYPH_ATTRIBUTE_SIZES,
+    fragmentShader: fillFragmentShader,
     renderOrder: RENDER_ORDER.labels,
+  });
+  const shadows = createSkyMesh({
+    ...meshOptions,
+    fragmentShader: shadowFragmentShader,
+    renderOrder: RENDER_ORDER.labelShadows,
   });
   let uploadedRuns = [];
 
@@ -87,7 +108,9 @@ export function createTextBatch(uniforms) {
     ) {
       uploadRuns(runs);
     }
+    shadows.geometry = fills.geometry;
+    shadows.visible = fills.visible;
   }
 
-  return { object, drawLabels };
+  return { object: createStaticGroup(shadows, fills), drawLabels };
 }

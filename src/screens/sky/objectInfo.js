@@ -1,4 +1,5 @@
 import { applyRefraction, createAstronomicalTime } from '../../astronomy';
+import { computeSolarObscuration } from '../../astronomy/eclipses';
 import { formatObjectType } from '../../content/formatSkyObject';
 import { isAboveHorizon } from '../../content/objectStatus';
 import { findObjectRiseSet, findObjectTransit } from '../../content/skyObjectEvents';
@@ -50,23 +51,39 @@ function listEvents({ id, record }, jdUt, place, isUp) {
   return formatEventTimes({ rises, highest, sets: findEvent('setJdUt') }, place);
 }
 
+/** The Sun's magnitude ignores the Moon, so in an eclipse the covered fraction replaces it. */
+function listBrightnessFigures(objectId, state, time, place) {
+  const obscuration =
+    objectId === 'sun'
+      ? computeSolarObscuration(state, computeObjectState('moon', time, place))
+      : 0;
+  if (obscuration > 0) {
+    return [
+      { label: t('covered'), value: t('percent', { percent: Math.floor(100 * obscuration) }) },
+    ];
+  }
+  return state.magnitude === null
+    ? []
+    : [{ label: t('magnitude'), value: formatMagnitude(state.magnitude) }];
+}
+
 /**
  * Returns the text of the info card: { name, type, figures, events }. A figure or event is
  * { label, value }.
  */
 export function formatObjectInfo(objectId, jdUt, place) {
   const object = getSkyObject(objectId);
-  const state = computeObjectState(objectId, createAstronomicalTime(jdUt), place);
+  const time = createAstronomicalTime(jdUt);
+  const state = computeObjectState(objectId, time, place);
   const altitudeDeg = applyRefraction(state.altitudeDeg);
   const figures = [
+    ...listBrightnessFigures(objectId, state, time, place),
     { label: t('altitude'), value: formatDegrees(altitudeDeg, 1) },
     {
       label: t('azimuth'),
       value: `${formatAzimuth(state.azimuthDeg, 1)} ${formatCompassPoint(state.azimuthDeg)}`,
     },
   ];
-  if (state.magnitude !== null)
-    figures.unshift({ label: t('magnitude'), value: formatMagnitude(state.magnitude) });
   const events = listEvents(object, jdUt, place, isAboveHorizon(state, place));
   return { name: object.name, type: formatObjectType(object, state), figures, events };
 }

@@ -1,6 +1,6 @@
 import { Body, DefineStar, Observer, SearchHourAngle, SearchRiseSet } from 'astronomy-engine';
 
-import { AMESBURY, TROMSO } from '../../../test/places';
+import { AMESBURY, DALLAS, TROMSO } from '../../../test/places';
 import { parseJulianDay } from '../../../test/time';
 import { formatObjectInfo } from './objectInfo';
 
@@ -68,4 +68,9 @@ test('the Moon, while it is up, lists the rise of its current pass', () => {
   const [{ label, value }] = formatObjectInfo('moon', parseJulianDay(isoTime), AMESBURY).events;
   expect(label).toBe('Rises');
   expect(Math.abs(new Date(`2026-12-14T${value}Z`) - expected)).toBeLessThan(60_000);
+});
+
+test('the totally eclipsed Sun gives its covered fraction instead of a magnitude', () => {
+  const { figures } = formatObjectInfo('sun', parseJulianDay('2024-04-08T18:42:40Z'), DALLAS);
+  expect(figures[0]).toEqual({ label: 'Covered', value: '100%' });
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { NoteList } from '../../components/NoteList';
 import { PressFeedback } from '../../components/PressFeedback';
@@ -26,7 +26,7 @@ export function AboutStoryButton({ story, alignment }) {
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
-        <AppText role="heading" variant="subtitle">
+        <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {story.title}
         </AppText>
         <View style={styles.row}>

@@ -53,7 +53,7 @@ const createStyles = ({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: 8,
+    marginRight: -4,
     pointerEvents: 'box-none',
   },
 });

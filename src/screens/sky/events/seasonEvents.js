@@ -13,7 +13,7 @@ import { getFacingViewpointId, getViewpoint } from '../../../content/siteViews';
 import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from '../../../content/skyMoments';
 import { listMarkerIds } from './markerGroups';
 
-const OPEN_HORIZON_VIEW = { altDeg: 10, fovDeg: 60 };
+const OPEN_HORIZON_VIEW = { altDeg: 7, fovDeg: 60 };
 const COMPARISON_FOV_RANGE_DEG = [20, 60];
 // At the gleam itself the disc has no visible area, so a jump lands just inside the day.
 const JUMP_OFFSETS_MINUTES = { rise: 2, set: -2 };

@@ -20,7 +20,7 @@ import { computeAlignment } from './alignment';
 import { ReticleRing } from './ReticleRing';
 
 const CHART_HEIGHT = 340;
-const CHART_FOV_DEG = 62;
+const CHART_FOV_DEG = 56;
 
 /** The stars around the target, by which the user can tell that it is the right one. */
 function SurroundingStars({ target, time, place, style }) {
@@ -66,8 +66,11 @@ export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
 
   return (
     <>
-      <AppText color="textSecondary">{t('aimMessage')}</AppText>
-      {Boolean(errorCode) && <Callout message={t(errorCode)} />}
+      {errorCode ? (
+        <Callout message={t(errorCode)} />
+      ) : (
+        <AppText color="textSecondary">{t('aimMessage')}</AppText>
+      )}
       <PressFeedback
         aria-label={t('confirm')}
         pressedScale={0.98}
@@ -76,6 +79,8 @@ export function AimingStep({ target, time, place, getLineOfSight, onDone }) {
       >
         <SurroundingStars target={target} time={time} place={place} style={styles.chart} />
         <Chip
+          tone="accent"
+          icon="compass-outline"
           style={styles.position}
           label={t('position', {
             compassPoint: formatCompassPoint(target.azimuthDeg),
@@ -104,7 +109,7 @@ const createStyles = ({ colors, radii }) => ({
     borderColor: colors.hairline,
   },
   chart: { position: 'absolute' },
-  position: { position: 'absolute', top: 14 },
+  position: { position: 'absolute', top: 14, backgroundColor: colors.accentOverlay },
   action: {
     position: 'absolute',
     bottom: 16,

@@ -5,12 +5,11 @@ import { Path } from 'react-native-svg';
 
 import { SvgPicture } from '../../../components/svg/SvgPicture';
 import { useTheme } from '../../../components/ThemeContext';
-import { CENTER_RADIUS_PT } from '../../../scene/picking';
 import { getApparentDirection } from '../../../scene/skyState';
 import { computeGuidance } from './guidance';
+import { ARROW_ORBIT_RADIUS } from './reticleLayout';
 import { useIsGuidanceSafe } from './useIsGuidanceSafe';
 
-export const ARROW_ORBIT_RADIUS = CENTER_RADIUS_PT + 26;
 const SIZE = 2 * ARROW_ORBIT_RADIUS;
 
 /** An arrow that orbits the reticle and points toward the object. Frames move it without React. */

@@ -34,9 +34,9 @@ async function renderPointMode(sensorState) {
 }
 
 /** Publishes the frame that the mocked SkyCanvas would draw, and waits for the reticle to settle. */
-async function drawFrame(store) {
+async function drawFrame(store, settleDurationMs = 600) {
   const { controller } = SkyCanvas.mock.lastCall[0];
-  const inputs = createSceneInputSelector({})(store.getState());
+  const inputs = createSceneInputSelector({ labelInsets: { top: 0, bottom: 0 } })(store.getState());
   const sky = computeSkyState(inputs.jdUt, inputs.place, true);
   const view = controller.advanceView({
     sky,
@@ -44,8 +44,8 @@ async function drawFrame(store) {
     deltaMs: 5000,
   });
   controller.publishFrame({ inputs, sky, view, labels: [] });
-  await advanceTime(300);
-  await advanceTime(300);
+  await advanceTime(settleDurationMs / 2);
+  await advanceTime(settleDurationMs / 2);
 }
 
 function changeAppState(state) {
@@ -92,6 +92,15 @@ test('the reticle names a star with one haptic', async () => {
   await drawFrame(store);
   expect(screen.getByText('Betelgeuse')).toBeOnTheScreen();
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the name goes as soon as the reticle leaves the star', async () => {
+  const { store, sensors } = await renderPointMode(BETELGEUSE_POSE);
+  await drawFrame(store);
+  sensors.setState({ headingDeg: 200 });
+  await advanceTime(500);
+  await drawFrame(store, 120);
+  expect(screen.queryByText('Betelgeuse')).toBeNull();
 });
 
 test('a dismissed hint does not return', async () => {

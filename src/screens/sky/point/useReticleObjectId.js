@@ -21,5 +21,5 @@ export function useReticleObjectId(controller) {
   const centerObjectId = useFrameValue(controller, findNameableObjectId, PICK_INTERVAL_MS);
   const objectId = useDebouncedValue(centerObjectId, DWELL_MS, null);
   useChangeHaptic(objectId ?? undefined);
-  return objectId;
+  return objectId === centerObjectId ? objectId : null;
 }

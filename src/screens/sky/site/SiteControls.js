@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { PillButton } from '../../../components/PillButton';
@@ -61,7 +61,7 @@ export function SiteControls() {
         onPress={() => setIsSheetVisible(true)}
       >
         <Icon name="footsteps-outline" size={16} />
-        <AppText variant="caption" numberOfLines={1} style={styles.label}>
+        <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
           {name}
         </AppText>
         <Icon name="chevron-up" size={14} color="textSecondary" />

@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { MINUTES_PER_DAY, computeModulo } from '../../../astronomy';
 import { createAdjustableProps } from '../../../components/accessibility';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Scrim } from '../../../components/Scrim';
 import { TOUCH_TARGET_SIZE } from '../../../components/theme';
 import { useStyles, useTheme } from '../../../components/ThemeContext';
@@ -51,7 +51,13 @@ export function TimeRuler() {
       </Animated.View>
       <Animated.View aria-hidden style={[styles.labels, labelStyle]}>
         {LABEL_HOURS.map((hour) => (
-          <AppText key={hour} variant="caption" color="textSecondary" style={styles.label}>
+          <AppText
+            key={hour}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.label}
+          >
             {`${formatTwoDigits(computeModulo(hour, 24))}:00`}
           </AppText>
         ))}

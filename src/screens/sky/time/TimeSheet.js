@@ -34,7 +34,8 @@ function EraHeading() {
   const { t } = useTranslation('time');
   const { jdUt, localTime } = useViewedTime();
   const details = [t(`eras.${getEraName(localTime.year)}`), formatTimeUncertainty(jdUt)];
-  return <TimeHeading localTime={localTime} details={details} />;
+  // One line each, so that the length of an era's name does not change the sheet's height.
+  return <TimeHeading localTime={localTime} details={[details.filter(Boolean).join('\n')]} />;
 }
 
 function TimeControls({ onUnlock }) {
