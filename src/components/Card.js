@@ -3,16 +3,19 @@ import { View } from 'react-native';
 
 import { useStyles } from './ThemeContext';
 
+const LIST_PADDING = 14;
+
 export function Card({ style, ...viewProps }) {
   const styles = useStyles(createStyles);
   return <View style={[styles.card, style]} {...viewProps} />;
 }
 
-/** A card of rows with a hairline between each pair. */
-export function ListCard({ children, style, ...viewProps }) {
+/** A card of rows with a hairline between each pair. `picture`, useCardWidth() wide, tops them. */
+export function ListCard({ picture, children, style, ...viewProps }) {
   const styles = useStyles(createStyles);
   return (
     <Card style={[styles.listCard, style]} {...viewProps}>
+      {picture && <View style={styles.picture}>{picture}</View>}
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={styles.separator} />}
@@ -32,6 +35,7 @@ const createStyles = ({ colors, radii }) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  listCard: { paddingVertical: 0, paddingHorizontal: 14 },
+  listCard: { paddingVertical: 0, paddingHorizontal: LIST_PADDING },
+  picture: { marginHorizontal: -LIST_PADDING },
   separator: { height: 1, backgroundColor: colors.hairline },
 });

@@ -16,7 +16,11 @@ import { useStyles } from './ThemeContext';
 export function Screen({ title, hasBackButton, action, footer, isScrollable = true, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const insetStyle = { paddingTop: insets.top, paddingBottom: hasBackButton ? insets.bottom : 0 };
+  const bottomInset = hasBackButton ? insets.bottom : 0;
+  // Content that reaches the bottom edge scrolls under the home bar, and ends above it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
+  const insetStyle = { paddingTop: insets.top, paddingBottom: bottomInset - contentInset };
+  const contentStyle = [styles.content, { paddingBottom: 24 + contentInset }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -29,7 +33,7 @@ export function Screen({ title, hasBackButton, action, footer, isScrollable = tr
           {action}
         </View>
         {isScrollable ? (
-          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+          <FormScrollView contentContainerStyle={contentStyle}>{children}</FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
@@ -49,6 +53,6 @@ const createStyles = ({ colors }) => ({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 12,
   },
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_PADDING },
   footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
 });

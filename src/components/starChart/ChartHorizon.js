@@ -6,6 +6,8 @@ import { useTheme } from '../ThemeContext';
 import { ChartPath } from './ChartPath';
 import { createGroundPath } from './chartPaths';
 
+export const GROUND_COLOR = '#08090c';
+
 const COMPASS_AZIMUTHS_DEG = [...CARDINAL_AZIMUTHS_DEG, 45, 135, 225, 315];
 const COMPASS_OFFSET = 10;
 const COMPASS_FONT_SIZE = 11;
@@ -35,7 +37,7 @@ export function ChartHorizon({ projection, hasCompass }) {
       ) : (
         <ChartPath
           d={createGroundPath(projection)}
-          fill={convertColor('#08090c')}
+          fill={convertColor(GROUND_COLOR)}
           fillRule="evenodd"
           {...outline}
         />

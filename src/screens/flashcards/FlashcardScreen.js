@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, IllustrationCard } from '../../components/EmptyState';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useAppStoreApi } from '../../store/StoreContext';
+import { BrightNightPicture } from './BrightNightPicture';
 import { createDeck } from './decks';
 import { advanceQuiz, createQuiz, isFirstAttempt, submitGuess } from './quiz';
 import { QuizResult } from './QuizResult';
@@ -46,7 +47,13 @@ export function FlashcardScreen({ navigation, route }) {
   if (cardCount === 0) {
     return (
       <Screen {...screenProps}>
-        <EmptyState icon="sunny-outline" title={t('noStars')} message={t('noStarsMessage')}>
+        <EmptyState
+          illustration={
+            <IllustrationCard renderPicture={(size) => <BrightNightPicture {...size} />} />
+          }
+          title={t('noStars')}
+          message={t('noStarsMessage')}
+        >
           <Button label={t('otherDecks')} onPress={() => navigation.goBack()} />
         </EmptyState>
       </Screen>
