@@ -11,8 +11,8 @@ import {
 } from '../../test/userRecords';
 import { defineScreenshot } from './defineScreenshot';
 
-function createSiteView(id, name, placeId, moment, camera) {
-  const preset = resolveSkyPreset({ placeId, moment, camera });
+function createSiteView(id, name, placeId, moment, camera, viewpointId = null) {
+  const preset = resolveSkyPreset({ placeId, moment, camera, viewpointId });
   return createSavedView({ ...preset, id, name, place: getSitePlace(placeId) });
 }
 
@@ -24,13 +24,15 @@ const savedViews = [
     'stonehenge',
     { year: -2499, season: 'juneSolstice', event: 'rise', offsetMinutes: 4 },
     { targetId: 'sun', altDeg: 12, fovDeg: 50 },
+    'centre',
   ),
   createSiteView(
     'c',
     'The night we stayed up to see the Plough',
     'giza',
     { year: -2559, month: 3, day: 1, hour: 4 },
-    { targetId: 'asterism:big-dipper', fovDeg: 50 },
+    { azDeg: 0, altDeg: 28, fovDeg: 75 },
+    'south',
   ),
   createSiteView(
     'b',
@@ -38,6 +40,14 @@ const savedViews = [
     'callanish',
     { year: 2026, month: 4, day: 19, hour: 21.8 },
     { targetId: 'moon', altOffsetDeg: -4, fovDeg: 50 },
+  ),
+  createSiteView(
+    'a',
+    'Midwinter',
+    'newgrange',
+    { year: -3199, season: 'decemberSolstice', event: 'rise', offsetMinutes: 8 },
+    { targetId: 'sun', fovDeg: 36 },
+    'chamber',
   ),
 ];
 

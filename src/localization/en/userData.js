@@ -12,8 +12,7 @@ export const userData = {
       'You have {{maxViewCount}} saved views, the most that Thuban keeps. Delete one to make room.',
     showList: 'Open list',
     emptyTitle: 'Keep a sky you love',
-    emptyMessage:
-      'Tap the bookmark in the sky to save the place, the moment and the direction. One tap here brings it all back.',
+    emptyMessage: 'Tap the bookmark in the sky to save its place, moment and direction.',
     emptyAction: 'Open the sky',
     suggestions: {
       sunrise: 'Sunrise',

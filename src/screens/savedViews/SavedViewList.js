@@ -5,12 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { CardEntrance, CardList } from '../../components/CardList';
 import { DeleteDialog } from '../../components/DeleteDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, IllustrationCard } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { getSitePlace } from '../../content/sites';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MAX_SAVED_VIEW_COUNT } from '../../store/savedViewSlice';
 import { useAppStore } from '../../store/StoreContext';
@@ -21,24 +19,29 @@ import { createViewPreset } from './viewSnapshot';
 // Orion and a crescent Moon in the dusk of 20 April 2026.
 const ILLUSTRATED_VIEW = {
   jd: 2461151.214,
-  place: getSitePlace('giza'),
+  place: { lat: 30, lon: 31.1, elevationM: 0 },
   azDeg: 266,
-  altDeg: 23,
-  fovDeg: 60,
+  altDeg: 20,
+  fovDeg: 52,
   layers: {},
 };
+
+const renderIllustration = (size) => (
+  <>
+    <ViewChart view={ILLUSTRATED_VIEW} {...size} />
+    <Icon name="bookmark" size={30} color="accentText" style={styles.bookmark} />
+  </>
+);
 
 function NoSavedViews() {
   const { t } = useTranslation('userData', { keyPrefix: 'views' });
   const navigation = useNavigation();
-  const illustration = (
-    <Card style={styles.illustration}>
-      <ViewChart view={ILLUSTRATED_VIEW} width={232} height={168} />
-      <Icon name="bookmark" size={30} color="accentText" style={styles.bookmark} />
-    </Card>
-  );
   return (
-    <EmptyState illustration={illustration} title={t('emptyTitle')} message={t('emptyMessage')}>
+    <EmptyState
+      illustration={<IllustrationCard renderPicture={renderIllustration} />}
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+    >
       <Button
         icon="telescope"
         label={t('emptyAction')}
@@ -92,6 +95,5 @@ export function SavedViewList() {
 
 const styles = StyleSheet.create({
   count: { marginTop: 12 },
-  illustration: { padding: 0, marginBottom: 4 },
   bookmark: { position: 'absolute', top: -5, right: 14 },
 });

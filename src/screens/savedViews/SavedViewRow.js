@@ -69,7 +69,7 @@ export const SavedViewRow = memo(function SavedViewRow({ view, onOpen, onDelete 
         >
           <ViewPicture view={view} size={PICTURE_SIZE} />
           <View style={styles.text}>
-            <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
+            <AppText variant="subtitle" style={styles.name}>
               {view.name}
             </AppText>
             <ViewDetails view={view} />

@@ -12,6 +12,8 @@ import { SkyGradient, computeSkyHexColor } from '../../components/svg/SkyGradien
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgPicture } from '../../components/svg/SvgPicture';
 import { useSvgId } from '../../components/svg/useSvgId';
+import { getPlaceSite } from '../../content/sites';
+import { SiteSilhouette } from './SiteSilhouette';
 import { computeViewSky } from './viewSky';
 
 // A narrower chart would hold no stars, and a wider one no recognizable figure.
@@ -22,7 +24,7 @@ const LUMINARY_RADIUS = 7;
 const PLANET_RADIUS = 1.8;
 const LUMINARY_IDS = ['sun', 'moon'];
 
-/** A small picture of a saved view: its sky colour, stars, Sun, Moon, planets and horizon. */
+/** A picture of a saved view: its sky colour, stars, Sun, Moon, planets, horizon and site. */
 export const ViewChart = memo(function ViewChart({ view, width, height }) {
   const gradientId = useSvgId('sky');
   const { place, azDeg, layers } = view;
@@ -51,6 +53,7 @@ export const ViewChart = memo(function ViewChart({ view, width, height }) {
     }));
   const horizonY = height / 2 + altDeg * projection.pointsPerDegree;
   const isDark = sunAltitudeDeg < CIVIL_TWILIGHT_ALTITUDE_DEG;
+  const site = layers.ground !== false && getPlaceSite(place);
 
   return (
     <SvgPicture width={width} height={height}>
@@ -84,6 +87,15 @@ export const ViewChart = memo(function ViewChart({ view, width, height }) {
           />
         )}
       </StarChartFigure>
+      {site && (
+        <SiteSilhouette
+          site={site}
+          view={view}
+          projection={projection}
+          sun={visibleBodies.find(({ id }) => id === 'sun')}
+          isDark={isDark}
+        />
+      )}
     </SvgPicture>
   );
 });

@@ -22,7 +22,7 @@ export function ViewDetails({ view }) {
       </View>
       <View style={styles.row}>
         <Icon name="location-outline" size={13} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.place}>
+        <AppText variant="caption" color="textSecondary" style={styles.place}>
           {view.place.name}
         </AppText>
       </View>
