@@ -3,6 +3,11 @@ import { defineScreenshot } from './defineScreenshot';
 
 defineScreenshot('welcome', { home: null });
 
+defineScreenshot('place-coordinates', { route: 'PlacePicker' }, async (page) => {
+  await page.getByLabel('Latitude').fill('33.87 S');
+  await page.getByLabel('Longitude').fill('151.21');
+});
+
 defineScreenshot('place-picker', { home: null, location: 'blocked' }, async (page, capture) => {
   await getButton(page, 'Use my location').click();
   await capture('blocked');

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Callout } from './Callout';
 
@@ -14,7 +13,7 @@ const ICONS_BY_STATUS = {
 };
 
 /** Renders nothing for a status that needs no explanation. `message` is the store's own text. */
-export function PurchaseResultCallout({ status, message }) {
+export function PurchaseResultCallout({ status, message, style }) {
   const { t } = useTranslation('components', { keyPrefix: 'purchaseResult' });
   const icon = ICONS_BY_STATUS[status];
   if (!icon) return null;
@@ -23,9 +22,7 @@ export function PurchaseResultCallout({ status, message }) {
       icon={icon}
       title={t(`${status}.title`)}
       message={message || t(`${status}.detail`)}
-      style={styles.callout}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({ callout: { marginBottom: 12 } });

@@ -5,6 +5,7 @@ export const place = {
     choosePlace: 'Choose a place',
   },
   useLocation: 'Use my location',
+  findMe: 'Find me',
   locating: 'Finding you…',
   title: { home: 'Your place', visit: 'See the sky from' },
   sourceLabel: 'How to choose a place',
@@ -16,7 +17,7 @@ export const place = {
     namePlaceholder: 'Back garden',
     submit: 'Use this place',
     readsAs: 'Reads as {{value}}',
-    pasteHint: 'You can paste both coordinates from a map app into either field.',
+    pasteHint: 'You can paste both at once from a map app.',
     hemispheres: {
       north: { letter: 'N', name: 'North' },
       south: { letter: 'S', name: 'South' },

@@ -37,7 +37,7 @@ export const settings = {
       'No account, no ads, no tracking. Your place, drawings and progress stay on this phone. Thuban goes online only for the Pro purchase and for the reference check on Tonight, which sends a planet’s name and the date, never your place.',
     independenceTitle: 'Independent',
     credits: 'Data credits',
-    creditsHint: 'The catalogues, pictures and research behind the sky',
+    creditsHint: 'Catalogues, pictures and research',
     version: 'Version {{version}}',
   },
   creditsIntroduction: 'Thuban’s sky rests on the work of these people and institutions.',

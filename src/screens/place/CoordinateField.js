@@ -51,4 +51,6 @@ export function CoordinateField({ axis, entry, onChange, onSubmit }) {
 }
 
 // Without a width, Yoga gives the growing segments the whole row and leaves the input none.
-const styles = StyleSheet.create({ hemispheres: { width: 2 * TOUCH_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  hemispheres: { width: 2 * TOUCH_TARGET_SIZE, alignSelf: 'stretch' },
+});

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/TextField';
+import { useCardWidth } from '../../components/useCardWidth';
+import { WorldMap } from '../../components/WorldMap';
 import { splitCoordinatePair } from '../../utils/coordinates';
 import { formatCoordinates } from '../../utils/formatSky';
+import { MAX_NAME_LENGTH } from '../../utils/recordName';
 import { AXES, parseEntry } from './coordinateEntry';
 import { CoordinateField } from './CoordinateField';
 
-const MAX_NAME_LENGTH = 40;
+// In a shorter window the map follows the form, so that the submit button stays in view.
+const MIN_MAP_FIRST_HEIGHT = 780;
 
 function createEntries({ latitudeText, longitudeText }) {
   return {
@@ -24,6 +28,8 @@ export function CoordinateForm({ onSelect }) {
   const { t } = useTranslation('place', { keyPrefix: 'coordinates' });
   const [entries, setEntries] = useState(createEntries({ latitudeText: '', longitudeText: '' }));
   const [name, setName] = useState('');
+  const mapWidth = useCardWidth();
+  const isMapFirst = useWindowDimensions().height >= MIN_MAP_FIRST_HEIGHT;
 
   function changeEntry(axis, entry) {
     // A pair that is being typed key by key is split only once it is complete.
@@ -48,31 +54,42 @@ export function CoordinateForm({ onSelect }) {
   }
 
   return (
-    <Card style={styles.form}>
-      {Object.keys(AXES).map((axis) => (
-        <CoordinateField
-          key={axis}
-          axis={axis}
-          entry={entries[axis]}
-          onChange={(entry) => changeEntry(axis, entry)}
-          onSubmit={submitForm}
-        />
-      ))}
-      <TextField
-        label={t('name')}
-        placeholder={t('namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
-        enterKeyHint="done"
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={submitForm}
+    <Card style={[styles.card, !isMapFirst && styles.reversed]}>
+      <WorldMap
+        width={mapWidth}
+        lat={parseEntry('latitude', entries.latitude).degrees}
+        lon={parseEntry('longitude', entries.longitude).degrees}
       />
-      <Button label={t('submit')} onPress={submitForm} />
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {t('pasteHint')}
-      </AppText>
+      <View style={styles.form}>
+        {Object.keys(AXES).map((axis) => (
+          <CoordinateField
+            key={axis}
+            axis={axis}
+            entry={entries[axis]}
+            onChange={(entry) => changeEntry(axis, entry)}
+            onSubmit={submitForm}
+          />
+        ))}
+        <TextField
+          label={t('name')}
+          placeholder={t('namePlaceholder')}
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={submitForm}
+        />
+        <Button label={t('submit')} onPress={submitForm} />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('pasteHint')}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 14 } });
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  reversed: { flexDirection: 'column-reverse' },
+  form: { gap: 14, padding: 16 },
+});

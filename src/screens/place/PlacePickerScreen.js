@@ -46,9 +46,24 @@ export function PlacePickerScreen({ navigation, route }) {
     else closePicker();
   }
 
+  function selectSource(name) {
+    setSourceName(name);
+    // The callout would push city results under the keyboard.
+    navigation.setParams({ locationFailure: undefined });
+  }
+
+  const locateButton = (
+    <Button
+      variant="pill"
+      icon="navigate"
+      label={t('findMe')}
+      isBusy={isLocating}
+      onPress={handleLocatePress}
+    />
+  );
+
   return (
-    <Screen title={t(`title.${mode}`)} hasBackButton>
-      {locationFailure && <LocationFailureCallout status={locationFailure} />}
+    <Screen title={t(`title.${mode}`)} hasBackButton action={mode === 'home' && locateButton}>
       <SegmentedControl
         label={t('sourceLabel')}
         options={Object.keys(PLACE_SOURCES).map((value) => ({
@@ -56,23 +71,15 @@ export function PlacePickerScreen({ navigation, route }) {
           label: t(`sources.${value}`),
         }))}
         value={sourceName}
-        onValueChange={setSourceName}
+        onValueChange={selectSource}
       />
+      {locationFailure && <LocationFailureCallout status={locationFailure} />}
       {/* A hidden source keeps its state, so typed text survives a look at another source. */}
       {Object.entries(PLACE_SOURCES).map(([name, PlaceSource]) => (
         <View key={name} style={name !== sourceName && HIDDEN_STYLE}>
           <PlaceSource onSelect={selectPlace} />
         </View>
       ))}
-      {mode === 'home' && (
-        <Button
-          variant="link"
-          icon="navigate"
-          label={t(isLocating ? 'locating' : 'useLocation')}
-          isBusy={isLocating}
-          onPress={handleLocatePress}
-        />
-      )}
     </Screen>
   );
 }

@@ -37,3 +37,22 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(store.getState().settings.place).toEqual(AMESBURY);
 });
+
+test('the map marker moves to the other hemisphere with the switch', async () => {
+  const getMarkerX = () =>
+    screen.getByTestId('place-marker', { includeHiddenElements: true }).props.cx;
+  await renderScreen(PlacePickerScreen);
+  enterText('Latitude', '0');
+  enterText('Longitude', '90');
+  const eastX = getMarkerX();
+  await pressControl('West');
+  // The map starts at 180° W, so 90° E lies three times as far along as 90° W.
+  expect(eastX / getMarkerX()).toBeCloseTo(3);
+});
+
+test('a location failure is dismissed by choosing another source', async () => {
+  await renderScreen(PlacePickerScreen, { params: { locationFailure: 'timeout' } });
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+  await pressControl('City');
+  expect(screen.queryByText(/took too long/)).toBeNull();
+});

@@ -44,7 +44,7 @@ export function PurchaseActions() {
 
   return (
     <>
-      <PurchaseResultCallout status={status} message={message} />
+      <PurchaseResultCallout status={status} message={message} style={styles.result} />
       <AppText variant="caption" color="textSecondary" isCentered style={styles.terms}>
         {t(price || isPriceLoading ? 'terms' : 'priceUnavailable')}
       </AppText>
@@ -60,4 +60,4 @@ export function PurchaseActions() {
   );
 }
 
-const styles = StyleSheet.create({ terms: { marginBottom: 10 } });
+const styles = StyleSheet.create({ result: { marginBottom: 12 }, terms: { marginBottom: 10 } });

@@ -3,9 +3,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationFailureCallout } from '../../components/LocationFailureCallout';
+import { useCardWidth } from '../../components/useCardWidth';
 import { isLocationFailure, useDeviceLocation } from '../../components/useDeviceLocation';
+import { WorldMap } from '../../components/WorldMap';
 import { useAppStore } from '../../store/StoreContext';
 import { formatCoordinates } from '../../utils/formatSky';
+import { joinDetails } from '../../utils/joinDetails';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 export function LocationSection() {
@@ -13,6 +16,7 @@ export function LocationSection() {
   const navigation = useNavigation();
   const place = useAppStore((state) => state.settings.place);
   const showNotice = useAppStore((state) => state.showNotice);
+  const mapWidth = useCardWidth();
   const { isLocating, locateDevice } = useDeviceLocation();
   const [failureStatus, setFailureStatus] = useState(null);
   useFocusEffect(useCallback(() => () => setFailureStatus(null), []));
@@ -25,11 +29,14 @@ export function LocationSection() {
 
   return (
     <>
-      <SettingsGroup title={t('location.heading')}>
+      <SettingsGroup
+        title={t('location.heading')}
+        picture={<WorldMap width={mapWidth} lat={place.lat} lon={place.lon} />}
+      >
         <SettingsRow
           icon="home-outline"
           title={place.name}
-          subtitle={`${formatCoordinates(place)} · ${t(`location.sources.${place.source}`)}`}
+          subtitle={joinDetails([formatCoordinates(place), t(`location.sources.${place.source}`)])}
         />
         <SettingsRow
           icon="map-outline"

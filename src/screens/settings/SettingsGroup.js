@@ -3,10 +3,10 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 
-export function SettingsGroup({ title, children }) {
+export function SettingsGroup({ title, picture, children }) {
   return (
     <Section title={title}>
-      <ListCard>{children}</ListCard>
+      <ListCard picture={picture}>{children}</ListCard>
     </Section>
   );
 }
