@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,14 +15,13 @@ export function Callout({
   children,
 }) {
   const styles = useStyles(createStyles);
-  // iOS has no live regions.
-  useAnnouncement(Platform.OS === 'ios' ? [title, message].filter(Boolean).join('. ') : null);
+  useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.callout, style]}>
       <View style={styles.row}>
         <Icon name={icon} color="amber" />
-        <View aria-live="polite" style={styles.message}>
+        <View style={styles.message}>
           {Boolean(title) && <AppText variant="label">{title}</AppText>}
           <AppText variant="caption">{message}</AppText>
         </View>

@@ -13,7 +13,11 @@ export function ModalLayer({ isBackdropClear, onClose, style, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={styles.layer}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           accessible={false}
           focusable={false}

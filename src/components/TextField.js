@@ -6,6 +6,7 @@ import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldTrackerContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { useStyles, useTheme } from './ThemeContext';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A labelled input. `error` replaces `hint` below it; `accessory` is an element beside it. */
 export function TextField({
@@ -24,6 +25,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef(null);
   const trackField = useContext(FieldTrackerContext);
+  useAnnouncement(error || null);
 
   // `error` and `hint` change the field's height.
   useEffect(
@@ -62,7 +64,7 @@ export function TextField({
         {accessory}
       </View>
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger">
           {error}
         </AppText>
       )}

@@ -15,6 +15,9 @@ import { DrawingCanvas } from './DrawingCanvas';
 import { computeFigureRotation, createFittedView, createTonightView } from './editorView';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
+// As tall as the field beside it.
+const SAVE_BUTTON_STYLE = { minHeight: 0, alignSelf: 'stretch' };
+
 /** Returns { original, initialView }. A new constellation has an empty name and no lines. */
 function createEditorSession(state, constellationId, clock) {
   const stored = state.userConstellations.find(({ id }) => id === constellationId);
@@ -79,7 +82,7 @@ export function ConstellationEditorScreen({ navigation, route }) {
       value={name}
       errorCode={isRejectionCurrent ? rejection.errorCode : null}
       onChangeText={setName}
-      accessory={<Button label={t('save')} onPress={saveConstellation} />}
+      accessory={<Button label={t('save')} onPress={saveConstellation} style={SAVE_BUTTON_STYLE} />}
     />
   );
 

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { triggerSelectionHaptic } from '../../components/haptics';
 import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../components/ThemeContext';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatStarName } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
 import { selectChartRotationDeg } from '../../store/selectors';
@@ -13,13 +14,18 @@ import { useAppStore } from '../../store/StoreContext';
 import { MAX_LINE_COUNT } from '../../store/userConstellationSlice';
 import { eraseLine, selectStar } from './drawing';
 import { DrawingChart } from './DrawingChart';
-import { DrawingToolbar } from './DrawingToolbar';
+import { DrawingToolbar, TOOLBAR_HEIGHT } from './DrawingToolbar';
 import { createCenteredView, findTappedLine, findTappedStar, zoomView } from './editorView';
 import { FindStarSheet } from './FindStarSheet';
 
 const ZOOM_STEP = 1.5;
 // Above the keyboard of a small phone, the controls would cover the whole chart.
 const MIN_CONTROLS_HEIGHT = 330;
+
+function computeCanvasLayout({ width, height }) {
+  const hasControls = height >= MIN_CONTROLS_HEIGHT;
+  return { hasControls, chartSize: { width, height: height - (hasControls ? TOOLBAR_HEIGHT : 0) } };
+}
 
 function getHintKey({ lines, activeHip, errorCode }, isErasing) {
   if (errorCode) return errorCode;
@@ -32,10 +38,13 @@ const DrawingHint = memo(function DrawingHint({ drawing, isErasing }) {
   const { t } = useTranslation('userData', { keyPrefix: 'editor.hints' });
   const styles = useStyles(createStyles);
   const star = drawing.activeHip && formatStarName(getStar(drawing.activeHip));
+  const hint = t(getHintKey(drawing, isErasing), { star, maxLineCount: MAX_LINE_COUNT });
+  useAnnouncement(hint);
+
   return (
-    <View aria-live="polite" style={styles.hint}>
+    <View style={styles.hint}>
       <AppText variant="small" color={drawing.errorCode ? 'amber' : 'text'} isCentered>
-        {t(getHintKey(drawing, isErasing), { star, maxLineCount: MAX_LINE_COUNT })}
+        {hint}
       </AppText>
     </View>
   );
@@ -75,7 +84,7 @@ export const DrawingCanvas = memo(function DrawingCanvas({
 }) {
   const styles = useStyles(createStyles);
   const [view, setView] = useState(initialView);
-  const [size, setSize] = useState(null);
+  const [{ chartSize, hasControls }, setLayout] = useState({});
   const [isErasing, setIsErasing] = useState(false);
   const [hasFigures, setHasFigures] = useState(false);
   const rotationDeg = useAppStore(selectChartRotationDeg);
@@ -96,35 +105,39 @@ export const DrawingCanvas = memo(function DrawingCanvas({
   return (
     <View
       testID="drawing-canvas"
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setLayout(computeCanvasLayout(nativeEvent.layout))}
       style={styles.canvas}
     >
-      {size?.height > 0 && (
-        <DrawingChart
-          size={size}
-          view={view}
-          drawing={drawing}
-          hasFigures={hasFigures}
-          onViewChange={setView}
-          onTap={handleTap}
-        />
-      )}
-      {size?.height >= MIN_CONTROLS_HEIGHT && (
-        <View style={styles.controls}>
-          <DrawingHint drawing={drawing} isErasing={isErasing} />
-          <ViewButtons
-            hasFigures={hasFigures}
-            onFiguresChange={setHasFigures}
-            onFindingChange={setIsFinding}
-            onViewChange={setView}
-          />
-          <DrawingToolbar
+      <View style={styles.chartArea}>
+        {chartSize?.height > 0 && (
+          <DrawingChart
+            size={chartSize}
+            view={view}
             drawing={drawing}
-            isErasing={isErasing}
-            onDrawingChange={onDrawingChange}
-            onErasingChange={setIsErasing}
+            hasFigures={hasFigures}
+            onViewChange={setView}
+            onTap={handleTap}
           />
-        </View>
+        )}
+        {hasControls && (
+          <View style={styles.controls}>
+            <DrawingHint drawing={drawing} isErasing={isErasing} />
+            <ViewButtons
+              hasFigures={hasFigures}
+              onFiguresChange={setHasFigures}
+              onFindingChange={setIsFinding}
+              onViewChange={setView}
+            />
+          </View>
+        )}
+      </View>
+      {hasControls && (
+        <DrawingToolbar
+          drawing={drawing}
+          isErasing={isErasing}
+          onDrawingChange={onDrawingChange}
+          onErasingChange={setIsErasing}
+        />
       )}
       {isFinding && (
         <FindStarSheet
@@ -137,13 +150,8 @@ export const DrawingCanvas = memo(function DrawingCanvas({
 });
 
 const createStyles = ({ colors, radii }) => ({
-  canvas: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.nightSky,
-    userSelect: 'none',
-  },
+  canvas: { flex: 1, userSelect: 'none' },
+  chartArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.nightSky },
   controls: { flex: 1, gap: 8, padding: 10, pointerEvents: 'box-none' },
   hint: {
     alignSelf: 'center',

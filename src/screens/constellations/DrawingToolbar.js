@@ -9,6 +9,8 @@ import { useStyles } from '../../components/ThemeContext';
 import { MAX_LINE_COUNT } from '../../store/userConstellationSlice';
 import { canUndo, endStroke, undoChange } from './drawing';
 
+export const TOOLBAR_HEIGHT = 56;
+
 function ToolButton({ icon, label, isActive, ...pressableProps }) {
   const styles = useStyles(createStyles);
   const color = isActive ? 'accentText' : 'text';
@@ -80,19 +82,20 @@ export const DrawingToolbar = memo(function DrawingToolbar({
   );
 });
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors }) => ({
   toolbar: {
     flexDirection: 'row',
-    padding: 3,
-    borderRadius: radii.button,
-    borderWidth: 1,
+    height: TOOLBAR_HEIGHT,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
   tool: {
     flexGrow: 1,
     minWidth: 60,
-    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 13,

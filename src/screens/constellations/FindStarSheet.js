@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { SkyObjectPicture } from '../../components/SkyObjectPicture';
 import { TextField } from '../../components/TextField';
+import { formatObjectType } from '../../content/formatSkyObject';
 import { MAX_QUERY_LENGTH, searchSkyObjects } from '../../content/search/searchSkyObjects';
 import { computeCatalogDirection, getSkyObject } from '../../content/skyObjects';
 
@@ -50,6 +51,7 @@ export function FindStarSheet({ onSelect, onClose }) {
           key={object.id}
           aria-label={object.name}
           title={object.name}
+          subtitle={formatObjectType(object, {})}
           leading={<SkyObjectPicture objectId={object.id} time={CHART_TIME} />}
           onPress={() => selectObject(object)}
         />
