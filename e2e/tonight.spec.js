@@ -78,3 +78,13 @@ test('an upcoming event opens on its own date', async ({ page }) => {
 
   await expect(page.getByTestId('time-bar')).toContainText('27 Dec');
 });
+
+test('the stars reach the top edge until the page scrolls under the status bar', async ({
+  page,
+}) => {
+  await openApp(page);
+  await expect(page.getByTestId('status-bar-cover')).toHaveCSS('opacity', '0');
+
+  await page.getByTestId('meteor-showers').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('status-bar-cover')).toHaveCSS('opacity', '1');
+});

@@ -1,10 +1,14 @@
-import { dragPointer, expect, getButton } from '../../e2e/support/app';
+import { dragPointer, expect, getButton, scrollToTop } from '../../e2e/support/app';
 import { BERLIN, KIRITIMATI, SYDNEY, TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';
 
+function waitForAllSections(page) {
+  return expect(page.getByTestId('upcoming-events').getByRole('button').first()).toBeAttached();
+}
+
 /** Makes the window as tall as the page, so that one picture holds every section. */
 async function showWholePage(page) {
-  await expect(page.getByTestId('upcoming-events').getByRole('button').first()).toBeAttached();
+  await waitForAllSections(page);
   const hiddenHeight = await page
     .getByTestId('tonight')
     .evaluate((element) => element.scrollHeight - element.clientHeight);
@@ -13,8 +17,18 @@ async function showWholePage(page) {
   await page.setViewportSize({ width, height: height + 2 * Math.ceil(hiddenHeight / 2) });
 }
 
-defineScreenshot('tonight');
+defineScreenshot('tonight', {}, waitForAllSections);
 defineScreenshot('tonight-page', {}, showWholePage);
+
+defineScreenshot(
+  'tonight-long-place',
+  {
+    home: { ...BERLIN, name: 'The field behind the old school building' },
+  },
+  waitForAllSections,
+);
+
+defineScreenshot('tonight-scrolled', {}, (page) => scrollToTop(page.getByTestId('dawn-planets')));
 
 defineScreenshot('tonight-graph-dragged', {}, async (page) => {
   const graph = page.getByTestId('night-graph');

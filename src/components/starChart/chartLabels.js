@@ -12,6 +12,8 @@ export const LABEL_STYLES = {
 export const LABEL_LINE_HEIGHT = 13;
 
 const LABEL_GAP = 4;
+// Closer labels on one line read as one name.
+const LABEL_SPACING = 10;
 const EDGE_PADDING = 4;
 const AREA_PER_STAR_NAME = 16_000;
 const OBSTACLE_STAR_COUNT = 40;
@@ -137,7 +139,11 @@ export function layoutLabels(labels, projection, obstacles) {
     );
     if (freeBoxes.length === 0) continue;
     const box = findClearestBox(freeBoxes, obstacles);
-    occupiedBoxes.push(box);
+    occupiedBoxes.push({
+      ...box,
+      left: box.left - LABEL_SPACING,
+      right: box.right + LABEL_SPACING,
+    });
     positionedLabels.push({ ...label, box });
   }
   return positionedLabels;

@@ -24,3 +24,11 @@ test('a label avoids a star', () => {
     layoutMarkers([{ point: CENTER, label: 'Vega' }], [{ x: 115, y: 100 }])[0].right,
   ).toBeLessThan(100);
 });
+
+test('a label leaves the line on which it would touch another', () => {
+  const [mars, jupiter] = layoutMarkers([
+    { point: { x: 99, y: 100 }, label: 'Mars' },
+    { point: { x: 190, y: 100 }, label: 'Jupiter' },
+  ]);
+  expect(jupiter.top).toBeGreaterThanOrEqual(mars.bottom);
+});

@@ -118,12 +118,15 @@ export const tonight = {
     next: 'Next: {{name}}',
   },
   constellations: {
-    title: 'Constellations this evening',
+    title: 'Best constellations',
     empty: 'The sky stays too bright for constellations tonight.',
   },
   upcoming: {
     title: 'Coming up',
     range: 'next {{dayCount}} days',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    inDays: 'in {{dayCount}} days',
     loading: 'Looking ahead…',
     empty: 'A quiet month: no pairings, peaks or oppositions can be seen from here.',
     hardToSee: 'Hard to see from here',

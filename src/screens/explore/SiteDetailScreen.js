@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -15,6 +15,7 @@ import { Section } from '../../components/Section';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
+import { useScrollY } from '../../components/useScrollY';
 import { resolveSitePreset } from '../../content/sitePresets';
 import { getSite, getSitePlace } from '../../content/sites';
 import { getSiteThumbnail } from '../../content/siteThumbnails';
@@ -34,8 +35,7 @@ export function SiteDetailScreen({ route }) {
   const insets = useSafeAreaInsets();
   const { navigateToSkyView } = useAppNavigation();
   const getNowJdUt = useAppStore((state) => state.getNowJdUt);
-  const scrollY = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  const { scrollY, handleScroll } = useScrollY();
   const site = getSite(route.params.siteId);
   const suggestedPresets = useMemo(
     () => site.suggestedDates.map((date) => resolveSitePreset(site, date, getNowJdUt())),

@@ -38,9 +38,9 @@ function ConstellationCard({ constellation: { id, record, view, bestView } }) {
   );
 }
 
-export const ConstellationSection = memo(function ConstellationSection({ night }) {
+export const ConstellationSection = memo(function ConstellationSection({ night, earliestJdUt }) {
   const { t } = useTranslation('tonight');
-  const { jdUt, constellations } = findBestConstellations(night);
+  const { jdUt, constellations } = findBestConstellations(night, earliestJdUt);
   const caption = jdUt && t('atTime', { time: formatClockTime(jdUt, night.place) });
   return (
     <TonightSection testID="constellations" title={t('constellations.title')} caption={caption}>

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { PressFeedback } from '../../components/PressFeedback';
-import { TOUCH_TARGET_SIZE } from '../../components/theme';
+import { ListRow } from '../../components/ListRow';
 import { useTheme } from '../../components/ThemeContext';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { summarizeLatestCheck } from '../../store/ephemerisSlice';
 import { useAppStore } from '../../store/StoreContext';
 
@@ -31,38 +32,37 @@ export function EphemerisCheckRow() {
   const latestCheck = summarizeLatestCheck(useAppStore((state) => state.ephemerisCache));
   const isChecking = status === 'checking';
   const label = t(isChecking ? 'ephemeris.checking' : 'ephemeris.action');
+  const failureText = status === 'failed' ? t('ephemeris.failed') : null;
+  const resultText = latestCheck ? formatCheck(t, latestCheck) : t('ephemeris.hint');
+  useAnnouncement(isChecking ? null : (failureText ?? resultText), { isSilentOnMount: true });
+
+  const icon = isChecking ? (
+    <ActivityIndicator color={colors.accentText} />
+  ) : (
+    <Icon name="checkmark-done" color="accentText" />
+  );
 
   return (
-    <View style={styles.row}>
-      <PressFeedback
+    <ListCard>
+      <ListRow
         aria-label={label}
         aria-busy={isChecking}
+        title={label}
+        leading={icon}
+        trailing={<Icon name="refresh" size={18} color="accentText" />}
+        hasChevron={false}
         onPress={checkEphemeris}
-        style={styles.action}
-      >
-        {isChecking ? (
-          <ActivityIndicator color={colors.accentText} />
-        ) : (
-          <Icon name="checkmark-done" size={18} color="accentText" />
-        )}
-        <AppText variant="caption" color="accentText">
-          {label}
-        </AppText>
-      </PressFeedback>
-      <View aria-live="polite" style={styles.result}>
-        {status === 'failed' && (
-          <Chip tone="amber" icon="cloud-offline-outline" label={t('ephemeris.failed')} />
-        )}
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {latestCheck ? formatCheck(t, latestCheck) : t('ephemeris.hint')}
+      />
+      <View style={styles.result}>
+        {failureText && <Chip tone="amber" icon="cloud-offline-outline" label={failureText} />}
+        <AppText variant="caption" color="textSecondary">
+          {resultText}
         </AppText>
       </View>
-    </View>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', paddingHorizontal: 16 },
-  action: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  result: { alignItems: 'center', gap: 8 },
+  result: { alignItems: 'flex-start', gap: 8, paddingVertical: 12 },
 });

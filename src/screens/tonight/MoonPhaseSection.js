@@ -7,9 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { MoonDisc } from '../../components/MoonDisc';
 import { PressFeedback } from '../../components/PressFeedback';
+import { findBodyViewOnDate } from '../../content/bodyView';
 import { formatMoonPhase } from '../../utils/formatMoonPhase';
 import { formatDayMonth } from '../../utils/formatTime';
-import { findBodyView } from './model/eventCircumstances';
 import { TonightSection } from './TonightSection';
 import { useOpenSight } from './useOpenSight';
 
@@ -28,7 +28,7 @@ export function MoonPhaseSection({ nowJdUt, place }) {
             key={phaseDeg}
             accessibilityHint={t('openHint')}
             onPress={() =>
-              openSight({ objectIds: ['moon'], view: findBodyView('moon', jdUt, place) })
+              openSight({ objectIds: ['moon'], view: findBodyViewOnDate('moon', jdUt, place) })
             }
             style={styles.phase}
           >

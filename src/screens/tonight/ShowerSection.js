@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
+import { PressFeedback } from '../../components/PressFeedback';
 import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
 import { createShowerEvent } from './model/eventCircumstances';
 import { findNextShower } from './model/showers';
+import { RadiantChart } from './RadiantChart';
 import { ShowerPicture } from './ShowerPicture';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 import { SectionMessage, TonightSection } from './TonightSection';
+import { useOpenSight } from './useOpenSight';
 
 const PEAK_KEYS = { '-1': 'showers.peakPast', 0: 'showers.peakTonight', 1: 'showers.peakAhead' };
 const NEAR_PEAK_NIGHT_COUNT = 2;
@@ -49,6 +52,22 @@ function ActiveShowerRow({ shower, place }) {
   );
 }
 
+/** It opens the same view as the shower's row, so screen readers skip it. */
+function LeadingShowerChart({ shower: { id, bestView } }) {
+  const openSight = useOpenSight();
+  return (
+    <PressFeedback
+      aria-hidden
+      testID="radiant-chart"
+      tabIndex={-1}
+      pressedScale={0.98}
+      onPress={() => openSight({ objectIds: [id], view: bestView })}
+    >
+      <RadiantChart showerId={id} />
+    </PressFeedback>
+  );
+}
+
 function NextShowerRow({ night }) {
   const { t } = useTranslation('tonight');
   const { shower, peakJdUt } = findNextShower(night);
@@ -66,13 +85,14 @@ function NextShowerRow({ night }) {
 export const ShowerSection = memo(function ShowerSection({ summary: { night, showers } }) {
   const { t } = useTranslation('tonight');
   const isEmpty = showers.length === 0;
+  const hasVisibleShower = !isEmpty && showers[0].visibleIntervals.length > 0;
   return (
     <TonightSection
       testID="meteor-showers"
       title={t('showers.title')}
       caption={!isEmpty && t('showers.caption')}
     >
-      <ListCard>
+      <ListCard picture={hasVisibleShower && <LeadingShowerChart shower={showers[0]} />}>
         {showers.map((shower) => (
           <ActiveShowerRow key={shower.id} shower={shower} place={night.place} />
         ))}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createAstronomicalTime } from '../../astronomy';
 import { Scrim } from '../../components/Scrim';
@@ -13,13 +14,15 @@ const HEIGHT = 380;
 const OVERSCROLL_HEIGHT = 600;
 const VIEW = { azDeg: 180, altDeg: 70, fovDeg: 80 };
 const MAGNITUDE_LIMIT = 5.2;
-// Stars dim below the title, where one could be read as a decimal point.
-const TEXT_MASK_LOCATIONS = [0.06, 0.22];
+// Stars dim below the title, where one could be read as a decimal point. The offsets are
+// from the status bar.
+const TEXT_MASK_OFFSETS = [20, 80];
 
 /** The evening's real stars behind the top of the page, fading into its background. */
 export const SkyBackdrop = memo(function SkyBackdrop({ night }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const time = createAstronomicalTime(night.eveningJdUt);
 
   return (
@@ -45,7 +48,7 @@ export const SkyBackdrop = memo(function SkyBackdrop({ night }) {
       <Scrim
         color="nightSky"
         opacities={[0, 0.75]}
-        locations={TEXT_MASK_LOCATIONS}
+        locations={TEXT_MASK_OFFSETS.map((offset) => (insets.top + offset) / HEIGHT)}
         style={styles.fade}
       />
       <Scrim style={styles.fade} />

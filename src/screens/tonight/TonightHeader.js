@@ -9,10 +9,14 @@ import { SearchButton } from '../../components/SearchButton';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
 import { formatDate } from './formatTonight';
 
+// A longer place name needs the width of the month's full name.
+const MAX_SHORT_NAME_LENGTH = 12;
+
 export function TonightHeader({ night }) {
   const { t } = useTranslation('tonight');
   const navigation = useNavigation();
   const { place } = night;
+  const dateWidth = place.name.length > MAX_SHORT_NAME_LENGTH ? 'short' : 'long';
 
   return (
     <View style={styles.header}>
@@ -29,13 +33,13 @@ export function TonightHeader({ night }) {
           style={styles.placeButton}
         >
           <Icon name="location-outline" size={14} color="accentText" />
-          <AppText variant="caption" color="accentText" numberOfLines={1} style={styles.placeName}>
+          <AppText variant="caption" color="accentText" style={styles.placeName}>
             {place.name}
           </AppText>
           <Icon name="chevron-down" size={12} color="accentText" />
         </PressFeedback>
         <AppText variant="caption" color="textSecondary">
-          {formatDate(night.noonJdUt, place)}
+          {formatDate(night.noonJdUt, place, dateWidth)}
         </AppText>
       </View>
     </View>
@@ -50,7 +54,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     marginTop: -10,
-    marginRight: TOUCH_TARGET_SIZE,
+    marginBottom: 4,
+    pointerEvents: 'box-none',
   },
   placeButton: {
     minHeight: TOUCH_TARGET_SIZE,

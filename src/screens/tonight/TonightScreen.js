@@ -1,14 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useMemo, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { roundTime } from '../../astronomy/night/intervals';
 import { findTonightIndex } from '../../astronomy/night/night';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
+import { useScrollY } from '../../components/useScrollY';
 import { useAppStore } from '../../store/StoreContext';
-import { addOpacity } from '../../utils/hexColor';
 import { ConstellationSection } from './ConstellationSection';
 import { DeferredContent } from './DeferredContent';
 import { EphemerisCheckRow } from './EphemerisCheckRow';
@@ -20,6 +22,7 @@ import { NightHeadline } from './NightHeadline';
 import { PlanetSections } from './PlanetSections';
 import { ShowerSection } from './ShowerSection';
 import { SkyBackdrop } from './SkyBackdrop';
+import { StatusBarCover } from './StatusBarCover';
 import { TonightHeader } from './TonightHeader';
 import { UpcomingSection } from './UpcomingSection';
 import { useCurrentMinute } from './useCurrentMinute';
@@ -34,6 +37,7 @@ const TonightPage = memo(function TonightPage({ nowJdUt }) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+  const { scrollY, handleScroll } = useScrollY();
 
   const place = useAppStore((state) => state.settings.place);
   const nightIndex = useMemo(() => findTonightIndex(nowJdUt, place), [nowJdUt, place]);
@@ -42,9 +46,10 @@ const TonightPage = memo(function TonightPage({ nowJdUt }) {
 
   return (
     <View style={styles.screen}>
-      <ScrollView
+      <Animated.ScrollView
         ref={scrollRef}
         testID="tonight"
+        onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
       >
@@ -65,7 +70,7 @@ const TonightPage = memo(function TonightPage({ nowJdUt }) {
         <DeferredContent>
           <StaggeredEntrance index={4}>
             <ShowerSection summary={summary} />
-            <ConstellationSection night={night} />
+            <ConstellationSection night={night} earliestJdUt={roundTime(nowJdUt, 60)} />
             <MoonPhaseSection nowJdUt={nowJdUt} place={place} />
             <UpcomingSection night={night} nowJdUt={nowJdUt} />
             <View style={styles.footer}>
@@ -73,8 +78,8 @@ const TonightPage = memo(function TonightPage({ nowJdUt }) {
             </View>
           </StaggeredEntrance>
         </DeferredContent>
-      </ScrollView>
-      <View style={[styles.statusBarCover, { height: insets.top }]} />
+      </Animated.ScrollView>
+      <StatusBarCover scrollY={scrollY} />
     </View>
   );
 });
@@ -83,11 +88,4 @@ const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   footer: { marginTop: 16 },
-  statusBarCover: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: addOpacity(colors.nightSky, 0.94),
-  },
 });

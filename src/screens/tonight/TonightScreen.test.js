@@ -46,6 +46,12 @@ test.each([
   },
 );
 
+test('the radiant chart opens the leading shower', async () => {
+  const { store } = await renderTonight();
+  fireEvent.press(screen.getByTestId('radiant-chart', { includeHiddenElements: true }));
+  expect(store.getState().selectedObjectId).toBe('shower:GEM');
+});
+
 test('a radiant that never rises opens with the ground hidden', async () => {
   const { store } = await renderTonight();
   fireEvent.press(screen.getByText('Puppid-Velids'));

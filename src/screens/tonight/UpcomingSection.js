@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DAYS_PER_HOUR } from '../../astronomy/night/intervals';
 import { ListCard } from '../../components/Card';
-import { formatDayMonth, formatWeekday } from '../../utils/formatTime';
+import { formatDayMonth } from '../../utils/formatTime';
 import { EventPicture } from './EventPicture';
-import { formatEvent } from './formatTonight';
+import { formatDaysAhead, formatEvent } from './formatTonight';
 import { UPCOMING_DAY_COUNT } from './model/upcomingEvents';
 import { SightRow } from './SightRow';
 import { SectionMessage, TonightSection } from './TonightSection';
@@ -14,7 +14,7 @@ import { useUpcomingEvents } from './useUpcomingEvents';
 // An eclipse or a pairing is still worth seeing just after its listed time.
 const EVENT_RETENTION_DAYS = DAYS_PER_HOUR;
 
-const EventRow = memo(function EventRow({ event, place }) {
+const EventRow = memo(function EventRow({ event, place, caption }) {
   const { title, detail } = formatEvent(event, place);
   return (
     <SightRow
@@ -23,7 +23,7 @@ const EventRow = memo(function EventRow({ event, place }) {
       subtitle={detail}
       picture={<EventPicture event={event} place={place} />}
       figure={formatDayMonth(event.jdUt, place, 'short')}
-      caption={formatWeekday(event.jdUt, place)}
+      caption={caption}
     />
   );
 });
@@ -43,7 +43,12 @@ export function UpcomingSection({ night, nowJdUt }) {
         {!events && <SectionMessage>{t('upcoming.loading')}</SectionMessage>}
         {events?.length === 0 && <SectionMessage>{t('upcoming.empty')}</SectionMessage>}
         {events?.map((event) => (
-          <EventRow key={`${event.objectIds}-${event.jdUt}`} event={event} place={night.place} />
+          <EventRow
+            key={`${event.objectIds}-${event.jdUt}`}
+            event={event}
+            place={night.place}
+            caption={formatDaysAhead(event.jdUt, nowJdUt, night.place)}
+          />
         ))}
       </ListCard>
     </TonightSection>

@@ -1,4 +1,4 @@
-import { computeModulo } from '../../astronomy';
+import { computeModulo, convertToJulianDay } from '../../astronomy';
 import { roundTime } from '../../astronomy/night/intervals';
 import { formatSeasonName } from '../../content/horizonMarkers';
 import { getSkyObject } from '../../content/skyObjects';
@@ -11,6 +11,7 @@ import {
   formatWeekday,
 } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
+import { getLocalDateTime } from '../../utils/localTime';
 import { computeClockChangeMinutes, hasMoonriseOnEveningDate } from './model/nightClock';
 
 const t = i18n.getFixedT(null, 'tonight');
@@ -26,6 +27,15 @@ export function formatDate(jdUt, place, width) {
     weekday: formatWeekday(jdUt, place),
     dayMonth: formatDayMonth(jdUt, place, width),
   });
+}
+
+/** "today", "tomorrow" or "in 7 days", by the calendar of `place`. */
+export function formatDaysAhead(jdUt, nowJdUt, place) {
+  const getDayNumber = (instant) =>
+    convertToJulianDay({ ...getLocalDateTime(instant, place), hour: 12 });
+  const dayCount = getDayNumber(jdUt) - getDayNumber(nowJdUt);
+  if (dayCount > 1) return t('upcoming.inDays', { dayCount });
+  return t(dayCount === 1 ? 'upcoming.tomorrow' : 'upcoming.today');
 }
 
 /** "low in the south-west" */

@@ -3,7 +3,13 @@ import { createRandomGenerator } from '../../../test/random';
 import { TEST_NOW_ISO, parseJulianDay } from '../../../test/time';
 import { computeTonight, listUpcomingEvents } from '../../../test/tonight';
 import { formatDirection } from '../../utils/formatDirection';
-import { formatDarkness, formatEvent, formatHeadline, formatPass } from './formatTonight';
+import {
+  formatDarkness,
+  formatDaysAhead,
+  formatEvent,
+  formatHeadline,
+  formatPass,
+} from './formatTonight';
 import { selectHeadline } from './model/headline';
 
 function formatHeadlineAt(nowIso, place) {
@@ -60,3 +66,13 @@ test.each([90, 89.7, 78, 67, 66.2, 0, -67, -90])(
     }
   },
 );
+
+test.each([
+  ['2026-12-14T23:50Z', 'today'],
+  ['2026-12-15T00:10Z', 'tomorrow'],
+  ['2026-12-21T20:50Z', 'in 7 days'],
+  ['2027-01-04T03:00Z', 'in 21 days'],
+])('at 21:10 on 14 December, an event at %s is %s', (isoTime, expectedText) => {
+  const nowJdUt = parseJulianDay('2026-12-14T21:10Z');
+  expect(formatDaysAhead(parseJulianDay(isoTime), nowJdUt, AMESBURY)).toBe(expectedText);
+});

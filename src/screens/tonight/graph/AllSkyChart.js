@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   RAD_TO_DEG,
@@ -17,6 +18,7 @@ import { getBodyColor } from '../../../components/planetArt';
 import { StarChart } from '../../../components/StarChart';
 import { createAllSkyProjection } from '../../../components/starChart/chartProjection';
 import { MoonFigure } from '../../../components/svg/MoonFigure';
+import { useStyles } from '../../../components/ThemeContext';
 import { getConstellation } from '../../../content/constellations';
 import { getSkyObject } from '../../../content/skyObjects';
 import { formatClockTime } from '../../../utils/formatTime';
@@ -46,6 +48,12 @@ function ChartMoon({ projection, direction, sunDirection, illuminatedFraction })
       brightLimbAngleDeg={brightLimbAngleDeg}
     />
   );
+}
+
+/** The chart's disc, shown until its stars are drawn. */
+export function BlankSkyChart() {
+  const styles = useStyles(createStyles);
+  return <View style={styles.blankDisc} />;
 }
 
 export const AllSkyChart = memo(function AllSkyChart({
@@ -97,4 +105,13 @@ export const AllSkyChart = memo(function AllSkyChart({
       )}
     </StarChart>
   );
+});
+
+const createStyles = ({ colors }) => ({
+  blankDisc: {
+    flex: 1,
+    margin: COMPASS_MARGIN,
+    borderRadius: '50%',
+    backgroundColor: colors.nightSky,
+  },
 });

@@ -21,7 +21,7 @@ import { getDefaultCamera } from '../../../store/defaultCamera';
 import { formatDirection } from '../../../utils/formatDirection';
 import { formatClockTime } from '../../../utils/formatTime';
 import { formatDate } from '../formatTonight';
-import { AllSkyChart } from './AllSkyChart';
+import { AllSkyChart, BlankSkyChart } from './AllSkyChart';
 import { NightGraph } from './NightGraph';
 import { NightNotes } from './NightNotes';
 import { getSkyLight } from './skyLight';
@@ -101,7 +101,9 @@ export function NightCard({ summary, nowJdUt }) {
       <View style={styles.chartRow}>
         <CursorReadout summary={summary} jdUt={cursorJdUt} isNow={cursorJdUt === nowJdUt} />
         <View style={{ width: chartSize, height: chartSize }}>
-          {chartJdUt !== null && (
+          {chartJdUt === null ? (
+            <BlankSkyChart />
+          ) : (
             <AllSkyChart summary={summary} jdUt={chartJdUt} size={chartSize} />
           )}
         </View>
