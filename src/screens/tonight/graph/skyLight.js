@@ -44,9 +44,9 @@ export const TWILIGHT_LEVELS = [
   },
 ];
 
-/** `jdUt` must be within the night. */
+/** `jdUt` must be within the night, which begins and ends in daylight under a high skyline. */
 export function getSkyLight(night, jdUt) {
   if (night.isMidnightSun) return DAYLIGHT;
   const sunAltitudeDeg = computeAltitude(night.sunTrack(jdUt));
-  return TWILIGHT_LEVELS.findLast((level) => sunAltitudeDeg < level.sunAltitudeDeg);
+  return TWILIGHT_LEVELS.findLast((level) => sunAltitudeDeg < level.sunAltitudeDeg) ?? DAYLIGHT;
 }
