@@ -10,6 +10,7 @@ describe.each([
       'Big Dipper': 'Big Dipper',
       Plough: 'Big Dipper',
       'North Star': 'Polaris',
+      'north pole': 'North celestial pole',
       'Seven Sisters': 'Pleiades',
       'Southern Cross': 'Crux',
       'great bear': 'Ursa Major',

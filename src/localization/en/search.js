@@ -16,13 +16,9 @@ export const search = {
   },
   resultCount_one: '{{count}} match',
   resultCount_other: '{{count}} matches',
-  magnitude: 'mag {{magnitude}}',
-  alias: '“{{alias}}”',
-  belowHorizon: 'below horizon',
   rises: 'Rises {{clockTime}}',
   neverRises: 'Never rises here',
   downAllDay: 'Down all day',
-  absent: 'Not in this sky',
   notices: {
     rises: '{{name}}: below the horizon. It rises in this direction at {{clockTime}}.',
     neverRises: '{{name}}: below the horizon. It never rises at this latitude.',
