@@ -22,6 +22,8 @@ defineScreenshot(
     await capture('top');
     await scrollToTop(page.getByText(/^Around 2500 BC/));
     await capture('plan');
+    await page.getByText(/^Established:/).evaluate((element) => element.scrollIntoView(false));
+    await capture('alignments');
     await scrollToTop(page.getByText(/not affiliated/));
   },
 );

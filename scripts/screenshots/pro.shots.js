@@ -1,6 +1,6 @@
 import { createDelayedHandlers, serverErrorHandlers, successHandlers } from '../../dev/apiHandlers';
 import { routeApiToHandlers } from '../../e2e/support/api';
-import { getButton, test } from '../../e2e/support/app';
+import { getButton, scrollToTop, test } from '../../e2e/support/app';
 import { defineScreenshot } from './defineScreenshot';
 
 const BUY_LABEL = 'Buy for $9.99';
@@ -34,6 +34,9 @@ for (const [name, purchase, expectedText] of [
 defineScreenshot('pro-purchase', { route: 'Pro' }, async (page, capture) => {
   await getButton(page, BUY_LABEL).waitFor();
   await capture('offer');
+  await scrollToTop(page.getByText('Every story and lesson'));
+  await capture('benefits');
+  await scrollToTop(page.getByRole('img', { name: /^Star trails/ }));
   await pressAndWait(page, 'Restore purchase', 'Nothing to restore');
   await capture('nothing-to-restore');
   await routeApiToHandlers(page, serverErrorHandlers);

@@ -66,6 +66,8 @@ defineScreenshot(
   { ...SAVED_VIEWS_OPTIONS, records: indexRecords({ savedViews }) },
   async (page, capture) => {
     await capture('list');
+    await page.getByText(/Swipe left/).scrollIntoViewIfNeeded();
+    await capture('list-end');
     await getButton(page, 'Delete Orion, Amesbury').click();
     await capture('delete');
     await getButton(page, 'Cancel').click();

@@ -26,7 +26,7 @@ export function CompletionCard({ title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 12 },
+  card: { gap: 10, padding: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
 import { ModalLayer } from './ModalLayer';
 import { StaggeredEntrance } from './StaggeredEntrance';
@@ -22,11 +24,12 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   if (!isVisible) return null;
 
   return (
     <ModalLayer onClose={onCancel} style={styles.layer}>
-      <StaggeredEntrance>
+      <StaggeredEntrance style={[styles.frame, { marginVertical: insets.top + 8 }]}>
         <Card style={styles.dialog}>
           <View style={styles.row}>
             {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accentText'} />}
@@ -34,8 +37,10 @@ export function ConfirmDialog({
               {title}
             </AppText>
           </View>
-          {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
-          {children}
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </FormScrollView>
           <View style={[styles.row, styles.actions]}>
             <Button
               variant="secondary"
@@ -58,7 +63,10 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'center', paddingHorizontal: 20 },
-  dialog: { gap: 12, padding: 20 },
+  // Above a keyboard, or with large text, the content scrolls and the buttons stay in view.
+  frame: { flexShrink: 1 },
+  dialog: { flexShrink: 1, gap: 12, padding: 20 },
+  content: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flex: 1 },
   actions: { marginTop: 4, flexWrap: 'wrap' },

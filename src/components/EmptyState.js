@@ -4,13 +4,13 @@ import { clampValue } from '../astronomy';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { SCREEN_PADDING } from './theme';
 import { useStyles } from './ThemeContext';
 import { useCardWidth } from './useCardWidth';
 
 // The window height that a screen's bars, title, message and action need.
 const TEXT_HEIGHT = 520;
-const PICTURE_HEIGHT_RANGE = [132, 240];
+const MAX_TEXT_WIDTH = 304;
+const PICTURE_HEIGHT_RANGE = [150, 240];
 
 /** An empty or failed state. `illustration` replaces `icon`; `children` are its actions. */
 export function EmptyState({ icon, illustration, title, message, children }) {
@@ -44,7 +44,7 @@ export function IllustrationCard({ renderPicture }) {
 const createStyles = ({ colors }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
   illustration: { padding: 0, marginBottom: 4 },
-  message: { marginBottom: 6, marginHorizontal: SCREEN_PADDING },
+  message: { marginBottom: 6, maxWidth: MAX_TEXT_WIDTH },
   badge: {
     width: 72,
     height: 72,

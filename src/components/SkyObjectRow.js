@@ -6,7 +6,7 @@ import { formatObjectType } from '../content/formatSkyObject';
 import { formatNextRise, formatPosition, isAboveHorizon } from '../content/objectStatus';
 import { computeObjectState, getSkyObject, isObjectPresent } from '../content/skyObjects';
 import { formatMagnitude } from '../utils/formatSky';
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE } from './AppText';
 import { ListRow } from './ListRow';
 import { SkyObjectPicture } from './SkyObjectPicture';
 
@@ -41,11 +41,20 @@ export const SkyObjectRow = memo(function SkyObjectRow({ objectId, alias, time, 
       leading={<SkyObjectPicture objectId={objectId} time={time} place={place} />}
       trailing={
         <View style={styles.status}>
-          <AppText variant="figure" color={color} style={styles.statusText}>
+          <AppText
+            variant="figure"
+            color={color}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.statusText}
+          >
             {status}
           </AppText>
           {Boolean(detail) && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {detail}
             </AppText>
           )}

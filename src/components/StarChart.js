@@ -22,6 +22,7 @@ import { SvgPicture } from './svg/SvgPicture';
  * - `lines`, [{ hipA, hipB }], are emphasized in the theme colour named `lineColor`.
  * - `markers` are [{ point, radius, ringRadius, color (hex), label, caption, labelColor (name) }];
  *   only `point` is required. Labels never overlap: earlier markers take priority.
+ * - `reservedBoxes`, [{ left, right, top, bottom }], lie under controls and get no label.
  * - `children` are SVG elements in chart coordinates, drawn above the ground and below the markers.
  */
 export function StarChartFigure({
@@ -30,6 +31,7 @@ export function StarChartFigure({
   lines,
   lineColor = 'constellation',
   markers = [],
+  reservedBoxes,
   zenithColor = '#070b1e',
   horizonColor = '#111b44',
   hasBackground = true,
@@ -73,7 +75,7 @@ export function StarChartFigure({
       {visibleMarkers.map((marker, index) => (
         <ChartMarker key={index} marker={marker} />
       ))}
-      {layoutLabels(labels, projection, obstacles).map((chartLabel) => (
+      {layoutLabels(labels, projection, obstacles, reservedBoxes).map((chartLabel) => (
         <ChartLabel key={chartLabel.text} label={chartLabel} />
       ))}
     </>

@@ -13,7 +13,9 @@ export function TimeHeading({ localTime, details, accessory }) {
   return (
     <View>
       <View style={styles.row}>
-        <AppText variant="title">{formatYear(localTime.year)}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={1}>
+          {formatYear(localTime.year)}
+        </AppText>
         {localTime.calendar === 'julian' && (
           <Chip tone="amber" label={t('julian')} style={styles.chip} />
         )}

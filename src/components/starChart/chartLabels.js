@@ -117,11 +117,12 @@ function findClearestBox(boxes, obstacles) {
 }
 
 /**
- * Gives each label, in order, a `box` that is on the chart, clear of markers and earlier labels, and
- * over the fewest `obstacles`. A label with no such box, or with an earlier one's text, is dropped.
+ * Gives each label, in order, a `box` that is on the chart, clear of markers, earlier labels and
+ * `reservedBoxes`, and over the fewest `obstacles`. A label with no such box, or with an earlier
+ * one's text, is dropped.
  */
-export function layoutLabels(labels, projection, obstacles) {
-  const occupiedBoxes = labels
+export function layoutLabels(labels, projection, obstacles, reservedBoxes = []) {
+  const markerBoxes = labels
     .filter(({ kind }) => kind === 'marker')
     .map(({ point: { x, y }, clearance }) => ({
       left: x - clearance,
@@ -129,6 +130,7 @@ export function layoutLabels(labels, projection, obstacles) {
       top: y - clearance,
       bottom: y + clearance,
     }));
+  const occupiedBoxes = [...reservedBoxes, ...markerBoxes];
   const positionedLabels = [];
   for (const label of labels) {
     if (positionedLabels.some(({ text }) => text === label.text)) continue;

@@ -1,9 +1,12 @@
 import { layoutLabels, listMarkerLabels } from './chartLabels';
 
-function layoutMarkers(markers, obstacles = []) {
-  return layoutLabels(listMarkerLabels(markers), { width: 200, height: 200 }, obstacles).map(
-    ({ box }) => box,
-  );
+function layoutMarkers(markers, obstacles = [], reservedBoxes = []) {
+  return layoutLabels(
+    listMarkerLabels(markers),
+    { width: 200, height: 200 },
+    obstacles,
+    reservedBoxes,
+  ).map(({ box }) => box);
 }
 
 const CENTER = { x: 100, y: 100 };
@@ -31,4 +34,10 @@ test('a label leaves the line on which it would touch another', () => {
     { point: { x: 190, y: 100 }, label: 'Jupiter' },
   ]);
   expect(jupiter.top).toBeGreaterThanOrEqual(mars.bottom);
+});
+
+test('a label stays out of a reserved box', () => {
+  const buttonBox = { left: 120, right: 200, top: 0, bottom: 200 };
+  const [box] = layoutMarkers([{ point: CENTER, label: 'Merak' }], [], [buttonBox]);
+  expect(box.right).toBeLessThan(120);
 });

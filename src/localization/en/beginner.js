@@ -40,7 +40,7 @@ export const beginner = {
     lore: 'Lore',
     again: 'Again later',
     next: 'Next',
-    willReturn: 'This card will come back for another try.',
+    willReturn: 'This card will come back later.',
     result: {
       perfectTitle: 'A perfect sky',
       title: 'Deck complete',

@@ -6,7 +6,7 @@ export const pro = {
   heroCaption: 'Pole star of {{year}}',
   heroLabel: 'Star trails circling the pole beside {{star}} in {{year}}',
   benefits: {
-    time: { title: 'Travel back to {{year}}', detail: 'See the skies of the last ice age' },
+    time: { title: 'Travel back to {{year}}', detail: 'The skies of the last ice age' },
     sites: {
       title: 'All {{count}} ancient sites',
       detail: '{{count}} more monuments, rebuilt in 3D',
@@ -26,6 +26,6 @@ export const pro = {
   restore: 'Restore purchase',
   restoring: 'Looking for your purchase…',
   continue: 'Continue',
-  terms: 'Pay once. No subscription, no ads, no account.',
+  terms: 'Pay once. No subscription, no\u00a0ads,\u00a0no\u00a0account.',
   priceUnavailable: 'Price unavailable. The store shows it before you pay.',
 };

@@ -21,7 +21,9 @@ export const tonight = {
     polarNight: 'Polar night: the Sun does not rise',
   },
   headlines: {
-    lunarEclipse: 'There is a {{extent}} eclipse of the Moon tonight, deepest at {{time}}.',
+    lunarEclipse: '{{extentTitle}} eclipse of the Moon tonight, deepest at {{time}}.',
+    solarEclipse:
+      '{{extentTitle}} eclipse of the Sun today, deepest at {{time}}. Use eclipse glasses.',
     showerPeak:
       'The {{name}} peak tonight: up to {{zhr}} meteors an hour, best around {{roundedTime}}.',
     moonlitShowerPeak: 'The {{name}} peak tonight, though the Moon hides the fainter meteors.',
@@ -33,6 +35,7 @@ export const tonight = {
     sinkingPlanet:
       '{{name}} shines {{location}} at {{roundedTime}}, and is in view until {{endTime}}.',
     risingPlanet: '{{name}} climbs into view at {{startTime}}, and shines {{location}} by dawn.',
+    risenPlanet: '{{name}} is up now, and shines {{location}} by dawn.',
     culminatingPlanet:
       '{{name}} is the planet to see, at its best {{location}} around {{roundedTime}}.',
     fullMoon: 'A full Moon lights the night, and stands {{location}} around {{roundedTime}}.',
@@ -61,7 +64,7 @@ export const tonight = {
   },
   graph: {
     label: 'Time of night',
-    hint: 'Drag to turn the sky',
+    hint: 'Drag the time',
     now: 'Now',
     darkLane: 'Dark sky',
     sunset: 'Sunset {{time}}',
@@ -104,7 +107,7 @@ export const tonight = {
     peakAhead: 'Peaks {{date}}',
     peakPast: 'Peaked {{date}}',
     rate: 'Up to {{zhr}} an hour',
-    peakRate: 'Up to {{zhr}} an hour at peak',
+    peakRate: 'Up to {{zhr}} an hour at\u00a0peak',
     limitations: {
       belowHorizon: 'Never rises here',
       brightSky: 'Sky too bright',
@@ -132,7 +135,7 @@ export const tonight = {
     hardToSee: 'Hard to see from here',
     pairing: {
       title: '{{name}} and {{otherName}}',
-      detail: '{{separation}} apart · {{compassPoint}} at {{time}}',
+      detail: '{{separation}} apart · {{compassPoint}}\u00a0at\u00a0{{time}}',
     },
     opposition: { title: '{{name}} at opposition', detail: 'At its brightest, opposite the Sun' },
     elongation: {
@@ -158,6 +161,5 @@ export const tonight = {
     timeFormat: 'd MMM yyyy, HH:mm',
   },
   periods: { evening: 'dusk', morning: 'dawn' },
-  extents: { total: 'total', partial: 'partial' },
   extentTitles: { total: 'Total', partial: 'Partial', annular: 'Annular' },
 };

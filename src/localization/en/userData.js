@@ -34,7 +34,7 @@ export const userData = {
   editor: {
     newTitle: 'New constellation',
     editTitle: 'Edit constellation',
-    namePlaceholder: 'Name your constellation',
+    namePlaceholder: 'Give it a name',
     chart: 'Star chart to draw on',
     lineCount: '{{lineCount}} of {{maxLineCount}} lines',
     lines: 'Lines',

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,13 +13,14 @@ import { useShowFigure } from '../../navigation/useShowFigure';
 import { useAppStore } from '../../store/StoreContext';
 import { ConstellationCard } from './ConstellationCard';
 
-const ILLUSTRATION_SIZE = 256;
+const ILLUSTRATION_HEIGHT_FRACTION = 0.32;
 
 function NoConstellations() {
   const { t } = useTranslation('userData', { keyPrefix: 'constellations' });
+  const size = Math.round(useWindowDimensions().height * ILLUSTRATION_HEIGHT_FRACTION);
   const illustration = (
     <Card style={styles.illustration}>
-      <ExampleDrawing width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} padding={40} />
+      <ExampleDrawing width={size} height={size} padding={size / 6} />
     </Card>
   );
   return (
@@ -82,5 +83,5 @@ export function ConstellationListScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { padding: 0, marginBottom: 8, borderRadius: ILLUSTRATION_SIZE / 2 },
+  illustration: { padding: 0, marginBottom: 8, borderRadius: '50%' },
 });

@@ -21,10 +21,17 @@ import { FindStarSheet } from './FindStarSheet';
 const ZOOM_STEP = 1.5;
 // Above the keyboard of a small phone, the controls would cover the whole chart.
 const MIN_CONTROLS_HEIGHT = 330;
+const HINT_AREA_HEIGHT = 50;
+const BUTTON_AREA = { width: 56, height: 206 };
 
 function computeCanvasLayout({ width, height }) {
-  const hasControls = height >= MIN_CONTROLS_HEIGHT;
-  return { hasControls, chartSize: { width, height: height - (hasControls ? TOOLBAR_HEIGHT : 0) } };
+  if (height < MIN_CONTROLS_HEIGHT) return { hasControls: false, chartSize: { width, height } };
+  const bottom = height - TOOLBAR_HEIGHT;
+  const controlBoxes = [
+    { left: 0, right: width, top: 0, bottom: HINT_AREA_HEIGHT },
+    { left: width - BUTTON_AREA.width, right: width, top: bottom - BUTTON_AREA.height, bottom },
+  ];
+  return { hasControls: true, chartSize: { width, height: bottom }, controlBoxes };
 }
 
 function getHintKey({ lines, activeHip, errorCode }, isErasing) {
@@ -84,7 +91,7 @@ export const DrawingCanvas = memo(function DrawingCanvas({
 }) {
   const styles = useStyles(createStyles);
   const [view, setView] = useState(initialView);
-  const [{ chartSize, hasControls }, setLayout] = useState({});
+  const [{ chartSize, hasControls, controlBoxes }, setLayout] = useState({});
   const [isErasing, setIsErasing] = useState(false);
   const [hasFigures, setHasFigures] = useState(false);
   const rotationDeg = useAppStore(selectChartRotationDeg);
@@ -116,6 +123,7 @@ export const DrawingCanvas = memo(function DrawingCanvas({
             drawing={drawing}
             hasFigures={hasFigures}
             onViewChange={setView}
+            reservedBoxes={controlBoxes}
             onTap={handleTap}
           />
         )}

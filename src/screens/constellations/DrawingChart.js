@@ -9,6 +9,7 @@ import { listChartStars } from '../../components/starChart/chartStars';
 import { createCirclePath } from '../../components/svg/paths';
 import { NORMAL_THEME } from '../../components/theme';
 import { useTheme } from '../../components/ThemeContext';
+import { useGuardedPress } from '../../components/useGuardedPress';
 import { listLineStars } from '../../content/listLineStars';
 import { formatStarName } from '../../content/skyObjects';
 import { getStar } from '../../content/stars';
@@ -29,12 +30,21 @@ const PAN_ACTIONS = {
 };
 
 /** The editor's star chart. `onTap(projection, point)` receives chart coordinates. */
-export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, onTap }) {
+export function DrawingChart({
+  size,
+  view,
+  drawing,
+  hasFigures,
+  reservedBoxes,
+  onViewChange,
+  onTap,
+}) {
   const { t } = useTranslation('userData', { keyPrefix: 'editor' });
   const { colors } = useTheme();
   const [isMoving, setIsMoving] = useState(false);
   const projection = useMemo(() => createViewProjection(view, size), [view, size]);
   const { lines, activeHip } = drawing;
+  const { onTouchStart, onPress: handleTap } = useGuardedPress((point) => onTap(projection, point));
 
   const vertexPath = listLineStars(lines)
     .map(projection.projectStar)
@@ -72,6 +82,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.performAction()
       }
+      onTouchStart={onTouchStart}
       style={StyleSheet.absoluteFill}
     >
       <StarChart
@@ -83,6 +94,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
         lines={lines}
         lineColor="userConstellation"
         markers={activeMarker ? [activeMarker] : []}
+        reservedBoxes={reservedBoxes}
         hasStarNames={!isMoving}
         hasConstellationLines={hasFigures}
         hasConstellationNames={hasFigures && !isMoving}
@@ -95,7 +107,7 @@ export function DrawingChart({ size, view, drawing, hasFigures, onViewChange, on
         size={size}
         onViewChange={onViewChange}
         onMovingChange={setIsMoving}
-        onTap={(point) => onTap(projection, point)}
+        onTap={handleTap}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
+import { HeroHeader } from '../../components/HeroHeader';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Paragraphs } from '../../components/Paragraphs';
@@ -23,10 +24,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppStore } from '../../store/StoreContext';
 import { formatFullDate, formatYear } from '../../utils/formatTime';
 import { AlignmentRow } from './AlignmentRow';
-import { SiteHeader } from './SiteHeader';
 import { SitePlan } from './SitePlan';
 
 const HERO_HEIGHT = 250;
+// The top is shaded for the white status bar.
+const HERO_SCRIM_STOPS = { opacities: [0.45, 0, 0, 1], locations: [0, 0.3, 0.6, 0.98] };
 
 /** Route params: `siteId`. */
 export function SiteDetailScreen({ route }) {
@@ -47,7 +49,7 @@ export function SiteDetailScreen({ route }) {
       <Animated.ScrollView showsVerticalScrollIndicator={false} onScroll={handleScroll}>
         <View style={{ height: HERO_HEIGHT + insets.top }}>
           <ThemedImage source={getSiteThumbnail(site.id)} style={StyleSheet.absoluteFill} />
-          <Scrim locations={[0.6, 0.99]} />
+          <Scrim {...HERO_SCRIM_STOPS} style={styles.heroScrim} />
         </View>
         <View style={styles.content}>
           <View>
@@ -108,7 +110,7 @@ export function SiteDetailScreen({ route }) {
           onPress={() => navigateToSkyView(suggestedPresets[0])}
         />
       </View>
-      <SiteHeader title={site.title} scrollY={scrollY} />
+      <HeroHeader title={site.title} scrollY={scrollY} />
     </View>
   );
 }
@@ -124,6 +126,7 @@ function Footnote({ children }) {
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  heroScrim: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -1 },
   content: { gap: 14, marginTop: -28, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   planCard: { padding: 0 },
   footnote: { marginHorizontal: 4 },

@@ -4,11 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { Scrim } from '../../components/Scrim';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { useShowConstellation } from './useShowConstellation';
 
+// Notes that overflow, as with large text, fade out to show that they scroll.
+const FADE_HEIGHT = 20;
 const NOTE_STYLES = {
   finding: { icon: 'compass-outline', color: 'text' },
   lore: { icon: 'book-outline', color: 'textSecondary' },
@@ -64,22 +67,25 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
           onPress={() => showConstellation(answerId)}
         />
       </View>
-      <ScrollView style={styles.scrollArea} contentContainerStyle={styles.notes}>
-        {Object.entries(NOTE_STYLES).map(([key, { icon, color }]) => (
-          <View
-            key={key}
-            accessible
-            role="group"
-            aria-label={`${t(`flashcards.${key}`)}: ${notes[key]}`}
-            style={styles.note}
-          >
-            <Icon name={icon} color="constellation" />
-            <AppText color={color} style={styles.noteText}>
-              {notes[key]}
-            </AppText>
-          </View>
-        ))}
-      </ScrollView>
+      <View style={styles.fill}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.notes}>
+          {Object.entries(NOTE_STYLES).map(([key, { icon, color }]) => (
+            <View
+              key={key}
+              accessible
+              role="group"
+              aria-label={`${t(`flashcards.${key}`)}: ${notes[key]}`}
+              style={styles.note}
+            >
+              <Icon name={icon} color="constellation" />
+              <AppText color={color} style={styles.noteText}>
+                {notes[key]}
+              </AppText>
+            </View>
+          ))}
+        </ScrollView>
+        <Scrim style={styles.fade} />
+      </View>
       <View style={styles.row}>
         {isCorrect ? (
           <Button
@@ -87,7 +93,7 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
             icon="refresh"
             label={t('flashcards.again')}
             onPress={onRepeat}
-            style={styles.fill}
+            style={styles.action}
           />
         ) : (
           <AppText
@@ -103,7 +109,7 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
           icon="arrow-forward"
           label={t('flashcards.next')}
           onPress={onNext}
-          style={styles.fill}
+          style={styles.action}
         />
       </View>
     </>
@@ -115,8 +121,9 @@ const styles = StyleSheet.create({
   choice: { flex: 1, minHeight: 44, paddingVertical: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
-  scrollArea: { marginBottom: 8 },
-  notes: { gap: 8 },
+  action: { flex: 1, paddingHorizontal: 8 },
+  notes: { gap: 8, paddingBottom: FADE_HEIGHT },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT },
   note: { flexDirection: 'row', gap: 10 },
   noteText: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

@@ -8,7 +8,7 @@ import { AnswerPanel, QuestionPanel } from './QuizPanels';
 import { SwipeDeck } from './SwipeDeck';
 
 // Question and answer share one height, so the stars stay in position when the lines appear.
-const PANEL_HEIGHT = 248;
+const PANEL_HEIGHT = 256;
 
 const renderCard = (card, size) => <Flashcard {...card} {...size} />;
 

@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { HeroHeader } from '../../components/HeroHeader';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
+import { useScrollY } from '../../components/useScrollY';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsPro } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
@@ -24,6 +26,7 @@ export function ProScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const { scrollY, handleScroll } = useScrollY();
   const { navigateToSkyView } = useAppNavigation();
   const dismissPurchaseResult = useAppStore((state) => state.dismissPurchaseResult);
   const isPro = useAppStore(selectIsPro);
@@ -43,7 +46,11 @@ export function ProScreen({ navigation, route }) {
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false} showsVerticalScrollIndicator={false}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+      >
         <StarTrailHero height={Math.round(windowHeight * HERO_HEIGHT_FRACTION)} />
         <View style={styles.content}>
           <View style={styles.heading}>
@@ -59,7 +66,7 @@ export function ProScreen({ navigation, route }) {
           </View>
           <ProBenefits featuredSiteId={target?.params?.siteId} />
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + (isPro ? 12 : 4) }]}>
         {isPro ? (
           <Button label={t('continue')} onPress={() => navigation.goBack()} />
@@ -67,14 +74,13 @@ export function ProScreen({ navigation, route }) {
           <PurchaseActions />
         )}
       </View>
-      <BackButton style={[styles.backButton, { top: insets.top + 12 }]} />
+      <HeroHeader title={t('title')} scrollY={scrollY} />
     </View>
   );
 }
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  backButton: { position: 'absolute', left: SCREEN_PADDING },
   content: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 16 },
   heading: { alignItems: 'center', gap: 2, marginTop: -14, marginBottom: 6 },
   titleRow: {

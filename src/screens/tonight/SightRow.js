@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useOpenSight } from './useOpenSight';
 
@@ -13,8 +13,10 @@ export function SightRow({ sight, title, subtitle, picture, figure, caption }) {
   const openSight = useOpenSight();
   const trailing = Boolean(figure) && (
     <View style={styles.figures}>
-      <AppText variant="figure">{figure}</AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="figure" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {figure}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {caption}
       </AppText>
     </View>

@@ -6,17 +6,15 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
 import { SearchButton } from '../../components/SearchButton';
-import { TOUCH_TARGET_SIZE } from '../../components/theme';
 import { formatDate } from './formatTonight';
 
-// A longer place name needs the width of the month's full name.
-const MAX_SHORT_NAME_LENGTH = 12;
+// Extends one line of the place name to a 44-point target.
+const TARGET_PADDING = 13;
 
 export function TonightHeader({ night }) {
   const { t } = useTranslation('tonight');
   const navigation = useNavigation();
   const { place } = night;
-  const dateWidth = place.name.length > MAX_SHORT_NAME_LENGTH ? 'short' : 'long';
 
   return (
     <View style={styles.header}>
@@ -39,7 +37,7 @@ export function TonightHeader({ night }) {
           <Icon name="chevron-down" size={12} color="accentText" />
         </PressFeedback>
         <AppText variant="caption" color="textSecondary">
-          {formatDate(night.noonJdUt, place, dateWidth)}
+          {formatDate(night.noonJdUt, place)}
         </AppText>
       </View>
     </View>
@@ -47,18 +45,20 @@ export function TonightHeader({ night }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 12 },
+  header: { paddingTop: 12, paddingBottom: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   contextRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    flexWrap: 'wrap',
+    columnGap: 10,
     marginTop: -10,
-    marginBottom: 4,
+    paddingVertical: TARGET_PADDING,
     pointerEvents: 'box-none',
   },
   placeButton: {
-    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: TARGET_PADDING,
+    marginVertical: -TARGET_PADDING,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

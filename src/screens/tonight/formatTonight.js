@@ -55,16 +55,16 @@ function formatIntervalTimes(interval, place) {
 }
 
 /** Returns the interpolation values that headlines and events share. */
-function formatSightValues({ objectIds = [], separationDeg, zhr }) {
+function formatSightValues({ objectIds = [], separationDeg, zhr, extent }) {
   const [name, otherName] = objectIds.map((id) => getSkyObject(id).name);
   const separation =
     separationDeg &&
     formatDegrees(Math.max(separationDeg, MIN_SEPARATION_DEG), separationDeg < 2 ? 1 : 0);
-  return { name, otherName, separation, zhr };
+  return { name, otherName, separation, zhr, extentTitle: extent && t(`extentTitles.${extent}`) };
 }
 
 export function formatHeadline(headline, place) {
-  const { kind, view, interval, extent } = headline;
+  const { kind, view, interval } = headline;
   const viewValues = view && {
     location: formatLocation(view),
     time: formatClockTime(view.jdUt, place),
@@ -74,20 +74,18 @@ export function formatHeadline(headline, place) {
     ...formatSightValues(headline),
     ...formatIntervalTimes(interval, place),
     ...viewValues,
-    extent: extent && t(`extents.${extent}`),
   });
 }
 
 /** Returns { title, detail } for an event of searchUpcomingEvents. */
 export function formatEvent(event, place) {
-  const { kind, season, extent, obscuration, isVisible = true } = event;
+  const { kind, season, obscuration, isVisible = true } = event;
   const values = {
     ...formatSightValues(event),
     time: formatClockTime(event.jdUt, place),
     compassPoint: formatCompassPoint(event.view.azimuthDeg),
     period: t(event.isEvening ? 'periods.evening' : 'periods.morning'),
     season: season && formatSeasonName(season, place),
-    extentTitle: extent && t(`extentTitles.${extent}`),
     // Rounding down keeps a deep partial eclipse from reading as 100%.
     percent: obscuration && Math.floor(100 * obscuration),
   };

@@ -34,7 +34,11 @@ const CURSOR_STEP_MINUTES = 5;
 // Within this fraction of the night from the now marker, the cursor snaps to it and follows it.
 const NOW_SNAP_FRACTION = 0.015;
 // A line that wrapped during a drag would move the graph under the finger.
-const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const SINGLE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
 
 function CursorReadout({ summary: { night, moon }, jdUt, isNow }) {
   const { t } = useTranslation('tonight');

@@ -2,16 +2,16 @@ import { View } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
-import { BackButton } from '../../components/BackButton';
-import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../components/theme';
-import { useStyles } from '../../components/ThemeContext';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from './theme';
+import { useStyles } from './ThemeContext';
 
 const FADE_SCROLL_RANGE = [110, 160];
 const SPACING = 12;
 
 /** A Back button over the picture. A title bar fades in behind it before the text scrolls under. */
-export function SiteHeader({ title, scrollY }) {
+export function HeroHeader({ title, scrollY }) {
   const styles = useStyles(createStyles);
   const top = useSafeAreaInsets().top + SPACING;
   const fadeStyle = useAnimatedStyle(() => ({
