@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { EmptyState, IllustrationCard } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { TextField } from '../../components/TextField';
+import { PlaceTile, WorldMap } from '../../components/WorldMap';
 import { searchCities } from '../../content/cities';
 
 export function CitySearch({ onSelect }) {
@@ -15,6 +15,11 @@ export function CitySearch({ onSelect }) {
   const deferredQuery = useDeferredValue(query.trim());
   const results = useMemo(() => searchCities(deferredQuery), [deferredQuery]);
   const emptyKey = deferredQuery === '' ? 'prompt' : 'empty';
+
+  function selectOnlyMatch() {
+    const matches = searchCities(query);
+    if (matches.length === 1) onSelect(matches[0].place);
+  }
 
   return (
     <View style={styles.search}>
@@ -26,9 +31,16 @@ export function CitySearch({ onSelect }) {
         enterKeyHint="search"
         value={query}
         onChangeText={setQuery}
+        onSubmitEditing={selectOnlyMatch}
       />
       {results.length === 0 ? (
-        <EmptyState icon="earth" title={t(`${emptyKey}Title`)} message={t(`${emptyKey}Message`)} />
+        <EmptyState
+          illustration={
+            <IllustrationCard renderPicture={({ width }) => <WorldMap width={width} />} />
+          }
+          title={t(`${emptyKey}Title`)}
+          message={t(`${emptyKey}Message`)}
+        />
       ) : (
         <ListCard>
           {results.map(({ place, region }) => (
@@ -36,7 +48,7 @@ export function CitySearch({ onSelect }) {
               key={place.id}
               title={place.name}
               subtitle={region}
-              leading={<Icon name="location-outline" color="accentText" />}
+              leading={<PlaceTile place={place} />}
               onPress={() => onSelect(place)}
             />
           ))}
