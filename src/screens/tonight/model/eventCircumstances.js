@@ -22,11 +22,6 @@ export function createPairingEvent(bodyIds, closestJdUt, place) {
   return pairing ? { kind: 'pairing', jdUt: pairing.view.jdUt, ...pairing } : null;
 }
 
-/** Returns the body's best view on the night nearest to `jdUt`. */
-export function findBodyView(body, jdUt, place) {
-  return computeNightBodies([body], createNearestNight(jdUt, place))[0].bestView;
-}
-
 export function createPlanetEvent(kind, planet, jdUt, place) {
   const [{ visibleIntervals, opticalAid }] = computeNightBodies(
     [planet],
