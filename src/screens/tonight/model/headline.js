@@ -1,6 +1,6 @@
 // Ranks what is still to be seen tonight. A candidate is { kind, score } and the fields that its
 // sentence needs. Scores are editorial: about 50 is a bright planet, 100 a once-a-year sight.
-import { DEG_TO_RAD, computeSeparationDeg } from '../../../astronomy';
+import { DEG_TO_RAD, computeSeparationDeg, findMoonPhase } from '../../../astronomy';
 import {
   DAYS_PER_HOUR,
   clampTime,
@@ -14,9 +14,13 @@ import {
 } from '../../../astronomy/night/night';
 import { findPairing, listPairs } from '../../../astronomy/night/pairings';
 import { findHighestView } from '../../../astronomy/night/viewing';
+import { replaceLocalFields } from '../../../utils/localTime';
+import { createEclipseEvent } from './eventCircumstances';
 
+const ECLIPSE_SCORE = 500;
 const FULL_MOON_FRACTION = 0.995;
-const MIN_ECLIPSE_MOON_FRACTION = 0.99;
+const MIN_LUNAR_ECLIPSE_MOON_FRACTION = 0.99;
+const MAX_SOLAR_ECLIPSE_MOON_FRACTION = 0.03;
 // The Moon moves up to 8° between midnight and either end of a night.
 const PAIRING_SEARCH_SEPARATION_DEG = 15;
 const MAX_DELAY_PENALTY = 20;
@@ -38,11 +42,20 @@ function computeDelayPenalty(jdUt, remaining) {
   return Math.min(MAX_DELAY_PENALTY, (2 * Math.max(0, jdUt - remaining.startJdUt)) / DAYS_PER_HOUR);
 }
 
-function listEclipseCandidates({ night, moon }, remaining) {
-  if (moon.illuminatedFraction < MIN_ECLIPSE_MOON_FRACTION) return [];
+/** The one daytime sight: a solar eclipse on the local date of `nowJdUt`. */
+function listSolarEclipseCandidates({ night: { place }, moon }, _remaining, nowJdUt) {
+  if (moon.illuminatedFraction > MAX_SOLAR_ECLIPSE_MOON_FRACTION) return [];
+  const eclipse = createEclipseEvent('solarEclipse', findMoonPhase(0, nowJdUt - 1), place);
+  if (!eclipse || eclipse.jdUt + DAYS_PER_HOUR < nowJdUt) return [];
+  const dayEndJdUt = replaceLocalFields(nowJdUt, { hour: 24, minute: 0 }, place);
+  return eclipse.jdUt < dayEndJdUt ? [{ ...eclipse, score: ECLIPSE_SCORE }] : [];
+}
+
+function listLunarEclipseCandidates({ night, moon }, remaining) {
+  if (moon.illuminatedFraction < MIN_LUNAR_ECLIPSE_MOON_FRACTION) return [];
   const eclipse = findLunarEclipse({ sun: night.sunTrack, moon: moon.track }, night);
   if (!eclipse || eclipse.view.jdUt + DAYS_PER_HOUR < remaining.startJdUt) return [];
-  return [{ kind: 'lunarEclipse', score: 500, objectIds: ['moon'], ...eclipse }];
+  return [{ kind: 'lunarEclipse', score: ECLIPSE_SCORE, objectIds: ['moon'], ...eclipse }];
 }
 
 function listShowerCandidates({ showers }, remaining) {
@@ -79,8 +92,10 @@ function listPairingCandidates({ night, moon, planets }, remaining) {
 }
 
 /** A planet that culminates out of sight is either sinking from dusk or climbing until dawn. */
-function getPlanetKind({ bestView }, { interval, view }) {
-  if (interval.endJdUt - view.jdUt < DAYS_PER_HOUR / 60) return 'risingPlanet';
+function getPlanetKind({ bestView }, { interval, view }, remaining) {
+  if (interval.endJdUt - view.jdUt < DAYS_PER_HOUR / 60) {
+    return interval.startJdUt < remaining.startJdUt ? 'risenPlanet' : 'risingPlanet';
+  }
   const isSinking = view.altitudeDeg < bestView.altitudeDeg - 1 || view.jdUt === interval.startJdUt;
   return isSinking ? 'sinkingPlanet' : 'culminatingPlanet';
 }
@@ -97,7 +112,7 @@ function listPlanetCandidates({ planets }, remaining) {
         4 * planet.magnitude +
         altitudeScore -
         computeDelayPenalty(sight.interval.startJdUt, remaining);
-      return { ...sight, kind: getPlanetKind(planet, sight), score };
+      return { ...sight, kind: getPlanetKind(planet, sight, remaining), score };
     });
 }
 
@@ -120,7 +135,8 @@ function listSkyCandidates({ night, darkness: { kind, darkWindow } }, remaining)
 }
 
 const CANDIDATE_SOURCES = [
-  listEclipseCandidates,
+  listSolarEclipseCandidates,
+  listLunarEclipseCandidates,
   listShowerCandidates,
   listPairingCandidates,
   listPlanetCandidates,
@@ -132,7 +148,7 @@ const CANDIDATE_SOURCES = [
 export function selectHeadline(summary, nowJdUt) {
   const { night } = summary;
   const remaining = { startJdUt: clampTime(night, nowJdUt), endJdUt: night.endJdUt };
-  return CANDIDATE_SOURCES.flatMap((listCandidates) => listCandidates(summary, remaining))
+  return CANDIDATE_SOURCES.flatMap((listCandidates) => listCandidates(summary, remaining, nowJdUt))
     .filter(Boolean)
     .sort((a, b) => b.score - a.score)[0];
 }
