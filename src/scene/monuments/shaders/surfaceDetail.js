@@ -104,6 +104,7 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     if (isForest) stain = 1.0 - smoothstep(0.1, 0.24, normal.z + 0.45 * coarse.w + 0.3 * medium.w + 0.4 * gullies.z);
     vec3 albedo = mix(vColor, vStain, stain * vSurface.x) * (1.0 - 0.9 * gullies.z);
     albedo *= 1.0 + vSurface.x * (0.2 * broad.y + 0.3 * medium.x + 0.4 * fine.x);
+    albedo *= 1.0 + 0.55 * vSurface.y * sampleNoise(point * 95.0).x;
     // Pits and cracks keep rough stone from looking flat under frontal light.
     float pits = smoothstep(0.15, 0.5, fine.y + 0.7 * medium.y);
     float cracks = smoothstep(0.0, 0.3, coarse.y) * (1.0 - smoothstep(0.0, 0.03, abs(coarse.x + 0.2 * medium.z)));

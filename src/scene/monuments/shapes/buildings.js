@@ -10,6 +10,7 @@ const COLUMN_PROFILES = {
   bud: [[0, 0.85], [0.1, 1], [0.72, 0.8], [0.78, 1.06], [0.94, 0.72], [1, 0.78]],
 };
 
+const MAX_PARAPET_HEIGHT_M = 0.4;
 const SIDE_BEARINGS_DEG = { front: 0, right: 90, back: 180, left: 270 };
 
 function rotatePoint([x, y, z], bearingDeg) {
@@ -56,8 +57,10 @@ function addFlight(builder, flight) {
   const sideWidth = balustrade ?? 0.08 * width;
   const innerX = width / 2 - sideWidth;
   addExtrusion(treads, -innerX, innerX, { isClosed: false });
+  const sideTopZ = height + Math.min(1.5 * riseM, MAX_PARAPET_HEIGHT_M);
+  const sideTopY = interpolateLinear(footY, headY, (sideTopZ - 1.5 * riseM) / height);
   // prettier-ignore
-  const side = [[footY, 0], [footY, 1.5 * riseM], [headY, height + 1.5 * riseM], [headY - landing, height + 1.5 * riseM], [headY - landing, 0]];
+  const side = [[footY, 0], [footY, 1.5 * riseM], [sideTopY, sideTopZ], [headY - landing, sideTopZ], [headY - landing, 0]];
   addExtrusion(side, innerX, width / 2);
   addExtrusion(side, -width / 2, -innerX);
 }
