@@ -71,7 +71,8 @@ function createBuildContext(layout) {
 
 function selectMeshName({ shape, origin, reflective, isNatural }) {
   if (reflective) return 'pool';
-  if (!PLANT_SHAPES.includes(shape)) return isNatural ? 'landscape' : 'monument';
+  if (!isNatural) return 'monument';
+  if (!PLANT_SHAPES.includes(shape)) return 'landscape';
   return Math.hypot(origin[0], origin[1]) > PLANT_SHADOW_RADIUS_M ? 'distantPlants' : 'plants';
 }
 

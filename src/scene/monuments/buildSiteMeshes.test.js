@@ -42,6 +42,20 @@ describe.each([
   });
 });
 
+test.each([
+  [{ shape: 'tree', at: [0, 190] }, 'plants'],
+  [{ shape: 'tree', at: [0, 210] }, 'distantPlants'],
+  [{ shape: 'tree', natural: false }, 'monument'],
+  [{ shape: 'stone', natural: true }, 'landscape'],
+])('%j belongs to the %s mesh', (node, meshName) => {
+  const parts = [{ ...node, size: [4, 4, 4] }];
+  const meshes = buildSiteMeshes({ ground: { material: 'grass' }, material: 'sarsen', parts });
+  expect(Object.keys(meshes).filter((name) => meshes[name].indices.length > 0)).toEqual([
+    'ground',
+    meshName,
+  ]);
+});
+
 test('the faces of a mirrored part point outward', () => {
   const mesh = buildPart({ shape: 'box', at: [5, 0], size: [2, 2, 2], mirror: true });
   expect(computeHitDistanceM(mesh, [-5, 10, 1], SOUTH)).toBeCloseTo(9);

@@ -166,18 +166,20 @@ export const OUTLINE_FRAGMENT_SHADER = /* glsl */ `
   ${FRAGMENT_PRELUDE}
   uniform float pixelRatio;
   const vec3 OUTLINE_COLOR = vec3(0.82, 0.88, 1.0);
+  // Keeps the outline legible against sunlit or moonlit ground.
+  const float BACKGROUND_DIMMING = 0.4;
 
   void main() {
     float distanceM = length(vOffset);
     #ifdef IS_EDGE
       // A line is one pixel wide, so its opacity compensates for the pixel density.
-      float opacity = min(0.28 * pixelRatio, 1.0);
+      float opacity = min(0.36 * pixelRatio, 1.0);
       writeDepth(${EDGE_DISTANCE_FACTOR} * distanceM);
     #else
       float facing = abs(dot(selectNormal(computeFaceNormal()), vOffset / distanceM));
       float opacity = 0.05 + 0.1 * (1.0 - facing) + 0.4 * length(vNormal) * pow(1.0 - facing, 2.5);
       writeDepth(distanceM);
     #endif
-    gl_FragColor = vec4(convertOutputColor(OUTLINE_COLOR), 1.0) * opacity;
+    gl_FragColor = vec4(convertOutputColor(OUTLINE_COLOR) * opacity, mix(BACKGROUND_DIMMING, 1.0, opacity));
   }
 `;
