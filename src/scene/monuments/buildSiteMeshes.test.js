@@ -56,6 +56,11 @@ test.each([
   ]);
 });
 
+test('a prism with holeScale has a top only outside the hole', () => {
+  const mesh = buildPart({ shape: 'prism', size: [4, 4], height: 4, holeScale: 0.5 });
+  expect([0.9, 1.1].map((x) => computeHitDistanceM(mesh, [x, 0, 10], DOWN))).toEqual([Infinity, 6]);
+});
+
 test('the faces of a mirrored part point outward', () => {
   const mesh = buildPart({ shape: 'box', at: [5, 0], size: [2, 2, 2], mirror: true });
   expect(computeHitDistanceM(mesh, [-5, 10, 1], SOUTH)).toBeCloseTo(9);

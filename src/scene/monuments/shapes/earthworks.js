@@ -94,5 +94,10 @@ export function addPrism(builder, part, { getMaterial }) {
   const rings = [0, part.height].map((z) => outline.map(({ x, y }) => [x, y, z]));
   builder.addLoft(rings, { hasCaps: false });
   if (part.topMaterial) builder.beginPart(part, getMaterial(part.topMaterial));
-  builder.addFaces(rings[1], ShapeUtils.triangulateShape(outline, []));
+  if (part.holeScale) {
+    const hole = rings[1].map(([x, y, z]) => [x * part.holeScale, y * part.holeScale, z]);
+    builder.addLoft([rings[1], hole], { hasCaps: false });
+  } else {
+    builder.addFaces(rings[1], ShapeUtils.triangulateShape(outline, []));
+  }
 }
