@@ -9,17 +9,21 @@ import { findSeasonSunEvent, SEASON_LONGITUDES_DEG } from './skyMoments';
 const t = i18n.getFixedT(null, 'events');
 
 // declination = sign × (obliquity + offsetDeg)
-const EXTREME_TRACKS = {
-  juneSolstice: { body: 'sun', sign: 1, offsetDeg: 0 },
-  decemberSolstice: { body: 'sun', sign: -1, offsetDeg: 0 },
-  majorNorth: { body: 'moon', sign: 1, offsetDeg: LUNAR_INCLINATION_DEG },
-  minorNorth: { body: 'moon', sign: 1, offsetDeg: -LUNAR_INCLINATION_DEG },
-  minorSouth: { body: 'moon', sign: -1, offsetDeg: -LUNAR_INCLINATION_DEG },
-  majorSouth: { body: 'moon', sign: -1, offsetDeg: LUNAR_INCLINATION_DEG },
+const MOON_TRACKS = {
+  majorNorth: { sign: 1, offsetDeg: LUNAR_INCLINATION_DEG },
+  minorNorth: { sign: 1, offsetDeg: -LUNAR_INCLINATION_DEG },
+  minorSouth: { sign: -1, offsetDeg: -LUNAR_INCLINATION_DEG },
+  majorSouth: { sign: -1, offsetDeg: LUNAR_INCLINATION_DEG },
+};
+const EXTREME_TRACK_NAMES = {
+  sun: ['juneSolstice', 'decemberSolstice'],
+  moon: Object.keys(MOON_TRACKS),
 };
 
-const TRACK_NAMES = Object.keys({ ...SEASON_LONGITUDES_DEG, ...EXTREME_TRACKS });
+const TRACK_NAMES = Object.keys({ ...SEASON_LONGITUDES_DEG, ...MOON_TRACKS });
 const MARKER_ID_PATTERN = new RegExp(`^(${TRACK_NAMES.join('|')}):(rise|set)(:today)?$`);
+
+const getTrackBody = (track) => (track in MOON_TRACKS ? 'moon' : 'sun');
 
 /** Splits '<track>:<rise|set>[:today]' into { track, event, isToday }; null for any other id. */
 export function parseMarkerId(markerId) {
@@ -29,7 +33,7 @@ export function parseMarkerId(markerId) {
 
 /** Returns the ids of the extreme rising and setting points of `body`, 'sun' or 'moon'. */
 export function listExtremeMarkerIds(body) {
-  const tracks = Object.keys(EXTREME_TRACKS).filter((track) => EXTREME_TRACKS[track].body === body);
+  const tracks = EXTREME_TRACK_NAMES[body];
   return ['rise', 'set'].flatMap((event) => tracks.map((track) => `${track}:${event}`));
 }
 
@@ -39,15 +43,14 @@ export function formatSeasonName(season, place) {
 }
 
 function computeTrackAzimuth({ track, event }, place, jdUt) {
-  if (!(track in EXTREME_TRACKS)) {
-    // The Sun's declination changes by 0.4° a day at an equinox, so the day's own event is used.
+  if (getTrackBody(track) === 'sun') {
     const { outcome, azimuthDeg } = findSeasonSunEvent({ season: track, event }, place, jdUt);
     return outcome === 'found' ? azimuthDeg : null;
   }
-  const { body, sign, offsetDeg } = EXTREME_TRACKS[track];
+  const { sign, offsetDeg } = MOON_TRACKS[track];
   const obliquityDeg = computeObliquity(createAstronomicalTime(jdUt).jdTt);
   return computeGleamAzimuth({
-    body,
+    body: 'moon',
     event,
     declinationDeg: sign * (obliquityDeg + offsetDeg),
     latitudeDeg: place.lat,
@@ -69,7 +72,7 @@ function formatMarkerLabel(parsedId, azimuthDeg, { place, jdUt }) {
       ? t('markers.today')
       : t('markers.todayWithShift', { shift: formatAzimuthShift(thenAzimuthDeg, azimuthDeg) });
   }
-  return EXTREME_TRACKS[track]?.body === 'moon'
+  return getTrackBody(track) === 'moon'
     ? t(`markers.moon.${event}`, { limit: t(`moonLimits.${track}`) })
     : t(`markers.sun.${event}`, { season: formatSeasonName(track, place) });
 }
@@ -93,7 +96,7 @@ export function createHorizonMarkers(markerIds, { place, jdUt, nowJdUt }) {
       label: formatMarkerLabel(parsedId, azimuthDeg, { place, jdUt }),
       azimuthDeg,
       altitudeDeg: getSkylineAltitude(place, azimuthDeg),
-      kind: parsedId.isToday ? 'today' : (EXTREME_TRACKS[parsedId.track]?.body ?? 'sun'),
+      kind: parsedId.isToday ? 'today' : getTrackBody(parsedId.track),
     };
   });
 }

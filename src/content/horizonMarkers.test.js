@@ -54,7 +54,7 @@ test.each(getSites())('the solstice markers at $id stand where the Sun appears',
   markers.forEach((marker) => {
     const [season, event] = marker.id.split(':');
     const { azimuthDeg } = findSeasonSunEvent({ season, event }, place, MIDSUMMER_2500_BC_JD_UT);
-    expect(Math.abs(marker.azimuthDeg - azimuthDeg)).toBeLessThan(0.03);
+    expect(marker.azimuthDeg).toBe(azimuthDeg);
   });
 });
 
