@@ -27,6 +27,15 @@ function findSolarNoon(nightIndex, place) {
   return meanNoon.jdUt - computeSolarHourAngle(meanNoon, place) / 360;
 }
 
+function findSunDown(sunTrack, skyline, day) {
+  const [sunDownInterval] = invertIntervals(findUpIntervals('sun', sunTrack, skyline, day), day);
+  return {
+    sunDownInterval,
+    sunsetJdUt: sunDownInterval?.startJdUt > day.startJdUt ? sunDownInterval.startJdUt : null,
+    sunriseJdUt: sunDownInterval?.endJdUt < day.endJdUt ? sunDownInterval.endJdUt : null,
+  };
+}
+
 /**
  * Returns the night as an interval from sunset to sunrise. A missing sunset or sunrise is null, and
  * noon bounds the interval instead. Under the midnight Sun it is the 12 hours around midnight.
@@ -37,12 +46,9 @@ export function createNight(nightIndex, place) {
   const day = { startJdUt: noonJdUt, endJdUt: findSolarNoon(nightIndex + 1, place) };
   const midnightJdUt = noonJdUt + 0.5;
   const sunTrack = createBodyTracks(['sun'], day, place).sun;
-  const [sunDownInterval] = invertIntervals(
-    findUpIntervals('sun', sunTrack, place.skyline, day),
-    day,
-  );
-  const sunsetJdUt = sunDownInterval?.startJdUt > day.startJdUt ? sunDownInterval.startJdUt : null;
-  const sunriseJdUt = sunDownInterval?.endJdUt < day.endJdUt ? sunDownInterval.endJdUt : null;
+  const { sunDownInterval, sunsetJdUt, sunriseJdUt } = findSunDown(sunTrack, place.skyline, day);
+  // Mountains hide the Sun without darkening the sky.
+  const level = place.skyline ? findSunDown(sunTrack, null, day) : { sunsetJdUt, sunriseJdUt };
   const polarInterval = createIntervalAround(midnightJdUt, POLAR_HALF_NIGHT_DAYS);
 
   return {
@@ -54,9 +60,13 @@ export function createNight(nightIndex, place) {
     sunsetJdUt,
     sunriseJdUt,
     eveningJdUt:
-      sunsetJdUt === null ? roundTime(polarInterval.startJdUt, 60) : sunsetJdUt + DAYS_PER_HOUR,
+      level.sunsetJdUt === null
+        ? roundTime(polarInterval.startJdUt, 60)
+        : level.sunsetJdUt + DAYS_PER_HOUR,
     dawnJdUt:
-      sunriseJdUt === null ? roundTime(polarInterval.endJdUt, 60) : sunriseJdUt - DAYS_PER_HOUR,
+      level.sunriseJdUt === null
+        ? roundTime(polarInterval.endJdUt, 60)
+        : level.sunriseJdUt - DAYS_PER_HOUR,
     isMidnightSun: !sunDownInterval,
     isPolarNight: Boolean(sunDownInterval) && sunsetJdUt === null && sunriseJdUt === null,
   };

@@ -37,3 +37,9 @@ test.each([
 ])('darkness at $place.name on $date is $expectedKind', ({ place, date, expectedKind }) => {
   expect(computeTonight(`${date}T20:00:00Z`, place).darkness.kind).toBe(expectedKind);
 });
+
+test('mountains do not move the evening list into bright twilight', () => {
+  const { night } = computeTonight('2026-12-14T14:00:00Z', { ...AMESBURY, skyline: [[0, 10]] });
+  // The almanac's sunset is at 15:59.
+  expect(night.eveningJdUt).toBeCloseTo(parseJulianDay('2026-12-14T16:59:30Z'), 3);
+});
