@@ -57,3 +57,12 @@ export function listRandomSkies(seed, count) {
   const { getRandomJdUt, getRandomPlace } = createRandomSkyGenerator(seed);
   return Array.from({ length: count }, () => ({ jdUt: getRandomJdUt(), place: getRandomPlace() }));
 }
+
+/** Like listRandomSkies, with times that a phone's clock can show: the next ten years. */
+export function listRandomNights(seed, count) {
+  const { getRandomNumber, getRandomPlace } = createRandomSkyGenerator(seed);
+  return Array.from({ length: count }, () => ({
+    jdUt: TEST_NOW_JD_UT + getRandomNumber(0, 3650),
+    place: getRandomPlace(),
+  }));
+}

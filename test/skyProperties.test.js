@@ -19,34 +19,18 @@ import {
 import { getLocalDateTime } from '../src/utils/localTime';
 import { createSeasonAnchor, findSeasonTime, shiftTime } from '../src/utils/timeTravel';
 import { createTestScene } from './createTestScene';
-import { createRandomSkyGenerator, listRandomSkies } from './randomSky';
+import { listInvalidValues } from './invalidValues';
+import { createRandomSkyGenerator, listRandomNights, listRandomSkies } from './randomSky';
 import { TEST_NOW_JD_UT } from './time';
 import { computeTonight, listUpcomingEvents } from './tonight';
 
 const VIEWPORT = { width: 390, height: 780 };
 const ALL_MARKER_GROUPS = { sun: true, moon: true, today: true };
-// The last two alternatives match an unfilled placeholder and a missing translation's key.
-const INVALID_TEXT_PATTERN = /^$|NaN|Infinity|undefined|null|Invalid|\{\{|[a-z]\.[a-z\d-]/;
-
-/** Returns each non-finite number and each invalid text within `value`, at any depth. */
-function listInvalidValues(value) {
-  if (typeof value === 'number') return Number.isFinite(value) ? [] : [value];
-  if (typeof value === 'string') return INVALID_TEXT_PATTERN.test(value) ? [value] : [];
-  return Object.values(value ?? {}).flatMap(listInvalidValues);
-}
 
 function listInvalidSkies(skies, computeValues) {
   return skies
     .map((sky) => ({ ...sky, invalidValues: listInvalidValues(computeValues(sky)) }))
     .filter(({ invalidValues }) => invalidValues.length > 0);
-}
-
-function listRandomNights(seed, count) {
-  const { getRandomNumber, getRandomPlace } = createRandomSkyGenerator(seed);
-  return Array.from({ length: count }, () => ({
-    jdUt: TEST_NOW_JD_UT + getRandomNumber(0, 3650),
-    place: getRandomPlace(),
-  }));
 }
 
 describe('no value is missing or NaN', () => {
