@@ -83,6 +83,9 @@ function listHostErrors(node, radialGradientIds) {
     props.adjustsFontSizeToFit &&
       getStyle(node).lineHeight &&
       'iOS can shrink text with adjustsFontSizeToFit and a lineHeight to 4 points',
+    props.onAccessibilityEscape &&
+      props.collapsable !== false &&
+      'a view with onAccessibilityEscape is flattened unless collapsable is false',
     isExpandingNestedRow(node) && 'grows inside a nested row that has no width',
     !booleans.every(isOptionalBoolean) && 'an accessibility state is not a boolean',
     type !== 'Text' && children.some((child) => typeof child === 'string') && 'text outside a Text',

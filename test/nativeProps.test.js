@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import Svg, { Circle, RadialGradient, Stop } from 'react-native-svg';
 
+import { ConfirmDialog } from '../src/components/ConfirmDialog';
 import { RangeSlider } from '../src/components/RangeSlider';
 import { getLessons } from '../src/content/lessons';
 import { getSites } from '../src/content/sites';
@@ -74,6 +75,7 @@ test('the check reports each kind of error', () => {
         <Circle cx={NaN} r={0} fill="url(#glow)" />
       </Svg>
       <Text adjustsFontSizeToFit style={{ lineHeight: 20 }} />
+      <View onAccessibilityEscape={jest.fn()} />
       {0}
     </View>,
   );
@@ -85,6 +87,7 @@ test('the check reports each kind of error', () => {
     'RNSVGCircle: a number is not finite',
     'RNSVGCircle: Android throws for a radial gradient on an empty shape',
     'Text: iOS can shrink text with adjustsFontSizeToFit and a lineHeight to 4 points',
+    'View: a view with onAccessibilityEscape is flattened unless collapsable is false',
   ]);
 });
 
@@ -93,6 +96,13 @@ test('the check reports a transform that is removed from a mounted SVG element',
   expect(listNativePropErrors()).toEqual([]);
   screen.rerender(<Circle r={1} />);
   expect(listNativePropErrors()).toEqual(['RNSVGCircle: iOS retains the removed matrix']);
+});
+
+test('a dialog has valid native props', async () => {
+  await renderScreen(() => (
+    <ConfirmDialog isVisible title="Delete?" confirmLabel="Delete" onCancel={jest.fn()} />
+  ));
+  expect(listNativePropErrors()).toEqual([]);
 });
 
 test.each(getLessons())('the widget of $id has valid native props', async ({ widget }) => {
