@@ -21,7 +21,7 @@ export const GOAL_SOLUTIONS = {
   'zodiac-ages': [
     [createDragAction([116, 58], [256, 104])],
     [createSliderAction(0.14)],
-    [createSliderAction(0.855)],
+    [createSliderAction(0.82)],
   ],
   'lost-stars': [
     [createSliderAction(0.25)],

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Circle, ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { DEG_TO_RAD, clampValue, interpolateLinear } from '../../astronomy';
@@ -46,26 +47,10 @@ function listShadowLayers(illuminatedFraction, layerCount) {
   }));
 }
 
-/**
- * The Moon as SVG elements, centred on `x`, `y`. Both angles run clockwise from the top: a
- * `brightLimbAngleDeg` of 90 lights the right side, and `northAngleDeg` turns the face.
- */
-export function MoonFigure({
-  x,
-  y,
-  radius,
-  illuminatedFraction,
-  brightLimbAngleDeg = 90,
-  northAngleDeg = 0,
-  shadowHexColor = '#0a0e1f',
-}) {
-  const { convertColor } = useTheme();
+const MoonFace = memo(function MoonFace({ northAngleDeg, shadowColor }) {
   const id = useSvgId('moon');
-  const shadowColor = convertColor(shadowHexColor);
-  const layerCount = clampValue(Math.round(radius / 4), 2, MAX_SHADOW_LAYER_COUNT);
-
   return (
-    <G transform={`translate(${x} ${y}) scale(${radius / SHADOW_RADIUS})`}>
+    <>
       <Defs>
         <ClipPath id={`${id}-clip`}>
           <Circle r={RADIUS} />
@@ -88,6 +73,30 @@ export function MoonFigure({
         </G>
       </G>
       <Circle r={RADIUS} fill={`url(#${id}-limb)`} />
+    </>
+  );
+});
+
+/**
+ * The Moon as SVG elements, centred on `x`, `y`. Both angles run clockwise from the top: a
+ * `brightLimbAngleDeg` of 90 lights the right side, and `northAngleDeg` turns the face.
+ */
+export function MoonFigure({
+  x,
+  y,
+  radius,
+  illuminatedFraction,
+  brightLimbAngleDeg = 90,
+  northAngleDeg = 0,
+  shadowHexColor = '#0a0e1f',
+}) {
+  const { convertColor } = useTheme();
+  const shadowColor = convertColor(shadowHexColor);
+  const layerCount = clampValue(Math.round(radius / 4), 2, MAX_SHADOW_LAYER_COUNT);
+
+  return (
+    <G transform={`translate(${x} ${y}) scale(${radius / SHADOW_RADIUS})`}>
+      <MoonFace northAngleDeg={northAngleDeg} shadowColor={shadowColor} />
       <G transform={`rotate(${brightLimbAngleDeg})`}>
         {listShadowLayers(illuminatedFraction, layerCount).map(({ path, opacity }, index) => (
           <Path key={index} d={path} fill={shadowColor} fillOpacity={opacity} />

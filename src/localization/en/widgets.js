@@ -4,6 +4,8 @@ export const widgets = {
     reached: 'Got it · {{reachedCount}} of {{goalCount}} done',
     complete: 'You found them all. Keep exploring!',
   },
+  percent: '{{value}}%',
+  monthInitials: [...'JFMAMJJASOND'],
   seasons: {
     orbitLabel: 'Earth’s place in its orbit',
     dragHint: 'Drag Earth',
@@ -69,6 +71,16 @@ export const widgets = {
     longCount: 'Long Count {{digits}}',
     today: 'Today',
     // prettier-ignore
+    dayNames: [
+      'Imix', 'Ik’', 'Ak’bal', 'K’an', 'Chikchan', 'Kimi', 'Manik’', 'Lamat', 'Muluk', 'Ok',
+      'Chuwen', 'Eb', 'Ben', 'Ix', 'Men', 'Kib', 'Kaban', 'Etz’nab', 'Kawak', 'Ajaw',
+    ],
+    // prettier-ignore
+    monthNames: [
+      'Pop', 'Wo', 'Sip', 'Sotz’', 'Sek', 'Xul', 'Yaxk’in', 'Mol', 'Ch’en', 'Yax',
+      'Sak', 'Keh', 'Mak', 'K’ank’in', 'Muwan', 'Pax', 'K’ayab', 'Kumk’u', 'Wayeb',
+    ],
+    // prettier-ignore
     dayMeanings: [
       'waterlily', 'wind', 'night', 'maize', 'snake', 'death', 'deer', 'star', 'water', 'dog',
       'monkey', 'tooth', 'reed', 'jaguar', 'eagle', 'wax', 'earth', 'flint', 'storm', 'lord',
@@ -125,6 +137,8 @@ export const widgets = {
     yearPlot: 'Its limits, year after year',
     plotDescription: 'Graphs of how far north and south the Moon goes, compared with the Sun',
     year: 'Year',
+    monthYear: '{{month}} {{year}}',
+    stage: '{{name}} · ±{{limit}}',
     stages: {
       major: 'Major standstill',
       minor: 'Minor standstill',

@@ -21,14 +21,13 @@ import { LessonHeader } from './LessonHeader';
 import { LessonSections } from './LessonSections';
 import { SkyLinkButton } from './SkyLinkButton';
 
-// On a shorter screen a fixed button would cover the widget's controls, so it scrolls instead.
-const MIN_FIXED_BUTTON_WINDOW_HEIGHT = 800;
+// In a shorter window the whole widget fits only with the title in the header and no fixed button.
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 /** Subscribes to no store state: a widget drag or an answer renders only the part that it changes. */
-function LessonContent({ lesson }) {
+function LessonContent({ lesson, isCompact }) {
   const { t } = useTranslation('learn');
   const styles = useStyles(createStyles);
-  const isButtonFixed = useWindowDimensions().height >= MIN_FIXED_BUTTON_WINDOW_HEIGHT;
 
   return (
     <>
@@ -38,9 +37,11 @@ function LessonContent({ lesson }) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        <AppText role="heading" variant="title" style={styles.title}>
-          {lesson.title}
-        </AppText>
+        {!isCompact && (
+          <AppText role="heading" variant="title" style={styles.title}>
+            {lesson.title}
+          </AppText>
+        )}
         <View testID="lesson-widget">{createElement(getWidget(lesson.widget))}</View>
         <LessonSections lesson={lesson}>
           <Card style={styles.skyCard}>
@@ -50,11 +51,11 @@ function LessonContent({ lesson }) {
             <AppText>{lesson.skyLink.caption}</AppText>
           </Card>
         </LessonSections>
-        {!isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} />}
+        {isCompact && <SkyLinkButton skyLink={lesson.skyLink} />}
         <LessonCompletion lesson={lesson} />
         <SourceList sources={lesson.sources} />
       </ScrollView>
-      {isButtonFixed && <SkyLinkButton skyLink={lesson.skyLink} style={styles.fixedButton} />}
+      {!isCompact && <SkyLinkButton skyLink={lesson.skyLink} style={styles.fixedButton} />}
     </>
   );
 }
@@ -73,13 +74,18 @@ function LockedLesson({ lesson }) {
 export function LessonScreen({ route }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const lesson = getLesson(route.params.lessonId);
   const isLocked = useAppStore((state) => isItemLocked(lesson, state.entitlement));
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <LessonHeader lesson={lesson} />
-      {isLocked ? <LockedLesson lesson={lesson} /> : <LessonContent lesson={lesson} />}
+      <LessonHeader lesson={lesson} hasTitle={isCompact && !isLocked} />
+      {isLocked ? (
+        <LockedLesson lesson={lesson} />
+      ) : (
+        <LessonContent lesson={lesson} isCompact={isCompact} />
+      )}
     </View>
   );
 }

@@ -19,15 +19,15 @@ import {
   computeStandstillState,
 } from './standstillModel';
 
-const HEIGHT = 102;
+const HEIGHT = 108;
 const Y_DOMAIN = [-30, 30];
 const MONTH_AXES = {
-  frame: { x: 41, y: 24, width: 72, height: 69 },
+  frame: { x: 44, y: 30, width: 70, height: 68 },
   xDomain: [0, 360],
   yDomain: Y_DOMAIN,
 };
 const YEAR_AXES = {
-  frame: { ...MONTH_AXES.frame, x: 126, width: 184 },
+  frame: { ...MONTH_AXES.frame, x: 126, width: 182 },
   xDomain: [FIRST_YEAR, LAST_YEAR],
   yDomain: Y_DOMAIN,
 };
@@ -101,10 +101,10 @@ const PlotFrames = memo(function PlotFrames() {
       />
       <LinePlot axes={MONTH_AXES} series={createSunSeries(MONTH_AXES)} yTicks={yTicks} />
       <LinePlot axes={YEAR_AXES} series={[...createSunSeries(YEAR_AXES), ...limitSeries]} />
-      <SvgLabel x={10} y={9} size={10} anchor="start">
+      <SvgLabel x={12} y={13} size={10} anchor="start">
         {t('monthPlot')}
       </SvgLabel>
-      <SvgLabel x={310} y={9} size={10} anchor="end">
+      <SvgLabel x={308} y={13} size={10} anchor="end">
         {t('yearPlot')}
       </SvgLabel>
     </>

@@ -74,8 +74,11 @@ export function LunarStandstillWidget() {
   const azimuthDeg = getMoonriseAzimuth(declinationDeg);
   const goals = useGoals(t, evaluateStandstillGoals(state, cycleDeg));
   const date = convertToCalendarDate(convertEpochYearToJulianDay(year.value));
-  const dateText = `${formatMonth(date.month, 'short')} ${date.year}`;
-  const stageText = `${t(`stages.${stageName}`)} · ±${formatDegrees(limitDeg, 1)}`;
+  const dateText = t('monthYear', { month: formatMonth(date.month, 'short'), year: date.year });
+  const stageText = t('stage', {
+    name: t(`stages.${stageName}`),
+    limit: formatDegrees(limitDeg, 1),
+  });
 
   return (
     <WidgetCard>

@@ -10,7 +10,7 @@ import { usePalette } from '../../components/usePalette';
 import { listIntegers } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
 import { createGearOutline } from '../parts/gearGeometry';
-import { MONTH_NAMES, WAYEB_INDEX } from './mayaDates';
+import { WAYEB_INDEX, formatHaabDate } from './mayaDates';
 import { HAAB_GEAR, HAAB_PITCH_DEG, HAAB_VISIBLE_TEETH, READING_Y } from './mayaGears';
 import { MayaNumeral } from './MayaNumeral';
 
@@ -84,7 +84,7 @@ const HaabCell = memo(function HaabCell({ dayCount }) {
       />
       <MayaNumeral value={day} x={CELL_X + 11} y={READING_Y} width={17} fill={palette.text} />
       <SvgLabel x={CELL_X + 25} y={READING_Y} size={11.5} color="text" anchor="start">
-        {`${day} ${MONTH_NAMES[monthIndex]}`}
+        {formatHaabDate({ day, monthIndex })}
       </SvgLabel>
     </G>
   );

@@ -9,7 +9,6 @@ import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
 import { listIntegers } from '../../utils/ranges';
 import { createGearOutline } from '../parts/gearGeometry';
-import { DAY_NAMES } from './mayaDates';
 import { NAME_GEAR, NAME_GEAR_HOLE, NUMBER_GEAR, READING_Y } from './mayaGears';
 import { MayaNumeral } from './MayaNumeral';
 
@@ -58,7 +57,8 @@ export const NameWheel = memo(function NameWheel() {
   const palette = usePalette(COLORS);
   const { center, toothCount } = NAME_GEAR;
   const pitchDeg = 360 / toothCount;
-  const dividers = DAY_NAMES.map((name, index) =>
+  const dayNames = t('maya.dayNames', { returnObjects: true });
+  const dividers = dayNames.map((name, index) =>
     createLinePath(
       Object.values(NAME_BAND).map((radius) =>
         computePolarPoint(center, radius, (index + 0.5) * pitchDeg),
@@ -75,7 +75,7 @@ export const NameWheel = memo(function NameWheel() {
         edgeColor={palette.jadeEdge}
       />
       <Path d={dividers.join('')} stroke={palette.jadeEdge} strokeOpacity={0.22} />
-      {DAY_NAMES.map((name, index) => (
+      {dayNames.map((name, index) => (
         <G key={name} transform={formatRotation(index * pitchDeg, center)}>
           <SvgLabel x={NAME_X} y={READING_Y - 5} size={11.5} color="text">
             {name}

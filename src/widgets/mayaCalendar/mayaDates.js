@@ -6,22 +6,15 @@ import {
   computeLongCount,
   computeTzolkinDate,
 } from '../../astronomy/mayaCalendar';
+import { i18n } from '../../localization/i18n';
 import { formatUniversalDate } from '../../utils/formatUniversalDate';
 import { listDaysOfMonth } from '../../utils/localTime';
 import { parseYear } from '../../utils/parseYear';
 
-// prettier-ignore
-export const DAY_NAMES = [
-  'Imix', 'Ik’', 'Ak’bal', 'K’an', 'Chikchan', 'Kimi', 'Manik’', 'Lamat', 'Muluk', 'Ok',
-  'Chuwen', 'Eb', 'Ben', 'Ix', 'Men', 'Kib', 'Kaban', 'Etz’nab', 'Kawak', 'Ajaw',
-];
+const t = i18n.getFixedT(null, 'widgets', 'maya');
 
-// prettier-ignore
-export const MONTH_NAMES = [
-  'Pop', 'Wo', 'Sip', 'Sotz’', 'Sek', 'Xul', 'Yaxk’in', 'Mol', 'Ch’en', 'Yax',
-  'Sak', 'Keh', 'Mak', 'K’ank’in', 'Muwan', 'Pax', 'K’ayab', 'Kumk’u', 'Wayeb',
-];
-export const WAYEB_INDEX = MONTH_NAMES.indexOf('Wayeb');
+/** The five days that follow the 18 months of the Haab. */
+export const WAYEB_INDEX = 18;
 
 export const FAMOUS_DATES = [
   { id: 'creation', jdn: 584283 },
@@ -41,11 +34,13 @@ export const formatCivilDate = (dayCount, width) =>
 /** "13.0.0.0.0" */
 export const formatLongCount = (dayCount) => computeLongCount(dayCount).join('.');
 
+/** "3 K’ank’in" */
+export const formatHaabDate = ({ day, monthIndex }) => `${day} ${t(`monthNames.${monthIndex}`)}`;
+
 /** "4 Ajaw 3 K’ank’in" */
 export function formatCalendarRound(dayCount) {
   const { number, nameIndex } = computeTzolkinDate(dayCount);
-  const { day, monthIndex } = computeHaabDate(dayCount);
-  return `${number} ${DAY_NAMES[nameIndex]} ${day} ${MONTH_NAMES[monthIndex]}`;
+  return `${number} ${t(`dayNames.${nameIndex}`)} ${formatHaabDate(computeHaabDate(dayCount))}`;
 }
 
 /** Returns { dayCount }, or { errorCodes: { day?, month?, year? } }. `month` is 1 to 12 or null. */

@@ -1,7 +1,6 @@
 import { computeWindingNumber } from '../../../test/polygons';
 import { normalizeSignedDegrees } from '../../astronomy';
 import { createGearOutline } from '../parts/gearGeometry';
-import { DAY_NAMES } from './mayaDates';
 import {
   HAAB_GEAR,
   HAAB_VISIBLE_TEETH,
@@ -60,10 +59,10 @@ test('the inner wheel turns with the ring, and the outer wheel against it', () =
   expect(after.haabDeg - before.haabDeg).toBeCloseTo(90 / 365);
 });
 
-test('the teeth 4 and Ajaw are on the reading line on 4 Ajaw', () => {
+test('the 4th number and the 20th name are on the reading line on 4 Ajaw', () => {
   const { numberDeg, nameDeg } = computeGearRotations(DAY_COUNT);
   expect(normalizeSignedDegrees(numberDeg + (3 * 360) / 13)).toBeCloseTo(0);
-  expect(normalizeSignedDegrees(nameDeg + DAY_NAMES.indexOf('Ajaw') * 18)).toBeCloseTo(0);
+  expect(normalizeSignedDegrees(nameDeg + (19 * 360) / 20)).toBeCloseTo(0);
 });
 
 test.each([

@@ -13,10 +13,10 @@ import { DragSurface } from '../parts/DragSurface';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { METONIC_YEAR_COUNT } from './metonicModel';
 
-const HEIGHT = 122;
+const HEIGHT = 132;
 const COLUMN_COUNT = 10;
-const GRID = { x: 8, y: 24, cellWidth: 30.4, cellHeight: 47 };
-const RADIUS = 11;
+const GRID = { x: 8, y: 28, cellWidth: 30.4, cellHeight: 51 };
+const RADIUS = 10.5;
 const COLORS = { daySide: '#e6e4dc', nightSide: '#222842' };
 
 const CENTERS = Array.from({ length: METONIC_YEAR_COUNT + 1 }, (_, index) => ({
@@ -41,7 +41,7 @@ const YearGrid = memo(function YearGrid({ firstYear }) {
   return (
     <>
       <CanvasDivider />
-      <SvgLabel x={12} y={13} size={10} anchor="start">
+      <SvgLabel x={12} y={16} size={10} anchor="start">
         {t('sameDate')}
       </SvgLabel>
       <Circle
@@ -92,7 +92,7 @@ export function AnniversaryMoons({
       onAdjust={(direction) => onSelect(selectedIndex + direction)}
     >
       <WidgetCanvas height={HEIGHT} background={<YearGrid firstYear={anniversaries[0].year} />}>
-        <DragHandle {...CENTERS[selectedIndex]} radius={RADIUS + 3} />
+        <DragHandle isHollow {...CENTERS[selectedIndex]} radius={RADIUS + 3} />
         <Path d={daySidesPath} fill={palette.daySide} />
       </WidgetCanvas>
     </DragSurface>

@@ -6,7 +6,8 @@ import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountJdUt } from '../../components/useMountTime';
 import { useAppStore } from '../../store/StoreContext';
-import { formatMoonPhase } from '../../utils/formatMoonPhase';
+import { formatMoonPhase, getMoonPhaseIndex } from '../../utils/formatMoonPhase';
+import { formatNumber } from '../../utils/formatSky';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Headline';
 import { PhaseOrbit } from '../parts/PhaseOrbit';
@@ -36,14 +37,15 @@ export function MetonicCycleWidget() {
     () => listAnniversaryPhases(findMoonPhase(phase.value, newMoonJdUt)),
     [phase.value, newMoonJdUt],
   );
+  const phaseIndex = getMoonPhaseIndex(phase.value);
   const phaseName = formatMoonPhase(phase.value);
   const comparison = t('comparison', {
     count: yearIndex.value,
-    days: Math.abs(anniversaries[yearIndex.value].offsetDays).toFixed(1),
+    days: formatNumber(Math.abs(anniversaries[yearIndex.value].offsetDays), 1),
   });
   const goals = useGoals(t, {
-    full: phaseName === formatMoonPhase(180),
-    waningCrescent: phaseName === formatMoonPhase(315),
+    full: phaseIndex === getMoonPhaseIndex(180),
+    waningCrescent: phaseIndex === getMoonPhaseIndex(315),
     match: yearIndex.value === METONIC_YEAR_COUNT,
   });
   useChangeHaptic(`${phaseName} ${yearIndex.value}`);

@@ -62,7 +62,10 @@ export function MoonExplorer({ place, onOpenSky }) {
                 label: t(isNow ? 'moon.today' : 'moon.date'),
                 value: formatDayMonth(jdUt, place, 'short'),
               },
-              { label: t('moon.illumination'), value: `${illuminatedPercent}%` },
+              {
+                label: t('moon.illumination'),
+                value: t('widgets:percent', { value: illuminatedPercent }),
+              },
               { label: t('moon.rise'), value: formatEvent(riseJdUt) },
               { label: t('moon.set'), value: formatEvent(setJdUt) },
             ]}

@@ -8,6 +8,7 @@ import { Glow } from '../../components/svg/Glow';
 import { createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { formatStarName } from '../../content/skyObjects';
 import { getBrightStars } from '../../content/stars';
 import { Globe } from '../parts/Globe';
 import { GradientBackdrop } from '../parts/GradientBackdrop';
@@ -148,7 +149,7 @@ function SideViewAnnotations({ mainStars }) {
         const offset = NAME_OFFSETS[star.hip] ?? DEFAULT_NAME_OFFSET;
         return (
           <SvgLabel key={star.hip} x={x + offset.x} y={y + offset.y} size={10} color="text">
-            {star.name}
+            {formatStarName(star)}
           </SvgLabel>
         );
       })}

@@ -24,7 +24,7 @@ export const LinePlot = memo(function LinePlot({ axes, series, xTicks = [], yTic
         return (
           <Fragment key={value}>
             <Line x1={frame.x} x2={frame.x + frame.width} y1={y} y2={y} stroke={colors.hairline} />
-            <SvgLabel x={frame.x - 5} y={y} size={10} anchor="end">
+            <SvgLabel x={frame.x - 7} y={y} size={10} anchor="end">
               {label}
             </SvgLabel>
           </Fragment>

@@ -40,11 +40,15 @@ export const Scrubber = memo(function Scrubber({
   const styles = useStyles(createStyles);
   const [trackWidth, setTrackWidth] = useState(CANVAS_WIDTH);
   const stepCount = Math.round((maximum - minimum) / step);
+  const stepPosition = (stepCount * (value - minimum)) / (maximum - minimum);
   const activeDetent = findDetent(detents, value, 0);
   useChangeHaptic(activeDetent?.value);
 
-  function handleSliderChange(stepIndex) {
-    const steppedValue = minimum + ((maximum - minimum) * Math.round(stepIndex)) / stepCount;
+  function handleSliderChange(nextStepPosition) {
+    const stepIndex = Math.round(nextStepPosition);
+    // The slider also reports movement within a step, and the browser's echoes the value it is given.
+    if (stepIndex === Math.round(stepPosition)) return;
+    const steppedValue = minimum + ((maximum - minimum) * stepIndex) / stepCount;
     const detent = findDetent(
       detents,
       steppedValue,
@@ -82,7 +86,7 @@ export const Scrubber = memo(function Scrubber({
             color={color}
             maximumValue={stepCount}
             step={stepCount <= MAX_NATIVE_STEP_COUNT ? 1 : 0}
-            value={(stepCount * (value - minimum)) / (maximum - minimum)}
+            value={stepPosition}
             onValueChange={handleSliderChange}
           />
         </View>
@@ -135,7 +139,7 @@ const DetentMarks = memo(function DetentMarks({
 const createStyles = ({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   track: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: -8 },
+  header: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginBottom: -8 },
   labelledTrack: { paddingBottom: 6 },
   detents: { position: 'absolute', top: 27, left: THUMB_RADIUS, right: THUMB_RADIUS },
   detent: {

@@ -76,6 +76,7 @@ export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg }) {
         fill={palette.amber}
       />
       {isSunUp && <SunFigure {...sunPoint} radius={5.5} />}
+      <CompassLabels view={view} />
     </>
   );
 }
@@ -108,23 +109,25 @@ const Ground = memo(function Ground({ view }) {
     createLinePath([view.center, projectGroundPoint(view, azimuthDeg, 1)]),
   );
   return (
-    <>
-      <G stroke={palette.groundEdge} strokeWidth={0.8}>
-        <Path d={createPolygonPath(projectArc(view, HORIZON))} fill={palette.ground} />
-        <Path d={spokes.join('')} strokeOpacity={0.35} />
-      </G>
-      {CARDINAL_AZIMUTHS_DEG.map((azimuthDeg) => (
-        <SvgLabel
-          key={azimuthDeg}
-          // East and west are foreshortened, so their labels need a greater distance.
-          {...projectGroundPoint(view, azimuthDeg, azimuthDeg % 180 === 0 ? 1.16 : 1.42)}
-          size={10}
-          font="semibold"
-          color="text"
-        >
-          {formatCompassPoint(azimuthDeg)}
-        </SvgLabel>
-      ))}
-    </>
+    <G stroke={palette.groundEdge} strokeWidth={0.8}>
+      <Path d={createPolygonPath(projectArc(view, HORIZON))} fill={palette.ground} />
+      <Path d={spokes.join('')} strokeOpacity={0.35} />
+    </G>
   );
+});
+
+const CompassLabels = memo(function CompassLabels({ view }) {
+  return CARDINAL_AZIMUTHS_DEG.map((azimuthDeg) => (
+    <SvgLabel
+      key={azimuthDeg}
+      // East and west are foreshortened, so their labels need a greater distance.
+      {...projectGroundPoint(view, azimuthDeg, azimuthDeg % 180 === 0 ? 1.16 : 1.42)}
+      size={10}
+      font="semibold"
+      color="text"
+      hasHalo
+    >
+      {formatCompassPoint(azimuthDeg)}
+    </SvgLabel>
+  ));
 });

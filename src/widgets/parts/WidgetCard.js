@@ -13,5 +13,5 @@ export function WidgetPanel({ style, ...viewProps }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, userSelect: 'none' },
-  panel: { gap: 6, paddingHorizontal: 12, paddingVertical: 8 },
+  panel: { gap: 8, paddingHorizontal: 12, paddingVertical: 10 },
 });

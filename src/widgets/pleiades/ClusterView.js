@@ -143,7 +143,7 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
             strokeDasharray="1.5 1.6"
           />
         )}
-        {isSelected && <DragHandle x={x} y={y} radius={10} />}
+        {isSelected && <DragHandle isHollow x={x} y={y} radius={10} />}
         <SvgLabel
           x={x + offsetX}
           y={y + offsetY}

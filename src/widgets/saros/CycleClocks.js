@@ -5,15 +5,16 @@ import { computePolarPoint } from '../../components/svg/geometry';
 import { createCirclePath, createLinePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
+import { formatNumber } from '../../utils/formatSky';
 import { sampleRange } from '../../utils/ranges';
 import { computeNewMoon } from './sarosModel';
 
-const CENTER_Y = 170;
-const RADIUS = 14;
+const CENTER_Y = 169;
+const RADIUS = 13;
 const TOLERANCE_TURNS = 0.03;
-const LABEL_OFFSET_X = RADIUS + 6;
+const LABEL_OFFSET_X = RADIUS + 5;
 
-const computeCenter = (index) => ({ x: 26 + 103 * index, y: CENTER_Y });
+const computeCenter = (index) => ({ x: 25 + 102 * index, y: CENTER_Y });
 
 /** The static ticks and names under CycleClocks. */
 export function ClockFaces() {
@@ -40,7 +41,6 @@ export function ClockFaces() {
 export function CycleClocks({ cycles }) {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'saros' });
   const { colors } = useTheme();
-  const unit = t('turns');
   return cycles.map(({ id, turnCount }, index) => {
     const center = computeCenter(index);
     const isAligned = Math.abs(turnCount - Math.round(turnCount)) < TOLERANCE_TURNS;
@@ -66,7 +66,7 @@ export function CycleClocks({ cycles }) {
           anchor="start"
           color={color}
         >
-          {`${turnCount.toFixed(2)} ${unit}`}
+          {t('turns', { turnCount: formatNumber(turnCount, 2) })}
         </SvgLabel>
       </G>
     );

@@ -5,7 +5,7 @@ import { CANVAS_WIDTH } from '../parts/canvasLayout';
 
 export const MAP_HEIGHT = 158;
 
-const UNITS_PER_DEGREE = 0.82;
+const UNITS_PER_DEGREE = 0.8;
 
 export function projectLocation({ lat, lon }) {
   return {

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
 import { normalizeVector, scaleVector } from '../../astronomy';
-import { computeDistance } from '../../components/svg/geometry';
+import {
+  computeDistance,
+  computePolarAngleDeg,
+  computePolarPoint,
+} from '../../components/svg/geometry';
 import { createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
@@ -35,13 +39,22 @@ export const findSolarLongitudeAtPoint = (point) => findCircleAngleDeg(VIEW, ORB
 const projectOrbitPoint = (solarLongitudeDeg, distanceAu) =>
   VIEW.projectVector(computeEarthPosition({ solarLongitudeDeg, distanceAu }));
 
+/** Returns the wedge of sunlight that meets Earth at `earthPoint`. */
+function createBeamPath(earthPoint) {
+  const angleDeg = computePolarAngleDeg(VIEW.center, earthPoint);
+  const limbPoints = [-90, 90].map((offsetDeg) =>
+    computePolarPoint(earthPoint, EARTH_RADIUS, angleDeg + offsetDeg),
+  );
+  return createPolygonPath([VIEW.center, ...limbPoints]);
+}
+
 export function OrbitView({ orbitYear, state, tiltDeg, longitudeDeg }) {
   const { colors } = useTheme();
   const position = computeEarthPosition(state);
   const point = VIEW.projectVector(position);
   return (
     <WidgetCanvas height={HEIGHT} background={<OrbitBackground orbitYear={orbitYear} />}>
-      <Path d={createLinePath([VIEW.center, point])} stroke={colors.amber} strokeOpacity={0.3} />
+      <Path d={createBeamPath(point)} fill={colors.amber} fillOpacity={0.12} />
       <MonthLabels orbitYear={orbitYear} earthPoint={point} />
       <SunFigure {...VIEW.center} radius={15} />
       <DragHandle {...point} radius={HANDLE_RADIUS} />
@@ -62,7 +75,7 @@ function MonthLabels({ orbitYear, earthPoint }) {
   const labels = useMemo(
     () =>
       orbitYear.monthLongitudesDeg.map((longitudeDeg, index) => ({
-        point: projectOrbitPoint(longitudeDeg + 15, 0.72),
+        point: projectOrbitPoint(longitudeDeg + 15, 0.7),
         text: formatMonth(index + 1, 'short'),
       })),
     [orbitYear],

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { clampValue } from '../../astronomy';
 import { SvgLabel } from '../../components/svg/SvgLabel';
-import { formatMonth } from '../../utils/formatTime';
 import { CanvasDivider } from '../parts/CanvasDivider';
 import { createPlotProjection } from '../parts/canvasLayout';
 import { findDetent } from '../parts/detents';
@@ -19,19 +18,19 @@ const SNAP_RADIUS_DAYS = 3;
 const ADJUST_STEP_DAYS = 7;
 
 const Backdrop = memo(function Backdrop({ axes, solarYear }) {
-  const { t } = useTranslation('beginner', { keyPrefix: 'sun' });
+  const { t } = useTranslation('beginner');
   const monthTicks = solarYear.midMonthIndices.map((value, index) => ({
     value,
-    label: formatMonth(index + 1)[0],
+    label: t(`widgets:monthInitials.${index}`),
   }));
   return (
     <>
       <CanvasDivider />
       <SvgLabel x={12} y={14} size={10} anchor="start" color="accentText">
-        {t('yearHint')}
+        {t('sun.yearHint')}
       </SvgLabel>
       <SvgLabel x={FRAME.x + FRAME.width} y={14} size={10} anchor="end">
-        {t('yearTitle')}
+        {t('sun.yearTitle')}
       </SvgLabel>
       <LinePlot
         axes={axes}
@@ -77,7 +76,7 @@ export const DaylightPlot = memo(function DaylightPlot({
       <WidgetCanvas height={HEIGHT} background={<Backdrop axes={axes} solarYear={solarYear} />}>
         <DragHandle
           {...createPlotProjection(axes)({ x: dayIndex, y: dayLengthHours })}
-          radius={10}
+          radius={7}
         />
         <PlotCursor axes={axes} x={dayIndex} yValues={[dayLengthHours]} />
       </WidgetCanvas>

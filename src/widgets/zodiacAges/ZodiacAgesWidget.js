@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { computeEquinoxPosition } from '../../astronomy/eclipticSectors';
-import { Chip } from '../../components/Chip';
 import { computeRotationDeg } from '../../components/svg/geometry';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountYear } from '../../components/useMountTime';
@@ -11,7 +10,7 @@ import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
-import { Headline } from '../parts/Headline';
+import { Headline, HeadlineChip } from '../parts/Headline';
 import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
@@ -64,7 +63,7 @@ export function ZodiacAgesWidget() {
       </DragSurface>
       <WidgetPanel>
         <Headline value={formatYear(year)}>
-          <Chip tone="accent" label={ageName} />
+          <HeadlineChip tone="accent" label={ageName} />
         </Headline>
         <Scrubber
           {...YEAR_RANGE}

@@ -18,7 +18,7 @@ import { Globe } from '../parts/Globe';
 import { createSectorPath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
-const HEIGHT = 316;
+const HEIGHT = 328;
 export const DIAL_CENTER = { x: 160, y: HEIGHT / 2 };
 
 const SKY_BAND = { innerRadius: 76, outerRadius: 139 };
@@ -29,9 +29,21 @@ const UNITS_PER_LATITUDE_DEGREE = 1.5;
 const MAX_LATITUDE_DEG = 20;
 const TOP_LONGITUDE_DEG = 40;
 // The name Scorpius is wider than its sector, so its neighbours' names move apart.
-const NAME_OFFSETS_DEG = { Lib: 4, Sco: 2, Oph: -4.5, Sgr: -1.5 };
+const NAME_OFFSETS_DEG = { Lib: 4, Sco: 2.5, Oph: -4.5, Sgr: -1.5 };
 const EARTH_AXIS = [0, 0.92, 0.39];
-const COLORS = { evenSky: '#121c45', oddSky: '#0d1535', gold: '#d9a93f', darkGold: '#b9882a' };
+const CORNER_LABELS = [
+  { id: 'dragHint', x: 12, y: 16, anchor: 'start', color: 'accentText' },
+  { id: 'equinox', x: 308, y: 16, anchor: 'end' },
+  { id: 'stars', x: 12, y: HEIGHT - 14, anchor: 'start', color: 'constellation' },
+  { id: 'signs', x: 308, y: HEIGHT - 14, anchor: 'end', color: 'amber' },
+];
+const COLORS = {
+  evenSky: '#121c45',
+  oddSky: '#0d1535',
+  activeSky: '#0e4547',
+  gold: '#d9a93f',
+  darkGold: '#b9882a',
+};
 
 // North is outward and longitude runs anticlockwise, so the figures are not mirrored.
 const convertToDialAngle = (longitudeDeg) => TOP_LONGITUDE_DEG - 90 - longitudeDeg;
@@ -66,62 +78,57 @@ const DIAL_STARS = SECTORS.flatMap(({ stars }) => stars)
   .filter(({ isInBand }) => isInBand)
   .sort((first, second) => first.star.mag - second.star.mag);
 
-function SectorName({ sector: { name, nameAngleDeg }, color }) {
+const Sector = memo(function Sector({ sectorIndex, isActive }) {
+  const palette = usePalette(COLORS);
+  const { name, nameAngleDeg, outlinePath, figurePath } = SECTORS[sectorIndex];
+  const color = isActive ? 'accentText' : 'constellation';
+  const skyColor = sectorIndex % 2 ? palette.oddSky : palette.evenSky;
   const side = normalizeDegrees(nameAngleDeg) < 180 ? 1 : -1;
   return (
-    <G transform={formatRotation(nameAngleDeg - side * 90, DIAL_CENTER)}>
-      <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={8.5} color={color}>
-        {name}
-      </SvgLabel>
-    </G>
-  );
-}
-
-const ConstellationBand = memo(function ConstellationBand({ constellationId }) {
-  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
-  const palette = usePalette(COLORS);
-  return (
     <>
-      {SECTORS.map(({ outlinePath }, index) => (
-        <Path
-          key={index}
-          d={outlinePath}
-          fill={index % 2 ? palette.oddSky : palette.evenSky}
-          stroke={palette.hairline}
-        />
-      ))}
-      {SECTORS.map((sector) => {
-        const isActive = sector.constellationId === constellationId;
-        const color = isActive ? 'accentText' : 'constellation';
-        return (
-          <G key={sector.constellationId}>
-            {isActive && (
-              <Path
-                d={sector.outlinePath}
-                fill={palette.accentTint}
-                stroke={palette.accentBorder}
-              />
-            )}
-            <Path
-              d={sector.figurePath}
-              stroke={palette[color]}
-              strokeOpacity={0.7}
-              strokeWidth={0.7}
-            />
-            <SectorName sector={sector} color={color} />
-          </G>
-        );
-      })}
-      <StarField chartStars={DIAL_STARS} scaleMagnitude={4.9} />
-      <SvgLabel x={10} y={HEIGHT - 26} size={10} anchor="start" color="constellation">
-        {t('stars')}
-      </SvgLabel>
-      <SvgLabel x={10} y={HEIGHT - 12} size={10} anchor="start" color="amber">
-        {t('signs')}
-      </SvgLabel>
+      <Path
+        d={outlinePath}
+        fill={isActive ? palette.activeSky : skyColor}
+        stroke={palette.hairline}
+      />
+      <Path d={figurePath} stroke={palette[color]} strokeOpacity={0.7} strokeWidth={0.7} />
+      <G transform={formatRotation(nameAngleDeg - side * 90, DIAL_CENTER)}>
+        <SvgLabel x={DIAL_CENTER.x} y={DIAL_CENTER.y + side * NAME_RADIUS} size={9} color={color}>
+          {name}
+        </SvgLabel>
+      </G>
     </>
   );
 });
+
+const DialStars = memo(function DialStars() {
+  return <StarField chartStars={DIAL_STARS} scaleMagnitude={4.9} />;
+});
+
+const CornerLabels = memo(function CornerLabels() {
+  const { t } = useTranslation('cycleWidgets', { keyPrefix: 'zodiac' });
+  return CORNER_LABELS.map(({ id, ...labelProps }) => (
+    <SvgLabel key={id} size={10} {...labelProps}>
+      {t(id)}
+    </SvgLabel>
+  ));
+});
+
+function ConstellationBand({ constellationId }) {
+  return (
+    <>
+      {SECTORS.map((sector, index) => (
+        <Sector
+          key={sector.constellationId}
+          sectorIndex={index}
+          isActive={sector.constellationId === constellationId}
+        />
+      ))}
+      <DialStars />
+      <CornerLabels />
+    </>
+  );
+}
 
 /** Drawn with the equinox on the +x axis. */
 const SignRing = memo(function SignRing() {
@@ -152,6 +159,7 @@ const SignRing = memo(function SignRing() {
       <Path d={`M${x} ${y - 2.5}l${ECLIPTIC_RADIUS} 2.5L${x} ${y + 2.5}Z`} fill={palette.text} />
       <DragHandle x={x + ECLIPTIC_RADIUS} y={y} radius={14} />
       <SunFigure x={x + ECLIPTIC_RADIUS} y={y} radius={7} />
+      <Globe {...DIAL_CENTER} radius={27} axis={EARTH_AXIS} sunDirection={[1, 0, 0]} />
     </>
   );
 });
@@ -165,7 +173,6 @@ export function ZodiacDial({ equinoxLongitudeDeg, constellationId }) {
     >
       <G transform={formatRotation(angleDeg, DIAL_CENTER)}>
         <SignRing />
-        <Globe {...DIAL_CENTER} radius={27} axis={EARTH_AXIS} sunDirection={[1, 0, 0]} />
       </G>
     </WidgetCanvas>
   );
