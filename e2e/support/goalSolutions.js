@@ -9,14 +9,14 @@ import {
 /** By lesson id: for each of the widget's goals, in order, the actions that reach it. */
 export const GOAL_SOLUTIONS = {
   'orbit-cycles': [
-    [createDragAction([300, 240], [82, 240])],
-    [createTapAction(106, 240)],
+    [createDragAction([300, 240], [101, 240])],
+    [createTapAction(122, 240)],
     [createTabAction('True scale')],
   ],
   'ice-ages': [
-    [createDragAction([180, 244], [255, 244])],
-    [createTapAction(43, 244)],
-    [createTapAction(55, 244)],
+    [createDragAction([180, 244], [254, 244])],
+    [createTapAction(66, 244)],
+    [createTapAction(77, 244)],
   ],
   'zodiac-ages': [
     [createDragAction([116, 58], [256, 104])],
@@ -24,12 +24,12 @@ export const GOAL_SOLUTIONS = {
     [createSliderAction(0.82)],
   ],
   'lost-stars': [
-    [createSliderAction(0.25)],
-    [createTabAction('Cross: Britain'), createSliderAction(0.343)],
-    [createTabAction('Orion'), createSliderAction(0.96)],
+    [createDragAction([166, 300], [90, 300])],
+    [createTabAction('Cross: Britain'), createTapAction(116, 300)],
+    [createTabAction('Orion'), createTapAction(290, 300)],
   ],
   'egyptian-calendar': [
-    [createDragAction([120, 246], [30, 246])],
+    [createDragAction([122, 270], [40, 270])],
     [createSliderAction(0.48)],
     [createSliderAction(1)],
   ],

@@ -7,6 +7,7 @@ const { buildDeepSkyObjects } = require('./deepSkyObjects');
 const { writeJson } = require('./files');
 const { buildGlyphAtlas } = require('./glyphAtlas');
 const { writeMilkyWayBand } = require('./milkyWayBand');
+const { buildSexagenaryGlyphs } = require('./sexagenaryGlyphs');
 const { buildStars, packStars } = require('./stars');
 const { writeTextures } = require('./textures');
 
@@ -17,5 +18,6 @@ writeJson('src/content/generated/deepSkyObjects.json', buildDeepSkyObjects());
 writeJson('src/content/generated/cities.json', buildCities());
 writeJson('src/content/generated/coastlines.json', buildCoastlines(GLOBE_DETAIL));
 writeJson('src/content/generated/mapCoastlines.json', buildCoastlines(MAP_DETAIL));
+writeJson('src/content/generated/sexagenaryGlyphs.json', buildSexagenaryGlyphs());
 writeTextures().then(writeChartArt).then(writeMilkyWayBand);
 buildGlyphAtlas().then((atlas) => writeJson('src/scene/labels/generated/glyphAtlas.json', atlas));

@@ -2,14 +2,19 @@
 import { computeModulo } from './angles';
 import { createAstronomicalTimeFromTt } from './deltaT';
 import { TROPICAL_YEAR_DAYS, findSolarLongitude } from './longitudeEvents';
-import { estimateLunation, findNewMoon } from './lunations';
+import { bracketNewMoon, estimateLunation, findNewMoon } from './lunations';
 import { memoizeByKey } from './memoizeByKey';
 
 const UTC_OFFSET_DAYS = 8 / 24;
 const DECEMBER_SOLSTICE_1999_JD = 2451534.82;
 
 const convertToDayNumber = (jdUt) => Math.round(jdUt + UTC_OFFSET_DAYS);
-const findMonthStartDay = (lunation) => convertToDayNumber(findNewMoon(lunation));
+
+/** Only a new Moon near midnight needs its exact instant. */
+const findMonthStartDay = memoizeByKey((lunation) => {
+  const [day, otherDay] = bracketNewMoon(lunation).map(convertToDayNumber);
+  return day === otherDay ? day : convertToDayNumber(findNewMoon(lunation));
+});
 
 /** Principal terms are 30° of solar longitude apart. Term 0 is the December solstice of 1999. */
 const findPrincipalTermDay = memoizeByKey((termIndex) => {

@@ -12,7 +12,7 @@ import {
 import { listChineseMonths } from '../astronomy/chineseCalendar';
 import { isSkyLocked } from '../store/accessPolicy';
 import { getLesson, getLessons, getTopicLessons, getTopics, listLessonSections } from './lessons';
-import { getLessonThumbnail } from './lessonThumbnails';
+import { getLessonRowThumbnail, getLessonThumbnail } from './lessonThumbnails';
 import { getSitePlace } from './sites';
 import { getSkyObject } from './skyObjects';
 import { resolveSkyPreset } from './skyPresets';
@@ -75,7 +75,8 @@ describe.each(getLessons())('$id', (lesson) => {
     expect(bodyMd).not.toMatch(/^(# |###|[-*+>] |\d+[.)] )|[`|[\]]/m);
   });
 
-  test('has a thumbnail', () => {
+  test('has both thumbnails', () => {
+    expect(getLessonRowThumbnail(lesson.id)).toBeDefined();
     expect(getLessonThumbnail(lesson.id)).toBeDefined();
   });
 

@@ -10,7 +10,7 @@ export function formatUniversalDate(jdUt, width) {
 }
 
 /** Formats a Julian Day Number, which needs no place or time zone: "20 July". */
-export function formatCalendarDay(dayNumber) {
+export function formatCalendarDay(dayNumber, width) {
   const { day, month } = convertToCalendarDate(dayNumber);
-  return i18n.t('time:dayMonth', { day, month: formatMonth(month) });
+  return i18n.t('time:dayMonth', { day, month: formatMonth(month, width) });
 }

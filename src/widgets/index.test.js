@@ -18,7 +18,7 @@ test.each(getLessons())(
 test.each([
   ['orbit-cycles', 'climate-timeline', 'decrement', '2,000 years ago'],
   ['zodiac-ages', 'zodiac-dial', 'increment', '2060 BC'],
-  ['egyptian-calendar', 'egyptian-strips', 'increment', 'New Year is 15 days before Sirius'],
+  ['egyptian-calendar', 'egyptian-strips', 'increment', 'New Year is 15 days early'],
   ['inca-calendar', 'inca-ridge', 'increment', '17 March'],
   ['celtic-calendar', 'coligny-plaque', 'increment', 'Equos'],
   ['metonic-cycle', 'anniversary-moons', 'increment', /^After 2 years/],

@@ -1,15 +1,8 @@
 import { Defs, LinearGradient, Stop } from 'react-native-svg';
 
-import { interpolateLinear } from '../../astronomy';
 import { computeSkyColors } from '../../scene/lighting';
-import { formatHexColor } from '../../utils/hexColor';
+import { formatHexColor, mixColors } from '../../utils/hexColor';
 import { useTheme } from '../ThemeContext';
-
-function mixHexColor(color, otherColor, fraction) {
-  return formatHexColor(
-    color.map((value, channel) => interpolateLinear(value, otherColor[channel], fraction)),
-  );
-}
 
 /** Returns the colour of the sky halfway up, as '#rrggbb'. */
 export const computeSkyHexColor = (sunAltitudeDeg) =>
@@ -23,8 +16,8 @@ export function SkyGradient({ id, horizonY, zenithY, sunAltitudeDeg, sunwardFrac
   const { convertColor } = useTheme();
   const colors = computeSkyColors(sunAltitudeDeg);
   const stops = [
-    [0, mixHexColor(colors.horizonOpposite, colors.horizonSunward, sunwardFraction)],
-    [0.14, mixHexColor(colors.bandOpposite, colors.bandSunward, sunwardFraction)],
+    [0, mixColors(colors.horizonOpposite, colors.horizonSunward, sunwardFraction)],
+    [0.14, mixColors(colors.bandOpposite, colors.bandSunward, sunwardFraction)],
     [0.42, formatHexColor(colors.middle)],
     [1, formatHexColor(colors.zenith)],
   ];

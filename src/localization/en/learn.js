@@ -12,8 +12,6 @@ export const learn = {
   lesson: {
     skyLink: 'See it in the sky',
     skyHeading: 'What to look for in the sky',
-    sources: 'Sources',
-    source: '{{title}} · {{publisher}}',
     lockedMessage: 'This lesson is part of Thuban Pro.',
     unlock: 'See what Pro unlocks',
   },
@@ -39,18 +37,5 @@ export const learn = {
     retry: 'Try the predictions again',
     unlock: 'Unlock every lesson',
   },
-  reset: {
-    action: 'Reset progress',
-    confirm: 'Reset',
-    done: 'Your answers have been cleared.',
-    course: {
-      title: 'Reset all lessons?',
-      message:
-        'This clears your answers in every lesson, so that you or someone else can start afresh.',
-    },
-    lesson: {
-      title: 'Reset this lesson?',
-      message: 'This clears your answers in this lesson only.',
-    },
-  },
+  reset: { action: 'Reset progress' },
 };

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useStyles } from '../../components/ThemeContext';
 import { ThemedImage } from '../../components/ThemedImage';
-import { getLessonThumbnail } from '../../content/lessonThumbnails';
+import { getLessonRowThumbnail } from '../../content/lessonThumbnails';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isItemLocked } from '../../store/accessPolicy';
 import { useAppStore } from '../../store/StoreContext';
@@ -36,7 +36,7 @@ export function LessonRow({ lesson }) {
       aria-label={`${lesson.title}, ${t(`status.${status}`, { answeredCount, predictionCount })}`}
       title={lesson.title}
       subtitle={lesson.summary}
-      leading={<ThemedImage source={getLessonThumbnail(lesson.id)} style={styles.thumbnail} />}
+      leading={<ThemedImage source={getLessonRowThumbnail(lesson.id)} style={styles.thumbnail} />}
       trailing={statusMarks[status]}
       hasChevron={!statusMarks[status]}
       onPress={() => navigateToItem(lesson, 'Lesson', { lessonId: lesson.id })}
@@ -46,8 +46,8 @@ export function LessonRow({ lesson }) {
 
 const createStyles = ({ colors }) => ({
   thumbnail: {
-    width: '31%',
-    height: 68,
+    width: '28%',
+    aspectRatio: 4 / 3,
     borderRadius: 12,
     borderWidth: 1,
     borderColor: colors.hairline,

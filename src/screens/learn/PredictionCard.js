@@ -7,6 +7,7 @@ import { triggerSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
 import { useStyles } from '../../components/ThemeContext';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppStore } from '../../store/StoreContext';
 
 function Choice({ choice, isAnswered, isSelected, isCorrect, onPress }) {
@@ -42,6 +43,10 @@ export function PredictionCard({ lesson, prediction }) {
   );
   const isAnswered = selectedIndex !== undefined;
   const isCorrect = selectedIndex === prediction.correctIndex;
+  const verdict = t(isCorrect ? 'prediction.correct' : 'prediction.incorrect');
+  useAnnouncement(isAnswered ? `${verdict} ${prediction.explanation}` : null, {
+    isSilentOnMount: true,
+  });
 
   function selectChoice(choiceIndex) {
     triggerSelectionHaptic();
@@ -66,16 +71,14 @@ export function PredictionCard({ lesson, prediction }) {
           />
         ))}
       </View>
-      <View aria-live="polite">
-        {isAnswered && (
-          <View style={styles.feedback}>
-            <AppText variant="button" color={isCorrect ? 'accentText' : 'amber'}>
-              {t(isCorrect ? 'prediction.correct' : 'prediction.incorrect')}
-            </AppText>
-            <AppText color="textSecondary">{prediction.explanation}</AppText>
-          </View>
-        )}
-      </View>
+      {isAnswered && (
+        <View style={styles.feedback}>
+          <AppText variant="button" color={isCorrect ? 'accentText' : 'amber'}>
+            {verdict}
+          </AppText>
+          <AppText color="textSecondary">{prediction.explanation}</AppText>
+        </View>
+      )}
     </Card>
   );
 }

@@ -16,12 +16,10 @@ import { COLIGNY_MONTHS } from './colignyModel';
 const HEIGHT = 212;
 const GRID = { x: 16, y: 18, columnWidth: 18, slotHeight: 44, columnCount: 16, rowCount: 4 };
 const LINE_PITCH = 4;
-// Gaulish, like the month names: part of the inscription, and not translated.
-const INTERCALARY_HEADING = 'Mid';
 const COLORS = {
-  highlight: '#b98a45',
-  bronze: '#946b34',
-  tarnish: '#6b5a2e',
+  highlight: '#c4954e',
+  bronze: '#a67a3c',
+  tarnish: '#86703a',
   patina: '#3f9c82',
   engraving: '#1e1408',
   polished: '#ffd98a',
@@ -72,6 +70,8 @@ function findMonthIndex({ x, y }) {
 }
 
 const Engraving = memo(function Engraving({ hasIntercalation }) {
+  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'celtic' });
+  const headings = t('monthHeadings', { returnObjects: true });
   const palette = usePalette(COLORS);
   return (
     <>
@@ -81,9 +81,9 @@ const Engraving = memo(function Engraving({ hasIntercalation }) {
         stroke={palette.highlight}
       />
       {PATINA_PATHS.map((path, index) => (
-        <Path key={index} d={path} fill={palette.patina} fillOpacity={0.2} />
+        <Path key={index} d={path} fill={palette.patina} fillOpacity={0.13} />
       ))}
-      {COLIGNY_MONTHS.map(({ name, isIntercalary }, index) => (
+      {COLIGNY_MONTHS.map(({ nameIndex, isIntercalary }, index) => (
         <G key={index}>
           <Rect
             {...CELLS[index]}
@@ -100,7 +100,7 @@ const Engraving = memo(function Engraving({ hasIntercalation }) {
             font="display"
             fill={palette.engraving}
           >
-            {(name ?? INTERCALARY_HEADING).slice(0, 3).toUpperCase()}
+            {isIntercalary ? t('extraMonthHeading') : headings[nameIndex]}
           </SvgLabel>
         </G>
       ))}
@@ -119,7 +119,7 @@ const Engraving = memo(function Engraving({ hasIntercalation }) {
           strokeOpacity={0.35}
           strokeWidth={0.7}
         />
-        <Path d={CRACKS_PATH} stroke={palette.engraving} strokeWidth={1.1} />
+        <Path d={CRACKS_PATH} stroke={palette.engraving} strokeOpacity={0.6} strokeWidth={0.7} />
       </G>
     </>
   );
@@ -150,9 +150,9 @@ export function BronzePlaque({ monthIndex, hasIntercalation, valueText, onMonthC
           stroke={palette.bone}
           strokeWidth={1.4}
         />
-        <Circle cx={peg.x} cy={peg.y} r={13} fill={palette.engraving} fillOpacity={0.6} />
-        <DragHandle {...peg} radius={13} />
-        <Circle cx={peg.x} cy={peg.y} r={5.5} fill={palette.bone} />
+        <Circle cx={peg.x} cy={peg.y} r={11} fill={palette.engraving} fillOpacity={0.6} />
+        <DragHandle {...peg} radius={11} />
+        <Circle cx={peg.x} cy={peg.y} r={4.5} fill={palette.bone} />
       </WidgetCanvas>
     </DragSurface>
   );

@@ -10,8 +10,8 @@ import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { BronzePlaque } from './BronzePlaque';
-import { COLIGNY_MONTHS, computeSolarDriftDays } from './colignyModel';
-import { DriftGauge } from './DriftGauge';
+import { COLIGNY_MONTHS } from './colignyModel';
+import { DriftPlot } from './DriftPlot';
 
 const LAST_MONTH_INDEX = COLIGNY_MONTHS.length - 1;
 const MONTH_OPTIONS = { initialValue: 8, minimum: 0, maximum: LAST_MONTH_INDEX, unitsPerSecond: 5 };
@@ -23,8 +23,8 @@ export function CelticCalendarWidget() {
   const [schemeId, setSchemeId] = useState('intercalated');
   const hasIntercalation = schemeId === 'intercalated';
   const monthIndex = Math.round(month.value);
-  const { name, yearNumber, dayCount, isIntercalary } = COLIGNY_MONTHS[monthIndex];
-  const monthName = name ?? t('extraMonth');
+  const { nameIndex, yearNumber, dayCount, isIntercalary } = COLIGNY_MONTHS[monthIndex];
+  const monthName = isIntercalary ? t('extraMonth') : t(`monthNames.${nameIndex}`);
   const isSkipped = isIntercalary && !hasIntercalation;
   const caption = t(isSkipped ? 'skippedCaption' : 'caption', { yearNumber, dayCount });
   const goals = useGoals(t, {
@@ -42,7 +42,11 @@ export function CelticCalendarWidget() {
         valueText={`${monthName}, ${caption}`}
         onMonthChange={month.setValue}
       />
-      <DriftGauge driftDays={computeSolarDriftDays(monthIndex, hasIntercalation)} />
+      <DriftPlot
+        monthIndex={monthIndex}
+        hasIntercalation={hasIntercalation}
+        onMonthChange={month.setValue}
+      />
       <WidgetPanel>
         <Headline value={monthName} caption={caption}>
           <PlayButton isPlaying={month.isPlaying} onPress={month.togglePlayback} />

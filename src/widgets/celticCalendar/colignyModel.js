@@ -1,28 +1,17 @@
 import { TROPICAL_YEAR_DAYS } from '../../astronomy';
 
-const ORDINARY_MONTHS = [
-  ['Samonios', 30],
-  ['Dumannios', 29],
-  ['Rivros', 30],
-  ['Anagantios', 29],
-  ['Ogronios', 30],
-  ['Cutios', 30],
-  ['Giamonios', 29],
-  ['Simivisonnios', 30],
-  ['Equos', 29],
-  ['Elembivios', 29],
-  ['Edrinios', 30],
-  ['Cantlos', 29],
-];
-
+// From Samonios to Cantlos.
+const MONTH_DAY_COUNTS = [30, 29, 30, 29, 30, 30, 29, 30, 29, 29, 30, 29];
+const EQUOS_INDEX = 8;
 const ORDINARY_MONTH_COUNT = 60;
 const INTERCALATION_INTERVAL = 30;
 // The length of Equos is disputed. This reconstruction gives it 30 days in these years.
 const LONG_EQUOS_YEARS = [1, 5];
 
 /**
- * Lists the 62 months in the plaque's order as { name, yearNumber, dayCount, isIntercalary,
- * slotIndex, slotCount }. The plaque has 16 columns of 4 slots; an intercalary month fills two.
+ * Lists the 62 months in the plaque's order as { nameIndex, yearNumber, dayCount, isIntercalary,
+ * slotIndex, slotCount }. The plaque has 16 columns of 4 slots; an intercalary month fills two, and
+ * has no `nameIndex`.
  */
 function listColignyMonths() {
   const months = [];
@@ -36,11 +25,12 @@ function listColignyMonths() {
   for (let index = 0; index < ORDINARY_MONTH_COUNT; index += 1) {
     const yearNumber = Math.floor(index / 12) + 1;
     if (index % INTERCALATION_INTERVAL === 0) {
-      addMonth({ name: null, yearNumber, dayCount: 30, isIntercalary: true });
+      addMonth({ yearNumber, dayCount: 30, isIntercalary: true });
     }
-    const [name, dayCount] = ORDINARY_MONTHS[index % 12];
-    const isLongEquos = name === 'Equos' && LONG_EQUOS_YEARS.includes(yearNumber);
-    addMonth({ name, yearNumber, dayCount: isLongEquos ? 30 : dayCount, isIntercalary: false });
+    const nameIndex = index % 12;
+    const isLongEquos = nameIndex === EQUOS_INDEX && LONG_EQUOS_YEARS.includes(yearNumber);
+    const dayCount = isLongEquos ? 30 : MONTH_DAY_COUNTS[nameIndex];
+    addMonth({ nameIndex, yearNumber, dayCount, isIntercalary: false });
   }
   return months;
 }

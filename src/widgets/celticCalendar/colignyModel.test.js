@@ -9,13 +9,13 @@ test('the 62 months are within two days of 62 lunations, 1,830.9 days', () => {
   expect(Math.abs(dayCount - 1830.9)).toBeLessThan(2);
 });
 
-test('the intercalary months head columns 1 and 9, before Samonios and Giamonios', () => {
+test('the intercalary months head columns 1 and 9, before the first and the seventh month', () => {
   const placements = COLIGNY_MONTHS.flatMap(({ isIntercalary, slotIndex }, index) =>
-    isIntercalary ? [[slotIndex / 4 + 1, COLIGNY_MONTHS[index + 1].name]] : [],
+    isIntercalary ? [[slotIndex / 4 + 1, COLIGNY_MONTHS[index + 1].nameIndex]] : [],
   );
   expect(placements).toEqual([
-    [1, 'Samonios'],
-    [9, 'Giamonios'],
+    [1, 0],
+    [9, 6],
   ]);
 });
 

@@ -1,157 +1,178 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { Glow } from '../../components/svg/Glow';
-import { SunFigure } from '../../components/svg/SunFigure';
+import { createCirclePath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
+import { useSvgId } from '../../components/svg/useSvgId';
 import { usePalette } from '../../components/usePalette';
 import { GradientBackdrop } from '../parts/GradientBackdrop';
 import { StarBackdrop } from '../parts/StarBackdrop';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
+import { LANTERN_RADII, NEW_MOON_RADIUS, SLOTS, listTermPoints } from './lanternLayout';
+import { SealCharacters, SealFrame } from './YearSeal';
 
-const HEIGHT = 270;
-const COLUMN_COUNT = 5;
-const MONTH_WIDTH = 59;
-const ROW_HEIGHT = 77;
-const ORIGIN = { x: 12.5, y: 17 };
-const CORD_SAG = 6;
-const LEGEND_Y = HEIGHT - 13;
+const HEIGHT = 260;
+const LEGEND_Y = HEIGHT - 15;
 const COLORS = {
   zenith: '#0a0e26',
   horizon: '#2b1430',
+  flame: '#f58a3c',
   paper: '#d92c20',
-  flame: '#ffc65c',
+  paperEdge: '#a81a16',
   halo: '#ff5a2b',
-  unlitPaper: '#1d2340',
-  rib: '#5c0d0a',
+  unlitPaper: '#262d50',
+  rib: '#3d0807',
   brass: '#d6a441',
   cord: '#8d7350',
-  seal: '#b3231a',
+  sun: '#fff4cf',
 };
 
-const Lantern = memo(function Lantern({ number, isLit, isLeap }) {
-  const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
-  const palette = usePalette(COLORS);
-  const trimColor = isLit ? palette.brass : palette.cord;
+const LanternGradients = memo(function LanternGradients({ id }) {
+  const { halo, flame, paper, paperEdge } = usePalette(COLORS);
   return (
-    <G transform={`translate(${MONTH_WIDTH / 2} 34)`}>
-      {isLit && <Glow x={0} y={0} radius={42} fill={palette.halo} opacity={0.85} />}
-      <Path d={`M0 ${CORD_SAG - 34}V-18M0 18v14M-2 23v8M2 23v8`} stroke={trimColor} />
-      <Rect x={-8} y={-20} width={16} height={40} rx={2} fill={trimColor} />
+    <Defs>
+      <RadialGradient id={`${id}-halo`}>
+        <Stop offset={0.35} stopColor={halo} stopOpacity={0.32} />
+        <Stop offset={0.65} stopColor={halo} stopOpacity={0.09} />
+        <Stop offset={1} stopColor={halo} stopOpacity={0} />
+      </RadialGradient>
+      <RadialGradient id={`${id}-paper`}>
+        <Stop offset={0} stopColor={flame} />
+        <Stop offset={0.6} stopColor={paper} />
+        <Stop offset={1} stopColor={paperEdge} />
+      </RadialGradient>
+    </Defs>
+  );
+});
+
+const Lantern = memo(function Lantern({ slot, isLit, isLeap, gradientId }) {
+  const palette = usePalette(COLORS);
+  const center = { cx: slot.center.x, cy: slot.center.y };
+  return (
+    <>
+      {isLit && <Circle {...center} r={40} fill={`url(#${gradientId}-halo)`} />}
       <Ellipse
-        rx={22}
-        ry={17.5}
-        fill={isLit ? palette.paper : palette.unlitPaper}
+        {...center}
+        {...LANTERN_RADII}
+        fill={isLit ? `url(#${gradientId}-paper)` : palette.unlitPaper}
         stroke={isLeap ? palette.accentText : 'none'}
         strokeWidth={1.4}
       />
-      {isLit && <Glow x={0} y={2} radius={21} fill={palette.flame} opacity={0.75} />}
-      <G
-        fill="none"
-        stroke={isLit ? palette.rib : palette.cord}
-        strokeOpacity={0.35}
-        strokeWidth={0.7}
-      >
-        <Ellipse rx={17} ry={17.5} />
-        <Ellipse rx={10} ry={17.5} />
-      </G>
-      <SvgLabel hasRedModeHalo x={0} y={isLeap ? -4 : 0} size={15} font="semibold" color="text">
-        {number}
-      </SvgLabel>
-      {isLeap && (
-        <SvgLabel x={0} y={8} size={9} color="accentText">
-          {t('leap')}
-        </SvgLabel>
-      )}
-    </G>
+    </>
   );
 });
 
-function NewMoonMark({ x, y }) {
+const joinSlotPaths = (name, monthCount) =>
+  SLOTS.slice(0, monthCount)
+    .map((slot) => slot[name])
+    .join('');
+
+function NewMoonMarks({ path }) {
   const palette = usePalette(COLORS);
-  return <Circle cx={x} cy={y} r={3.6} fill={palette.zenith} stroke={palette.constellation} />;
+  return <Path d={path} fill={palette.zenith} stroke={palette.constellation} />;
 }
 
-function computeMonthOrigin(monthIndex) {
-  return {
-    x: ORIGIN.x + (monthIndex % COLUMN_COUNT) * MONTH_WIDTH,
-    y: ORIGIN.y + Math.floor(monthIndex / COLUMN_COUNT) * ROW_HEIGHT,
-  };
-}
-
-const MonthSpan = memo(function MonthSpan({ monthIndex, ...lanternProps }) {
+/** One path for all `points`, whose wide stroke is their glow. */
+function TermMarks({ points }) {
   const palette = usePalette(COLORS);
-  const { x, y } = computeMonthOrigin(monthIndex);
+  const path = points.map((point) => createCirclePath(point, 3.4)).join('');
   return (
-    <G transform={`translate(${x} ${y})`}>
-      <Lantern {...lanternProps} />
+    <Path
+      d={path}
+      fill={palette.sun}
+      stroke={palette.amber}
+      strokeOpacity={0.4}
+      strokeWidth={3.4}
+    />
+  );
+}
+
+const Cords = memo(function Cords({ monthCount }) {
+  const { cord, brass } = usePalette(COLORS);
+  return (
+    <>
+      <Path d={joinSlotPaths('cordPath', monthCount)} fill="none" stroke={cord} />
       <Path
-        d={`M0 0Q${MONTH_WIDTH / 2} ${2 * CORD_SAG} ${MONTH_WIDTH} 0`}
-        fill="none"
-        stroke={palette.cord}
+        d={joinSlotPaths('trimPath', monthCount)}
+        fill={brass}
+        stroke={brass}
+        strokeLinejoin="round"
       />
-      <NewMoonMark x={0} y={0} />
-      <NewMoonMark x={MONTH_WIDTH} y={0} />
-    </G>
+      <NewMoonMarks path={joinSlotPaths('newMoonsPath', monthCount)} />
+    </>
   );
 });
 
-function listTermPoints({ startDay, dayCount, principalTermDays }, monthIndex) {
-  const { x, y } = computeMonthOrigin(monthIndex);
-  return principalTermDays.map((day) => {
-    // The margin keeps a term on a month's first or last day clear of the new Moon marks.
-    const fraction = 0.09 + (0.82 * (day - startDay)) / (dayCount - 1);
-    return { x: x + fraction * MONTH_WIDTH, y: y + 4 * CORD_SAG * fraction * (1 - fraction) };
-  });
-}
+const Ribs = memo(function Ribs({ monthCount }) {
+  const { rib } = usePalette(COLORS);
+  const path = joinSlotPaths('ribsPath', monthCount);
+  return <Path d={path} fill="none" stroke={rib} strokeOpacity={0.3} strokeWidth={0.7} />;
+});
 
-const NightBackdrop = memo(function NightBackdrop() {
+function NightBackdrop() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
   const palette = usePalette(COLORS);
   return (
     <>
       <GradientBackdrop height={HEIGHT} colors={[palette.zenith, palette.horizon]} />
       <StarBackdrop height={HEIGHT - 30} />
-      <NewMoonMark x={16} y={LEGEND_Y} />
+      <SealFrame />
+      <NewMoonMarks path={createCirclePath({ x: 16, y: LEGEND_Y }, NEW_MOON_RADIUS)} />
       <SvgLabel x={25} y={LEGEND_Y} size={10} anchor="start">
         {t('newMoon')}
       </SvgLabel>
-      <SunFigure x={98} y={LEGEND_Y} radius={3.4} />
-      <SvgLabel x={107} y={LEGEND_Y} size={10} anchor="start">
+      <TermMarks points={[{ x: 96, y: LEGEND_Y }]} />
+      <SvgLabel x={106} y={LEGEND_Y} size={10} anchor="start">
         {t('principalTerm')}
       </SvgLabel>
     </>
   );
-});
+}
 
 /** One lantern per month, lit if the month contains a principal term. */
-export function LanternYear({ months, sealText }) {
+export function LanternYear({ months, stemIndex, branchIndex }) {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'chinese' });
-  const palette = usePalette(COLORS);
+  const gradientId = useSvgId('lantern');
+  const leapSlot = SLOTS[months.findIndex(({ isLeap }) => isLeap)];
   return (
     <WidgetCanvas
       height={HEIGHT}
       label={t('picture', { monthCount: months.length })}
       background={<NightBackdrop />}
     >
-      {months.map(({ number, isLeap, principalTermDays }, monthIndex) => (
-        <MonthSpan
-          key={monthIndex}
-          monthIndex={monthIndex}
-          number={number}
-          isLeap={isLeap}
+      <LanternGradients id={gradientId} />
+      <Cords monthCount={months.length} />
+      {months.map(({ isLeap, principalTermDays }, index) => (
+        <Lantern
+          key={index}
+          slot={SLOTS[index]}
           isLit={principalTermDays.length > 0}
+          isLeap={isLeap}
+          gradientId={gradientId}
         />
       ))}
-      {months.flatMap(listTermPoints).map((point, termIndex) => (
-        <SunFigure key={termIndex} {...point} radius={3.4} />
+      <Ribs monthCount={months.length} />
+      {months.map(({ number, isLeap }, index) => (
+        <SvgLabel
+          key={index}
+          x={SLOTS[index].center.x}
+          y={SLOTS[index].center.y - (isLeap ? 5 : 0)}
+          size={15}
+          font="semibold"
+          color="text"
+          hasRedModeHalo
+        >
+          {number}
+        </SvgLabel>
       ))}
-      <Rect x={218} y={183} width={80} height={48} rx={6} fill={palette.seal} />
-      <Rect x={222} y={187} width={72} height={40} rx={3} fill="none" stroke={palette.flame} />
-      <SvgLabel x={258} y={207} size={27} color="text">
-        {sealText}
-      </SvgLabel>
+      {leapSlot && (
+        <SvgLabel x={leapSlot.center.x} y={leapSlot.center.y + 8} size={9} color="accentText">
+          {t('leap')}
+        </SvgLabel>
+      )}
+      <TermMarks points={months.flatMap(listTermPoints)} />
+      <SealCharacters stemIndex={stemIndex} branchIndex={branchIndex} />
     </WidgetCanvas>
   );
 }

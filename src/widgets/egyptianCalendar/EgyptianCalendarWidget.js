@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlayButton } from '../../components/PlayButton';
@@ -14,7 +15,9 @@ import { CIVIL_YEAR_DAYS, SOTHIC_CYCLE_YEARS, computeNewYear } from './egyptianM
 import { NileScene } from './NileScene';
 
 const YEAR_RANGE = { minimum: 0, maximum: SOTHIC_CYCLE_YEARS };
-const CYCLE_END_TOLERANCE_YEARS = 16;
+const DETENT_YEAR_INDICES = [0, 730, SOTHIC_CYCLE_YEARS];
+// For this long at each end of the cycle, New Year is within four days of the return of Sirius.
+const SIRIUS_TOLERANCE_YEARS = 16;
 
 export function EgyptianCalendarWidget() {
   const { t } = useTranslation('calendarWidgets', { keyPrefix: 'egyptian' });
@@ -25,16 +28,26 @@ export function EgyptianCalendarWidget() {
   const leadDays = Math.round(newYear.daysUntilSirius) % CIVIL_YEAR_DAYS;
   const caption = t(leadDays === 0 ? 'together' : 'lead', { count: leadDays });
   const valueText = `${formatYear(newYear.year)}, ${caption}`;
+  const detents = useMemo(
+    () =>
+      DETENT_YEAR_INDICES.map((value) => ({
+        value,
+        label: formatYear(computeNewYear(value).year),
+      })),
+    [],
+  );
+  const isCycleComplete = SOTHIC_CYCLE_YEARS - yearIndex < SIRIUS_TOLERANCE_YEARS;
   const goals = useGoals(t, {
     harvest: seasonIndex === 2,
     growing: seasonIndex === 1,
-    reunion: SOTHIC_CYCLE_YEARS - yearIndex < CYCLE_END_TOLERANCE_YEARS,
+    reunion: isCycleComplete,
   });
 
   return (
     <WidgetCard>
       <NileScene
         naturalYearFraction={naturalYearFraction}
+        hasSirius={isCycleComplete || yearIndex < SIRIUS_TOLERANCE_YEARS}
         title={t('sceneTitle', { date: formatCalendarDay(newYear.dayNumber) })}
         label={t('picture', { season: t(`naturalSeasons.${seasonIndex}`) })}
       />
@@ -48,7 +61,7 @@ export function EgyptianCalendarWidget() {
           label={t('year')}
           valueText={valueText}
           value={yearIndex}
-
+          detents={detents}
           onValueChange={time.setValue}
         />
       </WidgetPanel>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { PlayButton } from '../../components/PlayButton';
-import { sampleRange } from '../../utils/ranges';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Headline';
@@ -14,16 +13,20 @@ import { IceLandscape } from './IceLandscape';
 
 const TIME_OPTIONS = { initialValue: -60, minimum: OLDEST_KYR, maximum: 0, unitsPerSecond: 7 };
 
-const sampleClimate = (name) =>
-  sampleRange(OLDEST_KYR, 0, 140, (x) => ({ x, y: computeClimate(x)[name] }));
-
 const STRIPS = createTimelineStrips(OLDEST_KYR, [
-  { id: 'sunlight', color: 'amber', yDomain: [430, 550], points: sampleClimate('insolationWM2') },
+  {
+    id: 'sunlight',
+    color: 'amber',
+    yDomain: [430, 550],
+    yTickValues: [450, 550],
+    computeValue: (timeKyr) => computeClimate(timeKyr).insolationWM2,
+  },
   {
     id: 'seaLevel',
     color: 'constellation',
     yDomain: [-140, 5],
-    points: sampleClimate('seaLevelM'),
+    yTickValues: [-100, 0],
+    computeValue: (timeKyr) => computeClimate(timeKyr).seaLevelM,
   },
 ]);
 
@@ -44,8 +47,8 @@ export function IceAgesWidget() {
       <IceLandscape {...climate} />
       <ClimateTimeline
         strips={STRIPS}
+        tickIntervalKyr={40}
         timeKyr={time.value}
-        values={[insolationWM2, seaLevelM]}
         onTimeChange={time.setValue}
       />
       <WidgetPanel>

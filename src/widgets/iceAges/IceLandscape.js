@@ -59,6 +59,7 @@ export function IceLandscape({ insolationWM2, seaLevelM, iceFraction }) {
   const { surfacePath, sectionPath } = createSeaPaths(shorePoints);
   const iceFrontX = 150 * iceFraction - 4;
   const treeLineDistance = iceFrontX + TUNDRA_WIDTH * clampValue(2 * iceFraction, 0.55, 1);
+  const mammothOpacity = clampValue(10 * (iceFraction - 0.4), 0, 1);
   const trees = TREES.filter(({ distance }) => distance > treeLineDistance);
 
   return (
@@ -84,7 +85,7 @@ export function IceLandscape({ insolationWM2, seaLevelM, iceFraction }) {
       <Path d={trees.map(({ sunlitPath }) => sunlitPath).join('')} fill={palette.sunlitTree} />
       <G transform={`translate(${iceFrontX} 0)`}>
         <Illustration layers={ICE_SHEET_LAYERS} />
-        <G opacity={clampValue(10 * (iceFraction - 0.4), 0, 1)}>
+        <G opacity={mammothOpacity} display={mammothOpacity > 0 ? 'inline' : 'none'}>
           <Illustration layers={MAMMOTH_LAYERS} />
         </G>
       </G>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlayButton } from '../../components/PlayButton';
@@ -43,6 +44,14 @@ export function IncaCalendarWidget() {
     `captions.${eventId ?? (isSouthbound(dayIndex) ? 'southbound' : 'northbound')}`,
   );
   const valueText = `${date}, ${caption}`;
+  const detents = useMemo(
+    () =>
+      Object.values(DAY_INDICES).map((value) => ({
+        value,
+        label: formatCalendarDay(FIRST_DAY_NUMBER + value, 'short'),
+      })),
+    [],
+  );
   const goals = useGoals(t, {
     juneSolstice: eventId === 'juneSolstice',
     planting: eventId === 'planting',
@@ -74,6 +83,7 @@ export function IncaCalendarWidget() {
           label={t('day')}
           valueText={valueText}
           value={dayIndex}
+          detents={detents}
           onValueChange={day.setValue}
         />
       </WidgetPanel>

@@ -9,8 +9,10 @@ import { createCirclePath, createLinePath } from '../../components/svg/paths';
 import { SunFigure } from '../../components/svg/SunFigure';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { usePalette } from '../../components/usePalette';
+import { formatCompassPoint } from '../../utils/formatSky';
 import { DragHandle } from '../parts/DragHandle';
 import { GradientBackdrop } from '../parts/GradientBackdrop';
+import { createArrowPath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { DAY_INDICES, RIDGE_SKYLINE, SOUTHBOUND_ROWS, computeSunsetAzimuth } from './incaModel';
 
@@ -67,6 +69,17 @@ const TERRACE_PATHS = [0, 1, 2, 3, 4].flatMap((level) => [
   `M322 ${154 + 10 * level}q${-22 - 12 * level}-5 ${-38 - 22 * level} 7l-3 12V210H322Z`,
 ]);
 
+// Due west, with an arrow toward each side.
+const DIRECTION_Y = 159;
+const WEST_X = projectRidgePoint(270).x;
+const DIRECTION_LABELS = [-1, 0, 1].map((side) => ({
+  azimuthDeg: 270 + 90 * side,
+  x: WEST_X + 46 * side,
+}));
+const DIRECTION_ARROWS_PATH = [-1, 1]
+  .map((side) => createArrowPath(WEST_X + 11 * side, WEST_X + 37 * side, DIRECTION_Y))
+  .join('');
+
 const DuskSky = memo(function DuskSky() {
   const { zenith, midSky, horizon } = usePalette(COLORS);
   return <GradientBackdrop height={124} colors={[zenith, midSky, horizon]} />;
@@ -97,6 +110,7 @@ const Mountainside = memo(function Mountainside() {
         <G key={eventId}>
           <Path d={path} fill={palette.ridge} />
           <Path
+            testID="annotation"
             d={`M${labelPoint.x} ${labelPoint.y + 9}v11`}
             stroke={palette.text}
             strokeWidth={0.6}
@@ -107,9 +121,20 @@ const Mountainside = memo(function Mountainside() {
         </G>
       ))}
       <Path d={WEEKLY_SUNSETS_PATH} fill={palette.amber} />
-      <SvgLabel x={160} y={146} size={10}>
+      <SvgLabel x={WEST_X} y={139} size={10} color="amber">
         {t('weeklyDots')}
       </SvgLabel>
+      <Path
+        testID="annotation"
+        d={DIRECTION_ARROWS_PATH}
+        fill="none"
+        stroke={palette.textSecondary}
+      />
+      {DIRECTION_LABELS.map(({ azimuthDeg, x }) => (
+        <SvgLabel key={azimuthDeg} x={x} y={DIRECTION_Y} size={10} font="semibold">
+          {formatCompassPoint(azimuthDeg)}
+        </SvgLabel>
+      ))}
       <SvgLabel x={12} y={17} anchor="start" color="text" hasRedModeHalo>
         {t('sunsetTitle')}
       </SvgLabel>
@@ -125,7 +150,7 @@ export function SunsetRidge({ azimuthDeg }) {
       <Glow x={x} y={y} radius={95} fill={palette.sunlight} opacity={0.8} />
       <SunFigure x={x} y={y - 3} radius={6} />
       <Mountainside />
-      <DragHandle x={x} y={y - 3} radius={15} />
+      <DragHandle isHollow x={x} y={y - 3} radius={15} />
     </WidgetCanvas>
   );
 }

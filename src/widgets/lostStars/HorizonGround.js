@@ -10,7 +10,7 @@ import { LANDSCAPES } from './landscapes';
 import { PICTURE_HEIGHT, computeAltitudeOffset } from './lostStarsModel';
 
 const SCALE_ALTITUDES_DEG = [-30, -20, -10, 10, 20, 30, 40];
-const TICK_MARGIN = 8;
+const TICK_MARGIN = 12;
 
 /** The land of `sighting`, with the horizon at y = 0. */
 export const HorizonGround = memo(function HorizonGround({ sighting, isMonumentBuilt }) {
@@ -20,10 +20,7 @@ export const HorizonGround = memo(function HorizonGround({ sighting, isMonumentB
     <>
       <Illustration layers={terrainLayers} />
       <Illustration layers={isMonumentBuilt ? builtLayers : unbuiltLayers} />
-      <SvgLabel x={12} y={9} size={10} anchor="start" color="text" hasRedModeHalo>
-        {t(`places.${sighting.monumentId}`)}
-      </SvgLabel>
-      <SvgLabel x={12} y={32} size={10} anchor="start" color="text" hasRedModeHalo>
+      <SvgLabel x={12} y={11} size={10} anchor="start" hasHalo>
         {t('hiddenSky')}
       </SvgLabel>
     </>
@@ -35,8 +32,8 @@ const AltitudeTick = memo(function AltitudeTick({ altitudeDeg, y }) {
   return (
     <>
       <Path d={`M314 ${y}h6`} stroke={colors.constellation} />
-      <SvgLabel x={311} y={y} size={9} anchor="end" color="constellation" hasHalo>
-        {formatDegrees(Math.abs(altitudeDeg))}
+      <SvgLabel x={311} y={y} size={9} anchor="end" color="text" fillOpacity={0.8} hasRedModeHalo>
+        {formatDegrees(altitudeDeg)}
       </SvgLabel>
     </>
   );

@@ -1,17 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../components/Chip';
+import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountYear } from '../../components/useMountTime';
 import { formatDegrees } from '../../utils/formatSky';
 import { formatYear } from '../../utils/formatTime';
 import { roundEraYear } from '../../utils/roundEraYear';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
+import { findDetent } from '../parts/detents';
 import { DragSurface } from '../parts/DragSurface';
 import { GoalList } from '../parts/GoalList';
 import { Headline } from '../parts/Headline';
-import { Scrubber } from '../parts/Scrubber';
 import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
@@ -21,6 +21,12 @@ import { SouthernHorizon } from './SouthernHorizon';
 
 const SIGHTING_IDS = Object.keys(SIGHTINGS);
 const ADJUST_STEP_YEARS = 500;
+const SNAP_RADIUS_YEARS = 300;
+
+function getStatusId(altitudeDeg) {
+  if (Math.abs(altitudeDeg) < 0.5) return 'onHorizon';
+  return altitudeDeg > 0 ? 'above' : 'below';
+}
 
 export function LostStarsWidget() {
   const { t } = useTranslation('cycleWidgets', { keyPrefix: 'lostStars' });
@@ -32,10 +38,9 @@ export function LostStarsWidget() {
   const culmination = computeCulmination(sighting, year);
   const isAboveHorizon = culmination.altitudeDeg > 0;
   const isOnHorizon = Math.abs(culmination.altitudeDeg) < 1.5 && year < currentYear;
-  const status = t(isAboveHorizon ? 'above' : 'below', {
+  const status = t(getStatusId(culmination.altitudeDeg), {
     angle: formatDegrees(Math.abs(culmination.altitudeDeg)),
   });
-  const detents = useMemo(() => [{ value: currentYear, label: t('today') }], [currentYear, t]);
   const goals = useGoals(t, {
     athens: sightingId === 'cruxAthens' && isAboveHorizon,
     britain: sightingId === 'cruxBritain' && isOnHorizon,
@@ -43,8 +48,13 @@ export function LostStarsWidget() {
   });
   useChangeHaptic(isAboveHorizon);
 
-  const valueText = `${formatYear(year)}, ${status}`;
-  const moveHandle = ({ x }) => time.setValue(convertXToYear(x));
+  const yearText = year === currentYear ? t('today') : formatYear(year);
+
+  function moveHandle({ x }) {
+    const touchedYear = convertXToYear(x);
+    const detent = findDetent([{ value: currentYear }], touchedYear, SNAP_RADIUS_YEARS);
+    time.setValue(detent?.value ?? touchedYear);
+  }
 
   return (
     <WidgetCard>
@@ -52,28 +62,22 @@ export function LostStarsWidget() {
       <DragSurface
         testID="altitude-plot"
         label={t('plot')}
-        valueText={valueText}
+        valueText={`${yearText}, ${status}`}
         onDragStart={moveHandle}
         onDrag={moveHandle}
         onAdjust={(direction) => time.setValue(year + direction * ADJUST_STEP_YEARS)}
       >
-        <AltitudePlot sighting={sighting} year={year} altitudeDeg={culmination.altitudeDeg} />
+        <AltitudePlot
+          sighting={sighting}
+          year={year}
+          currentYear={currentYear}
+          altitudeDeg={culmination.altitudeDeg}
+        />
       </DragSurface>
       <WidgetPanel>
-        <Headline value={formatYear(year)}>
-          <Chip tone={isAboveHorizon ? 'accent' : 'neutral'} label={status} />
+        <Headline value={yearText} caption={status}>
+          <PlayButton isPlaying={time.isPlaying} onPress={time.togglePlayback} />
         </Headline>
-        <Scrubber
-          {...YEAR_RANGE}
-          label={t('year')}
-          valueText={valueText}
-          value={year}
-          step={10}
-          detents={detents}
-          isPlaying={time.isPlaying}
-          onTogglePlayback={time.togglePlayback}
-          onValueChange={time.setValue}
-        />
         <ChoiceTabs t={t} ids={SIGHTING_IDS} value={sightingId} onValueChange={setSightingId} />
       </WidgetPanel>
       <GoalList goals={goals} />

@@ -14,6 +14,7 @@ import { getConstellation } from '../../content/constellations';
 import { listLineStars } from '../../content/listLineStars';
 import { sampleRange } from '../../utils/ranges';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { CanvasTag } from '../parts/CanvasTag';
 import { Illustration } from '../parts/Illustration';
 import { createRectanglePath } from '../parts/shapes';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
@@ -33,12 +34,12 @@ const SKY_LAYERS = [
   { glow: { x: 20, y: 0, radius: 62 }, fill: '#ffab70', transform: 'scale(2.6 1)' },
   {
     d: createRectanglePath(0, 0, CANVAS_WIDTH, PICTURE_HEIGHT),
-    fill: ['#17607a', '#0d3454', '#0a2040', '#08142c'],
+    fill: ['#1c1720', '#120f16', '#0b0a10'],
   },
 ];
 // Dims the lower half of the chart.
 const GROUND_TINT_LAYERS = [
-  { d: createRectanglePath(0, PICTURE_HEIGHT, CANVAS_WIDTH, PICTURE_HEIGHT), fill: '#06222e59' },
+  { d: createRectanglePath(0, PICTURE_HEIGHT, CANVAS_WIDTH, PICTURE_HEIGHT), fill: '#120f1666' },
 ];
 
 /** The southern sky at the moment when the sighting's star culminates, with translucent ground. */
@@ -117,6 +118,9 @@ export function SouthernHorizon({ sighting, year, culmination }) {
       >
         {t(`figures.${sighting.constellationId}`)}
       </SvgLabel>
+      <CanvasTag x={8} y={17} anchor="start">
+        {t(`places.${sighting.monumentId}`)}
+      </CanvasTag>
     </WidgetCanvas>
   );
 }

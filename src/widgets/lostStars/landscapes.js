@@ -21,7 +21,12 @@ const createCypressPath = (x, y, size) =>
 
 const createSilhouette = (d, transform) => ({ d, transform, fill: LAND_COLOR });
 
-const GROUND = createSilhouette('M0 0H320V9C280 10 250 3 200 2H150C136 4 142 19 118 20H0Z');
+// A shadow under the surface, through which the hidden stars show.
+const GROUND = {
+  d: 'M0 0H320V30H0Z',
+  fill: Array(4).fill(LAND_COLOR),
+  opacities: [0.7, 0.3, 0.1, 0],
+};
 
 /** By `monumentId`: the land, and the monument that stands on it once it is built. */
 export const LANDSCAPES = {

@@ -24,9 +24,9 @@ const ORION = { constellationId: 'Ori', hip: 26311, marginDeg: 13, labelOffset: 
 
 /** `unitsPerDegree` is the picture's scale at the horizon, and `altitudeRangeDeg` the plot's range. */
 export const SIGHTINGS = {
-  cruxAthens: { ...CRUX, ...ATHENS, unitsPerDegree: 5.6, altitudeRangeDeg: [-25, 24] },
-  cruxBritain: { ...CRUX, ...STONEHENGE, unitsPerDegree: 4.7, altitudeRangeDeg: [-38, 11] },
-  orionBritain: { ...ORION, ...STONEHENGE, unitsPerDegree: 2.9, altitudeRangeDeg: [-10, 39] },
+  cruxAthens: { ...CRUX, ...ATHENS, unitsPerDegree: 5.6, altitudeRangeDeg: [-30, 24] },
+  cruxBritain: { ...CRUX, ...STONEHENGE, unitsPerDegree: 4.7, altitudeRangeDeg: [-43, 11] },
+  orionBritain: { ...ORION, ...STONEHENGE, unitsPerDegree: 2.9, altitudeRangeDeg: [-17, 39] },
 };
 
 // By `hip`: no corner of the picture is ever farther than this from the star.

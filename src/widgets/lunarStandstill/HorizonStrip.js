@@ -63,6 +63,7 @@ export function HorizonStrip({ state, declinationDeg }) {
   return (
     <WidgetCanvas height={HEIGHT} background={<Landscape />}>
       <Path
+        testID="annotation"
         d={`M${northX} ${HORIZON_Y}V${BRACKET_Y}H${southX}V${HORIZON_Y}`}
         fill={colors.text}
         fillOpacity={0.06}

@@ -110,6 +110,7 @@ const ReferencePlanes = memo(function ReferencePlanes() {
       {LEGEND.map(({ id, color, y }) => (
         <Fragment key={id}>
           <Path
+            testID="annotation"
             d={`M12 ${y}h11`}
             stroke={colors[color]}
             strokeWidth={1.6}

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatMonth } from '../../utils/formatTime';
 import { parseBirthday } from './mayaDates';
 
@@ -31,6 +32,7 @@ export function BirthdaySheet({ isVisible, onSubmit, onClose }) {
   const { dayCount, errorCodes } = parseBirthday({ dayText, month, yearText });
   const getError = (field) =>
     areErrorsVisible && errorCodes?.[field] ? t(`errors.${errorCodes[field]}`) : undefined;
+  useAnnouncement(getError('month') ?? null);
 
   function submitDate() {
     setAreErrorsVisible(Boolean(errorCodes));

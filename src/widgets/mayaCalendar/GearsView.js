@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -8,6 +8,7 @@ import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useSvgId } from '../../components/svg/useSvgId';
 import { useTheme } from '../../components/ThemeContext';
 import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { CanvasTag } from '../parts/CanvasTag';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { HaabWheel } from './HaabWheel';
 import {
@@ -22,9 +23,9 @@ import { NameWheel, NumberWheel } from './TzolkinWheels';
 
 const WINDOW_RADIUS = 15;
 const WHEEL_TAGS = [
-  { id: 'numbers', gear: NUMBER_GEAR, x: 44, y: 72, width: 70 },
-  { id: 'names', gear: NAME_GEAR, x: 44, y: 17, width: 62 },
-  { id: 'days', gear: HAAB_GEAR, x: 279, y: 17, width: 60 },
+  { id: 'numbers', gear: NUMBER_GEAR, x: 8, y: 72, anchor: 'start' },
+  { id: 'names', gear: NAME_GEAR, x: 8, y: 17, anchor: 'start' },
+  { id: 'days', gear: HAAB_GEAR, x: 312, y: 17, anchor: 'end' },
 ];
 
 export function GearsView({ dayCount }) {
@@ -86,21 +87,9 @@ const ReadingWindow = memo(function ReadingWindow() {
 
 const WheelTags = memo(function WheelTags() {
   const { t } = useTranslation('widgets');
-  const { colors } = useTheme();
-  return WHEEL_TAGS.map(({ id, gear, x, y, width }) => (
-    <Fragment key={id}>
-      <Rect
-        x={x - width / 2}
-        y={y - 9}
-        width={width}
-        height={18}
-        rx={9}
-        fill={colors.background}
-        stroke={colors.selected}
-      />
-      <SvgLabel x={x} y={y} size={10} color="text">
-        {t(`maya.wheels.${id}`, { toothCount: gear.toothCount })}
-      </SvgLabel>
-    </Fragment>
+  return WHEEL_TAGS.map(({ id, gear, ...tagProps }) => (
+    <CanvasTag key={id} {...tagProps}>
+      {t(`maya.wheels.${id}`, { toothCount: gear.toothCount })}
+    </CanvasTag>
   ));
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { computeOrbitalElements } from '../../astronomy/orbitalCycles';
 import { PlayButton } from '../../components/PlayButton';
-import { sampleRange } from '../../utils/ranges';
 import { ChoiceTabs } from '../parts/ChoiceTabs';
 import { ClimateTimeline, createTimelineStrips, formatAge } from '../parts/ClimateTimeline';
 import { GoalList } from '../parts/GoalList';
@@ -18,17 +17,22 @@ const EXAGGERATIONS = { exaggerated: 8, trueScale: 1 };
 const SCALE_IDS = Object.keys(EXAGGERATIONS);
 
 const computeElements = (timeKyr) => computeOrbitalElements(2000 + 1000 * timeKyr);
-const sampleElement = (name) =>
-  sampleRange(TIME_OPTIONS.minimum, 0, 150, (x) => ({ x, y: computeElements(x)[name] }));
 
 const STRIPS = createTimelineStrips(TIME_OPTIONS.minimum, [
   {
     id: 'tilt',
     color: 'constellation',
-    yDomain: [21.9, 24.6],
-    points: sampleElement('obliquityDeg'),
+    yDomain: [22, 24.6],
+    yTickValues: [22, 24],
+    computeValue: (timeKyr) => computeElements(timeKyr).obliquityDeg,
   },
-  { id: 'stretch', color: 'amber', yDomain: [0, 0.052], points: sampleElement('eccentricity') },
+  {
+    id: 'stretch',
+    color: 'amber',
+    yDomain: [0, 5.2],
+    yTickValues: [0, 4],
+    computeValue: (timeKyr) => 100 * computeElements(timeKyr).eccentricity,
+  },
 ]);
 
 export function OrbitCyclesWidget() {
@@ -52,8 +56,8 @@ export function OrbitCyclesWidget() {
       />
       <ClimateTimeline
         strips={STRIPS}
+        tickIntervalKyr={100}
         timeKyr={time.value}
-        values={[obliquityDeg, eccentricity]}
         onTimeChange={time.setValue}
       />
       <WidgetPanel>

@@ -20,6 +20,7 @@ import {
   EARTH_X,
   MAIN_LINES,
   MAIN_STARS,
+  SIDE_VIEW_FRACTION,
   UNITS_PER_LIGHT_YEAR,
   projectStar,
 } from './orionModel';
@@ -103,6 +104,9 @@ const formatViewTransform = ({ x, y, zoom, rotationDeg }) =>
 const formatInverseViewTransform = ({ x, y, zoom, rotationDeg }) =>
   `translate(${x} ${y}) scale(${1 / zoom}) rotate(${-rotationDeg}) translate(${-CANVAS_CENTER.x} ${-CANVAS_CENTER.y})`;
 
+const formatFigureTransform = (figure, view) =>
+  `${formatViewTransform(view)} ${formatInverseViewTransform(figure.view)}`;
+
 const SkyBackdrop = memo(function SkyBackdrop() {
   const { zenith, horizon } = usePalette(COLORS);
   return <GradientBackdrop height={HEIGHT} colors={[zenith, horizon]} />;
@@ -125,9 +129,8 @@ function FigureSky({ figure, ...view }) {
   return (
     <>
       <SkyBackdrop />
-      <G transform={`${formatViewTransform(view)} ${formatInverseViewTransform(figure.view)}`}>
+      <G transform={formatFigureTransform(figure, view)}>
         <Illustration layers={figure.layers} opacity={0.86} />
-        <FigureLabels labels={figure.labels} />
       </G>
       <FieldStars {...view} />
     </>
@@ -145,21 +148,25 @@ function SideViewAnnotations({ mainStars }) {
         strokeDasharray="1 3"
       />
       <DistanceAxis />
-      {mainStars.map(({ star, x, y }) => {
-        const offset = NAME_OFFSETS[star.hip] ?? DEFAULT_NAME_OFFSET;
-        return (
-          <SvgLabel key={star.hip} x={x + offset.x} y={y + offset.y} size={10} color="text">
-            {formatStarName(star)}
-          </SvgLabel>
-        );
-      })}
     </>
   );
+}
+
+function StarNames({ mainStars }) {
+  return mainStars.map(({ star, x, y }) => {
+    const offset = NAME_OFFSETS[star.hip] ?? DEFAULT_NAME_OFFSET;
+    return (
+      <SvgLabel key={star.hip} x={x + offset.x} y={y + offset.y} size={10} color="text">
+        {formatStarName(star)}
+      </SvgLabel>
+    );
+  });
 }
 
 export function OrionSky({ figure, view, sideFraction, label }) {
   const { amber } = usePalette(COLORS);
   const mainStars = MAIN_STARS.map((star) => ({ star, ...projectStar(star, view, sideFraction) }));
+  const overlayOpacity = clampValue(5 * sideFraction, 0, 1);
   const sideOpacity = clampValue(3 * sideFraction - 2, 0, 1);
   const linesPath = MAIN_LINES.map((ends) =>
     createLinePath(ends.map((index) => mainStars[index])),
@@ -172,15 +179,21 @@ export function OrionSky({ figure, view, sideFraction, label }) {
       background={<FigureSky figure={figure} {...view} />}
     >
       {/* An overlay fades the figure out, so that a drag does not redraw it. */}
-      <G opacity={clampValue(5 * sideFraction, 0, 1)}>
+      <G fillOpacity={overlayOpacity}>
         <SkyBackdrop />
-        <Path d={linesPath} stroke={amber} strokeOpacity={0.55} />
       </G>
+      <Path d={linesPath} stroke={amber} strokeOpacity={0.55 * overlayOpacity} />
+      {sideFraction === 0 && (
+        <G transform={formatFigureTransform(figure, view)}>
+          <FigureLabels labels={figure.labels} />
+        </G>
+      )}
       {sideOpacity > 0 && (
         <G opacity={sideOpacity}>
           <SideViewAnnotations mainStars={mainStars} />
         </G>
       )}
+      {sideFraction > SIDE_VIEW_FRACTION && <StarNames mainStars={mainStars} />}
       <StarField chartStars={mainStars} scaleMagnitude={7.2} />
     </WidgetCanvas>
   );

@@ -10,6 +10,7 @@ import { useGoals } from '../parts/useGoals';
 import { useWidgetValue } from '../parts/useWidgetValue';
 import { WidgetCard, WidgetPanel } from '../parts/WidgetCard';
 import { ORION_FIGURES } from './orionFigures';
+import { SIDE_VIEW_FRACTION } from './orionModel';
 import { OrionSky } from './OrionSky';
 
 const FIGURE_IDS = Object.keys(ORION_FIGURES);
@@ -37,7 +38,7 @@ export function OrionWidget() {
   const goals = useGoals(t, {
     hearth: figureId === 'hearth',
     south: figureId === 'canoe',
-    side: sideFraction > 0.9,
+    side: sideFraction > SIDE_VIEW_FRACTION,
   });
 
   const selectFigure = useCallback(

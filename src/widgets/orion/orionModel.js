@@ -7,6 +7,8 @@ const ORIGIN_RA_DEG = 83.5;
 export const CANVAS_CENTER = { x: 160, y: 146 };
 export const EARTH_X = 22;
 export const UNITS_PER_LIGHT_YEAR = 0.132;
+/** Beyond this `sideFraction` the stars have stopped crossing, so their names do not overlap. */
+export const SIDE_VIEW_FRACTION = 0.93;
 // Seen from the side, heights are stretched so that the stars' labels stay apart.
 const SIDE_VIEW_HEIGHT_SCALE = 4.6;
 

@@ -10,7 +10,7 @@ export function DragHandle({ x, y, radius, isHollow }) {
   const { colors } = useTheme();
   return (
     <Circle
-      testID="drag-handle"
+      testID="annotation"
       cx={x}
       cy={y}
       r={radius}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
 import { useStyles } from '../../components/ThemeContext';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useGoalProgress } from './useGoalProgress';
 
 /**
@@ -50,10 +51,13 @@ const GoalSummary = memo(function GoalSummary({
 }) {
   const { t } = useTranslation('widgets');
   const styles = useStyles(createStyles);
+  const statusText = t(isReached ? 'goals.reached' : 'goals.pending', { reachedCount, goalCount });
+  const goalText = label ?? t('goals.complete');
+  useAnnouncement(`${statusText}. ${goalText}`, { isSilentOnMount: true });
+
   return (
     <PressFeedback
       aria-expanded={isExpanded}
-      aria-live="polite"
       pressedScale={0.99}
       onPress={() => onExpandedChange(!isExpanded)}
       style={[styles.row, styles.summary, isReached && styles.reached]}
@@ -61,9 +65,9 @@ const GoalSummary = memo(function GoalSummary({
       <Icon name={isReached ? 'checkmark-circle' : 'flag-outline'} color="accentText" />
       <View style={styles.text}>
         <AppText variant="overline" color="accentText">
-          {t(isReached ? 'goals.reached' : 'goals.pending', { reachedCount, goalCount })}
+          {statusText}
         </AppText>
-        <AppText variant="caption">{label ?? t('goals.complete')}</AppText>
+        <AppText variant="caption">{goalText}</AppText>
       </View>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
     </PressFeedback>

@@ -53,7 +53,7 @@ export function SunArc({ x, y, radius, latitudeDeg, declinationDeg, tiltDeg }) {
 
   return (
     <>
-      <G opacity={clampValue(0.5 + sun.altitudeDeg / 80, 0.2, 1)}>
+      <G fillOpacity={clampValue(0.5 + sun.altitudeDeg / 80, 0.2, 1)}>
         <SkyDome view={view} />
       </G>
       <Ground view={view} />

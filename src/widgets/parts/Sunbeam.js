@@ -3,12 +3,12 @@ import { Path } from 'react-native-svg';
 import { GradientPath } from '../../components/svg/GradientPath';
 import { useTheme } from '../../components/ThemeContext';
 import { sampleRange } from '../../utils/ranges';
-import { createRectanglePath } from './shapes';
+import { createArrowPath, createRectanglePath } from './shapes';
 
 /** Parallel sunlight from x = 0 to a globe of `radius` that is centred on `x`, `y`. */
 export function Sunbeam({ x, y, radius }) {
   const { amber } = useTheme().colors;
-  const arrows = sampleRange(-0.7, 0.7, 4, (ratio) => `M7 ${y + ratio * radius}h15m-4 -3l4 3l-4 3`);
+  const arrows = sampleRange(-0.7, 0.7, 4, (ratio) => createArrowPath(7, 22, y + ratio * radius));
   return (
     <>
       <GradientPath

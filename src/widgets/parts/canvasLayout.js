@@ -8,3 +8,8 @@ export function createPlotProjection({ frame, xDomain, yDomain }) {
     y: frame.y + (frame.height * (yDomain[1] - y)) / (yDomain[1] - yDomain[0]),
   });
 }
+
+/** Returns the data x at `canvasX`: the inverse of createPlotProjection along that axis. */
+export function unprojectPlotX({ frame, xDomain }, canvasX) {
+  return xDomain[0] + ((xDomain[1] - xDomain[0]) * (canvasX - frame.x)) / frame.width;
+}

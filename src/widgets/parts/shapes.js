@@ -19,6 +19,12 @@ export function createRectanglePath(x, y, width, height) {
   return `M${formatPoint({ x, y })}h${width}v${height}h${-width}Z`;
 }
 
+/** Returns a level arrow with its head at `endX`, to be stroked. */
+export function createArrowPath(startX, endX, y) {
+  const headLength = 4 * Math.sign(endX - startX);
+  return `M${startX} ${y}H${endX}m${-headLength} -3l${headLength} 3l${-headLength} 3`;
+}
+
 /** Rounds the corners of a polygon that is given in the syntax of SVG `points`: 'x,y x,y …'. */
 export function createRoundedPath(pointList) {
   const points = pointList

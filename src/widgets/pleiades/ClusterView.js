@@ -166,11 +166,11 @@ export function ClusterView({ cultureId, hazeFraction, selectedId }) {
       background={<DawnSky />}
     >
       {CLUSTER_STARS.map((star) => (
-        <G key={star.hip} opacity={computeOpacity(star)}>
+        <G key={star.hip} fillOpacity={computeOpacity(star)}>
           <ClusterStar star={star} />
         </G>
       ))}
-      <G opacity={hazeFraction}>
+      <G fillOpacity={hazeFraction}>
         <Cirrus />
       </G>
       <Path d={LAND_PATHS[cultureId]} fill={palette.land} stroke={palette.land} />

@@ -1,60 +1,57 @@
-import { memo, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { J2000_JD, convertEpochYearToJulianDay, convertVectorToEquatorial } from '../../astronomy';
 import { StarChartFigure } from '../../components/StarChart';
-import { createEquatorialProjection } from '../../components/starChart/chartProjection';
-import { createLinePath } from '../../components/svg/paths';
+import { createCirclePath, createLinePath, formatPoint } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
-import { getConstellation } from '../../content/constellations';
 import { formatStarName } from '../../content/skyObjects';
 import { formatYear } from '../../utils/formatTime';
 import { sampleRange } from '../../utils/ranges';
-import { CANVAS_WIDTH } from '../parts/canvasLayout';
+import { CanvasTag } from '../parts/CanvasTag';
 import { DragHandle } from '../parts/DragHandle';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
-import { CHART_HEIGHT, layoutStarLabel, layoutYearLabel } from './chartLayout';
+import { FIXED_STAR_YEAR, createChartLayers, createChartProjection } from './chartLayers';
+import { CHART_HEIGHT, LANDMARK_LABEL_OFFSETS, layoutStarLabel } from './chartLayout';
 import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
+import { StarLayer } from './StarLayer';
 
-const FOV_DEG = 74;
 const PATH_SEGMENT_COUNT = 100;
-const TRAIL_YEARS = 3000;
-// Vega's proper motion over this interval is under one canvas unit.
-const STAR_EPOCH_STEP_YEARS = 2000;
-const STAR_REDRAW_DELAY_MS = 250;
+// Translucent trails of these lengths overlap into one that fades.
+const TRAIL_LENGTHS_YEARS = [1200, 3000];
+const MOVING_GLOW_COUNT = 2;
 
-function createChartProjection(sky, starEpochYear) {
-  return createEquatorialProjection({
-    ...convertVectorToEquatorial(sky.center),
-    width: CANVAS_WIDTH,
-    height: CHART_HEIGHT,
-    fovDeg: FOV_DEG,
-    rotationDeg: sky.hemisphere === 'north' ? 0 : 180,
-    jdTt: convertEpochYearToJulianDay(starEpochYear),
-    equinoxJdTt: J2000_JD,
+/** Returns the parts of the chart that no year changes. */
+function createChart(sky) {
+  const projection = createChartProjection(sky, FIXED_STAR_YEAR);
+  const projectPole = (year) => ({
+    year,
+    ...projection.projectDirection(computePoleDirection(year, sky.hemisphere)),
   });
+  return {
+    projection,
+    layers: createChartLayers(sky),
+    pathPoints: sampleRange(FIRST_YEAR, LAST_YEAR, PATH_SEGMENT_COUNT, projectPole),
+    landmarks: sky.landmarks.map(({ star, year }, index) => ({
+      star,
+      labelOffset: LANDMARK_LABEL_OFFSETS[sky.hemisphere][index],
+      ...projectPole(year),
+    })),
+  };
 }
 
-export function PoleChart({ sky, year, state, starName }) {
+export function PoleChart({ sky, year, state: { pole, nearestStar }, starName }) {
   const { colors } = useTheme();
-  // Redrawing the stars costs more than a frame, so it waits until `year` stops changing.
-  const settledYear = useDebouncedValue(year, STAR_REDRAW_DELAY_MS);
-  const starEpochYear = Math.round(settledYear / STAR_EPOCH_STEP_YEARS) * STAR_EPOCH_STEP_YEARS;
-  const projection = useMemo(() => createChartProjection(sky, starEpochYear), [sky, starEpochYear]);
-  const pathPoints = useMemo(() => {
-    const { projectDirection } = createChartProjection(sky, 2000);
-    return sampleRange(FIRST_YEAR, LAST_YEAR, PATH_SEGMENT_COUNT, (pathYear) => ({
-      year: pathYear,
-      ...projectDirection(computePoleDirection(pathYear, sky.hemisphere)),
-    }));
-  }, [sky]);
-
-  const polePoint = projection.projectDirection(state.pole);
-  const starPoint = projection.projectStar(state.nearestStar);
-  const isLandmark = sky.landmarks.some(({ star }) => star === state.nearestStar);
+  const chart = useMemo(() => createChart(sky), [sky]);
+  const { layers, pathPoints, landmarks } = chart;
+  const movingProjection = createChartProjection(sky, year);
+  const { projectStar } = layers.moving.stars.includes(nearestStar)
+    ? movingProjection
+    : chart.projection;
+  const starPoint = projectStar(nearestStar);
+  const polePoint = chart.projection.projectDirection(pole);
+  const isLandmark = landmarks.some(({ star }) => star === nearestStar);
   const createTrailPath = (lengthYears) =>
     createLinePath([
       ...pathPoints.filter((point) => point.year < year && point.year > year - lengthYears),
@@ -62,20 +59,30 @@ export function PoleChart({ sky, year, state, starName }) {
     ]);
 
   return (
-    <WidgetCanvas
-      height={CHART_HEIGHT}
-      background={<ChartStars sky={sky} projection={projection} pathPoints={pathPoints} />}
-    >
-      <G fill="none" stroke={colors.amber} strokeWidth={2} strokeOpacity={0.4}>
-        {[1, 2, 3].map((third) => (
-          <Path key={third} d={createTrailPath((TRAIL_YEARS * third) / 3)} />
-        ))}
-      </G>
-      <G fill="none" stroke={colors.text}>
-        <Path d={createLinePath([polePoint, starPoint])} strokeDasharray="2 2" />
-        <Circle cx={starPoint.x} cy={starPoint.y} r={5} />
-      </G>
-      <G transform={`translate(${polePoint.x} ${polePoint.y})`}>
+    <WidgetCanvas height={CHART_HEIGHT} background={<FixedSky chart={chart} />}>
+      <StarLayer
+        projection={movingProjection}
+        layer={layers.moving}
+        maxGlowCount={MOVING_GLOW_COUNT}
+      />
+      <ChartLabels landmarks={landmarks} />
+      {TRAIL_LENGTHS_YEARS.map((lengthYears) => (
+        <Path
+          key={lengthYears}
+          d={createTrailPath(lengthYears)}
+          fill="none"
+          stroke={colors.amber}
+          strokeWidth={2}
+          strokeOpacity={0.5}
+        />
+      ))}
+      <Path
+        d={createLinePath([polePoint, starPoint]) + createCirclePath(starPoint, 5)}
+        fill="none"
+        stroke={colors.text}
+        strokeOpacity={0.85}
+      />
+      <G transform={`translate(${formatPoint(polePoint)})`}>
         <PoleMarker />
       </G>
       {!isLandmark && (
@@ -102,29 +109,16 @@ const PoleMarker = memo(function PoleMarker() {
   );
 });
 
-const MilkyWay = memo(function MilkyWay({ sky }) {
-  return (
-    <StarChartFigure
-      projection={createChartProjection(sky, 2000)}
-      magnitudeLimit={-Infinity}
-      hasConstellationLines={false}
-    />
-  );
-});
-
-const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
-  const { t } = useTranslation('widgets', { keyPrefix: 'poleDrift' });
+function FixedSky({ chart: { projection, layers, pathPoints, landmarks } }) {
   const { colors } = useTheme();
-  const lines = sky.landmarks.flatMap(({ star }) => getConstellation(star.constellationId).lines);
   return (
     <>
-      <MilkyWay sky={sky} />
       <StarChartFigure
         projection={projection}
-        lines={lines}
-        hasBackground={false}
-        hasMilkyWay={false}
+        magnitudeLimit={-Infinity}
+        hasConstellationLines={false}
       />
+      <StarLayer projection={projection} layer={layers.fixed} />
       <Path
         d={createLinePath(pathPoints)}
         fill="none"
@@ -134,29 +128,33 @@ const ChartStars = memo(function ChartStars({ sky, projection, pathPoints }) {
         strokeLinecap="round"
         strokeDasharray="0.5 4"
       />
-      {sky.landmarks.map(({ star, year }) => {
-        const starPoint = projection.projectStar(star);
-        const pathPoint = projection.projectDirection(computePoleDirection(year, sky.hemisphere));
+      {landmarks.map(({ year, x, y }) => (
+        <Circle key={year} cx={x} cy={y} r={5} fill="none" stroke={colors.amber} />
+      ))}
+    </>
+  );
+}
+
+const ChartLabels = memo(function ChartLabels({ landmarks }) {
+  const { t } = useTranslation('widgets', { keyPrefix: 'poleDrift' });
+  return (
+    <>
+      {landmarks.map(({ star, year, x, y, labelOffset }) => {
+        const labelProps = { x: x + labelOffset.x, anchor: labelOffset.anchor, hasHalo: true };
         return (
-          <G key={star.hip}>
-            <Circle cx={pathPoint.x} cy={pathPoint.y} r={5} fill="none" stroke={colors.amber} />
-            <SvgLabel
-              {...layoutStarLabel(starPoint, pathPoint, formatStarName(star))}
-              size={12}
-              color="text"
-              hasHalo
-            >
+          <Fragment key={year}>
+            <SvgLabel {...labelProps} y={y + labelOffset.y - 6} size={12} color="text">
               {formatStarName(star)}
             </SvgLabel>
-            <SvgLabel {...layoutYearLabel(starPoint, pathPoint)} size={10} color="amber" hasHalo>
+            <SvgLabel {...labelProps} y={y + labelOffset.y + 7} size={10} color="amber">
               {formatYear(year)}
             </SvgLabel>
-          </G>
+          </Fragment>
         );
       })}
-      <SvgLabel x={12} y={16} size={10} anchor="start" color="accentText" hasHalo>
+      <CanvasTag x={8} y={17} anchor="start" color="accentText">
         {t('dragHint')}
-      </SvgLabel>
+      </CanvasTag>
     </>
   );
 });

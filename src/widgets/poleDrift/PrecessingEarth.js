@@ -2,7 +2,7 @@ import { Fragment, memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { addScaledVector, normalizeVector } from '../../astronomy';
+import { addScaledVector, normalizeVector, scaleVector } from '../../astronomy';
 import { createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
@@ -19,6 +19,8 @@ const CENTER = { x: 83, y: 96 };
 const GLOBE_RADIUS = 29;
 const AXIS_LENGTH = 76;
 const SUN_DIRECTION = normalizeVector([-0.7, 0.1, 0.7]);
+// The cosine of the obliquity.
+const CONE_HEIGHT = 0.917;
 // One turn of the axis.
 const CONE_YEARS = [-12900, 12900];
 
@@ -55,6 +57,7 @@ export function PrecessingEarth({ sky, year, pole }) {
       />
       <Path d={createLinePath([base, tip])} stroke={colors.accentText} strokeWidth={1.8} />
       <Circle cx={tip.x} cy={tip.y} r={3.2} fill={colors.accentText} />
+      <ConeLandmarks sky={sky} view={view} />
     </WidgetCanvas>
   );
 }
@@ -83,24 +86,29 @@ const AxisCone = memo(function AxisCone({ sky, view }) {
         fillOpacity={0.1}
       />
       <Path d={createPolygonPath(rim)} fill={colors.nightSky} stroke={colors.amberBorder} />
-      {sky.landmarks.map(({ star, year }) => {
-        const { x, y } = projectYear(year);
-        const side = Math.abs(x - CENTER.x) < 22 ? 0 : Math.sign(x - CENTER.x);
-        return (
-          <Fragment key={star.hip}>
-            <Circle cx={x} cy={y} r={1.8} fill={colors.amber} />
-            <SvgLabel
-              x={x + 5 * side}
-              y={side === 0 ? y + (y < rimByX[0].y ? -9 : 9) : y}
-              size={9.5}
-              hasHalo
-              anchor={['end', 'middle', 'start'][side + 1]}
-            >
-              {formatStarName(star)}
-            </SvgLabel>
-          </Fragment>
-        );
-      })}
     </>
   );
+});
+
+const ConeLandmarks = memo(function ConeLandmarks({ sky, view }) {
+  const { colors } = useTheme();
+  const rimCenterY = view.projectVector(scaleVector(sky.center, CONE_HEIGHT)).y;
+  return sky.landmarks.map(({ star, year }) => {
+    const { x, y } = view.projectVector(computePoleDirection(year, sky.hemisphere));
+    const side = Math.abs(x - CENTER.x) < 22 ? 0 : Math.sign(x - CENTER.x);
+    return (
+      <Fragment key={star.hip}>
+        <Circle cx={x} cy={y} r={1.8} fill={colors.amber} />
+        <SvgLabel
+          x={x + 5 * side}
+          y={side === 0 ? y + (y < rimCenterY ? -9 : 9) : y}
+          size={9.5}
+          hasHalo
+          anchor={['end', 'middle', 'start'][side + 1]}
+        >
+          {formatStarName(star)}
+        </SvgLabel>
+      </Fragment>
+    );
+  });
 });

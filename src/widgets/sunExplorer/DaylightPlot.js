@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { clampValue } from '../../astronomy';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { CanvasDivider } from '../parts/CanvasDivider';
-import { createPlotProjection } from '../parts/canvasLayout';
+import { createPlotProjection, unprojectPlotX } from '../parts/canvasLayout';
 import { findDetent } from '../parts/detents';
 import { DragHandle } from '../parts/DragHandle';
 import { DragSurface } from '../parts/DragSurface';
@@ -12,7 +12,7 @@ import { LinePlot, PlotCursor } from '../parts/LinePlot';
 import { WidgetCanvas } from '../parts/WidgetCanvas';
 
 const HEIGHT = 96;
-const FRAME = { x: 30, y: 28, width: 274, height: 46 };
+const FRAME = { x: 32, y: 28, width: 272, height: 46 };
 const HOUR_TICKS = [0, 12, 24].map((value) => ({ value, label: String(value) }));
 const SNAP_RADIUS_DAYS = 3;
 const ADJUST_STEP_DAYS = 7;
@@ -59,7 +59,7 @@ export const DaylightPlot = memo(function DaylightPlot({
   const selectDay = (index) => onDayChange(clampValue(Math.round(index), 0, lastDayIndex));
 
   function dragToPoint({ x }) {
-    const index = ((x - FRAME.x) / FRAME.width) * lastDayIndex;
+    const index = unprojectPlotX(axes, x);
     const detents = [...seasons, { value: todayIndex }];
     selectDay(findDetent(detents, index, SNAP_RADIUS_DAYS)?.value ?? index);
   }
