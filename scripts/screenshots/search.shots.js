@@ -31,13 +31,15 @@ const CHAMBER_PRESET = {
   azDeg: 130,
   altDeg: 12,
   fovDeg: 65,
+  // Each label behind a wall costs one more frame, which is slow without a GPU.
+  layers: { starNames: false, constellationNames: false },
 };
 
 defineScreenshot('search-chamber', { pro: true, preset: CHAMBER_PRESET }, async (page, capture) => {
   await page.getByText('Blocked from where you stand').waitFor();
   await capture('blocked');
   await getButton(page, 'Show me').click();
-  await page.getByLabel(/In view:.*Saiph/).waitFor();
+  await getButton(page, 'Follow').waitFor();
 });
 
 defineScreenshot(

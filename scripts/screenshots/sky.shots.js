@@ -1,4 +1,4 @@
-import { getButton } from '../../e2e/support/app';
+import { clickButton, getButton } from '../../e2e/support/app';
 import { applyRefraction, createAstronomicalTime } from '../../src/astronomy';
 import { createHorizonMarkers } from '../../src/content/horizonMarkers';
 import { resolveMoment } from '../../src/content/skyMoments';
@@ -34,7 +34,7 @@ const NIGHT_PRESET = { jd: WINTER_NIGHT_JD, azDeg: 163, altDeg: 27, fovDeg: 90 }
 defineSkyScreenshot('noon', { jd: WINTER_NOON_JD, azDeg: 174, altDeg: 19, fovDeg: 80 });
 defineScreenshot('sky-day', { tab: 'Sky', now: '2026-12-14T12:00:00Z' }, async (page, capture) => {
   await capture('live');
-  await getButton(page, 'Show the stars').click();
+  await getButton(page, 'Show stars').click();
 });
 defineSkyScreenshot('sunset', createDuskPreset(0.2, 228));
 defineSkyScreenshot('twilight-civil', createDuskPreset(-3, 232));
@@ -65,6 +65,19 @@ defineSkyScreenshot('markers', {
     jdUt: WINTER_NOON_JD,
   }),
 });
+
+defineSkyScreenshot('solar-eclipse-card', {
+  ...createCenteredPreset('sun', parseJulianDay('2024-04-08T18:42:40Z'), DALLAS, 6),
+  selectedObjectId: 'sun',
+});
+defineScreenshot(
+  'sky-event-behind',
+  { pro: true, preset: { placeId: 'abu-simbel', jd: WINTER_NOON_JD } },
+  async (page) => {
+    await getButton(page, 'Events').click();
+    await clickButton(page, /^Spring equinox/);
+  },
+);
 
 const CENTERED_VIEWS = {
   moon: ['moon', parseJulianDay('2026-12-14T17:40Z'), AMESBURY, 1.5],

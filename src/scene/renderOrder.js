@@ -13,7 +13,6 @@ export const RENDER_ORDER = {
   planets: 7,
   ground: 10,
   overlayShapes: 20,
-  labelShadows: 21,
-  labels: 22,
-  fade: 23,
+  labels: 21,
+  fade: 22,
 };

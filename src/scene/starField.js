@@ -28,15 +28,20 @@ export function getCatalogStarField() {
 /**
  * Returns { record, direction } with the apparent ENU direction of each record within about
  * `radiusRad` of the ENU vector `axis`. The search stops at the first record fainter than
- * `magnitudeLimit`.
+ * `magnitudeLimit`. The optional `strip`, { normal, halfWidthRad }, also leaves out the records
+ * further than that from the plane with the ENU vector `normal`.
  */
 export function findRecordsInCone(
   { records, positions, velocities },
   sky,
-  { axis, radiusRad, magnitudeLimit = Infinity },
+  { axis, radiusRad, magnitudeLimit = Infinity, strip },
 ) {
   const [axisX, axisY, axisZ] = transformVector(sky.inverseSkyMatrix, axis);
   const minimumCosine = Math.cos(radiusRad + CONE_MARGIN_RAD);
+  const [normalX, normalY, normalZ] = strip
+    ? transformVector(sky.inverseSkyMatrix, strip.normal)
+    : [];
+  const maximumSine = strip && Math.sin(strip.halfWidthRad + CONE_MARGIN_RAD);
   const years = sky.elapsedYears;
   const matches = [];
   for (let index = 0; index < records.length; index += 1) {
@@ -49,6 +54,7 @@ export function findRecordsInCone(
     if (axialLength < 0) continue;
     const length = Math.sqrt(x * x + y * y + z * z);
     if (axialLength < minimumCosine * length) continue;
+    if (strip && Math.abs(x * normalX + y * normalY + z * normalZ) > maximumSine * length) continue;
     const direction = convertCatalogToApparent(sky, [x / length, y / length, z / length]);
     matches.push({ record: records[index], direction });
   }

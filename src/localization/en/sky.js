@@ -9,8 +9,8 @@ export const sky = {
     lookUp: 'Look up',
     lookDown: 'Look down',
   },
-  showStars: 'Show the stars',
-  showDaylight: 'Show daylight',
+  showStars: 'Show stars',
+  hideStars: 'Hide stars',
   layers: {
     title: 'Layers',
     names: {

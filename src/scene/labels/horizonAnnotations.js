@@ -3,9 +3,9 @@ import { clampValue, convertHorizontalToVector } from '../../astronomy';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import { isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
-import { addDaylightChip } from './daylightChip';
 import { createRectangle, hasOverlap } from './labelLayout';
 import { LABEL_STYLES, MARKER_STYLES } from './labelStyles';
+import { addTextChip } from './textChips';
 import { getTextRun } from './textRuns';
 
 const COMPASS_OFFSET_PT = 18;
@@ -30,8 +30,9 @@ function addCenteredLabel(overlay, run, x, y, rectangle) {
   overlay.reservedRectangles.push(rectangle);
 }
 
-/** Adds the compass points. By day each has a dark chip, for contrast against the lit ground. */
+/** Adds the compass points. A dark chip sets each off from sunlit ground or a firelit monument. */
 export function addCompassPoints({ inputs, sky, view }, overlay) {
+  const chipStrength = inputs.place.source === 'site' ? 1 : 1 - sky.lighting.nightFraction;
   for (const { text, direction, style } of COMPASS_POINTS) {
     const point = projectDirection(view, direction);
     if (!isPointInView(view, point, COMPASS_OFFSET_PT)) continue;
@@ -41,7 +42,7 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
     if (point.y > lowestY + MAXIMUM_COMPASS_LIFT_PT) continue;
     const y = Math.min(point.y + COMPASS_OFFSET_PT, lowestY);
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
-    addDaylightChip(sky, overlay, { x: point.x, y, width, height });
+    addTextChip(overlay, { x: point.x, y, width, height }, chipStrength);
     addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, width, height));
   }
 }
@@ -63,8 +64,38 @@ export function listMarkersInView({ inputs, view }) {
     .filter(({ point }) => isPointInView(view, point));
 }
 
-/** Adds a chip above each marker, raised until it is clear of the others, on a dashed line. */
+/**
+ * Returns the screen height of a marker's chip: `offsetPt` above its foot, else beside one of
+ * `obstacles`, else below the foot. It stays under the controls that end at `topInset`.
+ */
+function findChipY({ x, width, height, footY, offsetPt }, obstacles, topInset) {
+  const clearancePt = height / 2 + CHIP_SPACING_PT;
+  const highestY = Math.min(topInset + clearancePt, footY - clearancePt);
+  const preferredY = Math.max(footY - offsetPt - height / 2, highestY);
+  const freeY = [
+    preferredY,
+    ...obstacles
+      .map(({ top }) => top - clearancePt)
+      .filter((y) => y < preferredY)
+      .sort((a, b) => b - a),
+    ...obstacles.map(({ bottom }) => bottom + clearancePt),
+  ].find(
+    (y) =>
+      y >= highestY &&
+      y <= footY - clearancePt &&
+      !hasOverlap(createRectangle(x, y, width, height), obstacles),
+  );
+  if (freeY !== undefined) return freeY;
+  let y = footY + SHORT_MARKER_LINE_LENGTH_PT;
+  while (hasOverlap(createRectangle(x, y, width, height), obstacles)) y += clearancePt;
+  return y;
+}
+
+/** Adds a chip for each marker, on a dashed line, clear of the others and of `overlay.shapes`. */
 export function addMarkers(frame, overlay) {
+  const obstacles = overlay.shapes.map(({ x, y, width, height }) =>
+    createRectangle(x, y, width, height),
+  );
   const chips = [];
   for (const { marker, point } of listMarkersInView(frame)) {
     const style = MARKER_STYLES[marker.kind];
@@ -75,23 +106,22 @@ export function addMarkers(frame, overlay) {
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
     const offsetPt = marker.hasShortLine ? SHORT_MARKER_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
-    const roomPt = point.y - frame.inputs.labelInsets.top - height - CHIP_SPACING_PT;
-    let y = point.y - clampValue(roomPt, 0, offsetPt) - height / 2;
-    while (hasOverlap(createRectangle(x, y, width, height), overlay.reservedRectangles)) {
-      y -= height + CHIP_SPACING_PT;
-    }
-    const lineLengthPt = point.y - y - height / 2;
+    const chip = { x, width, height, footY: point.y, offsetPt };
+    const y = findChipY(chip, obstacles, frame.inputs.labelInsets.top);
+    const rectangle = createRectangle(x, y, width, height);
+    const lineEndY = y < point.y ? rectangle.bottom : rectangle.top;
     const line = {
       type: SHAPE_TYPES.dashedLine,
       x: point.x,
-      y: point.y - lineLengthPt / 2,
+      y: (point.y + lineEndY) / 2,
       width: 1,
-      height: lineLengthPt,
+      height: Math.abs(point.y - lineEndY),
       color,
     };
     overlay.shapes.push({ ...line, ...LINE_SHADOW_STYLE, x: line.x + line.width }, line);
     chips.push({ type: SHAPE_TYPES.chip, x, y, width, height, color });
-    addCenteredLabel(overlay, run, x, y, createRectangle(x, y, width, height));
+    obstacles.push(rectangle);
+    addCenteredLabel(overlay, run, x, y, rectangle);
   }
   overlay.shapes.push(...chips);
 }

@@ -74,7 +74,11 @@ function centerLabelAnchor(constellation) {
 function findRecordsInView({ sky, view }, field, magnitudeLimit) {
   const radiusPt = Math.hypot(view.width / 2, view.height / 2 + Math.abs(view.shiftPt));
   const radiusRad = Math.atan(radiusPt / view.focalLengthPt);
-  return findRecordsInCone(field, sky, { axis: view.forward, radiusRad, magnitudeLimit });
+  const strip = {
+    normal: view.right,
+    halfWidthRad: Math.atan(view.width / 2 / view.focalLengthPt),
+  };
+  return findRecordsInCone(field, sky, { axis: view.forward, radiusRad, magnitudeLimit, strip });
 }
 
 function computePointGapPt(magnitude) {

@@ -14,6 +14,14 @@ const NIGHT_PRESET = {
   fovDeg: 90,
 };
 
+const CENTER_MARKER = {
+  id: 'post',
+  kind: 'landmark',
+  label: 'Post',
+  azimuthDeg: 163,
+  altitudeDeg: 27,
+};
+
 function countOverlaps(rectangles) {
   const areDisjoint = (first, second) =>
     Math.min(first.right, second.right) <= Math.max(first.left, second.left) ||
@@ -140,15 +148,23 @@ test('a compass point moves up when the time bar reaches the horizon', async () 
   expect(overlay.reservedRectangles[0].bottom).toBeLessThan(390);
 });
 
-test('a marker’s chip stays below the controls at the top', async () => {
-  const markers = [
-    { id: 'post', kind: 'landmark', label: 'Post', azimuthDeg: 163, altitudeDeg: 27 },
-  ];
+test('a marker’s chip does not cover a highlight ring', async () => {
+  const { drawFrame } = await createTestScene({
+    preset: { ...NIGHT_PRESET, markers: [CENTER_MARKER] },
+  });
+  const ring = { x: 195, y: 300, width: 26, height: 26 };
+  const overlay = { shapes: [ring], labels: [], reservedRectangles: [] };
+  addMarkers(drawFrame(), overlay);
+  expect(overlay.reservedRectangles[0].bottom).toBeLessThan(287);
+});
+
+test('stacked marker chips stay below the controls at the top', async () => {
+  const markers = Array(3).fill(CENTER_MARKER);
   const { labelInsets, drawFrame } = await createTestScene({
     preset: { ...NIGHT_PRESET, markers },
   });
   labelInsets.top = 330;
   const overlay = { shapes: [], labels: [], reservedRectangles: [] };
   addMarkers(drawFrame(), overlay);
-  expect(overlay.reservedRectangles[0].top).toBeGreaterThan(330);
+  expect(Math.min(...overlay.reservedRectangles.map(({ top }) => top))).toBeGreaterThan(330);
 });

@@ -1,10 +1,10 @@
 import { Group } from 'three';
-import { addLabelChips } from '../labels/daylightChip';
 import { addCompassPoints, addMarkers } from '../labels/horizonAnnotations';
 import { listLabelCandidates, listStarRectangles } from '../labels/labelCandidates';
 import { createLabelLayout } from '../labels/labelLayout';
 import { createOcclusionFilter } from '../labels/labelOcclusion';
 import { addObjectRings } from '../labels/objectAnnotations';
+import { addLabelChips } from '../labels/textChips';
 import { createShapeBatch } from '../meshes/shapeBatch';
 import { createTextBatch } from '../meshes/textBatch';
 
@@ -21,8 +21,8 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
   function update(frame) {
     const { inputs, view } = frame;
     const overlay = { shapes: [], labels: [], reservedRectangles: [] };
-    addMarkers(frame, overlay);
     const candidates = addObjectRings(frame, overlay);
+    addMarkers(frame, overlay);
     if (inputs.hasLabels) {
       addCompassPoints(frame, overlay);
       candidates.push(...filterOccludedCandidates(frame, listLabelCandidates(frame)));

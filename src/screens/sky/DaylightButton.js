@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { computeHorizontalPosition, createAstronomicalTime } from '../../astronomy';
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
 import { selectLayers } from '../../store/selectors';
@@ -24,11 +23,11 @@ export function DaylightButton() {
   const overrideLayer = useAppStore((state) => state.overrideLayer);
   if (!isLiveDaytime) return null;
   return (
-    <PillButton onPress={() => overrideLayer('daylight', !hasDaylight)} style={styles.button}>
+    <PillButton onPress={() => overrideLayer('daylight', !hasDaylight)}>
       <Icon name={hasDaylight ? 'sparkles' : 'sunny'} size={16} color="accentText" />
-      <AppText variant="caption">{t(hasDaylight ? 'showStars' : 'showDaylight')}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {t(hasDaylight ? 'showStars' : 'hideStars')}
+      </AppText>
     </PillButton>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });

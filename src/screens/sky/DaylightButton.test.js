@@ -6,7 +6,7 @@ import { DaylightButton } from './DaylightButton';
 
 test('by day it shows the stars and leaves the stored setting alone', async () => {
   const { store } = await renderScreen(DaylightButton, { home: SYDNEY });
-  await userEvent.press(screen.getByRole('button', { name: 'Show the stars' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Show stars' }));
   expect(store.getState()).toMatchObject({
     layerOverrides: { daylight: false },
     settings: { layers: { daylight: true } },

@@ -19,10 +19,10 @@ export function PlaceButton() {
       onPress={() => navigation.navigate('PlacePicker', { mode: 'visit' })}
       style={styles.button}
     >
-      <Icon name="location-outline" size={15} />
+      <Icon name="location-outline" size={14} />
       <AppText
         variant="label"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.name}
       >
@@ -33,6 +33,6 @@ export function PlaceButton() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, gap: 4, paddingLeft: 10, paddingRight: 11 },
-  name: { flexShrink: 1, fontSize: 14 },
+  button: { flexShrink: 1, gap: 3, paddingLeft: 8, paddingRight: 10 },
+  name: { flexShrink: 1, fontSize: 14, lineHeight: 16 },
 });

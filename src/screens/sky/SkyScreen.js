@@ -7,7 +7,6 @@ import { useLayoutHeight } from '../../components/useLayoutHeight';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
 import { useAppStore } from '../../store/StoreContext';
-import { DaylightButton } from './DaylightButton';
 import { InfoCard } from './InfoCard';
 import { NightPanel } from './night/NightPanel';
 import { PointPanel } from './point/PointPanel';
@@ -65,7 +64,6 @@ export function SkyScreen({ route }) {
       </View>
       <View style={[styles.bottomPanel, { paddingBottom }]} onLayout={handleBottomPanelLayout}>
         <SiteControls />
-        {!hasSelection && <DaylightButton />}
         {isNight && <NightPanel nightId={nightId} isHidden={pointMode.isActive} />}
         {hasSelection && !pointMode.isActive && <InfoCard controller={controller} />}
         {pointMode.panelName && <PointPanel pointMode={pointMode} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { SearchButton } from '../../components/SearchButton';
 import { SaveViewButton } from '../savedViews/SaveViewButton';
+import { DaylightButton } from './DaylightButton';
 import { EventsButton } from './events/EventsButton';
 import { LayersButton } from './LayersButton';
 import { PlaceButton } from './PlaceButton';
@@ -24,7 +25,7 @@ export function SkyToolbar({ controller, pointMode, hasBackButton }) {
         </View>
       </View>
       <View style={styles.row}>
-        {hasBackButton && <PlaceButton />}
+        {hasBackButton ? <PlaceButton /> : <DaylightButton />}
         {!pointMode.isActive && <ReturnHomeButton />}
         <View style={[styles.row, styles.trailing]}>
           {pointMode.isActive && <CorrectionButtons pointMode={pointMode} />}

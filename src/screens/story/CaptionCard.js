@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { StaggeredEntrance } from '../../components/StaggeredEntrance';
 import { useStyles } from '../../components/ThemeContext';
 import { TimeHeading } from '../../components/TimeHeading';
@@ -23,7 +23,11 @@ function StoryTime() {
       localTime={localTime}
       details={clockNotes}
       accessory={
-        <AppText variant="captionFigure" style={styles.clock}>
+        <AppText
+          variant="captionFigure"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.clock}
+        >
           {t('dateAndTime', { date, clockTime: formatClockTime(jdUt, place) })}
         </AppText>
       }
@@ -43,7 +47,12 @@ export function CaptionCard({ step, onLayout, children }) {
     >
       <View testID="story-card" style={styles.card}>
         <StoryTime />
-        <ScrollView key={step.caption} alwaysBounceVertical={false} style={styles.scrollArea}>
+        <ScrollView
+          key={step.caption}
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          style={styles.scrollArea}
+        >
           <StaggeredEntrance style={styles.text}>
             <AppText>{step.caption}</AppText>
             {step.footnote && (

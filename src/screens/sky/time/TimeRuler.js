@@ -129,7 +129,8 @@ const createStyles = ({ colors }) => ({
     flexDirection: 'row',
   },
   label: { width: HOUR_WIDTH, fontSize: 11, lineHeight: 16, textAlign: 'center' },
-  edgeFade: { position: 'absolute', inset: 0 },
+  // It stops short of the time bar's rounded border.
+  edgeFade: { position: 'absolute', top: 0, right: 0, bottom: 4, left: 0 },
   cursor: {
     alignSelf: 'center',
     width: 3,

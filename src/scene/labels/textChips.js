@@ -3,22 +3,23 @@ import { SHAPE_TYPES } from '../meshes/shapeBatch';
 const CHIP_COLOR = [0, 0, 0];
 const LABEL_CHIP_PADDING_PT = 7;
 
-/** Adds a dark backing for text, centred at `box`, { x, y, width, height }. It fades out at dusk. */
-export function addDaylightChip(sky, overlay, box) {
-  const opacity = 0.8 * (1 - sky.lighting.nightFraction);
+/** Adds a dark backing for text, centred at `box`, { x, y, width, height }. `strength` is 0 to 1. */
+export function addTextChip(overlay, box, strength) {
+  const opacity = 0.8 * strength;
   if (opacity > 0)
     overlay.shapes.push({ type: SHAPE_TYPES.chip, ...box, color: CHIP_COLOR, opacity });
 }
 
-/** Backs each placed label whose candidate has `hasDaylightChip`. */
+/** Backs each placed label whose candidate has `hasDaylightChip`, until dusk. */
 export function addLabelChips({ sky, labels }, overlay) {
   for (const { candidate, run, x, y } of labels) {
     if (!candidate.hasDaylightChip) continue;
-    addDaylightChip(sky, overlay, {
+    const box = {
       x: x + run.width / 2,
       y,
       width: run.width + 2 * LABEL_CHIP_PADDING_PT,
       height: run.height + LABEL_CHIP_PADDING_PT,
-    });
+    };
+    addTextChip(overlay, box, 1 - sky.lighting.nightFraction);
   }
 }
