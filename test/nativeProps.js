@@ -86,6 +86,7 @@ function listHostErrors(node, radialGradientIds) {
     props.onAccessibilityEscape &&
       props.collapsable !== false &&
       'a view with onAccessibilityEscape is flattened unless collapsable is false',
+    (props['aria-live'] || props.accessibilityLiveRegion) && 'iOS has no live regions',
     isExpandingNestedRow(node) && 'grows inside a nested row that has no width',
     !booleans.every(isOptionalBoolean) && 'an accessibility state is not a boolean',
     type !== 'Text' && children.some((child) => typeof child === 'string') && 'text outside a Text',

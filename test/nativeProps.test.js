@@ -75,7 +75,7 @@ test('the check reports each kind of error', () => {
         <Circle cx={NaN} r={0} fill="url(#glow)" />
       </Svg>
       <Text adjustsFontSizeToFit style={{ lineHeight: 20 }} />
-      <View onAccessibilityEscape={jest.fn()} />
+      <View aria-live="polite" onAccessibilityEscape={jest.fn()} />
       {0}
     </View>,
   );
@@ -88,6 +88,7 @@ test('the check reports each kind of error', () => {
     'RNSVGCircle: Android throws for a radial gradient on an empty shape',
     'Text: iOS can shrink text with adjustsFontSizeToFit and a lineHeight to 4 points',
     'View: a view with onAccessibilityEscape is flattened unless collapsable is false',
+    'View: iOS has no live regions',
   ]);
 });
 
