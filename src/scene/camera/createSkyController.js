@@ -57,6 +57,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     if (isFollowing && (pose.azDeg !== azDeg || pose.altDeg !== altDeg)) setFollowing(false);
     const changes = isExternallyOriented ? { fovDeg: pose.fovDeg } : pose;
     moveCamera(changes, isAnimated ? durationMs : 0);
+    isRevealPending ||= isAnimated;
   }
 
   function followSelectedObject(sky) {
@@ -94,7 +95,7 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
     isMotionReduced,
     isMoving: camera.isMoving,
 
-    /** Uncovers the selected object in the next frame in which the camera rests. */
+    /** Uncovers the selected object in the next frame in which the camera and time rest. */
     requestReveal() {
       isRevealPending = true;
     },
@@ -137,7 +138,8 @@ export function createSkyController(store, { isMotionReduced = false, initialCam
       frame = drawnFrame;
       const { sightLine } = frame.inputs;
       if (sightLine) store.getState().setViewpoint(findClearViewpointId(frame, sightLine));
-      if (isRevealPending && !camera.isMoving()) revealSelection();
+      const isAtRest = !camera.isMoving() && !store.getState().timeTransition;
+      if (isRevealPending && isAtRest) revealSelection();
       frameListeners.forEach((listener) => listener(frame));
     },
 

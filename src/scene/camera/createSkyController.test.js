@@ -83,6 +83,7 @@ test.each([
     preset: { ...preset, selectedObjectId: 'star:32349' },
   });
   labelInsets.bottom = 420;
+  drawFrame();
   startMove(store.getState());
   drawFrame();
   drawFrame(2000);
