@@ -1,7 +1,8 @@
 import { createSavedViews, indexRecords } from '../test/userRecords';
 import { expect, getButton, getCard, openApp, test } from './support/app';
+import { getSky } from './support/sky';
 import { tapTwice } from './support/touch';
-import { SAVED_VIEWS_OPTIONS } from './support/userData';
+import { SAVED_VIEWS_OPTIONS, drawInOrion } from './support/userData';
 
 test.use({ viewport: { width: 360, height: 640 }, hasTouch: true });
 
@@ -48,4 +49,25 @@ test('a double tap on Delete leaves the question open', async ({ page }) => {
   await tapTwice(page, point, () => question.waitFor());
 
   await expect(question).toBeVisible();
+});
+
+test('a double tap on a Go to result draws no line on the chart behind it', async ({ page }) => {
+  await openApp(page, { route: 'ConstellationEditor' });
+  await drawInOrion(page, ['betelgeuse']);
+  await getButton(page, 'Go to a star or constellation').click();
+  const result = getButton(page, 'Ursa Major');
+  await result.hover();
+
+  await tapTwice(page, await findTapPoint(result), () => result.waitFor({ state: 'detached' }));
+
+  await expect(page.getByRole('status')).toHaveAccessibleName('0 of 50 lines');
+});
+
+test('a double tap on the Moon in Tonight leaves it selected in the sky', async ({ page }) => {
+  await openApp(page);
+  const point = await findTapPoint(page.getByTestId('moon-summary'));
+
+  await tapTwice(page, point, () => waitUntilAtPoint(getSky(page), point));
+
+  await expect(page.getByTestId('info-card')).toContainText('Moon');
 });

@@ -225,3 +225,16 @@ test('the cells of a long list touch, so that it mounts only the rows nearby', a
   const [first, second] = await Promise.all([0, 1].map((index) => cells.nth(index).boundingBox()));
   expect(second.y).toBe(first.y + first.height);
 });
+
+test('Save stays in view in the space that a keyboard leaves on a small phone', async ({
+  page,
+}) => {
+  await openApp(page, { tab: 'Sky', fontScale: 1.3 });
+  await getButton(page, 'Save view').click();
+  await page.setViewportSize({ width: 360, height: 300 });
+  await getNameField(page).fill('');
+  await getNameField(page).press('Enter');
+
+  await expect(page.getByText('Give it a name first.')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+});

@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
   // Above a keyboard, or with large text, the content scrolls and the buttons stay in view.
   frame: { flexShrink: 1 },
   dialog: { flexShrink: 1, gap: 12, padding: 20 },
-  content: { gap: 12 },
+  content: { gap: 12, paddingBottom: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flex: 1 },
-  actions: { marginTop: 4, flexWrap: 'wrap' },
+  actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1, minWidth: '40%' },
 });

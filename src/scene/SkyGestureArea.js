@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { triggerSelectionHaptic } from '../components/haptics';
+import { useGuardedPress } from '../components/useGuardedPress';
+import { useStableCallback } from '../components/useStableCallback';
 import { useAppStoreApi } from '../store/StoreContext';
 import { describeView } from './describeView';
 import { useFrameValue } from './useFrameValue';
@@ -19,7 +21,7 @@ const TURN_ACTIONS = {
   lookDown: [0, -30],
 };
 
-function createGesture(controller, store, isEnabled) {
+function createGesture(controller, onTap, isEnabled) {
   const pan = Gesture.Pan()
     .minDistance(DRAG_THRESHOLD_PT)
     // A pinch must not count as a drag, which would stop following or shift the compass.
@@ -37,14 +39,7 @@ function createGesture(controller, store, isEnabled) {
       controller.zoomBy(scaleChange, { x: focalX, y: focalY }),
     )
     .onEnd(() => controller.endZoom());
-  const tap = Gesture.Tap()
-    .maxDistance(DRAG_THRESHOLD_PT)
-    .runOnJS(true)
-    .onStart((point) => {
-      const objectId = controller.pickTappedObjectId(point);
-      if (objectId) triggerSelectionHaptic();
-      store.getState().selectObject(objectId);
-    });
+  const tap = Gesture.Tap().maxDistance(DRAG_THRESHOLD_PT).runOnJS(true).onStart(onTap);
   [pan, pinch, tap].forEach((gesture) => gesture.enabled(isEnabled));
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
@@ -54,9 +49,15 @@ export function SkyGestureArea({ controller, isInteractive }) {
   const { t } = useTranslation('sky');
   const store = useAppStoreApi();
   const description = useFrameValue(controller, describeView, DESCRIPTION_INTERVAL_MS);
+  const { onTouchStart, onPress } = useGuardedPress((point) => {
+    const objectId = controller.pickTappedObjectId(point);
+    if (objectId) triggerSelectionHaptic();
+    store.getState().selectObject(objectId);
+  });
+  const handleTap = useStableCallback(onPress);
   const gesture = useMemo(
-    () => createGesture(controller, store, isInteractive),
-    [controller, store, isInteractive],
+    () => createGesture(controller, handleTap, isInteractive),
+    [controller, handleTap, isInteractive],
   );
 
   function turnCamera({ nativeEvent }) {
@@ -75,6 +76,7 @@ export function SkyGestureArea({ controller, isInteractive }) {
       label: t(`view.${name}`),
     })),
     onAccessibilityAction: turnCamera,
+    onTouchStart,
     onWheel: zoomWithWheel,
   };
   return (
