@@ -1,6 +1,6 @@
 // The outline of meshes against the sky, as columns of azimuth. Each column is the cut of the
 // meshes by one vertical plane through the eye, so gaps and doorways stay open.
-import { DEG_TO_RAD, RAD_TO_DEG, normalizeSignedDegrees } from '../../astronomy';
+import { DEG_TO_RAD, RAD_TO_DEG } from '../../astronomy';
 
 const ROWS_PER_DEGREE = 8;
 const ROW_COUNT = 90 * ROWS_PER_DEGREE;
@@ -26,6 +26,13 @@ function findCutAltitudeDeg({ east, north }, start, end) {
   const x = start.x + fraction * (end.x - start.x);
   const y = start.y + fraction * (end.y - start.y);
   return Math.atan2(start.z + fraction * (end.z - start.z), x * east + y * north) * RAD_TO_DEG;
+}
+
+function isFrontFacing(a, b, c) {
+  return (
+    a.x * (b.y * c.z - b.z * c.y) + a.y * (b.z * c.x - b.x * c.z) + a.z * (b.x * c.y - b.y * c.x) <
+    0
+  );
 }
 
 function fillTriangle(column, a, b, c) {
@@ -54,7 +61,7 @@ function listSpans({ rows }) {
 
 /**
  * Returns { azimuthDeg, spans } for `columnCount` azimuths, `stepDeg` apart and centred on `azDeg`.
- * `spans` are the altitude ranges above 0° that `meshes` hide from `eyePosition`.
+ * `spans` are the altitude ranges above 0° that the front faces of `meshes` hide from `eyePosition`.
  */
 export function computeSilhouette(meshes, eyePosition, { azDeg, stepDeg, columnCount }) {
   const centerIndex = (columnCount - 1) / 2;
@@ -62,40 +69,49 @@ export function computeSilhouette(meshes, eyePosition, { azDeg, stepDeg, columnC
     createColumn(azDeg + (index - centerIndex) * stepDeg),
   );
 
-  function createVertex(positions, index) {
-    const x = positions[3 * index] - eyePosition[0];
-    const y = positions[3 * index + 1] - eyePosition[1];
-    const z = positions[3 * index + 2] - eyePosition[2];
-    const offsetDeg = normalizeSignedDegrees(Math.atan2(x, y) * RAD_TO_DEG - azDeg);
-    return { x, y, z, columnPosition: centerIndex + offsetDeg / stepDeg };
+  const [eyeX, eyeY, eyeZ] = eyePosition;
+  const { east, north } = createColumn(azDeg);
+  const columnsPerRadian = RAD_TO_DEG / stepDeg;
+
+  function listVertices(positions) {
+    const vertices = [];
+    for (let offset = 0; offset < positions.length; offset += 3) {
+      const x = positions[offset] - eyeX;
+      const y = positions[offset + 1] - eyeY;
+      const z = positions[offset + 2] - eyeZ;
+      const offsetRad = Math.atan2(x * north - y * east, x * east + y * north);
+      // The first column to the right of the vertex.
+      vertices.push({
+        x,
+        y,
+        z,
+        columnIndex: Math.ceil(centerIndex + offsetRad * columnsPerRadian),
+      });
+    }
+    return vertices;
   }
 
   function addTriangle(a, b, c) {
-    if (a.z <= 0 && b.z <= 0 && c.z <= 0) return;
-    const left = Math.min(a.columnPosition, b.columnPosition, c.columnPosition);
-    const right = Math.max(a.columnPosition, b.columnPosition, c.columnPosition);
+    const left = Math.min(a.columnIndex, b.columnIndex, c.columnIndex);
+    const right = Math.max(a.columnIndex, b.columnIndex, c.columnIndex);
     // Such a triangle is overhead or behind the eye, and its corners do not bound its azimuths.
     const isWrapping = (right - left) * stepDeg > 180;
-    const lastIndex = isWrapping ? columnCount - 1 : Math.min(columnCount - 1, right);
-    for (
-      let index = isWrapping ? 0 : Math.max(0, Math.ceil(left));
-      index <= lastIndex;
-      index += 1
-    ) {
+    const startIndex = isWrapping ? 0 : Math.max(0, left);
+    const endIndex = isWrapping ? columnCount : Math.min(columnCount, right);
+    if (startIndex >= endIndex || !isFrontFacing(a, b, c)) return;
+    for (let index = startIndex; index < endIndex; index += 1)
       fillTriangle(columns[index], a, b, c);
-    }
   }
 
   for (const { positions, indices } of meshes) {
-    const vertices = Array.from({ length: positions.length / 3 }, (_, index) =>
-      createVertex(positions, index),
-    );
+    const vertices = listVertices(positions);
     for (let index = 0; index < indices.length; index += 3) {
-      addTriangle(
-        vertices[indices[index]],
-        vertices[indices[index + 1]],
-        vertices[indices[index + 2]],
-      );
+      const a = vertices[indices[index]];
+      const b = vertices[indices[index + 1]];
+      const c = vertices[indices[index + 2]];
+      // Most triangles lie below the horizon or between two columns.
+      if (a.z <= 0 && b.z <= 0 && c.z <= 0) continue;
+      if (a.columnIndex !== b.columnIndex || a.columnIndex !== c.columnIndex) addTriangle(a, b, c);
     }
   }
   return columns.map((column) => ({ azimuthDeg: column.azimuthDeg, spans: listSpans(column) }));

@@ -7,6 +7,7 @@ import { computeSilhouette } from './silhouette';
 
 const NORTH_COLUMN = { azDeg: 0, stepDeg: 1, columnCount: 1 };
 
+/** `corners` run anticlockwise as seen from the eye. */
 function createQuadMesh(corners) {
   return { positions: corners.flat(), indices: [0, 1, 2, 0, 2, 3] };
 }
@@ -20,13 +21,13 @@ test('a lintel hides its own altitudes and leaves the gap below it open', () => 
 
 test('a roof over the eye hides the sky up to the zenith', () => {
   // prettier-ignore
-  const roof = createQuadMesh([[-5, -4, 3], [6, -4, 3], [6, 3, 3], [-5, 3, 3]]);
+  const roof = createQuadMesh([[-5, -4, 3], [-5, 3, 3], [6, 3, 3], [6, -4, 3]]);
   expect(computeSilhouette([roof], [0, 0, 0], NORTH_COLUMN)[0].spans).toEqual([[45, 90]]);
 });
 
 test('a wall behind the eye hides nothing', () => {
   // prettier-ignore
-  const wall = createQuadMesh([[-5, -4, -2], [6, -4, -2], [6, -4, 9], [-5, -4, 9]]);
+  const wall = createQuadMesh([[-5, -4, -2], [-5, -4, 9], [6, -4, 9], [6, -4, -2]]);
   expect(computeSilhouette([wall], [0, 0, 0], NORTH_COLUMN)[0].spans).toEqual([]);
 });
 

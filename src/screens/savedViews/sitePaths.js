@@ -2,14 +2,13 @@ import { DEG_TO_RAD, applyRefraction, convertHorizontalToVector } from '../../as
 import { createPolygonPath } from '../../components/svg/paths';
 import { getMonumentLayout } from '../../content/monumentLayouts';
 import { getSkylineAltitude } from '../../content/sites';
-import { countYearsUntilBuilt, getViewpoint } from '../../content/siteViews';
-import { memoizeLastCall } from '../../scene/memoizeLastCall';
+import { countYearsUntilBuilt, getFacingViewpointId, getViewpoint } from '../../content/siteViews';
 import { buildSiteMeshes } from '../../scene/monuments/buildSiteMeshes';
 import { computeHitDistanceM } from '../../scene/monuments/rayCast';
 import { sampleRange } from '../../utils/ranges';
 import { computeSilhouette } from './silhouette';
 
-const COLUMN_COUNT = 280;
+const COLUMN_COUNT = 220;
 const AZIMUTH_MARGIN_FACTOR = 1.05;
 // Neighbouring columns overlap, so that antialiasing leaves no seam between them.
 const COLUMN_HALF_WIDTH_STEPS = 0.7;
@@ -18,7 +17,17 @@ const BASE_ALTITUDE_DEG = -0.8;
 // A vertical line is a curve on the chart.
 const MAX_SEGMENT_DEG = 15;
 
-const getSiteMeshes = memoizeLastCall((siteId) => buildSiteMeshes(getMonumentLayout(siteId)));
+const meshesBySiteId = {};
+
+/** Keeps only the geometry, since neighbouring rows of the list can be at different sites. */
+function getSiteMeshes(siteId) {
+  meshesBySiteId[siteId] ??= Object.fromEntries(
+    Object.entries(buildSiteMeshes(getMonumentLayout(siteId))).map(
+      ([name, { positions, indices }]) => [name, { positions, indices }],
+    ),
+  );
+  return meshesBySiteId[siteId];
+}
 
 /** Returns the azimuth range of a chart, which widens toward the zenith. */
 function computeAzimuthSpanDeg({ view: { altDeg, fovDeg }, width, height }) {
@@ -27,13 +36,31 @@ function computeAzimuthSpanDeg({ view: { altDeg, fovDeg }, width, height }) {
   return Math.min(360, widthDeg / Math.cos(topAltitudeDeg * DEG_TO_RAD));
 }
 
+const isOccluded = (meshes, position, direction) =>
+  meshes.some((mesh) => computeHitDistanceM(mesh, position, direction) < Infinity);
+
+/** Indoors the chart would be black, so it shows the same sky from beside the monument. */
+function selectEyePosition(site, viewpointId, { azDeg, altDeg, fovDeg }, occluders) {
+  const { position } = getViewpoint(site, viewpointId);
+  const isEnclosed = [-0.5, 0, 0.5].every((fraction) =>
+    isOccluded(
+      occluders,
+      position,
+      convertHorizontalToVector(azDeg + fraction * fovDeg, altDeg + fovDeg / 2),
+    ),
+  );
+  return isEnclosed ? getViewpoint(site, getFacingViewpointId(azDeg)).position : position;
+}
+
 /**
  * Returns { terrainPath, monumentPath, sunPoint } for a saved `view` at `site`. `sunPoint` is absent
  * without `sun`, or if a mesh hides it.
  */
 export function createSitePaths({ site, view, projection, sun }) {
   const { ground, landscape, monument } = getSiteMeshes(site.id);
-  const { position } = getViewpoint(site, view.viewpointId);
+  const monumentMeshes = countYearsUntilBuilt(site, view.jd) === 0 ? [monument] : [];
+  const occluders = [landscape, ...monumentMeshes];
+  const position = selectEyePosition(site, view.viewpointId, projection.view, occluders);
   const stepDeg = computeAzimuthSpanDeg(projection) / COLUMN_COUNT;
   const columnOptions = { azDeg: view.azDeg, stepDeg, columnCount: COLUMN_COUNT };
 
@@ -58,20 +85,17 @@ export function createSitePaths({ site, view, projection, sun }) {
     azimuthDeg,
     spans: [...spans, [0, Math.max(0, getSkylineAltitude(site, azimuthDeg))]],
   });
-  const monumentMeshes = countYearsUntilBuilt(site, view.jd) === 0 ? [monument] : [];
   const sunDirection =
     sun && convertHorizontalToVector(sun.azimuthDeg, applyRefraction(sun.altitudeDeg));
-  const isSunVisible =
-    sun &&
-    [landscape, ...monumentMeshes].every(
-      (mesh) => computeHitDistanceM(mesh, position, sunDirection) === Infinity,
-    );
 
   return {
     terrainPath: createPath(
       computeSilhouette([ground, landscape], position, columnOptions).map(addSkyline),
     ),
     monumentPath: createPath(computeSilhouette(monumentMeshes, position, columnOptions)),
-    sunPoint: isSunVisible && projection.projectFrameVector(sunDirection),
+    sunPoint:
+      sun &&
+      !isOccluded(occluders, position, sunDirection) &&
+      projection.projectFrameVector(sunDirection),
   };
 }
