@@ -20,7 +20,7 @@ export const cycleWidgets = {
     near: 'Near {{distance}}',
     far: 'Far {{distance}}',
     distanceUnit: 'million km from the Sun',
-    caption: 'Sunlight is {{percent}}% stronger when near',
+    caption: '{{percent}}% more sunlight when near',
     tabsLabel: 'Scale of the drawing',
     tabs: { exaggerated: 'Changes × 8', trueScale: 'True scale' },
     goals: {
@@ -63,7 +63,7 @@ export const cycleWidgets = {
   lostStars: {
     picture: 'The southern horizon at night, with the stars above and below it',
     today: 'Today',
-    above: 'Climbs {{angle}} above the horizon',
+    above: 'Rises {{angle}} above the horizon',
     below: 'Stays {{angle}} below the horizon',
     onHorizon: 'Only just reaches the horizon',
     hiddenSky: 'Hidden by the ground',
@@ -86,8 +86,8 @@ export const cycleWidgets = {
     fromSpace: 'From space',
     fromGround: 'From the ground',
     sameDate: 'The Moon on the same date, year after year',
-    comparison_one: 'After 1 year: {{days}} days out of step',
-    comparison_other: 'After {{count}} years: {{days}} days out of step',
+    comparison_one: 'After 1 year: {{days}} days off',
+    comparison_other: 'After {{count}} years: {{days}} days off',
 
     goals: {
       full: 'Drag the Moon until it is full',

@@ -20,6 +20,7 @@ const NATURAL_Y = 32;
 const CIVIL_Y = 92;
 const HANDLE_Y = CIVIL_Y - 12;
 const SEASON_WIDTH = STRIP.width / 3;
+const SEASON_GAP = 1.5;
 const MONTH_FRACTION = 30 / CIVIL_YEAR_DAYS;
 const MONTH_WIDTH = MONTH_FRACTION * STRIP.width;
 const NAME_HALF_WIDTH = 24;
@@ -56,7 +57,7 @@ function NaturalYear() {
     <>
       {SEASON_COLOR_NAMES.map((colorName, index) => {
         const x = convertToX((index + 0.5) / 3);
-        const width = SEASON_WIDTH - 1.5;
+        const width = SEASON_WIDTH - SEASON_GAP;
         return (
           <Fragment key={colorName}>
             <Rect
@@ -99,14 +100,16 @@ const CivilYears = memo(function CivilYears() {
       createRectanglePath(offset + x, CIVIL_Y, width, STRIP.height),
     ).join('');
   const ticks = YEAR_OFFSETS.flatMap((offset) =>
-    listIntegers(1, 12).map((index) => `M${offset + index * MONTH_WIDTH} ${CIVIL_Y}v5m0 18v5`),
+    listIntegers(1, 11)
+      .filter((index) => index % 4 > 0)
+      .map((index) => `M${offset + index * MONTH_WIDTH} ${CIVIL_Y}v5m0 18v5`),
   );
   return (
     <>
       {SEASON_COLOR_NAMES.map((name, index) => (
         <Path
           key={name}
-          d={createSpanPath(4 * index * MONTH_WIDTH, 4 * MONTH_WIDTH)}
+          d={createSpanPath(4 * index * MONTH_WIDTH, 4 * MONTH_WIDTH - SEASON_GAP)}
           fill={palette[name]}
         />
       ))}

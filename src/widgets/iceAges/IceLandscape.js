@@ -27,9 +27,9 @@ const TUNDRA_WIDTH = 84;
 const COLORS = {
   sunlight: '#ffd98a',
   tundra: '#a39c70',
-  farSea: '#8fb8d8',
-  sea: '#2f84c4',
-  deepSea: '#123f7c',
+  farSea: '#5f97c8',
+  sea: '#1c62ac',
+  deepSea: '#0f3670',
   foam: '#eaf6ff',
   shadedTree: '#123a30',
   sunlitTree: '#2c6a44',

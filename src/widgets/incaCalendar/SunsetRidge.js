@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { G, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { interpolateTable } from '../../astronomy/interpolation';
 import { Glow } from '../../components/svg/Glow';
@@ -150,6 +150,16 @@ export function SunsetRidge({ azimuthDeg }) {
       <Glow x={x} y={y} radius={95} fill={palette.sunlight} opacity={0.8} />
       <SunFigure x={x} y={y - 3} radius={6} />
       <Mountainside />
+      <Circle
+        testID="annotation"
+        cx={x}
+        cy={y - 3}
+        r={15}
+        fill="none"
+        stroke={palette.valley}
+        strokeOpacity={0.55}
+        strokeWidth={3.6}
+      />
       <DragHandle isHollow x={x} y={y - 3} radius={15} />
     </WidgetCanvas>
   );

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 
 /** The widget's main value in large amber type. `children` are placed at its right. */
@@ -21,7 +21,11 @@ const HeadlineText = memo(function HeadlineText({ value, caption, testID }) {
         {value}
       </AppText>
       {Boolean(caption) && (
-        <AppText variant="captionFigure" color="textSecondary">
+        <AppText
+          variant="captionFigure"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {caption}
         </AppText>
       )}

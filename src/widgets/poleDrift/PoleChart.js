@@ -15,12 +15,11 @@ import { WidgetCanvas } from '../parts/WidgetCanvas';
 import { FIXED_STAR_YEAR, createChartLayers, createChartProjection } from './chartLayers';
 import { CHART_HEIGHT, LANDMARK_LABEL_OFFSETS, layoutStarLabel } from './chartLayout';
 import { FIRST_YEAR, LAST_YEAR, computePoleDirection } from './poleDriftModel';
-import { StarLayer } from './StarLayer';
+import { FixedStars, MovingStars } from './StarLayers';
 
 const PATH_SEGMENT_COUNT = 100;
 // Translucent trails of these lengths overlap into one that fades.
 const TRAIL_LENGTHS_YEARS = [1200, 3000];
-const MOVING_GLOW_COUNT = 2;
 
 /** Returns the parts of the chart that no year changes. */
 function createChart(sky) {
@@ -60,11 +59,7 @@ export function PoleChart({ sky, year, state: { pole, nearestStar }, starName })
 
   return (
     <WidgetCanvas height={CHART_HEIGHT} background={<FixedSky chart={chart} />}>
-      <StarLayer
-        projection={movingProjection}
-        layer={layers.moving}
-        maxGlowCount={MOVING_GLOW_COUNT}
-      />
+      <MovingStars projection={movingProjection} layer={layers.moving} />
       <ChartLabels landmarks={landmarks} />
       {TRAIL_LENGTHS_YEARS.map((lengthYears) => (
         <Path
@@ -118,7 +113,7 @@ function FixedSky({ chart: { projection, layers, pathPoints, landmarks } }) {
         magnitudeLimit={-Infinity}
         hasConstellationLines={false}
       />
-      <StarLayer projection={projection} layer={layers.fixed} />
+      <FixedStars projection={projection} layer={layers.fixed} />
       <Path
         d={createLinePath(pathPoints)}
         fill="none"

@@ -82,7 +82,7 @@ export function PoleDriftWidget() {
       </DragSurface>
       <View style={styles.row}>
         <View style={styles.earth}>
-          <PrecessingEarth sky={sky} year={year.value} pole={state.pole} />
+          <PrecessingEarth sky={sky} pole={state.pole} />
         </View>
         <View style={styles.readouts}>
           <Headline value={yearText} testID="widget-headline" />
@@ -96,6 +96,7 @@ export function PoleDriftWidget() {
           label={t('year')}
           valueText={yearText}
           value={year.value}
+          step={100}
           detents={detents}
           isPlaying={year.isPlaying}
           onTogglePlayback={year.togglePlayback}

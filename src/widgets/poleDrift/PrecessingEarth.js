@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { addScaledVector, normalizeVector, scaleVector } from '../../astronomy';
-import { createLinePath, createPolygonPath } from '../../components/svg/paths';
+import { createCirclePath, createLinePath, createPolygonPath } from '../../components/svg/paths';
 import { SvgLabel } from '../../components/svg/SvgLabel';
 import { useTheme } from '../../components/ThemeContext';
 import { formatStarName } from '../../content/skyObjects';
@@ -34,12 +34,12 @@ function createEarthView(sky) {
   });
 }
 
-export function PrecessingEarth({ sky, year, pole }) {
+export function PrecessingEarth({ sky, pole }) {
   const { t } = useTranslation('widgets');
   const { colors } = useTheme();
   const view = useMemo(() => createEarthView(sky), [sky]);
   const tip = view.projectVector(pole);
-  const base = view.projectVector(pole.map((value) => (value * GLOBE_RADIUS) / AXIS_LENGTH));
+  const base = view.projectVector(scaleVector(pole, GLOBE_RADIUS / AXIS_LENGTH));
   return (
     <WidgetCanvas
       width={WIDTH}
@@ -50,13 +50,17 @@ export function PrecessingEarth({ sky, year, pole }) {
       <Globe
         {...CENTER}
         radius={GLOBE_RADIUS}
-        axis={view.convertToView(computePoleDirection(year, 'north'))}
+        axis={view.convertToView(scaleVector(pole, sky.hemisphere === 'north' ? 1 : -1))}
         axisRatio={1.25}
         sunDirection={SUN_DIRECTION}
         facingLongitudeDeg={25}
       />
-      <Path d={createLinePath([base, tip])} stroke={colors.accentText} strokeWidth={1.8} />
-      <Circle cx={tip.x} cy={tip.y} r={3.2} fill={colors.accentText} />
+      <Path
+        d={createLinePath([base, tip]) + createCirclePath(tip, 2.3)}
+        fill={colors.accentText}
+        stroke={colors.accentText}
+        strokeWidth={1.8}
+      />
       <ConeLandmarks sky={sky} view={view} />
     </WidgetCanvas>
   );

@@ -41,8 +41,8 @@ const COLORS = {
   evenSky: '#121c45',
   oddSky: '#0d1535',
   activeSky: '#0e4547',
-  gold: '#d9a93f',
-  darkGold: '#b9882a',
+  gold: '#ecc25e',
+  darkGold: '#d6a740',
 };
 
 // North is outward and longitude runs anticlockwise, so the figures are not mirrored.
