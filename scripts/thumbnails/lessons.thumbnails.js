@@ -26,7 +26,7 @@ const CROPS = {
   seasons: { card: [0, 4, 320], row: [126, 4, 150], actions: [createTapAction(228, 42)] },
   'orbit-cycles': { card: [0, 2, 320], row: [143, 10, 177] },
   'ice-ages': { card: [0, 4, 308], row: [76, 6, 204] },
-  'pole-drift': { card: [0, 20, 320], row: [20, 24, 280] },
+  'pole-drift': { card: [0, 20, 320], row: [1, 274, 160] },
   'zodiac-ages': { card: [0, 22, 320], row: [12, 23, 200], hasText: true },
   'lost-stars': { card: [0, 76, 240], row: [0, 46, 200], actions: [createTapAction(139, 300)] },
   'maya-calendar': { card: [0, 44, 320], row: [26, 57, 196], hasText: true },

@@ -138,7 +138,6 @@ export const widgets = {
     plotDescription: 'Graphs of how far north and south the Moon goes, compared with the Sun',
     year: 'Year',
     monthYear: '{{month}} {{year}}',
-    stage: '{{name}} · ±{{limit}}',
     stages: {
       major: 'Major standstill',
       minor: 'Minor standstill',

@@ -96,7 +96,7 @@ const createStyles = ({ colors, fonts }) => ({
     gap: 8,
     borderRadius: 12,
     borderWidth: 1,
-    borderColor: colors.raised,
+    borderColor: colors.hairline,
     backgroundColor: colors.raised,
   },
   label: { flex: 1 },

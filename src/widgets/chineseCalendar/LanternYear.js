@@ -18,10 +18,10 @@ const COLORS = {
   zenith: '#0a0e26',
   horizon: '#2b1430',
   flame: '#f58a3c',
-  paper: '#d92c20',
-  paperEdge: '#a81a16',
+  paper: '#ea4a2e',
+  paperEdge: '#d23526',
   halo: '#ff5a2b',
-  unlitPaper: '#262d50',
+  unlitPaper: '#161b38',
   rib: '#3d0807',
   brass: '#d6a441',
   cord: '#8d7350',
@@ -56,8 +56,8 @@ const Lantern = memo(function Lantern({ slot, isLit, isLeap, gradientId }) {
         {...center}
         {...LANTERN_RADII}
         fill={isLit ? `url(#${gradientId}-paper)` : palette.unlitPaper}
-        stroke={isLeap ? palette.accentText : 'none'}
-        strokeWidth={1.4}
+        stroke={isLeap ? palette.accentText : palette.cord}
+        strokeWidth={isLit ? 0 : 1.4}
       />
     </>
   );

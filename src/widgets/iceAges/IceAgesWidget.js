@@ -24,7 +24,7 @@ const STRIPS = createTimelineStrips(OLDEST_KYR, [
   {
     id: 'seaLevel',
     color: 'constellation',
-    yDomain: [-140, 5],
+    yDomain: [-160, 5],
     yTickValues: [-100, 0],
     computeValue: (timeKyr) => computeClimate(timeKyr).seaLevelM,
   },

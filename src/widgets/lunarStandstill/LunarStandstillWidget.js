@@ -75,10 +75,7 @@ export function LunarStandstillWidget() {
   const goals = useGoals(t, evaluateStandstillGoals(state, cycleDeg));
   const date = convertToCalendarDate(convertEpochYearToJulianDay(year.value));
   const dateText = t('monthYear', { month: formatMonth(date.month, 'short'), year: date.year });
-  const stageText = t('stage', {
-    name: t(`stages.${stageName}`),
-    limit: formatDegrees(limitDeg, 1),
-  });
+  const stageText = t(`stages.${stageName}`);
 
   return (
     <WidgetCard>
@@ -86,7 +83,7 @@ export function LunarStandstillWidget() {
         {...nodeDragProps}
         testID="standstill-orbit"
         label={t('orbitLabel')}
-        valueText={`${dateText}, ${stageText}`}
+        valueText={`${dateText}, ${stageText}, ${formatDegrees(limitDeg, 1)}`}
       >
         <LunarOrbitView state={state} cycleDeg={cycleDeg} />
       </DragSurface>

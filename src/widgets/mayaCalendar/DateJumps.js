@@ -7,6 +7,7 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { BirthdaySheet } from './BirthdaySheet';
 import { FAMOUS_DATES, formatCivilDate, formatLongCount } from './mayaDates';
 
@@ -49,7 +50,10 @@ export const DateJumps = memo(function DateJumps({ getTodayDayCount, onJump, onB
             <ListRow
               key={id}
               title={t(`famous.${id}`)}
-              subtitle={`${formatLongCount(dayCount)} · ${formatCivilDate(dayCount, 'short')}`}
+              subtitle={joinDetails([
+                formatLongCount(dayCount),
+                formatCivilDate(dayCount, 'short'),
+              ])}
               onPress={() => jumpToDay(dayCount)}
             />
           ))}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { computeMoonPhase, findMoonPhase, findRiseSet } from '../../astronomy';
 import { computeIlluminatedFraction } from '../../astronomy/phaseAppearance';
@@ -72,9 +72,9 @@ export function MoonExplorer({ place, onOpenSky }) {
           />
         </WidgetPanel>
       </WidgetCard>
-      <AppText color="textSecondary" style={styles.explanation}>
-        {t(`moon.explanations.${phaseIndex}`)}
-      </AppText>
+      <View style={styles.explanation}>
+        <AppText color="textSecondary">{t(`moon.explanations.${phaseIndex}`)}</AppText>
+      </View>
       <PhasePicker selectedIndex={phaseIndex} isSouthern={isSouthern} onSelect={phase.animateTo} />
       <Button icon="telescope" label={t('skyLink')} onPress={() => onOpenSky(jdUt)} />
     </>
@@ -82,4 +82,4 @@ export function MoonExplorer({ place, onOpenSky }) {
 }
 
 // Three lines of text, so that the picker stays in position as the explanation changes.
-const styles = StyleSheet.create({ explanation: { minHeight: 66 } });
+const styles = StyleSheet.create({ explanation: { minHeight: 66, justifyContent: 'center' } });

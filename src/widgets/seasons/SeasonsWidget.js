@@ -127,7 +127,7 @@ export function SeasonsWidget() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 4, paddingBottom: 0, paddingTop: 6 },
-  controls: { flexDirection: 'row', gap: 20, marginTop: 6 },
+  panel: { gap: 4, paddingVertical: 6 },
+  controls: { flexDirection: 'row', gap: 20 },
   control: { flex: 1 },
 });

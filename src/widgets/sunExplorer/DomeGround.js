@@ -79,8 +79,8 @@ const GroundMarks = memo(function GroundMarks({ view }) {
         d={createRimPath(view) + ticks.join('')}
         fill="none"
         stroke={palette.rim}
-        strokeOpacity={0.55}
-        strokeWidth={0.8}
+        strokeOpacity={0.9}
+        strokeWidth={0.9}
       />
       <Path
         d={createPolygonPath(figurePoints)}
