@@ -85,14 +85,8 @@ export const tonight = {
     },
   },
   planets: {
-    evening: {
-      title: 'Evening',
-      empty: 'No planet is up in the early evening.',
-    },
-    dawn: {
-      title: 'Before dawn',
-      empty: 'No planet is up in the hour before dawn.',
-    },
+    periods: { evening: 'Evening', dawn: 'Before dawn' },
+    empty: 'No planet is in view at {{time}}.',
     title: 'Planets',
     midnightSun: 'The sky is too bright for planets until the Sun sets again.',
     laterPlanet: '{{name}} comes into view at {{time}}.',
@@ -140,7 +134,7 @@ export const tonight = {
     opposition: { title: '{{name}} at opposition', detail: 'At its brightest, opposite the Sun' },
     elongation: {
       title: '{{name}} at greatest elongation',
-      detail: '{{separation}} from the Sun at {{period}}',
+      detail: '{{separation}} from Sun at {{period}}',
     },
     showerPeak: { title: '{{name}} peak', detail: 'Up to {{zhr}} an hour' },
     season: { title: '{{season}}', detail: 'At {{time}}' },

@@ -22,7 +22,7 @@ const TOP_ALTITUDE_DEG = 28;
 
 /** Tonight's Sun at the home place, at its true altitude for each hour around solar midnight. */
 export function BrightNightPicture({ width, height }) {
-  const { convertColor } = useTheme();
+  const { convertColor, isRed } = useTheme();
   const gradientId = useSvgId('sky');
   const place = useAppStore((state) => state.settings.place);
   const { midnightJdUt, sunTrack } = createNight(findTonightIndex(useMountJdUt(), place), place);
@@ -42,7 +42,12 @@ export function BrightNightPicture({ width, height }) {
         zenithY={-horizonY}
         sunAltitudeDeg={computeAltitude(sunTrack(midnightJdUt))}
       />
-      <Rect width={width} height={horizonY} fill={`url(#${gradientId})`} />
+      <Rect
+        width={width}
+        height={horizonY}
+        fill={`url(#${gradientId})`}
+        fillOpacity={isRed ? 0.35 : 1}
+      />
       {suns.map(({ x, y }) => (
         <SunFigure key={x} x={x} y={y} radius={6} />
       ))}

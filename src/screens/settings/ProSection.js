@@ -15,7 +15,7 @@ import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
 import { formatYear } from '../../utils/formatTime';
 import { SettingsRow } from './SettingsGroup';
 
-const PICTURED_SITE_ID = 'ahu-akivi';
+const PICTURED_SITE_ID = 'gobekli-tepe';
 
 export function ProSection() {
   const { t } = useTranslation('settings');

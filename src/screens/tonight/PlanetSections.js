@@ -42,19 +42,21 @@ function PlanetRow({ planet, place }) {
 function PlanetSection({ period, jdUt, listedPlanets, summary }) {
   const { t } = useTranslation('tonight');
   const { place } = summary.night;
+  const time = formatClockTime(jdUt, place);
 
   function formatEmptyMessage() {
+    const emptyMessage = t('planets.empty', { time });
     const next = findNextPlanet(summary.planets, jdUt);
-    if (!next) return t(`planets.${period}.empty`);
+    if (!next) return emptyMessage;
     const values = { name: getSkyObject(next.id).name, time: formatClockTime(next.jdUt, place) };
-    return `${t(`planets.${period}.empty`)} ${t('planets.laterPlanet', values)}`;
+    return `${emptyMessage} ${t('planets.laterPlanet', values)}`;
   }
 
   return (
     <TonightSection
       testID={`${period}-planets`}
-      title={t(`planets.${period}.title`)}
-      caption={t('positionsAt', { time: formatClockTime(jdUt, place) })}
+      title={t(`planets.periods.${period}`)}
+      caption={listedPlanets.length > 0 && t('positionsAt', { time })}
     >
       <ListCard>
         {listedPlanets.map((planet) => (

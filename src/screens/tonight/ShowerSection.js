@@ -6,6 +6,7 @@ import { ListCard } from '../../components/Card';
 import { PressFeedback } from '../../components/PressFeedback';
 import { formatDirection } from '../../utils/formatDirection';
 import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
 import { createShowerEvent } from './model/eventCircumstances';
 import { findNextShower } from './model/showers';
 import { RadiantChart } from './RadiantChart';
@@ -76,7 +77,7 @@ function NextShowerRow({ night }) {
     <SightRow
       sight={createShowerEvent(shower, peakJdUt, night.place)}
       title={t('showers.next', { name: shower.name })}
-      subtitle={`${peak} · ${t('showers.rate', { zhr: shower.zhr })}`}
+      subtitle={joinDetails([peak, t('showers.rate', { zhr: shower.zhr })])}
       picture={<ShowerPicture size={ROW_PICTURE_SIZE} />}
     />
   );

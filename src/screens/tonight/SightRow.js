@@ -16,7 +16,12 @@ export function SightRow({ sight, title, subtitle, picture, figure, caption }) {
       <AppText variant="figure" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {figure}
       </AppText>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={styles.caption}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {caption}
       </AppText>
     </View>
@@ -37,4 +42,5 @@ export function SightRow({ sight, title, subtitle, picture, figure, caption }) {
 const styles = StyleSheet.create({
   picture: { marginHorizontal: -3 },
   figures: { alignItems: 'flex-end', marginHorizontal: -7 },
+  caption: { marginLeft: 5 },
 });
