@@ -9,8 +9,8 @@ import { addTextChip } from './textChips';
 import { getTextRun } from './textRuns';
 
 const COMPASS_OFFSET_PT = 18;
-// A compass point stays above the controls until they cover this much sky.
-const MAXIMUM_COMPASS_LIFT_PT = 60;
+// A compass point moves up this far to stay above the controls.
+const MAXIMUM_COMPASS_LIFT_PT = 70;
 const COMPASS_CHIP_HEIGHT_PT = 21;
 const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
@@ -39,7 +39,9 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
     const run = getTextRun(text, style, inputs.fontScale);
     const height = COMPASS_CHIP_HEIGHT_PT * inputs.fontScale;
     const lowestY = view.height - inputs.labelInsets.bottom - height / 2 - CHIP_SPACING_PT;
-    if (point.y > lowestY + MAXIMUM_COMPASS_LIFT_PT) continue;
+    // Beside a marker, a lifted compass point could cover the rising Sun.
+    const maximumLiftPt = inputs.markers.length > 0 ? 0 : MAXIMUM_COMPASS_LIFT_PT;
+    if (point.y + COMPASS_OFFSET_PT - lowestY > maximumLiftPt) continue;
     const y = Math.min(point.y + COMPASS_OFFSET_PT, lowestY);
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
     addTextChip(overlay, { x: point.x, y, width, height }, chipStrength);

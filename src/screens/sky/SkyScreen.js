@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../components/ThemeContext';
 import { useLayoutHeight } from '../../components/useLayoutHeight';
+import { getNight } from '../../content/nights';
 import { SkyCanvas } from '../../scene/SkyCanvas';
 import { useSkyController } from '../../scene/useSkyController';
+import { selectViewedPlace } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { InfoCard } from './InfoCard';
 import { NightPanel } from './night/NightPanel';
@@ -28,6 +30,7 @@ export function SkyScreen({ route }) {
   const pointMode = usePointMode(controller);
   const insets = useSafeAreaInsets();
   const hasSelection = useAppStore((state) => state.selectedObjectId !== null);
+  const viewedPlaceId = useAppStore((state) => selectViewedPlace(state).id);
   const [screenHeight, handleScreenLayout] = useLayoutHeight();
   const [topPanelHeight, handleTopPanelLayout] = useLayoutHeight();
   const [bottomPanelHeight, handleBottomPanelLayout] = useLayoutHeight();
@@ -37,6 +40,9 @@ export function SkyScreen({ route }) {
   const isStackRoute = route.name === 'SkyView';
   const isNight = nightId !== undefined;
   const hasCaption = (isNight || caption !== undefined) && !hasSelection;
+  const isAtNightSite =
+    isNight && getNight(nightId).views.some(({ placeId }) => placeId === viewedPlaceId);
+  const isCompact = screenHeight < COMPACT_SCREEN_HEIGHT;
   const hasTimeSheet = timeSheetTop !== null;
   const paddingBottom = EDGE_MARGIN + (isStackRoute ? insets.bottom : 0);
   const labelInsets = hasTimeSheet
@@ -63,14 +69,14 @@ export function SkyScreen({ route }) {
         {caption && !pointMode.isActive && <PresetCaption {...route.params} />}
       </View>
       <View style={[styles.bottomPanel, { paddingBottom }]} onLayout={handleBottomPanelLayout}>
-        <SiteControls />
+        <SiteControls hasViewpointButton={!(isCompact && isAtNightSite)} />
         {isNight && <NightPanel nightId={nightId} isHidden={pointMode.isActive} />}
         {hasSelection && !pointMode.isActive && <InfoCard controller={controller} />}
         {pointMode.panelName && <PointPanel pointMode={pointMode} />}
         {/* The time bar runs the clock, so it stays mounted. */}
         <View style={pointMode.panelName ? styles.hidden : styles.timeBar}>
           <TimeBar
-            isCompact={screenHeight < COMPACT_SCREEN_HEIGHT && (hasSelection || isNight)}
+            isCompact={isCompact && (hasSelection || isNight)}
             onSheetTopChange={setTimeSheetTop}
           />
         </View>

@@ -31,7 +31,7 @@ export function AboutStoryButton({ story, alignment }) {
         </AppText>
         <View style={styles.row}>
           <AppText variant="small">{status ?? t('about')}</AppText>
-          <Icon name="information-circle-outline" size={15} color="accentText" />
+          <Icon name="information-circle-outline" size={15} />
         </View>
       </PressFeedback>
       <Sheet title={t('about')} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>

@@ -13,7 +13,7 @@ import { addOpacity } from '../../utils/hexColor';
 import { AboutStoryButton } from './AboutStoryButton';
 
 // From top to bottom. The long tail leaves no visible edge on a bright sky.
-const SCRIM_OPACITIES = [0.65, 0.6, 0.4, 0.18, 0.05, 0];
+const SCRIM_OPACITIES = [0.68, 0.66, 0.62, 0.56, 0.42, 0.2, 0.06, 0];
 // Red text has too little luminance to stand out from a red daytime sky.
 const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.9, 0.6, 0.2, 0];
 

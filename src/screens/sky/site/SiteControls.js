@@ -42,7 +42,7 @@ function NotBuiltChip() {
  * Sky View's viewpoint picker and building-date notice. Renders nothing away from a site, or while
  * the info card is open: together they would cover half of a small screen.
  */
-export function SiteControls() {
+export function SiteControls({ hasViewpointButton = true }) {
   const { t } = useTranslation('monuments');
   const styles = useStyles(createStyles);
   const site = useAppStore(selectShownSite);
@@ -50,6 +50,7 @@ export function SiteControls() {
   const hasSelection = useAppStore((state) => state.selectedObjectId !== null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!site || hasSelection) return null;
+  if (!hasViewpointButton) return <NotBuiltChip />;
 
   const { id, name } = getViewpoint(site, viewpointId);
   return (
@@ -78,7 +79,7 @@ export function SiteControls() {
 
 const createStyles = ({ colors }) => ({
   container: { alignItems: 'flex-start', gap: 8, pointerEvents: 'box-none' },
-  chip: { backgroundColor: colors.overlay },
+  chip: { alignSelf: 'flex-start', backgroundColor: colors.overlay },
   button: { gap: 7, maxWidth: '100%', paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });
