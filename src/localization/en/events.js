@@ -28,7 +28,7 @@ export const events = {
   notices: {
     alwaysUp: 'The Sun does not set here on this day. This is the sky at midnight.',
     alwaysDown: 'The Sun does not rise here on this day. This is the sky at midday.',
-    monumentBehind: 'The sunlit monument is behind you. Turn round to see it.',
+    monumentBehind: 'The sunlit monument is behind you.',
     pointMode: 'Point mode is on. Face the horizon at {{bearing}} to see it.',
   },
   calendarDrift:
