@@ -19,6 +19,8 @@ import { useStyles } from './ThemeContext';
 
 const ENTRANCE_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
+// A full-height sheet covers the buttons at the top of Sky View, and does not cut through them.
+const TOP_MARGIN = 4;
 const SLIDE_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /**
@@ -56,7 +58,7 @@ function SheetPanel({ title, header, action, isScrollable = true, onLayout, onCl
       offsetY.set(withTiming(0, SLIDE_CONFIG));
     });
 
-  const insetStyle = { marginTop: insets.top + 24, paddingBottom: insets.bottom };
+  const insetStyle = { marginTop: insets.top + TOP_MARGIN, paddingBottom: insets.bottom };
   return (
     <Animated.View style={[styles.panel, insetStyle, slideStyle]} onLayout={onLayout}>
       <GestureDetector gesture={dismissGesture}>
