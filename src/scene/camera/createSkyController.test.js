@@ -75,6 +75,24 @@ test('the view tilts when the info card opens over the selected star', async () 
   expect(projectSirius(drawFrame(1000)).y).toBeLessThan(500);
 });
 
+test('the view also uncovers a highlighted star just below the selected one', async () => {
+  const wezenId = 'star:34444';
+  const { labelInsets, drawFrame } = await createTestScene({
+    preset: {
+      ...preset,
+      azDeg: 152,
+      altDeg: 18,
+      fovDeg: 90,
+      selectedObjectId: 'star:32349',
+      highlight: [wezenId],
+    },
+  });
+  labelInsets.bottom = 340;
+  drawFrame();
+  const { sky, view } = drawFrame(1000);
+  expect(projectDirection(view, getApparentDirection(sky, wezenId)).y).toBeLessThan(420);
+});
+
 test.each([
   ['after a flight to it', (state) => state.requestCamera({ azDeg: 152, altDeg: 18 })],
   ['while it is followed', (state) => state.setFollowing(true)],

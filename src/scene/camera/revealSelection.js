@@ -1,10 +1,11 @@
-import { RAD_TO_DEG, convertHorizontalToVector } from '../../astronomy';
+import { RAD_TO_DEG, computeSeparationDeg, convertHorizontalToVector } from '../../astronomy';
 import { isBelowSkyline } from '../appearance';
 import { getApparentDirection } from '../skyState';
-import { isPointInView, projectDirection } from './projection';
+import { convertAngleToPoints, isPointInView, projectDirection } from './projection';
 
 const MINIMUM_CLEARANCE_PT = 32;
 const TARGET_CLEARANCE_PT = 56;
+const MAXIMUM_PAIR_DISTANCE_PT = 100;
 
 /**
  * Returns the downward tilt in degrees that lifts the screen height `pointY` clear of the controls
@@ -18,16 +19,25 @@ export function computeClearingTiltDeg({ inputs, view }, pointY) {
 }
 
 /**
- * Returns the clearing tilt for the selected object, or 0 if none is in view. The horizon stands in
- * for an object below it, because the camera then faces its rising point.
+ * Returns the clearing tilt for the lowest of the selected object and the highlights beside it, or
+ * 0 without a selection. The horizon stands in for an object below it, whose rising point is shown.
  */
 export function computeRevealTiltDeg(frame) {
   const { inputs, sky, view } = frame;
   if (!inputs.selectedObjectId) return 0;
-  const direction = getApparentDirection(sky, inputs.selectedObjectId);
-  const point = projectDirection(
-    view,
-    isBelowSkyline(frame, direction) ? convertHorizontalToVector(view.azDeg, 0) : direction,
-  );
-  return isPointInView(view, point) ? computeClearingTiltDeg(frame, point.y) : 0;
+  const horizon = convertHorizontalToVector(view.azDeg, 0);
+  const selectedDirection = getApparentDirection(sky, inputs.selectedObjectId);
+  const tiltsDeg = inputs.emphasizedIds
+    .map((objectId) => getApparentDirection(sky, objectId))
+    .filter(
+      (direction) =>
+        convertAngleToPoints(view, computeSeparationDeg(direction, selectedDirection)) <
+        MAXIMUM_PAIR_DISTANCE_PT,
+    )
+    .map((direction) =>
+      projectDirection(view, isBelowSkyline(frame, direction) ? horizon : direction),
+    )
+    .filter((point) => isPointInView(view, point))
+    .map((point) => computeClearingTiltDeg(frame, point.y));
+  return Math.max(0, ...tiltsDeg);
 }
