@@ -2,7 +2,7 @@ import { DEG_TO_RAD, RAD_TO_DEG, clampValue } from '../../astronomy';
 
 // Stories and famous nights keep their subject between these fractions of the screen's height.
 const SUBJECT_TOP_FRACTION = 0.17;
-const SUBJECT_BOTTOM_FRACTION = 0.66;
+const SUBJECT_BOTTOM_FRACTION = 0.68;
 const MINIMUM_SCALE = 0.6;
 const TIME_CONSTANT_MS = 120;
 const SNAP_DISTANCE_PT = 0.5;
