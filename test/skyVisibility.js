@@ -53,7 +53,7 @@ export function computeTargetVisibility(objectId, preset, place, frames = FULL_S
     preset.layers?.daylight === false
       ? -90
       : computeHorizontalPosition('sun', time, place).altitudeDeg;
-  const { placeId, viewpointId = 'overview' } = preset;
+  const { placeId, viewpointId } = preset;
   return {
     isAboveHorizon: altitudeDeg > 0,
     isInFrame: isDirectionInFrame({ azimuthDeg, altitudeDeg }, preset, frames),

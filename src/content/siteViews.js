@@ -27,7 +27,7 @@ function createFacingViewpoint(site, azDeg) {
   };
 }
 
-/** Returns the viewpoint `viewpointId` of `site`, or its overview if it has no such viewpoint. */
+/** Returns the viewpoint `viewpointId` of `site`, or its first if it has no such viewpoint. */
 export function getViewpoint(site, viewpointId) {
   const facingMatch = FACING_ID_PATTERN.exec(viewpointId);
   if (!facingMatch) {

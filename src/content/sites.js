@@ -18,9 +18,6 @@ import stonehenge from './sites/stonehenge.json';
 import taosi from './sites/taosi.json';
 import teotihuacan from './sites/teotihuacan.json';
 
-/** The id of each site's first viewpoint. */
-export const DEFAULT_VIEWPOINT_ID = 'overview';
-
 const SITES = [
   stonehenge,
   giza,

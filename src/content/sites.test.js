@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import releasedViewpointIds from '../../test/fixtures/releasedViewpointIds.json';
 import { TEST_NOW_JD_UT } from '../../test/time';
 import { createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
 import { getLocalDateTime } from '../utils/localTime';
@@ -98,8 +99,9 @@ describe.each(getSites())('$id', (site) => {
     expect(issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`)).toEqual([]);
   });
 
-  test('lists its overview first', () => {
-    expect(site.viewpoints[0].id).toBe('overview');
+  test('keeps every viewpoint id that a stored view can hold', () => {
+    const viewpointIds = site.viewpoints.map(({ id }) => id);
+    expect(viewpointIds).toEqual(expect.arrayContaining(releasedViewpointIds[site.id] ?? []));
   });
 
   test('has a skyline in strictly ascending azimuth', () => {

@@ -1,6 +1,7 @@
 import { applyRefraction, createAstronomicalTime, normalizeDegrees } from '../astronomy';
 import { createHorizonMarkers } from './horizonMarkers';
-import { DEFAULT_VIEWPOINT_ID, getSite, getSitePlace } from './sites';
+import { getSite, getSitePlace } from './sites';
+import { getViewpoint } from './siteViews';
 import { resolveMoment } from './skyMoments';
 import { computeObjectState } from './skyObjects';
 
@@ -29,14 +30,14 @@ function resolveCamera(camera, viewpoint, jdUt, place) {
  */
 export function resolveSkyPreset(description, { homePlace, nowJdUt } = {}) {
   const { moment, camera = {}, markers = [], ...presetFields } = description;
-  const { placeId, viewpointId = DEFAULT_VIEWPOINT_ID } = description;
+  const { placeId, viewpointId } = description;
   const place = placeId ? getSitePlace(placeId) : (description.place ?? homePlace);
   if (!place) {
     throw new RangeError(
       `description must have a known placeId, a place or a homePlace, got placeId ${placeId}`,
     );
   }
-  const viewpoint = getSite(placeId)?.viewpoints.find(({ id }) => id === viewpointId);
+  const viewpoint = placeId && getViewpoint(getSite(placeId), viewpointId);
   const { jdUt } = resolveMoment(moment, place, nowJdUt);
   return {
     ...presetFields,

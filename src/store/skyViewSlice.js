@@ -1,4 +1,4 @@
-import { DEFAULT_VIEWPOINT_ID, getSitePlace, resolveStoredPlace } from '../content/sites';
+import { getPlaceSite, getSitePlace, resolveStoredPlace } from '../content/sites';
 import { isPlaceLocked, isSkyLocked } from './accessPolicy';
 import { getDefaultCamera } from './defaultCamera';
 import { selectTargetJdUt, selectViewedPlace } from './selectors';
@@ -35,9 +35,10 @@ function isSamePlace(place, otherPlace) {
 /** Where the sky is seen from, in which direction, and what is marked in it. */
 export function createSkyViewSlice({ set, get }) {
   function createPlaceState(place, viewpointId) {
+    const site = getPlaceSite(place);
     return {
       visitedPlace: isSamePlace(place, get().settings.place) ? null : place,
-      viewpointId: place.source === 'site' ? (viewpointId ?? DEFAULT_VIEWPOINT_ID) : null,
+      viewpointId: site ? (viewpointId ?? site.viewpoints[0].id) : null,
     };
   }
 
