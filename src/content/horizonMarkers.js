@@ -1,5 +1,5 @@
 import { computeObliquity, createAstronomicalTime, normalizeSignedDegrees } from '../astronomy';
-import { computeGleamAzimuth } from '../astronomy/horizonEvents';
+import { computeGleamAzimuth } from '../astronomy/gleamAzimuth';
 import { LUNAR_INCLINATION_DEG } from '../astronomy/physicalConstants';
 import { i18n } from '../localization/i18n';
 import { formatDegrees } from '../utils/formatSky';

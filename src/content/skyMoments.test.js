@@ -8,7 +8,7 @@ import {
   createAstronomicalTime,
   removeRefraction,
 } from '../astronomy';
-import { computeGleamAzimuth } from '../astronomy/horizonEvents';
+import { computeGleamAzimuth } from '../astronomy/gleamAzimuth';
 import { formatFullDate } from '../utils/formatTime';
 import { getLocalDateTime } from '../utils/localTime';
 import { getSitePlace } from './sites';

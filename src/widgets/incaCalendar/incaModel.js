@@ -4,7 +4,7 @@ import {
   convertToJulianDay,
   createAstronomicalTime,
 } from '../../astronomy';
-import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
+import { computeGleamAzimuth } from '../../astronomy/gleamAzimuth';
 import { interpolateTable } from '../../astronomy/interpolation';
 
 const CUSCO = { latitudeDeg: -13.52, longitudeDeg: -71.98 };

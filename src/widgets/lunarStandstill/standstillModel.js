@@ -11,7 +11,7 @@ import {
   findRoot,
 } from '../../astronomy';
 import { computeOrbitDeclination } from '../../astronomy/diurnalCircle';
-import { computeGleamAzimuth } from '../../astronomy/horizonEvents';
+import { computeGleamAzimuth } from '../../astronomy/gleamAzimuth';
 import { interpolateTable } from '../../astronomy/interpolation';
 import { LUNAR_INCLINATION_DEG } from '../../astronomy/physicalConstants';
 import { listIntegers, sampleRange } from '../../utils/ranges';
