@@ -24,7 +24,7 @@ test('from Tonight, Enter opens the best match in the sky, and Back returns', as
 test('an object below the horizon shows when and where it rises', async ({ page }) => {
   await openApp(page, { tab: 'Sky' });
   await chooseSearchResult(page, 'venus', 'Venus');
-  await expect(page.getByRole('alert')).toContainText('It rises in this direction at 03:52');
+  await expect(page.getByRole('alert')).toContainText('It rises in this direction at 03:53');
   await expectSkyDirection(page, { azimuthDeg: 108, altitudeDeg: 2 });
 });
 

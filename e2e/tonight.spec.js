@@ -35,7 +35,7 @@ test('denying location asks for a place before Tonight shows anything', async ({
 
   await enterCoordinates(page, '51.18', '−1.83');
   await getButton(page, 'Use this place').click();
-  await expect(page.getByText('Sunset 15:59')).toBeVisible();
+  await expect(page.getByText('Sunset 16:00')).toBeVisible();
 });
 
 test('changing the place recomputes the night', async ({ page }) => {

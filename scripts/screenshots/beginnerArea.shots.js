@@ -1,6 +1,7 @@
 import { getButton } from '../../e2e/support/app';
 import { answerFlashcard } from '../../e2e/support/flashcards';
 import { dragCanvas } from '../../e2e/support/widgets';
+import { getSitePlace } from '../../src/content/sites';
 import { SYDNEY, TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -53,4 +54,9 @@ defineScreenshot('explorer-sun', { route: 'SunExplorer' }, async (page, capture)
 
 defineScreenshot('explorer-south', { route: 'SunExplorer', home: SYDNEY });
 defineScreenshot('explorer-polar', { route: 'SunExplorer', home: TROMSO });
+defineScreenshot(
+  'explorer-site',
+  { route: 'SunExplorer', home: getSitePlace('machu-picchu') },
+  (page) => page.getByText(/level horizon/).scrollIntoViewIfNeeded(),
+);
 defineScreenshot('explorer-moon', { route: 'MoonExplorer' });

@@ -2,7 +2,7 @@ import { applyRefraction } from '../astronomy';
 import { computeLimbClearance } from '../astronomy/riseSet';
 import { i18n } from '../localization/i18n';
 import { formatDirection } from '../utils/formatDirection';
-import { formatClockTime } from '../utils/formatTime';
+import { formatEventTime } from '../utils/formatTime';
 import { findObjectRiseSet } from './skyObjectEvents';
 import { getSkyObject } from './skyObjects';
 
@@ -21,7 +21,7 @@ export function formatPosition({ azimuthDeg, altitudeDeg }) {
 /** `outcome` is 'rises' (at `clockTime`), 'neverRises' or 'downAllDay'. */
 export function findNextRise(objectId, jdUt, place) {
   const { riseJdUt } = findObjectRiseSet(objectId, jdUt, place);
-  if (riseJdUt !== null) return { outcome: 'rises', clockTime: formatClockTime(riseJdUt, place) };
+  if (riseJdUt !== null) return { outcome: 'rises', clockTime: formatEventTime(riseJdUt, place) };
   // The Sun, Moon and planets have no record. Their declination changes, so "never" would be wrong.
   return { outcome: getSkyObject(objectId).record ? 'neverRises' : 'downAllDay' };
 }

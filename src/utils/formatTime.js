@@ -1,4 +1,4 @@
-import { computeDeltaTUncertainty, convertJulianDayToUnixMs } from '../astronomy';
+import { MINUTES_PER_DAY, computeDeltaTUncertainty, convertJulianDayToUnixMs } from '../astronomy';
 import { i18n } from '../localization/i18n';
 import { getLocalClock, getLocalDateTime } from './localTime';
 import { getZoneOffsetMinutes } from './timeZone';
@@ -23,10 +23,18 @@ export function formatYear(year) {
   return isUnlabelled ? digits : t('yearAd', { year: digits });
 }
 
-/** "21:05" */
+/** "21:05", truncated to the minute as on a running clock. */
 export function formatClockTime(jdUt, place) {
   const { hour, minute } = getLocalDateTime(jdUt, place);
   return `${formatTwoDigits(hour)}:${formatTwoDigits(minute)}`;
+}
+
+/** Like formatClockTime, but rounded to the nearest minute of the same date, as in an almanac. */
+export function formatEventTime(jdUt, place) {
+  const roundedJdUt = jdUt + 0.5 / MINUTES_PER_DAY;
+  const { hour, minute } = getLocalDateTime(roundedJdUt, place);
+  const isMidnight = hour === 0 && minute === 0;
+  return formatClockTime(isMidnight ? jdUt : roundedJdUt, place);
 }
 
 /** "14 December", or "14 Dec" for the width 'short'. */

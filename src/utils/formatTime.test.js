@@ -1,6 +1,12 @@
 import { AMESBURY, GREENWICH, NEW_YORK } from '../../test/places';
 import { parseJulianDay } from '../../test/time';
-import { formatClockName, formatFullDate, formatTimeUncertainty, formatYear } from './formatTime';
+import {
+  formatClockName,
+  formatEventTime,
+  formatFullDate,
+  formatTimeUncertainty,
+  formatYear,
+} from './formatTime';
 
 const JUNE_SOLSTICE_2500_BC_JD = 808493.03;
 
@@ -34,4 +40,13 @@ test('the time uncertainty is shown in 2500 BC', () => {
 
 test('a time uncertainty under one hour is not shown', () => {
   expect(formatTimeUncertainty(parseJulianDay('1054-07-10T00:00Z'))).toBeNull();
+});
+
+test.each([
+  ['20:09:29', '20:09'],
+  ['20:09:56', '20:10'],
+  ['23:59:45', '23:59'],
+  ['00:00:10', '00:00'],
+])('an event at %s is listed at %s', (utcTime, expectedText) => {
+  expect(formatEventTime(parseJulianDay(`2027-01-09T${utcTime}Z`), AMESBURY)).toBe(expectedText);
 });

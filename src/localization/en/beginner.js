@@ -12,6 +12,8 @@ export const beginner = {
   skyLink: 'See it in the sky',
   knownCount: '{{knownCount}} of {{cardCount}} known',
   otherClock: 'Times follow the clock at {{place}}, not this phone’s.',
+  levelHorizon:
+    'These times are for a level horizon. Tonight and the sky use the hills at {{place}}.',
   skyCaptions: {
     laterNight:
       'These stars are too near the Sun or too low tonight. This is your sky on {{date}}.',

@@ -11,13 +11,20 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppStore, useServices } from '../../store/StoreContext';
 import { formatClockName } from '../../utils/formatTime';
 
-/** Shows `Explorer` for the home place. `createPreset(jdUt, place)` makes its link to Sky View. */
-export function ExplorerLayout({ title, Explorer, createPreset }) {
+/**
+ * Shows `Explorer` for the home place. `createPreset(jdUt, place)` makes its link to Sky View.
+ * `hasLevelHorizon` is true if `Explorer` ignores a site's skyline.
+ */
+export function ExplorerLayout({ title, Explorer, createPreset, hasLevelHorizon }) {
   const { t } = useTranslation('beginner');
   const { navigateToSkyView } = useAppNavigation();
   const { clock } = useServices();
   const place = useAppStore((state) => state.settings.place);
   const isOtherClock = formatClockName(useMountJdUt(), place, clock.getTimeZone()) !== null;
+  const noteKeys = [
+    isOtherClock && 'otherClock',
+    hasLevelHorizon && place.skyline && 'levelHorizon',
+  ];
   const placeChip = <Chip icon="location-outline" label={place.name} style={styles.place} />;
 
   return (
@@ -27,11 +34,11 @@ export function ExplorerLayout({ title, Explorer, createPreset }) {
           place={place}
           onOpenSky={(jdUt) => navigateToSkyView(createPreset(jdUt, place))}
         />
-        {isOtherClock && (
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {t('otherClock', { place: place.name })}
+        {noteKeys.filter(Boolean).map((key) => (
+          <AppText key={key} variant="caption" color="textSecondary" isCentered>
+            {t(key, { place: place.name })}
           </AppText>
-        )}
+        ))}
       </ScrollView>
     </Screen>
   );

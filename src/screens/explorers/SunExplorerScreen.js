@@ -17,6 +17,11 @@ function createSunPreset(jdUt, place) {
 export function SunExplorerScreen() {
   const { t } = useTranslation('beginner');
   return (
-    <ExplorerLayout title={t('sun.title')} Explorer={SunExplorer} createPreset={createSunPreset} />
+    <ExplorerLayout
+      title={t('sun.title')}
+      Explorer={SunExplorer}
+      createPreset={createSunPreset}
+      hasLevelHorizon
+    />
   );
 }

@@ -18,7 +18,7 @@ test('the empty search lists what is up, with its position in each label', async
 });
 
 test.each([
-  ['venus', 'Rises 03:52'],
+  ['venus', 'Rises 03:53'],
   ['canopus', 'Never rises here'],
   ['1054', 'Not in this sky'],
   ['plough', '“Plough”'],

@@ -11,7 +11,7 @@ import {
   formatDegrees,
   formatMagnitude,
 } from '../../utils/formatSky';
-import { formatClockTime } from '../../utils/formatTime';
+import { formatEventTime } from '../../utils/formatTime';
 
 const t = i18n.getFixedT(null, 'sky', 'info');
 
@@ -20,7 +20,7 @@ function formatEventTimes(eventTimes, place) {
   return Object.entries(eventTimes)
     .filter(([, eventJdUt]) => eventJdUt !== null)
     .sort(([, firstJdUt], [, secondJdUt]) => firstJdUt - secondJdUt)
-    .map(([key, eventJdUt]) => ({ label: t(key), value: formatClockTime(eventJdUt, place) }));
+    .map(([key, eventJdUt]) => ({ label: t(key), value: formatEventTime(eventJdUt, place) }));
 }
 
 /** Returns the last rise in the 24 hours before `jdUt`, or null. A star can have two in that time. */

@@ -9,7 +9,7 @@ import { PlanetPicture } from '../../components/PlanetPicture';
 import { getSkyObject } from '../../content/skyObjects';
 import { formatDirection } from '../../utils/formatDirection';
 import { formatMagnitude } from '../../utils/formatSky';
-import { formatClockTime } from '../../utils/formatTime';
+import { formatEventTime } from '../../utils/formatTime';
 import { formatPass } from './formatTonight';
 import { ROW_PICTURE_SIZE, SightRow } from './SightRow';
 import { SectionMessage, TonightSection } from './TonightSection';
@@ -42,13 +42,13 @@ function PlanetRow({ planet, place }) {
 function PlanetSection({ period, jdUt, listedPlanets, summary }) {
   const { t } = useTranslation('tonight');
   const { place } = summary.night;
-  const time = formatClockTime(jdUt, place);
+  const time = formatEventTime(jdUt, place);
 
   function formatEmptyMessage() {
     const emptyMessage = t('planets.empty', { time });
     const next = findNextPlanet(summary.planets, jdUt);
     if (!next) return emptyMessage;
-    const values = { name: getSkyObject(next.id).name, time: formatClockTime(next.jdUt, place) };
+    const values = { name: getSkyObject(next.id).name, time: formatEventTime(next.jdUt, place) };
     return `${emptyMessage} ${t('planets.laterPlanet', values)}`;
   }
 

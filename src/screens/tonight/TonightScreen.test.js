@@ -120,7 +120,7 @@ test('planets are listed in the polar night', async () => {
 });
 
 test.each([
-  ['an empty planet list', '2024-06-15', AMESBURY, /^No planet is in view at 22:24. Saturn/],
+  ['an empty planet list', '2024-06-15', AMESBURY, /^No planet is in view at 22:25. Saturn/],
   ['no active shower', '2027-03-10', AMESBURY, 'Next: Lyrids'],
   ['the midnight Sun', '2027-06-21', TROMSO, /too bright for planets/],
   ['twilight all night', '2027-06-21', BERLIN, 'Never fully dark'],

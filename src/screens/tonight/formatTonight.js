@@ -6,7 +6,7 @@ import { i18n } from '../../localization/i18n';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import {
   formatClockName,
-  formatClockTime,
+  formatEventTime,
   formatDayMonth,
   formatWeekday,
 } from '../../utils/formatTime';
@@ -48,8 +48,8 @@ function formatLocation({ azimuthDeg, altitudeDeg }) {
 function formatIntervalTimes(interval, place) {
   return (
     interval && {
-      startTime: formatClockTime(interval.startJdUt, place),
-      endTime: formatClockTime(interval.endJdUt, place),
+      startTime: formatEventTime(interval.startJdUt, place),
+      endTime: formatEventTime(interval.endJdUt, place),
     }
   );
 }
@@ -67,8 +67,8 @@ export function formatHeadline(headline, place) {
   const { kind, view, interval } = headline;
   const viewValues = view && {
     location: formatLocation(view),
-    time: formatClockTime(view.jdUt, place),
-    roundedTime: formatClockTime(roundTime(view.jdUt, ROUNDING_STEP_MINUTES), place),
+    time: formatEventTime(view.jdUt, place),
+    roundedTime: formatEventTime(roundTime(view.jdUt, ROUNDING_STEP_MINUTES), place),
   };
   return t(`headlines.${kind}`, {
     ...formatSightValues(headline),
@@ -82,7 +82,7 @@ export function formatEvent(event, place) {
   const { kind, season, obscuration, isVisible = true } = event;
   const values = {
     ...formatSightValues(event),
-    time: formatClockTime(event.jdUt, place),
+    time: formatEventTime(event.jdUt, place),
     compassPoint: formatCompassPoint(event.view.azimuthDeg),
     period: t(event.isEvening ? 'periods.evening' : 'periods.morning'),
     season: season && formatSeasonName(season, place),
@@ -100,7 +100,7 @@ export function formatPass({ isUp, events }, place) {
   if (events.length === 0) return t(isUp ? 'pass.alwaysUp' : 'pass.alwaysDown');
   return joinDetails(
     events.map(({ jdUt, isAscending }) =>
-      t(isAscending ? 'pass.rises' : 'pass.sets', { time: formatClockTime(jdUt, place) }),
+      t(isAscending ? 'pass.rises' : 'pass.sets', { time: formatEventTime(jdUt, place) }),
     ),
   );
 }

@@ -10,7 +10,7 @@ import { PlayButton } from '../../components/PlayButton';
 import { useChangeHaptic } from '../../components/useChangeHaptic';
 import { useMountJdUt } from '../../components/useMountTime';
 import { formatMoonPhase, getMoonPhaseIndex } from '../../utils/formatMoonPhase';
-import { formatClockTime, formatDayMonth } from '../../utils/formatTime';
+import { formatEventTime, formatDayMonth } from '../../utils/formatTime';
 import { replaceLocalFields } from '../../utils/localTime';
 import { Headline } from '../parts/Headline';
 import { PhaseOrbit } from '../parts/PhaseOrbit';
@@ -40,7 +40,7 @@ export function MoonExplorer({ place, onOpenSky }) {
   const illuminatedPercent = Math.round(100 * computeIlluminatedFraction(phase.value));
   const isSouthern = place.lat < 0;
   const formatEvent = (eventJdUt) =>
-    eventJdUt === null ? t('moon.none') : formatClockTime(eventJdUt, place);
+    eventJdUt === null ? t('moon.none') : formatEventTime(eventJdUt, place);
   useChangeHaptic(phaseIndex);
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatBearing } from '../../utils/formatDirection';
 import { formatDegrees, formatNumber } from '../../utils/formatSky';
-import { formatClockTime } from '../../utils/formatTime';
+import { formatEventTime } from '../../utils/formatTime';
 import { formatDayLength } from '../parts/formatDayLength';
 import { Readouts } from '../parts/Readouts';
 
@@ -11,7 +11,7 @@ const MAX_STATED_SHADOW_RATIO = 50;
 
 export const DayReadouts = memo(function DayReadouts({ solarDay, place }) {
   const { t } = useTranslation('beginner');
-  const formatEvent = (event) => (event ? formatClockTime(event.jdUt, place) : t('sun.none'));
+  const formatEvent = (event) => (event ? formatEventTime(event.jdUt, place) : t('sun.none'));
   return (
     <Readouts
       items={[

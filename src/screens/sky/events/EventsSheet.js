@@ -8,7 +8,7 @@ import { formatSeasonName } from '../../../content/horizonMarkers';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppStoreApi } from '../../../store/StoreContext';
 import { formatBearing } from '../../../utils/formatDirection';
-import { formatClockTime, formatDayMonth, formatYear } from '../../../utils/formatTime';
+import { formatEventTime, formatDayMonth, formatYear } from '../../../utils/formatTime';
 import { getLocalDateTime } from '../../../utils/localTime';
 import { EventTiles } from './EventTiles';
 import { HorizonPanorama } from './HorizonPanorama';
@@ -66,7 +66,7 @@ export function EventsSheet({ context, event, onEventChange, onAim, onClose }) {
     return {
       ...tile,
       details: [
-        `${date} · ${formatClockTime(seasonEvent.jdUt, place)}`,
+        `${date} · ${formatEventTime(seasonEvent.jdUt, place)}`,
         formatBearing(azimuthDeg, 1),
       ],
     };

@@ -136,7 +136,7 @@ test('the guide says when a target below the horizon rises', async () => {
   const { store } = await renderPointMode();
   await act(() => store.getState().selectObject('venus'));
   await drawFrame(store);
-  expect(screen.getByTestId('info-card')).toHaveTextContent(/Below the horizon.*Rises03:52/);
+  expect(screen.getByTestId('info-card')).toHaveTextContent(/Below the horizon.*Rises03:53/);
 });
 
 test('an event jump says which way to face', async () => {

@@ -19,7 +19,7 @@ import { useChangeHaptic } from '../../../components/useChangeHaptic';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getDefaultCamera } from '../../../store/defaultCamera';
 import { formatDirection } from '../../../utils/formatDirection';
-import { formatClockTime } from '../../../utils/formatTime';
+import { formatClockTime, formatEventTime } from '../../../utils/formatTime';
 import { formatDate } from '../formatTonight';
 import { AllSkyChart, BlankSkyChart } from './AllSkyChart';
 import { NightGraph } from './NightGraph';
@@ -98,7 +98,7 @@ export function NightCard({ summary, nowJdUt }) {
   }
 
   const formatSunEvent = (jdUt, key, absentKey) =>
-    jdUt === null ? t(absentKey) : t(key, { time: formatClockTime(jdUt, night.place) });
+    jdUt === null ? t(absentKey) : t(key, { time: formatEventTime(jdUt, night.place) });
 
   return (
     <Card style={styles.card}>
