@@ -2,6 +2,7 @@ import { i18n } from '../../localization/i18n';
 import { normalizeSearchText } from '../../utils/searchText';
 import flashcardDecks from '../flashcardDecks.json';
 import { formatStarDesignation, listSkyObjects } from '../skyObjects';
+import { computeLetterMask } from './letterMask';
 
 // In code point order from α; final sigma has its own code point.
 const GREEK_LETTER_NAMES = (
@@ -39,7 +40,11 @@ export function normalizeObjectName(text) {
 
 function createTerm(name) {
   const text = normalizeObjectName(name);
-  return { spacedText: ` ${text}`, compactText: text.replaceAll(' ', '') };
+  return {
+    spacedText: ` ${text}`,
+    compactText: text.replaceAll(' ', ''),
+    letterMask: computeLetterMask(text),
+  };
 }
 
 function getKeywords(type) {
@@ -61,19 +66,22 @@ function formatSecondaryWords({ kind, record }) {
 }
 
 /**
- * Returns [{ id, terms, allWords, allCompactTexts }], most prominent object first. `terms` are the
- * normalized name and then the nicknames. `allWords` adds the designation and the kind.
+ * Returns [{ id, terms, allWords, allCompactTexts, letterMask }], most prominent object first.
+ * `terms` are the normalized name and then the nicknames. `allWords` adds the designation and the
+ * kind.
  */
 export function getSearchEntries() {
   entries ??= listSkyObjects()
     .map((object) => {
       const terms = [object.name, ...object.aliases].map(createTerm);
+      const allWords = `${terms.map(({ spacedText }) => spacedText).join('')} ${formatSecondaryWords(object)}`;
       return {
         id: object.id,
         prominence: KIND_PROMINENCES[object.kind] ?? object.record.mag ?? object.record.rank,
         terms,
-        allWords: `${terms.map(({ spacedText }) => spacedText).join('')} ${formatSecondaryWords(object)}`,
+        allWords,
         allCompactTexts: terms.map(({ compactText }) => compactText).join(' '),
+        letterMask: computeLetterMask(allWords),
       };
     })
     .sort((first, second) => first.prominence - second.prominence);

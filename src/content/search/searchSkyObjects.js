@@ -2,6 +2,7 @@ import { getConstellations } from '../constellations';
 import { getSkyObject } from '../skyObjects';
 import { getStar, getStars } from '../stars';
 import { computePrefixEditDistance } from './editDistance';
+import { computeLetterMask, filterByLetters } from './letterMask';
 import { getSearchEntries, normalizeObjectName } from './searchIndex';
 
 export const MAX_QUERY_LENGTH = 60;
@@ -39,20 +40,19 @@ function rankEntry(entry, query) {
   );
 }
 
-function countTypos({ terms }, { compactText }) {
-  const limit = TYPO_LENGTH_THRESHOLDS.filter((length) => compactText.length >= length).length;
+function countTypos({ terms }, { compactText, letterMask }, typoLimit) {
   return Math.min(
-    ...terms
-      .filter((term) => term.compactText.length >= compactText.length - limit)
-      .map((term) => computePrefixEditDistance(compactText, term.compactText, limit)),
+    ...filterByLetters(terms, letterMask, typoLimit).map((term) =>
+      computePrefixEditDistance(compactText, term.compactText, typoLimit),
+    ),
   );
 }
 
 /** Returns the ids of the entries with a finite integer rank: by rank, then by prominence. */
-function listRankedIds(computeRank, query) {
+function listRankedIds(computeRank, query, typoLimit = 0) {
   const idsByRank = [];
-  for (const entry of getSearchEntries()) {
-    const rank = computeRank(entry, query);
+  for (const entry of filterByLetters(getSearchEntries(), query.letterMask, typoLimit)) {
+    const rank = computeRank(entry, query, typoLimit);
     if (rank !== Infinity) (idsByRank[rank] ??= []).push(entry.id);
   }
   return idsByRank.flat();
@@ -87,13 +87,17 @@ export function searchSkyObjects(queryText) {
   const text = normalizeObjectName(queryText);
   if (text === '') return [];
   const words = text.split(' ');
+  const compactText = words.join('');
   const query = {
     spacedText: ` ${text}`,
-    compactText: words.join(''),
+    compactText,
+    letterMask: computeLetterMask(compactText),
     spacedWords: words.map((word) => ` ${word}`),
   };
   const ids = [...new Set([...listDesignatedStarIds(words), ...listRankedIds(rankEntry, query)])];
-  return ids.length > 0 ? ids : listRankedIds(countTypos, query);
+  if (ids.length > 0) return ids;
+  const typoLimit = TYPO_LENGTH_THRESHOLDS.filter((length) => compactText.length >= length).length;
+  return listRankedIds(countTypos, query, typoLimit);
 }
 
 /** Returns the nickname by which `queryText` finds the object, or null if its own name matches. */
