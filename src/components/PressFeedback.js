@@ -9,11 +9,15 @@ const ScalablePressable = Animated.createAnimatedComponent(Pressable);
 const SPRING_CONFIG = { duration: 160, dampingRatio: 0.8 };
 export const DISABLED_STYLE = { opacity: 0.45 };
 
-/** The base of every control: a button that shrinks to `pressedScale` while it is held. */
+/**
+ * The base of every control: a button that shrinks to `pressedScale` while it is held. A double tap
+ * whose first tap changes the optional `actionName` acts once.
+ */
 export function PressFeedback({
   pressedScale = 0.95,
   disabledStyle = DISABLED_STYLE,
   style,
+  actionName,
   onPress,
   ...pressableProps
 }) {
@@ -25,7 +29,7 @@ export function PressFeedback({
   function handlePress(event) {
     if (!navigation || navigation.isFocused()) onPress?.(event);
   }
-  const pressProps = useGuardedPress(handlePress, pressableProps['aria-label']);
+  const pressProps = useGuardedPress(handlePress, actionName);
 
   return (
     <ScalablePressable

@@ -15,19 +15,22 @@ function readTouch({ nativeEvent }) {
 }
 
 function isDoubleTap(firstTap, secondTap) {
+  // Negative for a stale touch, such as the start of a scroll, that precedes a press without one.
+  const intervalMs = secondTap.timeMs - firstTap.timeMs;
   return (
-    secondTap.timeMs - firstTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+    intervalMs >= 0 &&
+    intervalMs < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(secondTap.x - firstTap.x, secondTap.y - firstTap.y) < DOUBLE_TAP_RADIUS
   );
 }
 
 /**
  * Returns Pressable props that call `onPress`, except for the second tap of a double tap that began
- * on another control, or on this one while it had another `label`. A screen reader, keyboard or
+ * on another control, or on this one while it had another `actionName`. A screen reader, keyboard or
  * mouse press has no touch, and always passes.
  */
-export function useGuardedPress(onPress, label) {
-  const actionId = `${useId()}:${label}`;
+export function useGuardedPress(onPress, actionName) {
+  const actionId = `${useId()}:${actionName}`;
   const lastTapRef = useContext(LastTapContext);
   const tapRef = useRef(null);
 

@@ -3,12 +3,17 @@ import { useState } from 'react';
 
 import { renderScreen } from '../../test/renderApp';
 import { Button } from './Button';
+import { PlayButton } from './PlayButton';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-function tapButton(name, { timeMs, y = 500 }) {
+function touchButton(name, { timeMs, y = 500 }) {
   const nativeEvent = { timestamp: timeMs, changedTouches: [{ pageX: 200, pageY: y }] };
   fireEvent(getButton(name), 'touchStart', { nativeEvent });
+}
+
+function tapButton(name, touch) {
+  touchButton(name, touch);
   fireEvent.press(getButton(name));
 }
 
@@ -49,14 +54,33 @@ test('a press without a touch, as from a screen reader, is accepted', async () =
   expect(buyPro).toHaveBeenCalledTimes(1);
 });
 
-test('a second tap is ignored after the first changed the label of the control', async () => {
+test('a second tap is ignored after the first changed the actionName of the control', async () => {
   function StepButton() {
     const [stepIndex, setStepIndex] = useState(0);
     const label = ['Next', 'Finish', 'Finished'][stepIndex];
-    return <Button label={label} onPress={() => setStepIndex(stepIndex + 1)} />;
+    return <Button label={label} actionName={label} onPress={() => setStepIndex(stepIndex + 1)} />;
   }
   await renderScreen(StepButton);
   tapButton('Next', { timeMs: 0 });
   tapButton('Finish', { timeMs: 150 });
   expect(getButton('Finish')).toBeOnTheScreen();
+});
+
+test('a tap on Pause 150 ms after Play is accepted', async () => {
+  function PlayToggle() {
+    const [isPlaying, setIsPlaying] = useState(false);
+    return <PlayButton isPlaying={isPlaying} onPress={() => setIsPlaying(!isPlaying)} />;
+  }
+  await renderScreen(PlayToggle);
+  tapButton('Play', { timeMs: 0 });
+  tapButton('Pause', { timeMs: 150 });
+  expect(getButton('Play')).toBeOnTheScreen();
+});
+
+test('a press without a touch is accepted after a scroll that began on the control', async () => {
+  const buyPro = await renderOpenAndBuy();
+  touchButton('Buy', { timeMs: 0 });
+  tapButton('Open', { timeMs: 5000 });
+  fireEvent.press(getButton('Buy'));
+  expect(buyPro).toHaveBeenCalledTimes(1);
 });

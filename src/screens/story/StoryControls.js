@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 export function StoryControls({ stepIndex, stepCount, onStepChange, onExit }) {
   const { t } = useTranslation('stories');
   const isLastStep = stepIndex === stepCount - 1;
+  const actionName = isLastStep ? 'exploreSky' : 'next';
 
   return (
     <View style={styles.row}>
@@ -26,7 +27,8 @@ export function StoryControls({ stepIndex, stepCount, onStepChange, onExit }) {
         />
       )}
       <Button
-        label={t(isLastStep ? 'exploreSky' : 'next')}
+        label={t(actionName)}
+        actionName={actionName}
         onPress={isLastStep ? onExit : () => onStepChange(stepIndex + 1)}
         style={[styles.button, styles.primary]}
       />
