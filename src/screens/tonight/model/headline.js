@@ -23,6 +23,8 @@ const MIN_LUNAR_ECLIPSE_MOON_FRACTION = 0.99;
 const MAX_SOLAR_ECLIPSE_MOON_FRACTION = 0.03;
 // The Moon moves up to 8° between midnight and either end of a night.
 const PAIRING_SEARCH_SEPARATION_DEG = 15;
+// Longer than the 7.5 minutes by which a headline rounds a time.
+const MIN_VIEW_DURATION_DAYS = DAYS_PER_HOUR / 6;
 const MAX_DELAY_PENALTY = 20;
 const MIN_METEORS_PER_HOUR = 8;
 const MOONLIT_RATE_FACTOR = 0.25;
@@ -30,7 +32,9 @@ const RATE_FACTOR_PER_NIGHT_FROM_PEAK = 0.3;
 
 /** Returns { objectIds, interval, view } for the part of `object`'s night that remains, or null. */
 function findRemainingView(object, remaining) {
-  const intervals = intersectIntervals(object.visibleIntervals, [remaining]);
+  const intervals = intersectIntervals(object.visibleIntervals, [remaining]).filter(
+    (interval) => computeDurationDays(interval) >= MIN_VIEW_DURATION_DAYS,
+  );
   if (intervals.length === 0) return null;
   const view = findHighestView(object.track, intervals);
   const interval = object.visibleIntervals.findLast(({ startJdUt }) => startJdUt <= view.jdUt);

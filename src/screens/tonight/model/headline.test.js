@@ -1,4 +1,4 @@
-import { DALLAS, SYDNEY } from '../../../../test/places';
+import { AMESBURY, DALLAS, SYDNEY } from '../../../../test/places';
 import { parseJulianDay } from '../../../../test/time';
 import { computeTonight } from '../../../../test/tonight';
 import { selectHeadline } from './headline';
@@ -28,4 +28,14 @@ test.each([
   ['2027-01-10T04:30+11:00', 'risenPlanet'],
 ])('at %s in Sydney, the morning star has the kind %s', (nowIso, expectedKind) => {
   expect(selectHeadlineKind(nowIso, SYDNEY)).toBe(expectedKind);
+});
+
+// Venus sinks below 5° within minutes of becoming visible, or of `nowIso`.
+test.each([
+  ['2027-11-22T12:00Z', AMESBURY],
+  ['2027-11-25T12:00Z', AMESBURY],
+  ['2027-10-29T20:30+11:00', SYDNEY],
+])('at %s, an evening star that is about to be lost is not the headline', (nowIso, place) => {
+  const { objectIds } = selectHeadline(computeTonight(nowIso, place), parseJulianDay(nowIso));
+  expect(objectIds).not.toEqual(['venus']);
 });
