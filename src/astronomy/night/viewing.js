@@ -81,20 +81,30 @@ export function findViewing(track, night, sunAltitudeLimitDeg) {
   return { visibleIntervals, bestView };
 }
 
+/** Returns the time of the one of `crossings` nearest to `jdUt`, or null if none is within 12 hours. */
+function findNearestCrossingTime(crossings, jdUt) {
+  const [nearestJdUt = null] = crossings
+    .map((crossing) => crossing.jdUt)
+    .filter((crossingJdUt) => Math.abs(crossingJdUt - jdUt) < 0.5)
+    .sort((first, second) => Math.abs(first - jdUt) - Math.abs(second - jdUt));
+  return nearestJdUt;
+}
+
 /**
- * Returns { isUp, events } for the body's pass across the sky at `jdUt`. `events` holds the rise
- * before and the set after it as { jdUt, isAscending }, in time order. Near the poles, where one
- * of them can be days away, the nearest on the other side replaces it, or it is left out.
+ * Returns { isUp, events } for the body's pass across the sky at or nearest to `jdUt`. `events`
+ * holds its rise and set as { jdUt, isAscending }, in time order. Near the poles, where one of them
+ * can be days away, the nearest on the other side replaces it, or it is left out.
  */
 export function findPass(body, track, night, jdUt) {
   const { skyline } = night.place;
   const crossings = listRisesAndSets(body, track, skyline, getTrackInterval(night));
+  const isUp = computeHorizonClearance(track(jdUt), body, skyline) > 0;
+  const passJdUt = isUp ? jdUt : findNearestCrossingTime(crossings, jdUt);
+  if (passJdUt === null) return { isUp, events: [] };
+
   const rises = crossings.filter(({ isAscending }) => isAscending);
   const sets = crossings.filter(({ isAscending }) => !isAscending);
-  const rise = rises.findLast((crossing) => crossing.jdUt <= jdUt) ?? rises[0];
-  const set = sets.find((crossing) => crossing.jdUt >= jdUt) ?? sets.at(-1);
-  return {
-    isUp: computeHorizonClearance(track(jdUt), body, skyline) > 0,
-    events: crossings.filter((crossing) => crossing === rise || crossing === set),
-  };
+  const rise = rises.findLast((crossing) => crossing.jdUt <= passJdUt) ?? rises[0];
+  const set = sets.find((crossing) => crossing.jdUt >= passJdUt) ?? sets.at(-1);
+  return { isUp, events: crossings.filter((crossing) => crossing === rise || crossing === set) };
 }

@@ -38,17 +38,18 @@ function findPreviousRise(objectId, jdUt, place) {
  */
 function listEvents({ id, record }, jdUt, place, isUp) {
   const firstDay = findObjectRiseSet(id, jdUt, place);
-  const highest = findObjectTransit(id, isUp ? jdUt - 0.5 : jdUt, place);
   if (firstDay.riseJdUt === null && firstDay.setJdUt === null) {
     // The Sun, Moon and planets change declination, so "never" would be wrong for them.
     const value = t(record ? 'never' : 'notToday');
-    return isUp
-      ? [...formatEventTimes({ highest }, place), { label: t('sets'), value }]
-      : [{ label: t('rises'), value }];
+    if (!isUp) return [{ label: t('rises'), value }];
+    const highest = findObjectTransit(id, jdUt - 0.5, place);
+    return [...formatEventTimes({ highest }, place), { label: t('sets'), value }];
   }
-  const findEvent = (field) => firstDay[field] ?? findObjectRiseSet(id, jdUt + 1, place)[field];
-  const rises = isUp ? findPreviousRise(id, jdUt, place) : findEvent('riseJdUt');
-  return formatEventTimes({ rises, highest, sets: findEvent('setJdUt') }, place);
+  const rises = isUp ? findPreviousRise(id, jdUt, place) : firstDay.riseJdUt;
+  const sets = firstDay.setJdUt ?? findObjectRiseSet(id, jdUt + 1, place).setJdUt;
+  const transitJdUt = findObjectTransit(id, rises ?? jdUt - 0.5, place);
+  const highest = sets === null || transitJdUt < sets ? transitJdUt : null;
+  return formatEventTimes({ rises, highest, sets }, place);
 }
 
 /** The Sun's magnitude ignores the Moon, so in an eclipse the covered fraction replaces it. */

@@ -74,3 +74,8 @@ test('the totally eclipsed Sun gives its covered fraction instead of a magnitude
   const { figures } = formatObjectInfo('sun', parseJulianDay('2024-04-08T18:42:40Z'), DALLAS);
   expect(figures[0]).toEqual({ label: 'Covered', value: '100%' });
 });
+
+test('a polar Moon that transits below the horizon lists the transit of its next pass', () => {
+  const { events } = formatObjectInfo('moon', parseJulianDay('2027-05-25T02:00Z'), TROMSO);
+  expect(events.map(({ label }) => label)).toEqual(['Rises', 'Highest', 'Sets']);
+});

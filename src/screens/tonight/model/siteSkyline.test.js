@@ -1,4 +1,7 @@
+import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
+
 import { createTestStore } from '../../../../test/createTestStore';
+import { parseJulianDay } from '../../../../test/time';
 import { computeTonight } from '../../../../test/tonight';
 import { computeHorizontalPosition, createAstronomicalTime } from '../../../astronomy';
 import { getSitePlace, getSites } from '../../../content/sites';
@@ -28,4 +31,15 @@ test('the morning Sun passing behind a tower at Chankillo is not a sunset', () =
   const { setJdUt } = findObjectRiseSet('sun', 2461736.20847, place);
   const { azimuthDeg } = computeHorizontalPosition('sun', createAstronomicalTime(setJdUt), place);
   expect(azimuthDeg).toBeGreaterThan(180);
+});
+
+test('a new Moon that is behind the skyline at dusk lists the rise and set of that day', () => {
+  const place = getSitePlace('giza');
+  const observer = new Observer(place.lat, place.lon, 0);
+  const { events } = computeTonight('2027-05-06T12:00Z', place).moon.pass;
+  [1, -1].forEach((direction, index) => {
+    const { date } = SearchRiseSet(Body.Moon, observer, direction, new Date('2027-05-06'), 1);
+    const levelHorizonJdUt = parseJulianDay(date.toISOString());
+    expect(Math.abs(events[index].jdUt - levelHorizonJdUt)).toBeLessThan(30 * MINUTE_DAYS);
+  });
 });
