@@ -44,6 +44,8 @@ export function SkyScreen({ route }) {
     isNight && getNight(nightId).views.some(({ placeId }) => placeId === viewedPlaceId);
   const isCompact = screenHeight < COMPACT_SCREEN_HEIGHT;
   const hasTimeSheet = timeSheetTop !== null;
+  // On iOS, `display: 'none'` on the time bar would also dismiss the Modal of its sheet.
+  const hasPointPanel = pointMode.panelName !== null && !hasTimeSheet;
   const paddingBottom = EDGE_MARGIN + (isStackRoute ? insets.bottom : 0);
   const labelInsets = hasTimeSheet
     ? { top: insets.top, bottom: screenHeight - timeSheetTop }
@@ -72,9 +74,9 @@ export function SkyScreen({ route }) {
         <SiteControls hasViewpointButton={!(isCompact && isAtNightSite)} />
         {isNight && <NightPanel nightId={nightId} isHidden={pointMode.isActive} />}
         {hasSelection && !pointMode.isActive && <InfoCard controller={controller} />}
-        {pointMode.panelName && <PointPanel pointMode={pointMode} />}
+        {hasPointPanel && <PointPanel pointMode={pointMode} />}
         {/* The time bar runs the clock, so it stays mounted. */}
-        <View style={pointMode.panelName ? styles.hidden : styles.timeBar}>
+        <View style={hasPointPanel ? styles.hidden : styles.timeBar}>
           <TimeBar
             isCompact={isCompact && (hasSelection || isNight)}
             onSheetTopChange={setTimeSheetTop}

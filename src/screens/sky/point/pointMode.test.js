@@ -118,6 +118,15 @@ test('the calibration banner shows while a magnet is near', async () => {
   expect(screen.queryByText(/away from magnets and metal/)).toBeNull();
 });
 
+test('the calibration banner does not hide an open time sheet', async () => {
+  await renderPointMode({ isNearMagnet: true });
+  ['Got it', /^Change date/].forEach(pressButton);
+  const nativeEvent = { layout: { y: 300 } };
+  fireEvent(screen.getByLabelText('Step forward'), 'layout', { nativeEvent });
+  await advanceTime(2200);
+  expect(screen.getByLabelText('Step forward')).toBeVisible();
+});
+
 test('an alignment at the wrong altitude is refused', async () => {
   const { store } = await renderPointMode({ headingDeg: 98, altitudeDeg: 5 });
   ['Align on an object', /^Betelgeuse/, 'Tap to align'].forEach(pressButton);
