@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import { createFakeSensors } from '../../../../dev/fakes/motion';
 import { renderScreen } from '../../../../test/renderApp';
+import { triggerSelectionHaptic } from '../../../components/haptics';
 import { createSceneInputSelector } from '../../../scene/sceneInputs';
 import { SkyCanvas } from '../../../scene/SkyCanvas';
 import { computeSkyState } from '../../../scene/skyState';
@@ -13,7 +13,7 @@ import { SkyScreen } from '../SkyScreen';
 
 jest.mock('../../../scene/SkyCanvas', () => ({ SkyCanvas: jest.fn(() => null) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('../../../components/haptics');
 
 const BETELGEUSE_POSE = { headingDeg: 118, altitudeDeg: 30 };
 
@@ -91,7 +91,7 @@ test('the reticle names a star with one haptic', async () => {
   await drawFrame(store);
   await drawFrame(store);
   expect(screen.getByText('Betelgeuse')).toBeOnTheScreen();
-  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  expect(triggerSelectionHaptic).toHaveBeenCalledTimes(1);
 });
 
 test('the name goes as soon as the reticle leaves the star', async () => {
