@@ -2,7 +2,7 @@ import { convertHorizontalToVector, normalizeDegrees } from '../../astronomy';
 import { getPlaceSite } from '../../content/sites';
 import { getFacingViewpointId, getViewpoint } from '../../content/siteViews';
 import { isBelowSkyline } from '../appearance';
-import { computeHitDistanceM } from '../monuments/rayCast';
+import { computeNearestHitM, isRayOccluded } from '../monuments/rayCast';
 
 const NADIR = [0, 0, -1];
 const PROBE_HEIGHT_M = 2000;
@@ -10,7 +10,7 @@ const PROBE_HEIGHT_M = 2000;
 /** A ray passes through back faces, so only a ray from above detects an eye inside a solid. */
 function isInOpenAir(meshes, [eastM, northM, upM]) {
   const origin = [eastM, northM, upM + PROBE_HEIGHT_M];
-  return meshes.every((mesh) => computeHitDistanceM(mesh, origin, NADIR) > PROBE_HEIGHT_M);
+  return computeNearestHitM(meshes, origin, NADIR) > PROBE_HEIGHT_M;
 }
 
 /**
@@ -23,8 +23,7 @@ export function findClearViewpointId(frame, { azDeg, altDeg }) {
   if (!surfaces || isBelowSkyline(frame, direction)) return inputs.viewpointId;
 
   const site = getPlaceSite(inputs.place);
-  const isClear = ({ position }) =>
-    surfaces.meshes.every((mesh) => computeHitDistanceM(mesh, position, direction) === Infinity);
+  const isClear = ({ position }) => !isRayOccluded(surfaces.meshes, position, direction);
   if (isClear(getViewpoint(site, inputs.viewpointId))) return inputs.viewpointId;
 
   // The first has the monument in view, and the last has it behind the eye.

@@ -8,7 +8,7 @@ import { computeSiteLighting } from './lighting';
 import { resolveMaterial } from './materials';
 import { computeBounds } from './meshMath';
 import { createNoiseTexture } from './noiseTexture';
-import { computeHitDistanceM } from './rayCast';
+import { computeNearestHitM } from './rayCast';
 import { createShadowMaps } from './shadowMaps';
 import { createSiteGeometry, createSiteObjects, selectDepthEncoding } from './siteObjects';
 import { buildSkylineMesh } from './skylineMesh';
@@ -163,8 +163,7 @@ export function createSiteRenderer({ uniforms: sceneUniforms, requestFrame }) {
     getOpaqueMeshes: () => opaqueMeshes,
 
     /** Returns the distance along a ray to the nearest opaque surface, or Infinity. */
-    computeHitDistanceM: (...ray) =>
-      Math.min(...opaqueMeshes.map((mesh) => computeHitDistanceM(mesh, ...ray))),
+    computeHitDistanceM: (...ray) => computeNearestHitM(opaqueMeshes, ...ray),
 
     dispose() {
       Object.values(objects).forEach(({ geometry, material }) => {

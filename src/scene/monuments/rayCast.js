@@ -56,3 +56,12 @@ export function computeHitDistanceM(mesh, origin, direction, maxDistanceM = Infi
   });
   return distanceM;
 }
+
+/** Like computeHitDistanceM, for the nearest of `meshes`. */
+export function computeNearestHitM(meshes, ...ray) {
+  return Math.min(...meshes.map((mesh) => computeHitDistanceM(mesh, ...ray)));
+}
+
+export function isRayOccluded(meshes, origin, direction) {
+  return meshes.some((mesh) => computeHitDistanceM(mesh, origin, direction) < Infinity);
+}

@@ -4,7 +4,7 @@ import { getMonumentLayout } from '../../content/monumentLayouts';
 import { getSkylineAltitude } from '../../content/sites';
 import { countYearsUntilBuilt, getFacingViewpointId, getViewpoint } from '../../content/siteViews';
 import { buildSiteMeshes } from '../../scene/monuments/buildSiteMeshes';
-import { computeHitDistanceM } from '../../scene/monuments/rayCast';
+import { isRayOccluded } from '../../scene/monuments/rayCast';
 import { sampleRange } from '../../utils/ranges';
 import { computeSilhouette } from './silhouette';
 
@@ -36,14 +36,11 @@ function computeAzimuthSpanDeg({ view: { altDeg, fovDeg }, width, height }) {
   return Math.min(360, widthDeg / Math.cos(topAltitudeDeg * DEG_TO_RAD));
 }
 
-const isOccluded = (meshes, position, direction) =>
-  meshes.some((mesh) => computeHitDistanceM(mesh, position, direction) < Infinity);
-
 /** Indoors the chart would be black, so it shows the same sky from beside the monument. */
 function selectEyePosition(site, viewpointId, { azDeg, altDeg, fovDeg }, occluders) {
   const { position } = getViewpoint(site, viewpointId);
   const isEnclosed = [-0.5, 0, 0.5].every((fraction) =>
-    isOccluded(
+    isRayOccluded(
       occluders,
       position,
       convertHorizontalToVector(azDeg + fraction * fovDeg, altDeg + fovDeg / 2),
@@ -95,7 +92,7 @@ export function createSitePaths({ site, view, projection, sun }) {
     monumentPath: createPath(computeSilhouette(monumentMeshes, position, columnOptions)),
     sunPoint:
       sun &&
-      !isOccluded(occluders, position, sunDirection) &&
+      !isRayOccluded(occluders, position, sunDirection) &&
       projection.projectFrameVector(sunDirection),
   };
 }
