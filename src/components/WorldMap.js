@@ -57,7 +57,7 @@ function PlaceMarker({ x, y, radius }) {
  * The Earth at night. `lat` and `lon` are each optional and draw their own line; together they also
  * draw a marker. A latitude beyond the map is drawn at its edge.
  */
-export function WorldMap({ width, lat, lon, style }) {
+export function WorldMap({ width, lat, lon }) {
   const { ocean, accentText } = usePalette(COLORS);
   const scale = width / 360;
   const height = Math.round((NORTH_LIMIT_DEG - SOUTH_LIMIT_DEG) * scale);
@@ -65,7 +65,7 @@ export function WorldMap({ width, lat, lon, style }) {
   const y = lat === undefined ? null : clampValue((NORTH_LIMIT_DEG - lat) * scale, 0, height);
 
   return (
-    <SvgPicture width={width} height={height} style={[{ backgroundColor: ocean }, style]}>
+    <SvgPicture width={width} height={height} style={{ backgroundColor: ocean }}>
       <G transform={`scale(${scale}) translate(180 ${NORTH_LIMIT_DEG})`}>
         <NightEarth hasCityLights />
       </G>

@@ -27,7 +27,7 @@ const GLARE_ELONGATION_RANGE_DEG = [10, 5];
 const GLARE_LOSS_MAG = 3;
 
 /** Converts an airless ENU unit vector to the direction in which it is seen and drawn. */
-export function refractDirection(direction) {
+function refractDirection(direction) {
   const cosAltitude = Math.sqrt(direction[0] * direction[0] + direction[1] * direction[1]);
   if (cosAltitude === 0) return direction;
   const apparentRad =

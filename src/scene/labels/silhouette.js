@@ -4,8 +4,10 @@ const SECTOR_WIDTH_RAD = (2 * Math.PI) / SECTOR_COUNT;
 const getSectorIndex = (east, north) =>
   Math.floor(Math.atan2(east, north) / SECTOR_WIDTH_RAD + SECTOR_COUNT) % SECTOR_COUNT;
 
-const getBoundaryAzimuthRad = (_, index) => index * SECTOR_WIDTH_RAD;
-const BOUNDARY_AZIMUTHS_RAD = Array.from({ length: SECTOR_COUNT }, getBoundaryAzimuthRad);
+const BOUNDARY_AZIMUTHS_RAD = Array.from(
+  { length: SECTOR_COUNT },
+  (_, index) => index * SECTOR_WIDTH_RAD,
+);
 const BOUNDARY_SINES = BOUNDARY_AZIMUTHS_RAD.map(Math.sin);
 const BOUNDARY_COSINES = BOUNDARY_AZIMUTHS_RAD.map(Math.cos);
 

@@ -81,7 +81,7 @@ export function computeSiteLighting({ bodies: { sun, moon }, lighting }, skyline
   const skyColor = interpolateColor(SKYLIGHT, effectiveSunAltitudeDeg);
   return {
     lightDirection: direction,
-    directColor: directColor,
+    directColor,
     skylightColor: addScaledVector(skyColor, directColor, isNight ? MOONLIT_SKY_FRACTION : 0),
     glowColor: interpolateColor(TWILIGHT_GLOW, effectiveSunAltitudeDeg),
     glowDirection: convertHorizontalToVector(sun.azimuthDeg, GLOW_ALTITUDE_DEG),

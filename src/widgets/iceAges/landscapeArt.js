@@ -5,8 +5,8 @@ import { sampleRange } from '../../utils/ranges';
 import { computeJitter } from '../parts/shapes';
 
 export const HEIGHT = 192;
-export const HORIZON_Y = 96;
-export const FRONT_Y = 158;
+const HORIZON_Y = 96;
+const FRONT_Y = 158;
 
 const COAST_X = 196;
 const UNITS_PER_METRE = 0.17;

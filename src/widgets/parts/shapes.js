@@ -25,19 +25,5 @@ export function createArrowPath(startX, endX, y) {
   return `M${startX} ${y}H${endX}m${-headLength} -3l${headLength} 3l${-headLength} 3`;
 }
 
-/** Rounds the corners of a polygon that is given in the syntax of SVG `points`: 'x,y x,y …'. */
-export function createRoundedPath(pointList) {
-  const points = pointList
-    .trim()
-    .split(/\s+/)
-    .map((pair) => pair.split(',').map(Number));
-  const midpoints = points.map(([x, y], index) => {
-    const [nextX, nextY] = points[(index + 1) % points.length];
-    return formatPoint({ x: (x + nextX) / 2, y: (y + nextY) / 2 });
-  });
-  const curves = points.map(([x, y], index) => `Q${x} ${y} ${midpoints[index]}`);
-  return `M${midpoints.at(-1)}${curves.join('')}Z`;
-}
-
 /** Returns a repeatable pseudo-random fraction in [0, 1) for scattering details of a drawing. */
 export const computeJitter = (index) => computeHash(0, index);
