@@ -71,7 +71,7 @@ const createStyles = ({ colors, radii }) => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.raised },
-  // The border tells it from a secondary button in red mode.
+  // The border distinguishes it from a secondary button in red mode.
   danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.dangerTint },
   pill: {
     minHeight: TOUCH_TARGET_SIZE,

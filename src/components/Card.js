@@ -10,7 +10,7 @@ export function Card({ style, ...viewProps }) {
   return <View style={[styles.card, style]} {...viewProps} />;
 }
 
-/** A card of rows with a hairline between each pair. `picture`, useCardWidth() wide, tops them. */
+/** A card of rows separated by hairlines, below an optional `picture` of width useCardWidth(). */
 export function ListCard({ picture, children, style, ...viewProps }) {
   const styles = useStyles(createStyles);
   return (

@@ -1,8 +1,8 @@
 // Rules for what is drawn and how large, shared by the layers, the labels and picking.
 import { DEG_TO_RAD, RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
 import { computeRamp } from '../astronomy/interpolation';
-import { getDeepSkyObjects } from '../content/deepSkyObjects';
 import { FLAT_SKYLINE } from '../astronomy/skyline';
+import { getDeepSkyObjects } from '../content/deepSkyObjects';
 import { getSkylineAltitude } from '../content/sites';
 import { isObjectPresent } from '../content/skyObjects';
 import { convertAngleToPoints } from './camera/projection';

@@ -8,7 +8,7 @@ const TARGET_CLEARANCE_PT = 56;
 const MAXIMUM_PAIR_DISTANCE_PT = 100;
 
 /**
- * Returns the downward tilt in degrees that lifts the screen height `pointY` clear of the controls
+ * Returns the downward tilt in degrees that lifts the screen y `pointY` clear of the controls
  * at the bottom of the screen, or 0 if they do not cover it. A fitted view needs no tilt.
  */
 export function computeClearingTiltDeg({ inputs, view }, pointY) {
@@ -20,7 +20,7 @@ export function computeClearingTiltDeg({ inputs, view }, pointY) {
 
 /**
  * Returns the clearing tilt for the lowest of the selected object and the highlights beside it, or
- * 0 without a selection. The horizon stands in for an object below it, whose rising point is shown.
+ * 0 without a selection. The horizon replaces an object below it, whose rising point is shown.
  */
 export function computeRevealTiltDeg(frame) {
   const { inputs, sky, view } = frame;

@@ -21,7 +21,7 @@ function getStarDirections(lines) {
 }
 
 /**
- * Returns the screen height at which the name of the figure `lines` crosses none of them: above its
+ * Returns the screen y at which the name of the figure `lines` crosses none of them: above its
  * highest star, or else below its lowest. Returns null if controls cover both.
  */
 export function findFigureLabelY({ inputs, sky, view }, lines) {

@@ -67,13 +67,13 @@ export function listMarkersInView({ inputs, view }) {
 }
 
 /**
- * Returns the screen height of a marker's chip: `offsetPt` above its foot, else beside one of
- * `obstacles`, else below the foot. It stays under the controls that end at `topInset`.
+ * Returns the screen y of a marker's chip: `offsetPt` above `anchorY`, else beside one of
+ * `obstacles`, else below `anchorY`. It stays under the controls that end at `topInset`.
  */
-function findChipY({ x, width, height, footY, offsetPt }, obstacles, topInset) {
+function findChipY({ x, width, height, anchorY, offsetPt }, obstacles, topInset) {
   const clearancePt = height / 2 + CHIP_SPACING_PT;
-  const highestY = Math.min(topInset + clearancePt, footY - clearancePt);
-  const preferredY = Math.max(footY - offsetPt - height / 2, highestY);
+  const highestY = Math.min(topInset + clearancePt, anchorY - clearancePt);
+  const preferredY = Math.max(anchorY - offsetPt - height / 2, highestY);
   const freeY = [
     preferredY,
     ...obstacles
@@ -84,11 +84,11 @@ function findChipY({ x, width, height, footY, offsetPt }, obstacles, topInset) {
   ].find(
     (y) =>
       y >= highestY &&
-      y <= footY - clearancePt &&
+      y <= anchorY - clearancePt &&
       !hasOverlap(createRectangle(x, y, width, height), obstacles),
   );
   if (freeY !== undefined) return freeY;
-  let y = footY + SHORT_MARKER_LINE_LENGTH_PT;
+  let y = anchorY + SHORT_MARKER_LINE_LENGTH_PT;
   while (hasOverlap(createRectangle(x, y, width, height), obstacles)) y += clearancePt;
   return y;
 }
@@ -108,7 +108,7 @@ export function addMarkers(frame, overlay) {
     const marginPt = width / 2 + CHIP_SPACING_PT;
     const x = clampValue(point.x, marginPt, frame.view.width - marginPt);
     const offsetPt = marker.hasShortLine ? SHORT_MARKER_LINE_LENGTH_PT : MARKER_LINE_LENGTH_PT;
-    const chip = { x, width, height, footY: point.y, offsetPt };
+    const chip = { x, width, height, anchorY: point.y, offsetPt };
     const y = findChipY(chip, obstacles, frame.inputs.labelInsets.top);
     const rectangle = createRectangle(x, y, width, height);
     const lineEndY = y < point.y ? rectangle.bottom : rectangle.top;

@@ -18,7 +18,7 @@ const GLOBE = { x: 64, y: 104, radius: 46 };
 const SUNBEAM_LENGTH = 76;
 const GAUGE_RADIUS = 78;
 const OBLIQUITY_LIMITS_DEG = [22, 24.5];
-// Parts the two labels at true scale.
+// Separates the two labels at true scale.
 const LIMIT_LABEL_OFFSETS_DEG = [-2, 2];
 const MEAN_OBLIQUITY_DEG = 23.3;
 const AXIS_PATH = `M-1.3 ${-GLOBE.radius}L0 ${-GAUGE_RADIUS}L1.3 ${-GLOBE.radius}ZM-1 ${GLOBE.radius}h2v6h-2Z`;

@@ -58,7 +58,7 @@ export const Scrubber = memo(function Scrubber({
   }
 
   return (
-    <View style={[styles.row, hasHeader && styles.headedRow, style]}>
+    <View style={[styles.row, hasHeader && styles.rowWithHeader, style]}>
       {onTogglePlayback && <PlayButton isPlaying={isPlaying} onPress={onTogglePlayback} />}
       <View
         style={styles.track}
@@ -139,7 +139,7 @@ const DetentMarks = memo(function DetentMarks({
 const createStyles = ({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   // Offsets the empty lower half of the slider's touch target.
-  headedRow: { marginTop: 6, marginBottom: -6 },
+  rowWithHeader: { marginTop: 6, marginBottom: -6 },
   track: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginBottom: -8 },
   labelledTrack: { paddingBottom: 6 },

@@ -19,7 +19,7 @@ export function createRectanglePath(x, y, width, height) {
   return `M${formatPoint({ x, y })}h${width}v${height}h${-width}Z`;
 }
 
-/** Returns a level arrow with its head at `endX`, to be stroked. */
+/** Returns a horizontal arrow with its head at `endX`, to be stroked. */
 export function createArrowPath(startX, endX, y) {
   const headLength = 4 * Math.sign(endX - startX);
   return `M${startX} ${y}H${endX}m${-headLength} -3l${headLength} 3l${-headLength} 3`;

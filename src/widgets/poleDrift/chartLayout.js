@@ -39,8 +39,8 @@ export function layoutStarLabel(starPoint, polePoint, name) {
   const side = Math.sign(starPoint.x - CHART_CENTER.x);
   const outerX = starPoint.x + side * (STAR_CLEARANCE + halfWidth);
   const isOutside = computeRadius(starPoint) > computeRadius(polePoint) + STAR_CLEARANCE;
-  const hasRoom = Math.abs(outerX - CHART_CENTER.x) + halfWidth < CHART_CENTER.x;
-  if (isOutside && hasRoom) return { x: outerX, y: starPoint.y - LABEL_HALF_HEIGHT };
+  const isInsideCanvas = Math.abs(outerX - CHART_CENTER.x) + halfWidth < CHART_CENTER.x;
+  if (isOutside && isInsideCanvas) return { x: outerX, y: starPoint.y - LABEL_HALF_HEIGHT };
 
   const radius = Math.min(
     computeRadius(starPoint) - STAR_CLEARANCE,

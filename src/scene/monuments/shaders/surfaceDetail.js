@@ -71,7 +71,7 @@ export const SURFACE_DETAIL_GLSL = /* glsl */ `
     return (blades + 0.45 * tufts) * smoothstep(0.0, 1.5, octave) * smoothstep(-7.0, -2.5, eyeOffset.z);
   }
 
-  // Tells whether a point near the outline of a crown lies in a gap between its leaves.
+  // Returns true if a point near the outline of a crown lies in a gap between its leaves.
   bool isLeafGap(vec3 position, vec3 normal, vec3 viewDirection, float distanceM) {
     vec2 plan = abs(viewDirection.x) > abs(viewDirection.y) ? position.yx : position.xy;
     vec2 point = vec2(plan.x, abs(viewDirection.z) > 0.7 ? plan.y : position.z) / vTextureScale;

@@ -1,4 +1,7 @@
-/** Declares the relief of hillsides and stony ground. Requires sampleNoise and getCellNoise. */
+/**
+ * Declares the relief of hillsides and stony ground. Requires sampleNoise, getCellNoise and
+ * OCTAVE_ROTATION.
+ */
 export const TERRAIN_DETAIL_GLSL = /* glsl */ `
   // Returns one octave of ridged noise: the downhill gradient in xy and the depth in z.
   vec3 sampleGully(vec2 point) {

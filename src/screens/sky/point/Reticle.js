@@ -37,7 +37,7 @@ export function Reticle({ controller }) {
     return () => controller.setTapPicker(null);
   }, [controller, objectId]);
 
-  // While the reticle sweeps, labels pass under it, which is calmer than making them jump aside.
+  // Without an `objectId` nothing is reserved, so labels do not change sides while the phone turns.
   useEffect(() => {
     if (objectId === null) return undefined;
     const { view } = controller.getFrame();

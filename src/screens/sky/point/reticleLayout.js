@@ -7,7 +7,7 @@ const RING_CLEARANCE = CENTER_RADIUS_PT + 10;
 const NAME_AREA_WIDTH = 170;
 
 /**
- * Returns the screen height of the top of the reticle's name: below the ring, or above it if the
+ * Returns the screen y of the top of the reticle's name: below the ring, or above it if the
  * controls at the bottom leave no room. Returns null if it fits on neither side.
  */
 export function findNameTop({ view, inputs: { labelInsets, selectedObjectId } }) {
