@@ -1,7 +1,9 @@
+import { areIntersecting, isOverflowing } from './boxes';
+
 // A text's box is taller than its glyphs by about this fraction at the top and at the bottom.
 const LINE_GAP_FRACTION = 0.18;
 
-/** Runs in the page. Returns the level texts of each canvas, whose layers share one frame. */
+/** Runs in the page. Returns the unrotated texts of each canvas, whose layers share one frame. */
 function measureCanvases(widget) {
   const canvases = new Set(
     [...widget.querySelectorAll('svg')].map((svg) => svg.parentElement.parentElement),
@@ -20,24 +22,12 @@ function trimLineGap({ left, right, top, bottom, height }) {
   return { left, right, top: top + gap, bottom: bottom - gap };
 }
 
-const areIntersecting = (first, second) =>
-  first.left < second.right &&
-  second.left < first.right &&
-  first.top < second.bottom &&
-  second.top < first.bottom;
-
-const isInside = (box, frame) =>
-  box.left >= frame.left &&
-  box.right <= frame.right &&
-  box.top >= frame.top &&
-  box.bottom <= frame.bottom;
-
 /** Resolves to one message for each SVG text of `widget` that is clipped or overlaps another. */
 export async function findLabelFaults(widget) {
   const canvases = await widget.evaluate(measureCanvases);
   return canvases.flatMap(({ frame, labels }) =>
     labels.flatMap(({ text, box }, index) => {
-      if (!isInside(trimLineGap(box), frame)) return [`"${text}" is clipped`];
+      if (isOverflowing(trimLineGap(box), frame)) return [`"${text}" is clipped`];
       return labels
         .slice(index + 1)
         .filter((other) => areIntersecting(trimLineGap(box), trimLineGap(other.box)))

@@ -1,4 +1,5 @@
 import { TOUCH_TARGET_SIZE } from '../../src/components/theme';
+import { areIntersecting, isOverflowing } from './boxes';
 
 // A line's box is taller than its glyphs, so neighbouring lines may intersect by this much.
 const TOLERANCE_PX = 3;
@@ -57,22 +58,12 @@ function measureLayout() {
   };
 }
 
-function areIntersecting(first, second) {
-  const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);
-  const height = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
-  return width > 0 && height > TOLERANCE_PX;
-}
-
-function isOutside(box, container) {
-  const { left, top, right, bottom } = container;
-  const overflow = Math.max(left - box.left, top - box.top, box.right - right, box.bottom - bottom);
-  return overflow > TOLERANCE_PX;
-}
-
 function areOverlapping(first, second) {
   if (first.surfaceIndex !== second.surfaceIndex || second.isTruncated) return false;
   const secondBoxes = second.words.flat();
-  return first.words.flat().some((box) => secondBoxes.some((other) => areIntersecting(box, other)));
+  return first.words
+    .flat()
+    .some((box) => secondBoxes.some((other) => areIntersecting(box, other, TOLERANCE_PX)));
 }
 
 function findTextFault(item, laterItems) {
@@ -80,7 +71,10 @@ function findTextFault(item, laterItems) {
   if (item.words.some((boxes) => boxes.at(-1)?.top > boxes[0]?.top + TOLERANCE_PX)) {
     return 'wraps inside a word';
   }
-  if (item.surfaceBox && item.words.flat().some((box) => isOutside(box, item.surfaceBox))) {
+  if (
+    item.surfaceBox &&
+    item.words.flat().some((box) => isOverflowing(box, item.surfaceBox, TOLERANCE_PX))
+  ) {
     return 'overflows its container';
   }
   const overlappingItem = laterItems.find((other) => areOverlapping(item, other));
