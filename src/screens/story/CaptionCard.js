@@ -68,7 +68,7 @@ export function CaptionCard({ step, onLayout, children }) {
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors }) => ({
   container: { maxHeight: '58%', pointerEvents: 'box-none' },
   card: {
     flexShrink: 1,
@@ -76,7 +76,7 @@ const createStyles = ({ colors, radii }) => ({
     marginHorizontal: EDGE_MARGIN,
     padding: 14,
     paddingTop: 12,
-    borderRadius: radii.panel,
+    borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.panel,

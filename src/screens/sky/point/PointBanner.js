@@ -31,13 +31,13 @@ export function PointBanner({ title, message, leading, trailing, isWarning }) {
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: 14,
-    borderRadius: radii.panel,
+    borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,

@@ -114,11 +114,11 @@ function PlaybackButton() {
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors }) => ({
   bar: {
     paddingHorizontal: 14,
     paddingTop: 10,
-    borderRadius: radii.panel,
+    borderRadius: 24,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,
