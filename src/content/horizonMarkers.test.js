@@ -1,5 +1,6 @@
 import { SYDNEY, TROMSO } from '../../test/places';
 import { TEST_NOW_JD_UT } from '../../test/time';
+import { computeBodyState, createAstronomicalTime } from '../astronomy';
 import { createHorizonMarkers, listExtremeMarkerIds } from './horizonMarkers';
 import { getSitePlace, getSites } from './sites';
 import { findSeasonSunEvent } from './skyMoments';
@@ -53,8 +54,9 @@ test.each(getSites())('the solstice markers at $id stand where the Sun appears',
   expect(markers).toHaveLength(4);
   markers.forEach((marker) => {
     const [season, event] = marker.id.split(':');
-    const { azimuthDeg } = findSeasonSunEvent({ season, event }, place, MIDSUMMER_2500_BC_JD_UT);
-    expect(marker.azimuthDeg).toBe(azimuthDeg);
+    const { jdUt } = findSeasonSunEvent({ season, event }, place, MIDSUMMER_2500_BC_JD_UT);
+    const sun = computeBodyState('sun', createAstronomicalTime(jdUt), place);
+    expect(marker.azimuthDeg).toBeCloseTo(sun.azimuthDeg, 2);
   });
 });
 
