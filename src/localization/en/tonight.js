@@ -121,6 +121,7 @@ export const tonight = {
   upcoming: {
     title: 'Coming up',
     range: 'next {{dayCount}} days',
+    yesterday: 'yesterday',
     today: 'today',
     tomorrow: 'tomorrow',
     inDays: 'in {{dayCount}} days',

@@ -6,8 +6,8 @@ import { i18n } from '../../localization/i18n';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import {
   formatClockName,
-  formatEventTime,
   formatDayMonth,
+  formatEventTime,
   formatWeekday,
 } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
@@ -29,11 +29,12 @@ export function formatDate(jdUt, place, width) {
   });
 }
 
-/** "today", "tomorrow" or "in 7 days", by the calendar of `place`. */
+/** "yesterday", "today", "tomorrow" or "in 7 days", by the calendar of `place`. */
 export function formatDaysAhead(jdUt, nowJdUt, place) {
   const getDayNumber = (instant) =>
     convertToJulianDay({ ...getLocalDateTime(instant, place), hour: 12 });
   const dayCount = getDayNumber(jdUt) - getDayNumber(nowJdUt);
+  if (dayCount < 0) return t('upcoming.yesterday');
   if (dayCount > 1) return t('upcoming.inDays', { dayCount });
   return t(dayCount === 1 ? 'upcoming.tomorrow' : 'upcoming.today');
 }

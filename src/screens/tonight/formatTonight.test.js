@@ -76,3 +76,8 @@ test.each([
   const nowJdUt = parseJulianDay('2026-12-14T21:10Z');
   expect(formatDaysAhead(parseJulianDay(isoTime), nowJdUt, AMESBURY)).toBe(expectedText);
 });
+
+test('an event that is still listed just after midnight was yesterday', () => {
+  const [jdUt, nowJdUt] = ['2026-12-14T23:50Z', '2026-12-15T00:10Z'].map(parseJulianDay);
+  expect(formatDaysAhead(jdUt, nowJdUt, AMESBURY)).toBe('yesterday');
+});
