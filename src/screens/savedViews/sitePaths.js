@@ -6,7 +6,7 @@ import { countYearsUntilBuilt, getFacingViewpointId, getViewpoint } from '../../
 import { buildSiteMeshes } from '../../scene/monuments/buildSiteMeshes';
 import { isRayOccluded } from '../../scene/monuments/rayCast';
 import { sampleRange } from '../../utils/ranges';
-import { computeSilhouette } from './silhouette';
+import { listSilhouetteColumns } from './silhouetteColumns';
 
 const COLUMN_COUNT = 220;
 const AZIMUTH_MARGIN_FACTOR = 1.05;
@@ -19,13 +19,18 @@ const MAX_SEGMENT_DEG = 15;
 
 const meshesBySiteId = {};
 
-/** Keeps only the geometry, since neighbouring rows of the list can be at different sites. */
+const selectGeometry = ({ positions, indices }) => ({ positions, indices });
+
+/** Caches every site, because list rows can alternate between sites, but only the arrays in use. */
 function getSiteMeshes(siteId) {
-  meshesBySiteId[siteId] ??= Object.fromEntries(
-    Object.entries(buildSiteMeshes(getMonumentLayout(siteId))).map(
-      ([name, { positions, indices }]) => [name, { positions, indices }],
-    ),
-  );
+  if (!meshesBySiteId[siteId]) {
+    const { ground, landscape, monument } = buildSiteMeshes(getMonumentLayout(siteId));
+    meshesBySiteId[siteId] = {
+      ground: selectGeometry(ground),
+      landscape: selectGeometry(landscape),
+      monument: selectGeometry(monument),
+    };
+  }
   return meshesBySiteId[siteId];
 }
 
@@ -87,9 +92,9 @@ export function createSitePaths({ site, view, projection, sun }) {
 
   return {
     terrainPath: createPath(
-      computeSilhouette([ground, landscape], position, columnOptions).map(addSkyline),
+      listSilhouetteColumns([ground, landscape], position, columnOptions).map(addSkyline),
     ),
-    monumentPath: createPath(computeSilhouette(monumentMeshes, position, columnOptions)),
+    monumentPath: createPath(listSilhouetteColumns(monumentMeshes, position, columnOptions)),
     sunPoint:
       sun &&
       !isRayOccluded(occluders, position, sunDirection) &&

@@ -63,7 +63,7 @@ function listSpans({ rows }) {
  * Returns { azimuthDeg, spans } for `columnCount` azimuths, `stepDeg` apart and centred on `azDeg`.
  * `spans` are the altitude ranges above 0° that the front faces of `meshes` hide from `eyePosition`.
  */
-export function computeSilhouette(meshes, eyePosition, { azDeg, stepDeg, columnCount }) {
+export function listSilhouetteColumns(meshes, eyePosition, { azDeg, stepDeg, columnCount }) {
   const centerIndex = (columnCount - 1) / 2;
   const columns = Array.from({ length: columnCount }, (_, index) =>
     createColumn(azDeg + (index - centerIndex) * stepDeg),
