@@ -1,5 +1,6 @@
 // SVG paths of the Earth in the equirectangular projection: x is the longitude and y is minus the
 // latitude. The data loads on first use, to keep it out of the launch.
+import { listLargestCityLocations } from '../content/cities';
 import { createPolygonPath, formatPoint } from './svg/paths';
 
 const LIT_CITY_COUNT = 2500;
@@ -28,9 +29,8 @@ export function getLandPath() {
 
 /** Returns one dot for each of the largest cities, to be stroked with round caps. */
 export function getCityLightPath() {
-  cityLightPath ??= require('../content/generated/cities.json')
-    .rows.slice(0, LIT_CITY_COUNT)
-    .map(([, , lat, lon]) => `M${formatPoint(projectLocation({ lat, lon }))}h.01`)
+  cityLightPath ??= listLargestCityLocations(LIT_CITY_COUNT)
+    .map((location) => `M${formatPoint(projectLocation(location))}h.01`)
     .join('');
   return cityLightPath;
 }

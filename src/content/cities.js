@@ -42,6 +42,12 @@ function getCities() {
   return cities;
 }
 
+/** Returns { lat, lon } of the `count` largest cities, without building the search index. */
+export function listLargestCityLocations(count) {
+  const { rows } = require('./generated/cities.json');
+  return rows.slice(0, count).map(([, , lat, lon]) => ({ lat, lon }));
+}
+
 // Spellings that people type and the catalogue does not use.
 const QUERY_WORD_VARIANTS = new Map([
   ['saint', ['saint', 'st ']],
