@@ -17,7 +17,7 @@ function isOutshone(frame, { id, record }) {
 }
 
 /**
- * Returns why `frame` does not show the selected object: 'belowHorizon', 'occluded' or 'outshone'.
+ * Returns why `frame` does not show the selected object: 'belowHorizon', 'outshone' or 'occluded'.
  * Returns null if it does, or without a selection. A figure is too large to count as occluded.
  */
 export function findHiddenReason(frame) {
@@ -28,6 +28,6 @@ export function findHiddenReason(frame) {
   const radiusRad = (sky.bodies[object.id]?.angularRadiusDeg ?? 0) * DEG_TO_RAD;
   const upperLimb = normalizeVector(addScaledVector(center, ZENITH, radiusRad));
   if (isBelowSkyline(frame, upperLimb)) return 'belowHorizon';
-  if (!object.record?.lines && isOccluded?.(upperLimb) && isOccluded(center)) return 'occluded';
-  return isOutshone(frame, object) ? 'outshone' : null;
+  if (isOutshone(frame, object)) return 'outshone';
+  return !object.record?.lines && isOccluded?.(upperLimb) && isOccluded(center) ? 'occluded' : null;
 }

@@ -15,6 +15,7 @@ test.each([
   ['the Sun at noon', null, 'sun', '2026-07-01T12:00Z', {}],
   ['Mercury 5° from the set Sun', 'outshone', 'mercury', '2027-01-09T09:28Z', { place: SYDNEY }],
   ['Sirius from a chamber', 'occluded', SIRIUS_ID, '2026-12-14T23:30Z', CHAMBER],
+  ['Sirius from a chamber at noon', 'outshone', SIRIUS_ID, '2026-07-01T12:00Z', CHAMBER],
 ])('%s has the reason %s', async (_, expected, selectedObjectId, isoTime, presetChanges) => {
   const preset = { jd: parseJulianDay(isoTime), selectedObjectId, ...presetChanges };
   expect(findHiddenReason((await createTestScene({ preset })).drawFrame())).toBe(expected);

@@ -36,5 +36,8 @@ function findNightViewing(objectId, jdUt, place) {
   const sunAltitudeLimitDeg = computeSunAltitudeLimit(magnitude ?? DEFAULT_MAGNITUDE);
   const { visibleIntervals, bestView } = findViewing(track, night, sunAltitudeLimitDeg);
   if (visibleIntervals.length > 0) return { jdUt: bestView.jdUt, needsDarkSky: false };
-  return { jdUt: findObjectTransit(objectId, jdUt, place) ?? jdUt, needsDarkSky: true };
+
+  const transitJdUt = findObjectTransit(objectId, jdUt, place) ?? night.midnightJdUt;
+  const sun = computeObjectState('sun', createAstronomicalTime(transitJdUt), place);
+  return { jdUt: transitJdUt, needsDarkSky: sun.altitudeDeg > sunAltitudeLimitDeg };
 }

@@ -20,3 +20,9 @@ test('Orion in June is up only by day', () => {
 test.each(['star:30438', 'pole:south', 'supernova:1054'])('%s has no viewing', (objectId) => {
   expect(findObjectViewing(objectId, WINTER_NOON_JD, AMESBURY)).toBeNull();
 });
+
+// Shaula, at −37.1°, culminates 1.7° high, near 01:50 UT in the middle of May.
+test('a star that only skims the horizon at night leaves daylight on', () => {
+  const jdUt = parseJulianDay('2027-05-18T20:00Z');
+  expect(findObjectViewing('star:85927', jdUt, AMESBURY).needsDarkSky).toBe(false);
+});
