@@ -10,7 +10,10 @@ import { useAppStore } from '../../store/StoreContext';
 
 const VALIDITY_RADIUS_DAYS = 1 / 24;
 
-/** Says what to look for in the sky of `jdUt`, and hides at another time or place. */
+/**
+ * Says what to look for in the sky of `jdUt`. It hides at another time or place, and while the user
+ * selects another object, which it could cover.
+ */
 export function PresetCaption({ caption, jdUt }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -18,7 +21,11 @@ export function PresetCaption({ caption, jdUt }) {
   const isCurrent = useAppStore((state) => Math.abs(state.jdUt - jdUt) < VALIDITY_RADIUS_DAYS);
   const place = useAppStore(selectViewedPlace);
   const [captionPlaceName] = useState(place.name);
-  if (isDismissed || !isCurrent || place.name !== captionPlaceName) return null;
+  const selectedObjectId = useAppStore((state) => state.selectedObjectId);
+  const [captionObjectId] = useState(selectedObjectId);
+  const hasOtherSelection = selectedObjectId !== null && selectedObjectId !== captionObjectId;
+  if (isDismissed || !isCurrent || hasOtherSelection || place.name !== captionPlaceName)
+    return null;
 
   return (
     <Card style={styles.card}>

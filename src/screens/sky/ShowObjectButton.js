@@ -5,7 +5,7 @@ import { Dimensions } from 'react-native';
 import { createAstronomicalTime } from '../../astronomy';
 import { Button } from '../../components/Button';
 import { computeObjectCamera } from '../../content/objectCamera';
-import { selectViewedPlace } from '../../store/selectors';
+import { selectTargetJdUt, selectViewedPlace } from '../../store/selectors';
 import { useAppStore, useAppStoreApi } from '../../store/StoreContext';
 import { useThrottledStoreValue } from '../../store/useThrottledStoreValue';
 import { findObjectViewing } from './objectViewing';
@@ -32,13 +32,15 @@ export function ShowObjectButton({ objectId, hiddenReason }) {
   }
 
   function showObject() {
-    const { jdUt, openEventTime, overrideLayer, showNotice } = store.getState();
+    const { jdUt, openEventTime, overrideLayer, showNotice, dismissNotice } = store.getState();
+    // Search may still be showing that the object is below the horizon.
+    dismissNotice();
     if (hiddenReason === 'occluded') {
       aimCamera(jdUt);
       return;
     }
     openEventTime(viewing.jdUt, { isAnimated: true });
-    aimCamera(viewing.jdUt);
+    aimCamera(selectTargetJdUt(store.getState()));
     if (viewing.needsDarkSky) {
       overrideLayer('daylight', false);
       showNotice(t('info.daylightOff'), 'warning');
