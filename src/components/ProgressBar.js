@@ -13,6 +13,6 @@ export function ProgressBar({ count, totalCount, style }) {
 }
 
 const createStyles = ({ colors }) => ({
-  track: { height: 4, borderRadius: 2, backgroundColor: colors.selected },
+  track: { height: 4, borderRadius: 2, backgroundColor: colors.track },
   fill: { height: 4, borderRadius: 2, backgroundColor: colors.accentText },
 });

@@ -26,6 +26,6 @@ export function ProgressSegments({ label, filledCount, segmentCount, segmentStyl
 
 const createStyles = ({ colors }) => ({
   row: { flexDirection: 'row', gap: 4 },
-  segment: { width: 30, height: 4, borderRadius: 2, backgroundColor: colors.selected },
+  segment: { width: 30, height: 4, borderRadius: 2, backgroundColor: colors.track },
   filled: { backgroundColor: colors.accentText },
 });

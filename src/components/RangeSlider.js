@@ -13,7 +13,7 @@ const SCREEN_READER_STEP_COUNT = 20;
  * `onAdjust(direction)` replaces the screen reader's default step of about 5% of the range.
  */
 export function RangeSlider({ label, valueText, color = 'amber', onAdjust, ...sliderProps }) {
-  const { colors, isRed } = useTheme();
+  const { colors } = useTheme();
 
   function adjustValue(direction) {
     const { value, minimumValue = 0, maximumValue, step, onValueChange } = sliderProps;
@@ -29,7 +29,7 @@ export function RangeSlider({ label, valueText, color = 'amber', onAdjust, ...sl
         <Slider
           tapToSeek
           minimumTrackTintColor={colors[color]}
-          maximumTrackTintColor={isRed ? colors.amberBorder : colors.selected}
+          maximumTrackTintColor={colors.track}
           thumbTintColor={colors.text}
           style={{ height: TOUCH_TARGET_SIZE }}
           {...sliderProps}
