@@ -4,14 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Scrim } from '../../components/Scrim';
+import { SCROLL_FADE_HEIGHT, ScrollFade } from '../../components/Scrim';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { useShowConstellation } from './useShowConstellation';
 
-// Notes that overflow, as with large text, fade out to show that they scroll.
-const FADE_HEIGHT = 20;
 const NOTE_STYLES = {
   finding: { icon: 'compass-outline', color: 'text' },
   lore: { icon: 'book-outline', color: 'textSecondary' },
@@ -84,7 +82,7 @@ export function AnswerPanel({ answerId, guessId, onRepeat, onNext }) {
             </View>
           ))}
         </ScrollView>
-        <Scrim style={styles.fade} />
+        <ScrollFade />
       </View>
       <View style={styles.row}>
         {isCorrect ? (
@@ -122,8 +120,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
   action: { flex: 1, paddingHorizontal: 8 },
-  notes: { gap: 8, paddingBottom: FADE_HEIGHT },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: FADE_HEIGHT },
+  notes: { gap: 8, paddingBottom: SCROLL_FADE_HEIGHT },
   note: { flexDirection: 'row', gap: 10 },
   noteText: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

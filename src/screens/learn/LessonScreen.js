@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ScrollFade } from '../../components/Scrim';
 import { SourceList } from '../../components/SourceList';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles } from '../../components/ThemeContext';
@@ -31,30 +32,33 @@ function LessonContent({ lesson, isCompact }) {
 
   return (
     <>
-      <ScrollView
-        testID="lesson-scroll"
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
-        {!isCompact && (
-          <AppText role="heading" variant="title" style={styles.title}>
-            {lesson.title}
-          </AppText>
-        )}
-        <View testID="lesson-widget">{createElement(getWidget(lesson.widget))}</View>
-        <LessonSections lesson={lesson}>
-          <Card style={styles.skyCard}>
-            <AppText role="heading" variant="overline" color="amber">
-              {t('lesson.skyHeading')}
+      <View style={styles.scrollArea}>
+        <ScrollView
+          testID="lesson-scroll"
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {!isCompact && (
+            <AppText role="heading" variant="title" style={styles.title}>
+              {lesson.title}
             </AppText>
-            <AppText>{lesson.skyLink.caption}</AppText>
-          </Card>
-        </LessonSections>
-        {isCompact && <SkyLinkButton skyLink={lesson.skyLink} />}
-        <LessonCompletion lesson={lesson} />
-        <SourceList sources={lesson.sources} />
-      </ScrollView>
+          )}
+          <View testID="lesson-widget">{createElement(getWidget(lesson.widget))}</View>
+          <LessonSections lesson={lesson}>
+            <Card style={styles.skyCard}>
+              <AppText role="heading" variant="overline" color="amber">
+                {t('lesson.skyHeading')}
+              </AppText>
+              <AppText>{lesson.skyLink.caption}</AppText>
+            </Card>
+          </LessonSections>
+          {isCompact && <SkyLinkButton skyLink={lesson.skyLink} />}
+          <LessonCompletion lesson={lesson} />
+          <SourceList sources={lesson.sources} />
+        </ScrollView>
+        {!isCompact && <ScrollFade />}
+      </View>
       {!isCompact && <SkyLinkButton skyLink={lesson.skyLink} style={styles.fixedButton} />}
     </>
   );
@@ -92,6 +96,7 @@ export function LessonScreen({ route }) {
 
 const createStyles = ({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  scrollArea: { flex: 1 },
   content: { gap: 16, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 },
   title: { fontSize: 28, lineHeight: 34, marginBottom: -6 },
   skyCard: { gap: 6, padding: 14, backgroundColor: colors.nightSky },
