@@ -7,12 +7,12 @@ import { useStyles } from './ThemeContext';
 const LABEL_COLORS = { accent: 'accentText', amber: 'amber', neutral: 'textSecondary' };
 
 /** A tinted, non-interactive tag. `tone` is 'accent', 'amber' or 'neutral'. */
-export function Chip({ label, icon, tone = 'neutral', style }) {
+export function Chip({ label, icon, tone = 'neutral', style, ...textProps }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.chip, styles[tone], style]}>
       {icon && <Icon name={icon} size={12} color={LABEL_COLORS[tone]} />}
-      <AppText variant="small" color={LABEL_COLORS[tone]} style={styles.label}>
+      <AppText variant="small" color={LABEL_COLORS[tone]} style={styles.label} {...textProps}>
         {label}
       </AppText>
     </View>

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressFeedback } from '../../components/PressFeedback';
 import { useStyles } from '../../components/ThemeContext';
@@ -64,7 +64,7 @@ const GoalSummary = memo(function GoalSummary({
     >
       <Icon name={isReached ? 'checkmark-circle' : 'flag-outline'} color="accentText" />
       <View style={styles.text}>
-        <AppText variant="overline" color="accentText">
+        <AppText variant="overline" color="accentText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {statusText}
         </AppText>
         <AppText variant="caption">{goalText}</AppText>

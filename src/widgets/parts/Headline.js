@@ -33,11 +33,11 @@ const HeadlineText = memo(function HeadlineText({ value, caption, testID }) {
   );
 });
 
-/** A Chip for the right of a Headline. With large text it wraps before the value does. */
+/** A Chip for the right of a Headline. In a full row it wraps before the value does. */
 export const HeadlineChip = memo(function HeadlineChip(chipProps) {
   return (
     <View style={styles.chipSlot}>
-      <Chip {...chipProps} />
+      <Chip maxFontSizeMultiplier={COMPACT_FONT_SCALE} {...chipProps} />
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { PlayButton } from '../../components/PlayButton';
 import { RangeSlider } from '../../components/RangeSlider';
 import { useStyles } from '../../components/ThemeContext';
@@ -66,10 +66,18 @@ export const Scrubber = memo(function Scrubber({
       >
         {hasHeader && (
           <View aria-hidden style={styles.header}>
-            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.track}>
+            <AppText
+              variant="small"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.track}
+            >
               {label}
             </AppText>
-            <AppText variant="captionFigure">{valueText}</AppText>
+            <AppText variant="captionFigure" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {valueText}
+            </AppText>
           </View>
         )}
         <View style={detents.some((detent) => detent.label) && styles.labelledTrack}>

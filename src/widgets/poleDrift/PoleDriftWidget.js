@@ -119,10 +119,10 @@ const createStyles = ({ colors }) => ({
   readouts: {
     flex: 1,
     justifyContent: 'space-around',
-    gap: 2,
+    gap: 5,
     paddingVertical: 6,
     paddingLeft: 6,
     paddingRight: 12,
   },
-  panel: { paddingBottom: 4 },
+  panel: { paddingTop: 6, paddingBottom: 4 },
 });
