@@ -92,7 +92,7 @@ export const loreWidgets = {
       plain: 'Drag to follow it round the sky',
       emu: 'Kamilaroi and Euahlayi, Australia',
       llama: 'Quechua, the Andes',
-      river: 'China',
+      river: 'China, where it parts two lovers',
     },
     labels: {
       coalsack: 'Coalsack',

@@ -33,27 +33,30 @@ const TOAD = `M70.6 4.4Q70 3.4 69 3.4Q68.2 2 67.4 3.4C64.6 3.6 63 5.8 63.4 7.6H6
 const SNAKE = `M79 1C80-1.4 84-1.4 86 0.4C90 4 92-2 96-2S99 2 102 2S106-3.6 115 0.6C107-1.6 107 3.8 102 3.8
   S98.6 0 96 0C93 0 91 6 85 2.2Q81 3 79 1Z`;
 
-// Flying toward +x, seen from above.
+// Flying toward −x, seen from the side.
+const MAGPIE_WING = `M-1.1-0.3C-1.8-2-0.8-3.8 1.4-5L1.2-4.2L2-4.3L1.6-3.5L2.3-3.3L1.7-2.7Q2-1.2 0.9-0.1Z`;
+const MAGPIE_BODY = `M-3.9-0.5L-3-0.9C-2.6-1.7-1.6-1.6-1.2-0.8C0-0.9 1-0.5 1.8-0.1L6-0.1Q6.7 0.4 5.9 0.9
+  L1.8 0.6C0.4 1.6-2 1.6-2.9-0.2Z`;
+const MAGPIE_PATCHES = `M-1.3 0.2Q0.2-0.1 1.4 0.6C0.6 1.2-0.6 1.3-1.4 1Z
+  M-0.3-2.6Q0-3.6 1-4.3L1.4-3.4V-2.6Q0.6-2.2-0.3-2.6Z`;
 const MAGPIE = [
-  {
-    d: `M2.6 0L1.6-0.5L0.8-0.6Q1.4-2.4-0.8-4L-0.8-3.2L-1.4-3.3L-1.1-2.4L-1.6-2.3L-1-0.5L-4.4-0.6L-4.9 0
-      L-4.4 0.6L-1 0.5L-1.6 2.3L-1.1 2.4L-1.4 3.3L-0.8 3.2L-0.8 4Q1.4 2.4 0.8 0.6L1.6 0.5Z`,
-    fill: '#0a1230',
-    stroke: '#dfe8ff',
-    strokeWidth: 0.2,
-  },
-  { d: 'M0.5-1.2Q0.6-2.4-0.6-3.4L-0.9-1.4ZM0.5 1.2Q0.6 2.4-0.6 3.4L-0.9 1.4Z', fill: '#ffffff' },
+  { d: MAGPIE_WING, fill: '#14306e', stroke: '#dfe8ff', strokeWidth: 0.2 },
+  { d: MAGPIE_BODY, fill: '#0a1230', stroke: '#dfe8ff', strokeWidth: 0.2 },
+  { d: MAGPIE_PATCHES, fill: '#ffffff' },
 ];
 
-const MAGPIE_BRIDGE = sampleRange(0, 6, 6, (index) => {
-  const fraction = (index + 1.3) / 8.6;
-  const offset = index % 2 ? 4.2 : -3.2;
-  const point = { x: -67.4 + 19.7 * fraction + offset, y: -19.2 + 28.1 * fraction - 0.7 * offset };
-  return {
-    layers: MAGPIE,
-    transform: `translate(${formatPoint(point)}) rotate(${-140 + 30 * computeJitter(index)}) scale(0.95)`,
-  };
-});
+// An arch from Vega to Altair.
+const MAGPIE_BRIDGE = [
+  { x: -59.5, y: -17.5, rotationDeg: 6 },
+  { x: -50, y: -13.5, rotationDeg: 20 },
+  { x: -43.5, y: -6.5, rotationDeg: 32 },
+  { x: -42, y: 2.5, rotationDeg: 40 },
+  { x: -58.5, y: -8.5, rotationDeg: 12 },
+  { x: -52.5, y: -0.5, rotationDeg: 24 },
+].map(({ rotationDeg, ...point }) => ({
+  layers: MAGPIE,
+  transform: `translate(${formatPoint(point)}) rotate(${rotationDeg})`,
+}));
 
 /** These figures are dust clouds, so they are filled darker than the sky. */
 function createDarkFigure(paths, stroke) {
