@@ -34,7 +34,7 @@ export const calendarWidgets = {
     elements: ['Wood', 'Fire', 'Earth', 'Metal', 'Water'],
     animals: 'Rat Ox Tiger Rabbit Dragon Snake Horse Goat Monkey Rooster Dog Pig'.split(' '),
     goals: {
-      leap: 'Find a year with a dark lantern',
+      termless: 'Find a year with a dark lantern',
       dragon: 'Find a Year of the Dragon',
       exception: 'Find a year with two dark lanterns',
     },

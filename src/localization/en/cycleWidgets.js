@@ -24,7 +24,7 @@ export const cycleWidgets = {
     tabsLabel: 'Scale of the drawing',
     tabs: { exaggerated: 'Changes × 8', trueScale: 'True scale' },
     goals: {
-      upright: 'Drag back to find the smallest tilt',
+      upright: 'Drag back to a tilt of 22.3° or less',
       stretched: 'Find the most stretched orbit',
       trueScale: 'Now see that orbit at true scale',
     },
@@ -63,9 +63,10 @@ export const cycleWidgets = {
   lostStars: {
     picture: 'The southern horizon at night, with the stars above and below it',
     today: 'Today',
-    above: 'Rises {{angle}} above the horizon',
-    below: 'Stays {{angle}} below the horizon',
-    onHorizon: 'Only just reaches the horizon',
+    above: '{{subject}} is {{angle}} above the horizon',
+    below: '{{subject}} is {{angle}} below the horizon',
+    onHorizon: '{{subject}} touches the horizon',
+    subjects: { Cru: 'Its foot', Ori: 'His belt' },
     hiddenSky: 'Hidden by the ground',
     plot: 'Height of the stars through the ages',
     dragHint: 'Drag through the ages',
@@ -75,7 +76,7 @@ export const cycleWidgets = {
     tabsLabel: 'Stars and place',
     tabs: { cruxBritain: 'Cross: Britain', cruxAthens: 'Cross: Athens', orionBritain: 'Orion' },
     goals: {
-      athens: 'Go back until Athens sees the Cross',
+      cross: 'Go back until the whole Cross rises',
       britain: 'Find when it stood on Britain’s horizon',
       orion: 'Find a time without Orion’s Belt',
     },

@@ -57,8 +57,8 @@ export const widgets = {
     goals: {
       pyramids: 'Visit the pyramid age, about 2600 BC',
       brightest: 'Find the brightest North Star of all',
-      starless: 'Leave the north pole 5° from any star',
-      south: 'Bring the south pole within 1° of a star',
+      starless: 'Find a time with no North Star within 5°',
+      south: 'Find a South Star within 1° of the pole',
     },
   },
   maya: {
@@ -110,7 +110,7 @@ export const widgets = {
     famous: {
       title: 'Famous dates',
       creation: 'The Maya day of creation',
-      leidenPlaque: 'The date on the Leiden Plaque',
+      leidenPlaque: 'The Leiden Plaque’s date',
       pakalBirth: 'King Pakal of Palenque is born',
       pakalDeath: 'King Pakal dies',
       baktun13: '13 b’ak’tuns are complete',

@@ -32,10 +32,11 @@ export function ChineseCalendarWidget() {
     element: t(`elements.${Math.floor(stemIndex / 2)}`),
     animal: t(`animals.${branchIndex}`),
   });
+  const termlessMonthCount = months.filter((month) => month.principalTermDays.length === 0).length;
   const goals = useGoals(t, {
-    leap: months.some((month) => month.isLeap),
+    termless: termlessMonthCount > 0,
     dragon: branchIndex === DRAGON_BRANCH_INDEX,
-    exception: months.filter((month) => month.principalTermDays.length === 0).length > 1,
+    exception: termlessMonthCount > 1,
   });
 
   return (

@@ -39,7 +39,7 @@ export function IceAgesWidget() {
   const goals = useGoals(t, {
     glacialMaximum: time.value > -40 && seaLevelM < -122,
     strongestSummer: insolationWM2 > 540,
-    interglacial: time.value < -100 && seaLevelM > -10,
+    interglacial: time.value < -100 && seaDropM <= 0,
   });
 
   return (

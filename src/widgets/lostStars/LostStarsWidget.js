@@ -39,10 +39,11 @@ export function LostStarsWidget() {
   const isAboveHorizon = culmination.altitudeDeg > 0;
   const isOnHorizon = Math.abs(culmination.altitudeDeg) < 1.5 && year < currentYear;
   const status = t(getStatusId(culmination.altitudeDeg), {
+    subject: t(`subjects.${sighting.constellationId}`),
     angle: formatDegrees(Math.abs(culmination.altitudeDeg)),
   });
   const goals = useGoals(t, {
-    athens: sightingId === 'cruxAthens' && isAboveHorizon,
+    cross: sighting.constellationId === 'Cru' && isAboveHorizon,
     britain: sightingId === 'cruxBritain' && isOnHorizon,
     orion: sightingId === 'orionBritain' && !isAboveHorizon,
   });
