@@ -1,4 +1,5 @@
 import { AMESBURY } from '../../test/places';
+import { LESSON_FRAMES } from '../../test/skyFrames';
 import { computeTargetVisibility, FULL_VISIBILITY } from '../../test/skyVisibility';
 import { TEST_NOW_JD_UT } from '../../test/time';
 import {
@@ -14,7 +15,6 @@ import { isSkyLocked } from '../store/accessPolicy';
 import { getLesson, getLessons, getTopicLessons, getTopics, listLessonSections } from './lessons';
 import { getLessonRowThumbnail, getLessonThumbnail } from './lessonThumbnails';
 import { getSitePlace } from './sites';
-import { getSkyObject } from './skyObjects';
 import { resolveSkyPreset } from './skyPresets';
 
 function resolveSkyLink(skyLink) {
@@ -108,15 +108,15 @@ describe.each(getLessons())('$id', (lesson) => {
     },
   );
 
-  test('its sky link shows its target', () => {
-    const { preset, place } = resolveSkyLink(skyLink);
-    expect(computeTargetVisibility(skyLink.targetId, preset, place)).toEqual(FULL_VISIBILITY);
-  });
-
-  test('its sky link highlights only known objects', () => {
-    const { preset } = resolveSkyLink(skyLink);
-    expect((preset.highlight ?? []).filter((objectId) => !getSkyObject(objectId))).toEqual([]);
-  });
+  test.each([...new Set([skyLink.targetId, ...(skyLink.highlight ?? [])])])(
+    'its sky link shows %s between the caption and the time panel',
+    (objectId) => {
+      const { preset, place } = resolveSkyLink(skyLink);
+      expect(computeTargetVisibility(objectId, preset, place, LESSON_FRAMES)).toEqual(
+        FULL_VISIBILITY,
+      );
+    },
+  );
 
   test('its sky link opens for everyone who can open the lesson', () => {
     const { preset, place } = resolveSkyLink(skyLink);
