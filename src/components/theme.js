@@ -62,7 +62,7 @@ const FONTS = {
   semibold: 'Inter_600SemiBold',
 };
 
-const RADII = { sheet: 28, card: 20, button: 16, chip: 10 };
+const RADII = { sheet: 28, panel: 24, card: 20, button: 16, chip: 10 };
 
 export const TOUCH_TARGET_SIZE = 44;
 export const SCREEN_PADDING = 16;

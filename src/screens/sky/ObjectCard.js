@@ -85,8 +85,8 @@ export function ObjectCard({ objectId, hiddenReason, accessory, sunWarning = nul
   );
 }
 
-const createStyles = ({ colors }) => ({
-  card: { padding: 0, borderRadius: 24, backgroundColor: colors.background },
+const createStyles = ({ colors, radii }) => ({
+  card: { padding: 0, borderRadius: radii.panel, backgroundColor: colors.background },
   strip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -68,7 +68,7 @@ export function CaptionCard({ step, onLayout, children }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
+const createStyles = ({ colors, radii }) => ({
   container: { maxHeight: '58%', pointerEvents: 'box-none' },
   card: {
     flexShrink: 1,
@@ -76,7 +76,7 @@ const createStyles = ({ colors }) => ({
     marginHorizontal: EDGE_MARGIN,
     padding: 14,
     paddingTop: 12,
-    borderRadius: 24,
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.panel,

@@ -83,8 +83,14 @@ export function NightPanel({ nightId, isHidden }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
-  card: { gap: 2, padding: 6, paddingTop: 4, borderRadius: 24, backgroundColor: colors.background },
+const createStyles = ({ colors, radii }) => ({
+  card: {
+    gap: 2,
+    padding: 6,
+    paddingTop: 4,
+    borderRadius: radii.panel,
+    backgroundColor: colors.background,
+  },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -31,13 +31,13 @@ export function PointBanner({ title, message, leading, trailing, isWarning }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
+const createStyles = ({ colors, radii }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: 14,
-    borderRadius: 24,
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,

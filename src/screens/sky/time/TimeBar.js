@@ -114,11 +114,11 @@ function PlaybackButton() {
   );
 }
 
-const createStyles = ({ colors }) => ({
+const createStyles = ({ colors, radii }) => ({
   bar: {
     paddingHorizontal: 14,
     paddingTop: 10,
-    borderRadius: 24,
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,
