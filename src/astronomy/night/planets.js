@@ -7,7 +7,7 @@ import {
   computeView,
   findPass,
   findViewing,
-  isHighEnough,
+  isAboveAltitudeLimit,
 } from './viewing';
 
 const OPTICAL_AIDS = { uranus: 'binoculars', neptune: 'telescope' };
@@ -37,7 +37,7 @@ export function computeNightBodies(bodies, night) {
 export function listPlanetsAt(planets, night, jdUt) {
   if (night.isMidnightSun) return [];
   return planets
-    .filter(({ track }) => isHighEnough(track(jdUt), night.place))
+    .filter(({ track }) => isAboveAltitudeLimit(track(jdUt), night.place))
     .map((planet) => ({
       ...planet,
       view: computeView(planet.track, jdUt),

@@ -51,14 +51,14 @@ function findFallbackView(track, night) {
 }
 
 /** Returns true if `position` is above both MIN_ALTITUDE_DEG and the skyline. */
-export function isHighEnough(position, { skyline }) {
+export function isAboveAltitudeLimit(position, { skyline }) {
   return (
     computeAltitude(position) > MIN_ALTITUDE_DEG &&
     computeHorizonClearance(position, null, skyline) > 0
   );
 }
 
-function findHighIntervals(track, night) {
+function findIntervalsAboveLimit(track, night) {
   const { skyline } = night.place;
   const intervals = findIntervalsAbove(track, MIN_ALTITUDE_DEG, night);
   if (!skyline) return intervals;
@@ -66,12 +66,12 @@ function findHighIntervals(track, night) {
 }
 
 /**
- * Returns `visibleIntervals`, in which isHighEnough holds and the Sun is below
+ * Returns `visibleIntervals`, in which isAboveAltitudeLimit holds and the Sun is below
  * `sunAltitudeLimitDeg`, and `bestView`, the highest in them. Every object has a best view.
  */
 export function findViewing(track, night, sunAltitudeLimitDeg) {
   const visibleIntervals = intersectIntervals(
-    findHighIntervals(track, night),
+    findIntervalsAboveLimit(track, night),
     findDarkIntervals(night, sunAltitudeLimitDeg),
   );
   const bestView =
