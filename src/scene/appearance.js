@@ -44,6 +44,14 @@ export function computeDiscRadiusPt(frame, bodyName) {
   return Math.max(convertAngleToPoints(frame.view, angularRadiusDeg), enlargedRadiusPt);
 }
 
+/** Returns the strength of the Sun's glare, from 0 to 1. It fades close up and in an eclipse. */
+export function computeGlareStrength(frame) {
+  const { bodies, solarObscuration } = frame.sky;
+  const clearanceDeg = computeSkylineClearanceDeg(frame, bodies.sun.apparentDirection);
+  const zoomFade = computeRamp(frame.view.fovDeg, -12, 25);
+  return computeRamp(clearanceDeg, -0.6, 0) * zoomFade * (1 - solarObscuration);
+}
+
 /** The Moon is invisible near the Sun. In an eclipse the Sun's layer draws its silhouette. */
 export function computeMoonOpacity({ sky }) {
   return computeRamp(sky.bodies.moon.elongationDeg, 3, 7);

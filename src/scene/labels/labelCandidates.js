@@ -12,6 +12,7 @@ import { getNamedStars } from '../../content/stars';
 import {
   computeDiscRadiusPt,
   computeFigureOpacity,
+  computeGlareStrength,
   computeMoonOpacity,
   computeStarMagnitudeLimit,
   isBelowSkyline,
@@ -39,6 +40,8 @@ const LABEL_MAGNITUDE_LIMITS = [
 ];
 const CONSPICUOUS_STAR_MAGNITUDE = 3.6;
 const STAR_SIZE_PT = 3;
+// At full strength, the Sun's glare is as bright as a label up to this distance from the limb.
+const GLARE_MARGIN_PT = 26;
 const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 
 const namedStarField = createStarField(getNamedStars());
@@ -85,6 +88,10 @@ function computePointGapPt(magnitude) {
   return Math.max(3.5, 6.5 - 0.9 * magnitude);
 }
 
+function computeGlareRadiusPt(frame) {
+  return computeDiscRadiusPt(frame, 'sun') + GLARE_MARGIN_PT * computeGlareStrength(frame);
+}
+
 function addBodyCandidates(frame, addCandidate) {
   const { bodies, pointSources, lighting } = frame.sky;
   // No text is legible in the glare of the daytime Sun, and the new Moon is not drawn.
@@ -96,7 +103,7 @@ function addBodyCandidates(frame, addCandidate) {
       getSkyObject(id).name,
       LABEL_STYLES.body,
       bodies[id].apparentDirection,
-      computeDiscRadiusPt(frame, id) + 5,
+      (id === 'sun' ? computeGlareRadiusPt(frame) : computeDiscRadiusPt(frame, id)) + 5,
     );
   }
   const magnitudeLimit = Math.min(
@@ -177,6 +184,15 @@ export function listStarRectangles({ sky, view }, candidate) {
     .map(({ direction }) => projectDirection(view, direction))
     .filter(Boolean)
     .map(({ x, y }) => createRectangle(x, y, STAR_SIZE_PT, STAR_SIZE_PT));
+}
+
+/** Returns the area of the Sun and its glare, or no rectangle if the Sun is down or behind the view. */
+export function listGlareRectangles(frame) {
+  const { apparentDirection } = frame.sky.bodies.sun;
+  const point = projectDirection(frame.view, apparentDirection);
+  if (!point || isBelowSkyline(frame, apparentDirection)) return [];
+  const sizePt = 2 * computeGlareRadiusPt(frame);
+  return [createRectangle(point.x, point.y, sizePt, sizePt)];
 }
 
 /** Returns the label candidates of the objects in view, highest priority first. */

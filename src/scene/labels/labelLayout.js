@@ -38,6 +38,26 @@ export function hasOverlap({ left, top, right, bottom }, rectangles) {
   return false;
 }
 
+/** Returns true if the outline of any of `rings`, each { x, y, radiusPt }, passes through the rectangle. */
+function hasRingCrossing({ left, top, right, bottom }, rings) {
+  return rings.some(({ x, y, radiusPt }) => {
+    const nearestPt = Math.hypot(
+      Math.max(left - x, 0, x - right),
+      Math.max(top - y, 0, y - bottom),
+    );
+    const farthestPt = Math.hypot(Math.max(x - left, right - x), Math.max(y - top, bottom - y));
+    return nearestPt < radiusPt && radiusPt < farthestPt;
+  });
+}
+
+function isAreaFree(candidate, rectangle, { rings, glareRectangles }, occupiedRectangles) {
+  return (
+    !hasOverlap(rectangle, occupiedRectangles) &&
+    !hasRingCrossing(rectangle, rings) &&
+    (candidate.hasDaylightChip || !hasOverlap(rectangle, glareRectangles))
+  );
+}
+
 function isInside({ left, top, right, bottom }, bounds) {
   return (
     left >= bounds.left && top >= bounds.top && right <= bounds.right && bottom <= bounds.bottom
@@ -53,12 +73,15 @@ function createPlacement({ run, x, y, gapPt }, offset) {
 }
 
 /** Returns the free placement that covers the fewest stars, or undefined. */
-function findBestPlacement(candidate, { bounds, listStarRectangles }, occupiedRectangles) {
+function findBestPlacement(candidate, options, occupiedRectangles) {
+  const { bounds, listStarRectangles } = options;
   const sideOffsets = candidate.isBody ? BODY_OFFSETS : SIDE_OFFSETS;
   const placements = (candidate.gapPt > 0 ? sideOffsets : CENTERED_OFFSETS)
     .map((offset) => createPlacement(candidate, offset))
     .filter(
-      ({ rectangle }) => isInside(rectangle, bounds) && !hasOverlap(rectangle, occupiedRectangles),
+      ({ rectangle }) =>
+        isInside(rectangle, bounds) &&
+        isAreaFree(candidate, rectangle, options, occupiedRectangles),
     );
   if (placements.length < 2) return placements[0];
   const stars = listStarRectangles(candidate);
@@ -73,7 +96,10 @@ function placeLabel(candidate, previous, options, occupiedRectangles) {
   const fadeStep = options.deltaMs / FADE_DURATION_MS;
   const previousPlacement =
     previous?.run === candidate.run ? createPlacement(candidate, previous.offset) : null;
-  if (previousPlacement && !hasOverlap(previousPlacement.rectangle, occupiedRectangles)) {
+  if (
+    previousPlacement &&
+    isAreaFree(candidate, previousPlacement.rectangle, options, occupiedRectangles)
+  ) {
     const opacity =
       previous.opacity +
       (isInside(previousPlacement.rectangle, options.bounds) ? fadeStep : -fadeStep);
@@ -89,7 +115,8 @@ function placeLabel(candidate, previous, options, occupiedRectangles) {
  *
  * A candidate is { id, run, x, y, gapPt, isBody }: beside its anchor by `gapPt`, or centred on it for 0.
  * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
- * `options` is { bounds, reservedRectangles, listStarRectangles(candidate), deltaMs }.
+ * None crosses a ring, and only one that `hasDaylightChip` may lie in the Sun's glare. `options` is
+ * { bounds, reservedRectangles, rings, glareRectangles, listStarRectangles(candidate), deltaMs }.
  */
 export function createLabelLayout() {
   let previousLabels = new Map();

@@ -3,6 +3,7 @@ import { DALLAS, KAIFENG } from '../../../test/places';
 import { parseJulianDay } from '../../../test/time';
 import { getSkyObject, listSkyObjects } from '../../content/skyObjects';
 import { getStars } from '../../content/stars';
+import { projectDirection } from '../camera/projection';
 import { describeView } from '../describeView';
 import { addCompassPoints, addMarkers } from './horizonAnnotations';
 import { canShapeText } from './textRuns';
@@ -60,6 +61,20 @@ test('a narrow view names the stars inside a cluster', async () => {
   });
   store.getState().setFollowing(true);
   expect(describeView(drawFrame(1000))).toContain('Alcyone');
+});
+
+test('a star of a highlighted cluster has no label where it would cross the ring', async () => {
+  const view = { azDeg: 218, altDeg: 59, fovDeg: 30 };
+  expect(await listLabelTexts(view)).toContain('Alcyone');
+  expect(await listLabelTexts({ ...view, highlight: ['deepSky:M45'] })).not.toContain('Alcyone');
+});
+
+test('the label of Venus, 13° east of the Sun, is on the side away from the glare', async () => {
+  const preset = { jd: parseJulianDay('2026-03-01T12:20Z'), azDeg: 180, altDeg: 31, fovDeg: 100 };
+  const { labels, sky, view } = (await createTestScene({ preset })).drawFrame();
+  const { rectangle } = labels.find(({ candidate }) => candidate.id === 'venus');
+  const sunPoint = projectDirection(view, sky.bodies.sun.apparentDirection);
+  expect(sunPoint.x - rectangle.right).toBeGreaterThan(35);
 });
 
 test('stars are named by day only when daylight is off', async () => {

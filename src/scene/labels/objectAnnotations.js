@@ -32,8 +32,8 @@ function getShapeType({ id, kind }, selectedObjectId) {
 }
 
 /**
- * Appends the selection ring, the highlight rings and the celestial poles to `overlay.shapes`, and
- * returns their label candidates. The selection is marked even below the skyline.
+ * Appends the selection ring, the highlight rings and the celestial poles to `overlay.shapes` and
+ * `overlay.rings`, and returns their label candidates. The selection is marked even below the skyline.
  */
 export function addObjectRings(frame, overlay) {
   const { inputs, sky, view } = frame;
@@ -67,6 +67,7 @@ export function addObjectRings(frame, overlay) {
       isExtended: object.kind === 'deepSky',
     });
     if (radiusPt === 0 || (id in sky.bodies && radiusPt > MAXIMUM_DISC_RING_RADIUS_PT)) continue;
+    overlay.rings.push({ ...point, radiusPt });
     overlay.shapes.push({
       type: getShapeType(object, inputs.selectedObjectId),
       ...point,

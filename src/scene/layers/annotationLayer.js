@@ -1,6 +1,10 @@
 import { Group } from 'three';
 import { addCompassPoints, addMarkers } from '../labels/horizonAnnotations';
-import { listLabelCandidates, listStarRectangles } from '../labels/labelCandidates';
+import {
+  listGlareRectangles,
+  listLabelCandidates,
+  listStarRectangles,
+} from '../labels/labelCandidates';
 import { createLabelLayout } from '../labels/labelLayout';
 import { createOcclusionFilter } from '../labels/labelOcclusion';
 import { addObjectRings } from '../labels/objectAnnotations';
@@ -20,7 +24,7 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
 
   function update(frame) {
     const { inputs, view } = frame;
-    const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+    const overlay = { shapes: [], labels: [], reservedRectangles: [], rings: [] };
     const candidates = addObjectRings(frame, overlay);
     addMarkers(frame, overlay);
     if (inputs.hasLabels) {
@@ -32,6 +36,8 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
     const { labels, isFading } = layoutLabels(candidates, {
       bounds: { left: 0, top, right: view.width, bottom: view.height - bottom },
       reservedRectangles: overlay.reservedRectangles.concat(frame.coveredRectangles),
+      rings: overlay.rings,
+      glareRectangles: listGlareRectangles(frame),
       listStarRectangles: (candidate) => listStarRectangles(frame, candidate),
       deltaMs: frame.isMotionReduced ? Infinity : frame.deltaMs,
     });

@@ -1,6 +1,6 @@
 import { DEG_TO_RAD, scaleVector } from '../../astronomy';
 import { computeRamp } from '../../astronomy/interpolation';
-import { computeSkylineClearanceDeg } from '../appearance';
+import { computeGlareStrength } from '../appearance';
 import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
 import { RENDER_ORDER } from '../renderOrder';
 import { VALUE_NOISE_GLSL } from '../shaders/noise';
@@ -73,10 +73,8 @@ export function createSunLayer({ uniforms }) {
     const [moonX, moonY] = convertToDiscFrame(axes, moon.direction);
     const occluderRad = [moonX, moonY, moon.angularRadiusDeg * DEG_TO_RAD];
     const sunRadiusRad = sun.angularRadiusDeg * DEG_TO_RAD;
-    const clearanceDeg = computeSkylineClearanceDeg(frame, sun.apparentDirection);
-    const zoomFade = computeRamp(frame.view.fovDeg, -12, 25);
     setUniforms(ownUniforms, {
-      glareStrength: computeRamp(clearanceDeg, -0.6, 0) * zoomFade * (1 - solarObscuration),
+      glareStrength: computeGlareStrength(frame),
       coronaStrength: computeRamp(solarObscuration, 0.99, 1),
       occluder: solarObscuration > 0 ? scaleVector(occluderRad, 1 / sunRadiusRad) : NO_OCCLUDER,
     });
