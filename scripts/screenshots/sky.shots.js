@@ -81,6 +81,7 @@ defineScreenshot(
 
 const CENTERED_VIEWS = {
   moon: ['moon', parseJulianDay('2026-12-14T17:40Z'), AMESBURY, 1.5],
+  crescent: ['moon', parseJulianDay('2027-01-09T09:30Z'), SYDNEY, 80],
   moonlight: ['moon', parseJulianDay('2026-11-22T17:50Z'), AMESBURY, 90],
   saturn: ['saturn', parseJulianDay('2017-06-15T14:00Z'), SYDNEY, 1],
   pleiades: ['deepSky:M45', WINTER_NIGHT_JD, AMESBURY, 6],

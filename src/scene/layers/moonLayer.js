@@ -3,7 +3,7 @@ import { transformVector, transposeMatrix } from '../../astronomy';
 import { computeRamp } from '../../astronomy/interpolation';
 import { computeLunarAxes } from '../../astronomy/lunarOrientation';
 import { createFrameMatrix } from '../../astronomy/precession';
-import { computeMoonOpacity } from '../appearance';
+import { computeDiscRadiusPt, computeMoonOpacity } from '../appearance';
 import { loadTexture } from '../loadTexture';
 import { convertToDiscFrame, createDiscMesh } from '../meshes/discMesh';
 import { RENDER_ORDER } from '../renderOrder';
@@ -12,6 +12,11 @@ import { SKY_COLOR_GLSL } from '../shaders/skyColor';
 import { createUniforms, setUniforms } from '../uniforms';
 
 const NO_SHADOW = [100, 100, 1, 2];
+// In a wide view a 2% crescent is half a point wide, although the eye finds the real one easily.
+const MINIMUM_CRESCENT_WIDTH_PT = 3;
+const MAXIMUM_WIDENED_CRESCENT_RADII = 0.4;
+// The Sun's altitudes between which earthshine appears.
+const EARTHSHINE_RANGE_DEG = [-1, -7];
 
 const fragmentShader = /* glsl */ `
 ${OUTPUT_COLOR_GLSL}
@@ -23,6 +28,7 @@ uniform mat3 bodyAxes;
 // The offset of the Moon from the axis of the Earth's shadow, then the umbral and penumbral radii.
 uniform vec4 earthShadow;
 uniform float umbraExposure;
+uniform float sunlitExposure;
 uniform float earthshine;
 uniform float horizonReddening;
 uniform float discOpacity;
@@ -50,7 +56,7 @@ void main() {
 
   // Lommel-Seeliger reflectance keeps a full Moon bright to its limb. Albedo stands in for relief.
   float incidence = max(dot(normal, lightDirection) + 0.22 * (albedo - 0.42) * normal.z, 0.0);
-  float shading = min(pow(2.0 * incidence / (incidence + normal.z + 0.02), 0.62), 1.12);
+  float shading = sunlitExposure * min(pow(2.0 * incidence / (incidence + normal.z + 0.02), 0.62), 1.12);
   vec3 surface = vec3(1.0, 0.98, 0.94) * (0.16 + 1.36 * albedo);
   surface *= mix(vec3(1.0), vec3(1.0, 0.78, 0.52), horizonReddening);
   vec3 light = min(surface * (shading * computeEclipseTint() + earthshine * vec3(0.8, 0.9, 1.1)), 1.0);
@@ -74,6 +80,22 @@ function computeBodyAxes({ time, equinox, eclipticPole }, discAxes) {
   );
 }
 
+/** Turns `lightDirection`, in the disc's frame, until the crescent has its minimum drawn width. */
+function widenCrescent(lightDirection, discRadiusPt) {
+  const [x, y, z] = lightDirection;
+  const minimumZ =
+    Math.min(MINIMUM_CRESCENT_WIDTH_PT / discRadiusPt, MAXIMUM_WIDENED_CRESCENT_RADII) - 1;
+  if (z >= minimumZ) return lightDirection;
+  const limbAngleRad = Math.atan2(y, x);
+  const planarLength = Math.sqrt(1 - minimumZ ** 2);
+  return [planarLength * Math.cos(limbAngleRad), planarLength * Math.sin(limbAngleRad), minimumZ];
+}
+
+/** A small disc is overexposed, as it is to the eye. A magnified one keeps its surface detail. */
+function computeSunlitExposure(unlitFraction, discRadiusPt) {
+  return (1 + 0.7 * unlitFraction ** 6) * (1 + 0.25 * computeRamp(discRadiusPt, 40, 13));
+}
+
 export function createMoonLayer({ uniforms, requestFrame }) {
   const surfaceMap = loadTexture(moonImage, requestFrame, { hasMipmaps: true });
   const ownUniforms = createUniforms({
@@ -82,6 +104,7 @@ export function createMoonLayer({ uniforms, requestFrame }) {
     bodyAxes: null,
     earthShadow: NO_SHADOW,
     umbraExposure: 0,
+    sunlitExposure: 1,
     earthshine: 0,
     discOpacity: 1,
     darkSideOpacity: 1,
@@ -98,12 +121,16 @@ export function createMoonLayer({ uniforms, requestFrame }) {
     const { bodies, lunarEclipse, lighting } = frame.sky;
     const axes = placeDisc(frame);
     if (!object.visible) return;
+    const discRadiusPt = computeDiscRadiusPt(frame, 'moon');
+    const unlitFraction = 1 - bodies.moon.illuminatedFraction;
+    const duskFraction = computeRamp(lighting.effectiveSunAltitudeDeg, ...EARTHSHINE_RANGE_DEG);
     setUniforms(ownUniforms, {
-      lightDirection: convertToDiscFrame(axes, bodies.sun.direction),
+      lightDirection: widenCrescent(convertToDiscFrame(axes, bodies.sun.direction), discRadiusPt),
       bodyAxes: computeBodyAxes(frame.sky, axes),
       earthShadow: lunarEclipse ? packEarthShadow(lunarEclipse, axes) : NO_SHADOW,
       umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1),
-      earthshine: 0.2 * (1 - bodies.moon.illuminatedFraction) ** 2 * lighting.nightFraction,
+      sunlitExposure: computeSunlitExposure(unlitFraction, discRadiusPt),
+      earthshine: 0.2 * unlitFraction ** 2 * duskFraction,
       discOpacity: computeMoonOpacity(frame),
       darkSideOpacity: lighting.nightFraction,
     });
