@@ -28,6 +28,15 @@ test('an object below the horizon shows when and where it rises', async ({ page 
   await expectSkyDirection(page, { azimuthDeg: 108, altitudeDeg: 2 });
 });
 
+test('a long notice leaves the second row of buttons uncovered', async ({ page }) => {
+  await openApp(page, { tab: 'Sky', fontScale: 1.3 });
+  await chooseSearchResult(page, 'venus', 'Venus');
+  const notice = await page.getByRole('alert').boundingBox();
+  await expect
+    .poll(async () => (await page.getByRole('button', { name: /^Search/ }).boundingBox()).y)
+    .toBeGreaterThan(notice.y + notice.height + 4);
+});
+
 test('from inside a chamber, a result moves the viewer outside', async ({ page }) => {
   const preset = { placeId: 'newgrange', viewpointId: 'chamber', jd: parseJulianDay(TEST_NOW_ISO) };
   await openApp(page, { pro: true, preset });

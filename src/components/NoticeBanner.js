@@ -20,6 +20,7 @@ export function NoticeBanner() {
   const hostId = useId();
   const registerNoticeHost = useAppStore((state) => state.registerNoticeHost);
   const dismissNotice = useAppStore((state) => state.dismissNotice);
+  const setNoticeHeight = useAppStore((state) => state.setNoticeHeight);
   const notice = useAppStore((state) =>
     state.noticeHostIds.at(-1) === hostId ? state.notice : null,
   );
@@ -37,7 +38,10 @@ export function NoticeBanner() {
   const isWarning = notice.tone === 'warning';
   return (
     <StaggeredEntrance style={[styles.position, { top: insets.top + 8 }]}>
-      <View style={[styles.banner, isWarning && styles.warning]}>
+      <View
+        style={[styles.banner, isWarning && styles.warning]}
+        onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+      >
         <Icon
           name={isWarning ? 'alert-circle' : 'checkmark-circle'}
           color={isWarning ? 'amber' : 'accentText'}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
 import { SearchButton } from '../../components/SearchButton';
+import { useAppStore } from '../../store/StoreContext';
 import { SaveViewButton } from '../savedViews/SaveViewButton';
 import { DaylightButton } from './DaylightButton';
 import { EventsButton } from './events/EventsButton';
@@ -11,11 +12,15 @@ import { CorrectionButtons, PointButton } from './point/PointButtons';
 import { RealSkyButton } from './point/RealSkyButton';
 import { ReturnHomeButton } from './ReturnHomeButton';
 
-/** The rows of buttons at the top of the sky. */
+// The notice banner starts this far above the first row.
+const NOTICE_OVERHANG = 4;
+
+/** The rows of buttons at the top of the sky. A notice covers the first and displaces the others. */
 export function SkyToolbar({ controller, pointMode, hasBackButton }) {
+  const noticeHeight = useAppStore((state) => (state.notice ? state.noticeHeight : 0));
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, { minHeight: Math.max(noticeHeight - NOTICE_OVERHANG, 0) }]}>
         {hasBackButton ? <BackButton /> : <PlaceButton />}
         <View style={[styles.row, styles.trailing]}>
           <PointButton pointMode={pointMode} />
@@ -38,6 +43,6 @@ export function SkyToolbar({ controller, pointMode, hasBackButton }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
   trailing: { marginLeft: 'auto' },
 });
