@@ -113,7 +113,7 @@ export const SURFACE_FRAGMENT_SHADER = /* glsl */ `
     vec3 faceNormal = computeFaceNormal();
     vec3 normal = selectNormal(faceNormal);
     #ifdef IS_SKYLINE
-      if (vOffset.z < 0.0) normal = vec3(0.0, 0.0, 1.0);
+      if (viewDirection.z < fwidth(viewDirection.z)) normal = vec3(0.0, 0.0, 1.0);
       // Hills are textured by direction, because their slopes are seen almost edge-on.
       float radius = 70.0 + 130.0 * viewDirection.z + 0.002 * distanceM;
       vec3 position = vTextureScale * vec3(radius * normalize(viewDirection.xy), 100.0 * viewDirection.z);

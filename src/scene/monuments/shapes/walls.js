@@ -1,6 +1,14 @@
 import { clampValue, interpolateLinear, normalizeDegrees } from '../../../astronomy/angles';
 import { createPartPath } from '../../../content/monuments/paths';
 
+// Sills and lintels extend this far into the wall beside them. A butt joint rasterizes as a crack.
+const JOINT_OVERLAP_M = 0.04;
+// The triangles of a cross-section that faces along the path, and against it.
+// prettier-ignore
+const FORWARD_FACE = [[0, 2, 1], [0, 3, 2]];
+// prettier-ignore
+const BACKWARD_FACE = [[0, 1, 2], [0, 2, 3]];
+
 /**
  * Returns { x, y, leftX, leftY, distance } for each vertex of a part's path. (leftX, leftY) is the
  * mitred offset of one metre to the left of travel. A closed path repeats its first vertex.
@@ -84,33 +92,43 @@ export function addWall(builder, part) {
     ];
   }
 
+  // Only exposed cross-sections get a face: the edge of a buried one shows through as a hairline.
   function addSpan(start, end, lowerZ, upperZ) {
     if (end <= start || upperZ <= lowerZ) return;
     const corners = stations
       .map(({ distance }) => distance)
       .filter((distance) => distance > start && distance < end);
-    builder.addLoft(
-      [start, ...corners, end].map((distance) =>
-        createCrossSection(distance, distance, lowerZ, upperZ),
-      ),
+    const sections = [start, ...corners, end].map((distance) =>
+      createCrossSection(distance, distance, lowerZ, upperZ),
     );
+    builder.addLoft(sections, { hasCaps: false });
+    if (start === 0) builder.addFaces(sections[0], BACKWARD_FACE);
+    if (end === length) builder.addFaces(sections[sections.length - 1], FORWARD_FACE);
+  }
+
+  /** Adds one side of an opening, from `lowerDistance` at the sill to `upperDistance` at the head. */
+  function addJamb({ sill, head }, lowerDistance, upperDistance, triangles) {
+    const createSection = (distance) => createCrossSection(lowerDistance, distance, sill, head);
+    builder.addFaces(createSection(upperDistance), triangles);
+    if (upperDistance === lowerDistance) return;
+    const distances = [lowerDistance, upperDistance].sort((first, second) => first - second);
+    builder.addLoft(distances.map(createSection), { hasCaps: false });
   }
 
   let solidStart = 0;
-  listOpenings(part, length).forEach(({ center, width, topWidth, sill, head }) => {
+  for (const opening of listOpenings(part, length)) {
+    const { center, width, topWidth, sill, head } = opening;
     const start = clampValue(center - width / 2, 0, length);
     const end = clampValue(center + width / 2, 0, length);
+    const overlapStart = Math.max(start - JOINT_OVERLAP_M, 0);
+    const overlapEnd = Math.min(end + JOINT_OVERLAP_M, length);
+    const inset = Math.max(width - topWidth, 0) / 2;
     addSpan(solidStart, start, -footing, height);
-    addSpan(start, end, -footing, sill);
-    addSpan(start, end, head, height);
-    if (topWidth < width) {
-      const inset = (width - topWidth) / 2;
-      const addJamb = (lower, uppers) =>
-        builder.addLoft(uppers.map((upper) => createCrossSection(lower, upper, sill, head)));
-      addJamb(start, [start, start + inset]);
-      addJamb(end, [end - inset, end]);
-    }
+    addSpan(overlapStart, overlapEnd, -footing, sill);
+    addSpan(overlapStart, overlapEnd, head, height);
+    if (start > 0) addJamb(opening, start, start + inset, FORWARD_FACE);
+    if (end < length) addJamb(opening, end, end - inset, BACKWARD_FACE);
     solidStart = end;
-  });
+  }
   addSpan(solidStart, length, -footing, height);
 }
