@@ -1,6 +1,8 @@
 // Each function appends to `overlay`, which is { shapes, labels, reservedRectangles }.
 import { clampValue, convertHorizontalToVector } from '../../astronomy';
+import { computeRamp } from '../../astronomy/interpolation';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
+import { computeDiscRadiusPt } from '../appearance';
 import { isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { createRectangle, hasOverlap } from './labelLayout';
@@ -16,6 +18,9 @@ const CHIP_PADDING_PT = 9;
 const CHIP_SPACING_PT = 5;
 const MARKER_LINE_LENGTH_PT = 78;
 const SHORT_MARKER_LINE_LENGTH_PT = 34;
+const DISC_MARGIN_PT = 7;
+// Above this distance from a marker's foot, the Sun or Moon no longer stands for the foot.
+const MAXIMUM_DISC_LIFT_PT = 28;
 // An amber line is otherwise invisible against a sunrise.
 const LINE_SHADOW_STYLE = { color: [0, 0, 0], opacity: 0.5 };
 
@@ -25,9 +30,9 @@ const COMPASS_POINTS = [0, 45, 90, 135, 180, 225, 270, 315].map((azimuthDeg) => 
   style: azimuthDeg % 90 === 0 ? LABEL_STYLES.cardinalPoint : LABEL_STYLES.intercardinalPoint,
 }));
 
-function addCenteredLabel(overlay, run, x, y, rectangle) {
-  overlay.labels.push({ run, x: x - run.width / 2, y, opacity: 1 });
-  overlay.reservedRectangles.push(rectangle);
+function addCenteredLabel(overlay, run, { x, y, width, height }, opacity = 1) {
+  overlay.labels.push({ run, x: x - run.width / 2, y, opacity });
+  overlay.reservedRectangles.push(createRectangle(x, y, width, height));
 }
 
 /** Adds the compass points. A dark chip sets each off from sunlit ground or a firelit monument. */
@@ -44,8 +49,11 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
     if (point.y + COMPASS_OFFSET_PT - lowestY > maximumLiftPt) continue;
     const y = Math.min(point.y + COMPASS_OFFSET_PT, lowestY);
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
-    addTextChip(overlay, { x: point.x, y, width, height }, chipStrength);
-    addCenteredLabel(overlay, run, point.x, y, createRectangle(point.x, y, width, height));
+    const edgeDistancePt = Math.min(point.x, view.width - point.x) - width / 2;
+    const opacity = computeRamp(edgeDistancePt, 0, CHIP_SPACING_PT);
+    const box = { x: point.x, y, width, height };
+    addTextChip(overlay, box, chipStrength * opacity);
+    addCenteredLabel(overlay, run, box, opacity);
   }
 }
 
@@ -93,6 +101,24 @@ function findChipY({ x, width, height, anchorY, offsetPt }, obstacles, topInset)
   return y;
 }
 
+/** Returns the screen height at which a marker's line starts: its foot, or above a disc there. */
+function findLineStartY(frame, foot) {
+  for (const bodyName of ['sun', 'moon']) {
+    const center = projectDirection(frame.view, frame.sky.bodies[bodyName].apparentDirection);
+    if (!center) continue;
+    const radiusPt = computeDiscRadiusPt(frame, bodyName) + DISC_MARGIN_PT;
+    const liftPt = foot.y - center.y;
+    if (
+      Math.abs(center.x - foot.x) < radiusPt &&
+      liftPt > -radiusPt &&
+      liftPt < MAXIMUM_DISC_LIFT_PT
+    ) {
+      return center.y - radiusPt;
+    }
+  }
+  return foot.y;
+}
+
 /** Adds a chip for each marker, on a dashed line, clear of the others and of `overlay.shapes`. */
 export function addMarkers(frame, overlay) {
   const obstacles = overlay.shapes.map(({ x, y, width, height }) =>
@@ -111,19 +137,22 @@ export function addMarkers(frame, overlay) {
     const chip = { x, width, height, anchorY: point.y, offsetPt };
     const y = findChipY(chip, obstacles, frame.inputs.labelInsets.top);
     const rectangle = createRectangle(x, y, width, height);
-    const lineEndY = y < point.y ? rectangle.bottom : rectangle.top;
+    const [lineStartY, lineEndY] =
+      y < point.y
+        ? [Math.max(findLineStartY(frame, point), rectangle.bottom), rectangle.bottom]
+        : [point.y, rectangle.top];
     const line = {
       type: SHAPE_TYPES.dashedLine,
       x: point.x,
-      y: (point.y + lineEndY) / 2,
+      y: (lineStartY + lineEndY) / 2,
       width: 1,
-      height: Math.abs(point.y - lineEndY),
+      height: Math.abs(lineStartY - lineEndY),
       color,
     };
     overlay.shapes.push({ ...line, ...LINE_SHADOW_STYLE, x: line.x + line.width }, line);
     chips.push({ type: SHAPE_TYPES.chip, x, y, width, height, color });
     obstacles.push(rectangle);
-    addCenteredLabel(overlay, run, x, y, rectangle);
+    addCenteredLabel(overlay, run, { x, y, width, height });
   }
   overlay.shapes.push(...chips);
 }

@@ -41,7 +41,7 @@ const LABEL_MAGNITUDE_LIMITS = [
 const CONSPICUOUS_STAR_MAGNITUDE = 3.6;
 const STAR_SIZE_PT = 3;
 // At full strength, the Sun's glare is as bright as a label up to this distance from the limb.
-const GLARE_MARGIN_PT = 26;
+const GLARE_MARGINS_PT = { daylight: 26, darkSky: 6 };
 const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
 
 const namedStarField = createStarField(getNamedStars());
@@ -89,7 +89,8 @@ function computePointGapPt(magnitude) {
 }
 
 function computeGlareRadiusPt(frame) {
-  return computeDiscRadiusPt(frame, 'sun') + GLARE_MARGIN_PT * computeGlareStrength(frame);
+  const marginPt = GLARE_MARGINS_PT[frame.inputs.layers.daylight ? 'daylight' : 'darkSky'];
+  return computeDiscRadiusPt(frame, 'sun') + marginPt * computeGlareStrength(frame);
 }
 
 function addBodyCandidates(frame, addCandidate) {

@@ -72,9 +72,9 @@ function createPlacement({ run, x, y, gapPt }, offset) {
   return { offset, rectangle: createRectangle(centerX, centerY, width, height) };
 }
 
-/** Returns the free placement that covers the fewest stars, or undefined. */
+/** Returns the free placement that covers the fewest stars, in the sky if possible, or undefined. */
 function findBestPlacement(candidate, options, occupiedRectangles) {
-  const { bounds, listStarRectangles } = options;
+  const { bounds, listStarRectangles, isOnGround } = options;
   const sideOffsets = candidate.isBody ? BODY_OFFSETS : SIDE_OFFSETS;
   const placements = (candidate.gapPt > 0 ? sideOffsets : CENTERED_OFFSETS)
     .map((offset) => createPlacement(candidate, offset))
@@ -85,10 +85,12 @@ function findBestPlacement(candidate, options, occupiedRectangles) {
     );
   if (placements.length < 2) return placements[0];
   const stars = listStarRectangles(candidate);
-  const starCounts = placements.map(
-    ({ rectangle }) => stars.filter((star) => hasOverlap(star, [rectangle])).length,
+  const costs = placements.map(({ offset, rectangle }) =>
+    offset[1] > 0 && isOnGround({ x: candidate.x, y: rectangle.bottom })
+      ? Infinity
+      : stars.filter((star) => hasOverlap(star, [rectangle])).length,
   );
-  return placements[starCounts.indexOf(Math.min(...starCounts))];
+  return placements[costs.indexOf(Math.min(...costs))];
 }
 
 /** Returns { placement, opacity }, or null for a label that is not drawn in this frame. */
@@ -116,7 +118,8 @@ function placeLabel(candidate, previous, options, occupiedRectangles) {
  * A candidate is { id, run, x, y, gapPt, isBody }: beside its anchor by `gapPt`, or centred on it for 0.
  * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
  * None crosses a ring, and only one that `hasDaylightChip` may lie in the Sun's glare. `options` is
- * { bounds, reservedRectangles, rings, glareRectangles, listStarRectangles(candidate), deltaMs }.
+ * { bounds, reservedRectangles, rings, glareRectangles, listStarRectangles(candidate),
+ * isOnGround(point), deltaMs }.
  */
 export function createLabelLayout() {
   let previousLabels = new Map();

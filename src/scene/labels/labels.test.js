@@ -163,6 +163,26 @@ test('a compass point moves up when the time bar reaches the horizon', async () 
   expect(overlay.reservedRectangles[0].bottom).toBeLessThan(390);
 });
 
+test('a compass point that the edge of the screen would cut is hidden', async () => {
+  // The half-width of this view is atan(195 / 390), or 26.6°.
+  const preset = { ...NIGHT_PRESET, altDeg: 0, azDeg: 180 - 26.4 };
+  const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+  addCompassPoints((await createTestScene({ preset })).drawFrame(), overlay);
+  expect(overlay.labels.map(({ opacity }) => opacity)).toEqual([1, 0]);
+});
+
+test('a marker’s line stops above the rising Sun', async () => {
+  const marker = { ...CENTER_MARKER, azimuthDeg: 90, altitudeDeg: 0 };
+  const jd = parseJulianDay('2026-03-20T06:15Z');
+  const preset = { jd, azDeg: 90, altDeg: 0, fovDeg: 60, markers: [marker] };
+  const frame = (await createTestScene({ preset })).drawFrame();
+  const overlay = { shapes: [], labels: [], reservedRectangles: [] };
+  addMarkers(frame, overlay);
+  const [line] = overlay.shapes;
+  const sunPoint = projectDirection(frame.view, frame.sky.bodies.sun.apparentDirection);
+  expect(line.y + line.height / 2).toBeLessThan(sunPoint.y - 5);
+});
+
 test('a marker’s chip does not cover a highlight ring', async () => {
   const { drawFrame } = await createTestScene({
     preset: { ...NIGHT_PRESET, markers: [CENTER_MARKER] },

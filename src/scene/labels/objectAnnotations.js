@@ -12,7 +12,7 @@ const MINIMUM_RING_RADIUS_PT = 13;
 // A larger Sun or Moon needs no ring, which would cover the corona of an eclipse.
 const MAXIMUM_DISC_RING_RADIUS_PT = 26;
 const RING_MARGIN_PT = 7;
-const LABEL_GAP_PT = 6;
+const LABEL_GAP_PT = 8;
 const BELOW_SKYLINE_OPACITY = 0.55;
 
 /** Returns 0 for a constellation or an asterism, which is emphasized by its lines instead. */

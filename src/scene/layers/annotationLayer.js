@@ -1,4 +1,6 @@
 import { Group } from 'three';
+import { isBelowSkyline } from '../appearance';
+import { unprojectPoint } from '../camera/projection';
 import { addCompassPoints, addMarkers } from '../labels/horizonAnnotations';
 import {
   listGlareRectangles,
@@ -11,6 +13,8 @@ import { addObjectRings } from '../labels/objectAnnotations';
 import { addLabelChips } from '../labels/textChips';
 import { createShapeBatch } from '../meshes/shapeBatch';
 import { createTextBatch } from '../meshes/textBatch';
+
+const SIDE_MARGIN_PT = 7;
 
 /**
  * Draws labels, compass points, horizon markers and rings. They share one layer because they
@@ -34,11 +38,17 @@ export function createAnnotationLayer({ uniforms, requestFrame }) {
 
     const { top, bottom } = inputs.labelInsets;
     const { labels, isFading } = layoutLabels(candidates, {
-      bounds: { left: 0, top, right: view.width, bottom: view.height - bottom },
+      bounds: {
+        left: SIDE_MARGIN_PT,
+        top,
+        right: view.width - SIDE_MARGIN_PT,
+        bottom: view.height - bottom,
+      },
       reservedRectangles: overlay.reservedRectangles.concat(frame.coveredRectangles),
       rings: overlay.rings,
       glareRectangles: listGlareRectangles(frame),
       listStarRectangles: (candidate) => listStarRectangles(frame, candidate),
+      isOnGround: (point) => isBelowSkyline(frame, unprojectPoint(view, point)),
       deltaMs: frame.isMotionReduced ? Infinity : frame.deltaMs,
     });
     if (isFading) requestFrame();

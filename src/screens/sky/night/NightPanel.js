@@ -84,13 +84,7 @@ export function NightPanel({ nightId, isHidden }) {
 }
 
 const createStyles = ({ colors, radii }) => ({
-  card: {
-    gap: 2,
-    padding: 6,
-    paddingTop: 4,
-    borderRadius: radii.panel,
-    backgroundColor: colors.background,
-  },
+  card: { gap: 4, padding: 6, borderRadius: radii.panel, backgroundColor: colors.background },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
