@@ -3,6 +3,7 @@
  * prefix of `text`, or Infinity if that is more than `limit`.
  */
 export function computePrefixEditDistance(query, text, limit) {
+  if (text.length < query.length - limit) return Infinity;
   const columnCount = Math.min(text.length, query.length + limit) + 1;
   let olderRow = [];
   let previousRow = [];
