@@ -35,7 +35,7 @@ function addCenteredLabel(overlay, run, { x, y, width, height }, opacity = 1) {
   overlay.reservedRectangles.push(createRectangle(x, y, width, height));
 }
 
-/** Adds the compass points. A dark chip sets each off from sunlit ground or a firelit monument. */
+/** Adds the compass points. A dark chip sets each off from sunlit ground, a monument or the stars. */
 export function addCompassPoints({ inputs, sky, view }, overlay) {
   const chipStrength = inputs.place.source === 'site' ? 1 : 1 - sky.lighting.nightFraction;
   for (const { text, direction, style } of COMPASS_POINTS) {
@@ -51,8 +51,9 @@ export function addCompassPoints({ inputs, sky, view }, overlay) {
     const width = Math.max(run.width + CHIP_PADDING_PT * 1.4, height);
     const edgeDistancePt = Math.min(point.x, view.width - point.x) - width / 2;
     const opacity = computeRamp(edgeDistancePt, 0, CHIP_SPACING_PT);
+    const liftFraction = computeRamp(y, point.y + COMPASS_OFFSET_PT, point.y);
     const box = { x: point.x, y, width, height };
-    addTextChip(overlay, box, chipStrength * opacity);
+    addTextChip(overlay, box, opacity * Math.max(chipStrength, liftFraction));
     addCenteredLabel(overlay, run, box, opacity);
   }
 }

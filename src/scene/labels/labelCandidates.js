@@ -1,6 +1,7 @@
 import {
   J2000_JD,
   addVectors,
+  computeDotProduct,
   convertEquatorialToVector,
   convertVectorToEquatorial,
 } from '../../astronomy';
@@ -40,6 +41,7 @@ const LABEL_MAGNITUDE_LIMITS = [
 ];
 const CONSPICUOUS_STAR_MAGNITUDE = 3.6;
 const STAR_SIZE_PT = 3;
+const MINIMUM_LABELLED_OPACITY = 0.4;
 // At full strength, the Sun's glare is as bright as a label up to this distance from the limb.
 const GLARE_MARGINS_PT = { daylight: 26, darkSky: 6 };
 const FAINT_CONSTELLATION_MAXIMUM_FOV_DEG = 92;
@@ -135,7 +137,13 @@ function addStarCandidates(frame, addCandidate) {
     computeStarMagnitudeLimit(frame) - 0.3,
     interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg),
   );
+  const unresolvedCosine = Math.cos(STAR_SIZE_PT / frame.view.focalLengthPt);
+  const brighterDirections = [];
   for (const { record, direction } of findRecordsInView(frame, namedStarField, magnitudeLimit)) {
+    // A pair that is drawn as one point takes the name of its brighter star.
+    if (brighterDirections.some((other) => computeDotProduct(direction, other) > unresolvedCosine))
+      continue;
+    brighterDirections.push(direction);
     addCandidate(
       `star:${record.hip}`,
       record.name,
@@ -148,7 +156,7 @@ function addStarCandidates(frame, addCandidate) {
 
 function addConstellationCandidates(frame, addCandidate) {
   const figureOpacity = computeFigureOpacity(frame);
-  if (figureOpacity < 0.4) return;
+  if (figureOpacity < MINIMUM_LABELLED_OPACITY) return;
   const hasFaintFigures =
     figureOpacity === 1 && frame.view.fovDeg <= FAINT_CONSTELLATION_MAXIMUM_FOV_DEG;
   const maximumRank = hasFaintFigures ? 3 : 2;
@@ -165,6 +173,7 @@ function addConstellationCandidates(frame, addCandidate) {
 }
 
 function addDeepSkyCandidates(frame, addCandidate) {
+  if (frame.sky.lighting.faintLightVisibility < MINIMUM_LABELLED_OPACITY) return;
   const visibleRecords = listVisibleDeepSkyObjects(frame);
   const magnitudeLimit = interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg, 2);
   for (const { record, direction } of findRecordsInView(frame, deepSkyField, magnitudeLimit)) {

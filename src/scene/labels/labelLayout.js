@@ -54,7 +54,7 @@ function isAreaFree(candidate, rectangle, { rings, glareRectangles }, occupiedRe
   return (
     !hasOverlap(rectangle, occupiedRectangles) &&
     !hasRingCrossing(rectangle, rings) &&
-    (candidate.hasDaylightChip || !hasOverlap(rectangle, glareRectangles))
+    (candidate.isHighlight || !hasOverlap(rectangle, glareRectangles))
   );
 }
 
@@ -72,30 +72,38 @@ function createPlacement({ run, x, y, gapPt }, offset) {
   return { offset, rectangle: createRectangle(centerX, centerY, width, height) };
 }
 
-/** Returns the free placement that covers the fewest stars, in the sky if possible, or undefined. */
-function findBestPlacement(candidate, options, occupiedRectangles) {
-  const { bounds, listStarRectangles, isOnGround } = options;
+function isMovedOntoGround({ x, isHighlight }, { offset, rectangle }, { isOnGround }) {
+  return !isHighlight && offset[1] > 0 && isOnGround({ x, y: rectangle.bottom });
+}
+
+/** Returns the free placement that covers the fewest stars, or undefined. `preferredOffset` wins a tie. */
+function findBestPlacement(candidate, options, occupiedRectangles, preferredOffset) {
   const sideOffsets = candidate.isBody ? BODY_OFFSETS : SIDE_OFFSETS;
-  const placements = (candidate.gapPt > 0 ? sideOffsets : CENTERED_OFFSETS)
+  const offsets = candidate.gapPt > 0 ? sideOffsets : CENTERED_OFFSETS;
+  const placements = (preferredOffset ? [preferredOffset, ...offsets] : offsets)
     .map((offset) => createPlacement(candidate, offset))
     .filter(
-      ({ rectangle }) =>
-        isInside(rectangle, bounds) &&
-        isAreaFree(candidate, rectangle, options, occupiedRectangles),
+      (placement) =>
+        isInside(placement.rectangle, options.bounds) &&
+        isAreaFree(candidate, placement.rectangle, options, occupiedRectangles) &&
+        !isMovedOntoGround(candidate, placement, options),
     );
   if (placements.length < 2) return placements[0];
-  const stars = listStarRectangles(candidate);
-  const costs = placements.map(({ offset, rectangle }) =>
-    offset[1] > 0 && isOnGround({ x: candidate.x, y: rectangle.bottom })
-      ? Infinity
-      : stars.filter((star) => hasOverlap(star, [rectangle])).length,
+  const stars = options.listStarRectangles(candidate);
+  const starCounts = placements.map(
+    ({ rectangle }) => stars.filter((star) => hasOverlap(star, [rectangle])).length,
   );
-  return placements[costs.indexOf(Math.min(...costs))];
+  return placements[starCounts.indexOf(Math.min(...starCounts))];
 }
 
 /** Returns { placement, opacity }, or null for a label that is not drawn in this frame. */
 function placeLabel(candidate, previous, options, occupiedRectangles) {
   const fadeStep = options.deltaMs / FADE_DURATION_MS;
+  if (candidate.isHighlight && previous?.run === candidate.run) {
+    // A highlight outlasts a jump in time, which turns other stars under its label.
+    const placement = findBestPlacement(candidate, options, occupiedRectangles, previous.offset);
+    return placement ? { placement, opacity: Math.min(previous.opacity + fadeStep, 1) } : null;
+  }
   const previousPlacement =
     previous?.run === candidate.run ? createPlacement(candidate, previous.offset) : null;
   if (
@@ -117,7 +125,7 @@ function placeLabel(candidate, previous, options, occupiedRectangles) {
  *
  * A candidate is { id, run, x, y, gapPt, isBody }: beside its anchor by `gapPt`, or centred on it for 0.
  * No label covers another's anchor, unless that candidate `isExtended`, like a star cluster.
- * None crosses a ring, and only one that `hasDaylightChip` may lie in the Sun's glare. `options` is
+ * None crosses a ring, and only one that `isHighlight` may lie in the Sun's glare. `options` is
  * { bounds, reservedRectangles, rings, glareRectangles, listStarRectangles(candidate),
  * isOnGround(point), deltaMs }.
  */

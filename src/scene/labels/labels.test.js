@@ -1,5 +1,5 @@
 import { createTestScene } from '../../../test/createTestScene';
-import { DALLAS, KAIFENG } from '../../../test/places';
+import { DALLAS, KAIFENG, SYDNEY } from '../../../test/places';
 import { parseJulianDay } from '../../../test/time';
 import { getSkyObject, listSkyObjects } from '../../content/skyObjects';
 import { getStars } from '../../content/stars';
@@ -75,6 +75,22 @@ test('the label of Venus, 13° east of the Sun, is on the side away from the gla
   const { rectangle } = labels.find(({ candidate }) => candidate.id === 'venus');
   const sunPoint = projectDirection(view, sky.bodies.sun.apparentDirection);
   expect(sunPoint.x - rectangle.right).toBeGreaterThan(35);
+});
+
+test('the two stars of Alpha Centauri share one name', async () => {
+  const jd = parseJulianDay('2026-06-14T11:00Z');
+  const texts = await listLabelTexts({ jd, place: SYDNEY, azDeg: 180, altDeg: 63, fovDeg: 60 });
+  expect(texts).toContain('Rigil Kentaurus');
+  expect(texts).not.toContain('Toliman');
+});
+
+test('no label is centred on the ground during a full turn', async () => {
+  const { store, drawFrame } = await createTestScene({ preset: NIGHT_PRESET });
+  for (let azDeg = 0; azDeg < 360; azDeg += 10) {
+    store.getState().requestCamera({ azDeg, altDeg: 0, fovDeg: 80 }, { isAnimated: false });
+    const { labels, view } = drawFrame();
+    expect(labels.filter(({ y }) => y > view.height / 2)).toEqual([]);
+  }
 });
 
 test('stars are named by day only when daylight is off', async () => {

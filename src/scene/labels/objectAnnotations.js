@@ -63,7 +63,7 @@ export function addObjectRings(frame, overlay) {
       x: point.x,
       y: figureLabelY ?? point.y,
       gapPt: radiusPt > 0 ? radiusPt + LABEL_GAP_PT : 0,
-      hasDaylightChip: true,
+      isHighlight: true,
       isExtended: object.kind === 'deepSky',
     });
     if (radiusPt === 0 || (id in sky.bodies && radiusPt > MAXIMUM_DISC_RING_RADIUS_PT)) continue;

@@ -2,6 +2,8 @@ import { SHAPE_TYPES } from '../meshes/shapeBatch';
 
 const CHIP_COLOR = [0, 0, 0];
 const LABEL_CHIP_PADDING_PT = 7;
+// Enough to set a label off from the brightest parts of the Milky Way.
+const NIGHT_CHIP_STRENGTH = 0.65;
 
 /** Adds a dark backing for text, centred at `box`, { x, y, width, height }. `strength` is 0 to 1. */
 export function addTextChip(overlay, box, strength) {
@@ -10,16 +12,20 @@ export function addTextChip(overlay, box, strength) {
     overlay.shapes.push({ type: SHAPE_TYPES.chip, ...box, color: CHIP_COLOR, opacity });
 }
 
-/** Backs each placed label whose candidate has `hasDaylightChip`, until dusk. */
+/** Backs each placed label whose candidate `isHighlight`, most strongly by day. */
 export function addLabelChips({ sky, labels }, overlay) {
-  for (const { candidate, run, x, y } of labels) {
-    if (!candidate.hasDaylightChip) continue;
+  for (const { candidate, run, x, y, opacity } of labels) {
+    if (!candidate.isHighlight) continue;
     const box = {
       x: x + run.width / 2,
       y,
       width: run.width + 2 * LABEL_CHIP_PADDING_PT,
       height: run.height + LABEL_CHIP_PADDING_PT,
     };
-    addTextChip(overlay, box, 1 - sky.lighting.nightFraction);
+    addTextChip(
+      overlay,
+      box,
+      opacity * Math.max(1 - sky.lighting.nightFraction, NIGHT_CHIP_STRENGTH),
+    );
   }
 }
