@@ -9,6 +9,7 @@ import { Scrim } from '../../components/Scrim';
 import { SCREEN_PADDING } from '../../components/theme';
 import { useStyles, useTheme } from '../../components/ThemeContext';
 import { getSite } from '../../content/sites';
+import { useFrameValue } from '../../scene/useFrameValue';
 import { addOpacity } from '../../utils/hexColor';
 import { AboutStoryButton } from './AboutStoryButton';
 
@@ -16,13 +17,17 @@ import { AboutStoryButton } from './AboutStoryButton';
 const SCRIM_OPACITIES = [0.68, 0.66, 0.62, 0.56, 0.42, 0.2, 0.06, 0];
 // Red text has too little luminance to stand out from a red daytime sky.
 const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.9, 0.6, 0.2, 0];
+const SKY_SAMPLE_INTERVAL_MS = 200;
 
-export function StoryHeader({ story, stepIndex, onLayout }) {
+const selectIsSkyDark = ({ sky }) => sky.lighting.nightFraction > 0.7;
+
+export function StoryHeader({ story, stepIndex, controller, onLayout }) {
   const { t } = useTranslation('stories');
   const styles = useStyles(createStyles);
   const { isRed } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isSkyDark = useFrameValue(controller, selectIsSkyDark, SKY_SAMPLE_INTERVAL_MS);
   const { placeId, steps } = story;
   const alignment = getSite(placeId).alignments.find(
     ({ id }) => id === steps[stepIndex].alignmentId,
@@ -30,7 +35,10 @@ export function StoryHeader({ story, stepIndex, onLayout }) {
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 12 }]} onLayout={onLayout}>
-      <Scrim opacities={isRed ? RED_SCRIM_OPACITIES : SCRIM_OPACITIES} style={styles.scrim} />
+      <Scrim
+        opacities={isRed ? RED_SCRIM_OPACITIES : SCRIM_OPACITIES}
+        style={[styles.scrim, isSkyDark && styles.nightScrim]}
+      />
       <ProgressSegments
         label={t('progress', { number: stepIndex + 1, total: steps.length })}
         filledCount={stepIndex + 1}
@@ -48,6 +56,8 @@ export function StoryHeader({ story, stepIndex, onLayout }) {
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: -70, left: 0, pointerEvents: 'none' },
+  // At night the tail would only dim the stars below the title.
+  nightScrim: { bottom: -8 },
   segment: { flex: 1, height: 3, backgroundColor: addOpacity(colors.text, 0.28) },
   row: {
     flexDirection: 'row',

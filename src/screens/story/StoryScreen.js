@@ -51,7 +51,12 @@ export function StoryScreen({ route }) {
         isViewFitted
         labelInsets={{ top: headerHeight, bottom: captionHeight }}
       />
-      <StoryHeader story={story} stepIndex={stepIndex} onLayout={handleHeaderLayout} />
+      <StoryHeader
+        story={story}
+        stepIndex={stepIndex}
+        controller={controller}
+        onLayout={handleHeaderLayout}
+      />
       <CaptionCard step={step} onLayout={handleCaptionLayout}>
         <StoryControls
           stepIndex={stepIndex}
