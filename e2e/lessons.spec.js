@@ -100,3 +100,15 @@ for (const [lessonId, solutions] of Object.entries(GOAL_SOLUTIONS)) {
     }
   });
 }
+
+test('chinese-calendar: the dark lantern of 2034 meets its goal without a leap month', async ({
+  page,
+}) => {
+  await openApp(page, {
+    pro: true,
+    now: '2035-06-01T12:00:00Z',
+    ...getLessonOptions('chinese-calendar'),
+  });
+  await getButton(page, 'Previous year').click();
+  await expect(getWidget(page)).toContainText('1 of 3 done');
+});
