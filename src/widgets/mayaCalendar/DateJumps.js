@@ -2,12 +2,12 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { TOUCH_TARGET_SIZE } from '../../components/theme';
-import { joinDetails } from '../../utils/joinDetails';
 import { BirthdaySheet } from './BirthdaySheet';
 import { FAMOUS_DATES, formatCivilDate, formatLongCount } from './mayaDates';
 
@@ -50,10 +50,17 @@ export const DateJumps = memo(function DateJumps({ getTodayDayCount, onJump, onB
             <ListRow
               key={id}
               title={t(`famous.${id}`)}
-              subtitle={joinDetails([
-                formatLongCount(dayCount),
-                formatCivilDate(dayCount, 'short'),
-              ])}
+              subtitle={formatCivilDate(dayCount, 'short')}
+              trailing={
+                <AppText
+                  variant="captionFigure"
+                  color="amber"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
+                  {formatLongCount(dayCount)}
+                </AppText>
+              }
+              hasChevron={false}
               onPress={() => jumpToDay(dayCount)}
             />
           ))}
