@@ -1,5 +1,6 @@
 export const widgets = {
   goals: {
+    title: 'Things to try',
     pending: 'Try this · {{reachedCount}} of {{goalCount}} done',
     reached: 'Got it · {{reachedCount}} of {{goalCount}} done',
     complete: 'You found them all. Keep exploring!',
@@ -111,7 +112,7 @@ export const widgets = {
       title: 'Famous dates',
       creation: 'The Maya day of creation',
       leidenPlaque: 'The Leiden Plaque’s date',
-      pakalBirth: 'King Pakal of Palenque is born',
+      pakalBirth: 'Pakal of Palenque is born',
       pakalDeath: 'King Pakal dies',
       baktun13: '13 b’ak’tuns are complete',
     },

@@ -3,41 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { PressFeedback } from '../../components/PressFeedback';
+import { Sheet } from '../../components/Sheet';
 import { useStyles } from '../../components/ThemeContext';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useGoalProgress } from './useGoalProgress';
 
 /**
- * The "try this" strip, the last child of a WidgetCard. It shows one goal at a time and expands to
- * all of them. `goals` is [{ id, label, isMet }], where `isMet` describes the current state only.
+ * The "try this" strip, the last child of a WidgetCard. It shows one goal and opens a sheet with all
+ * of them. `goals` is [{ id, label, isMet }], where `isMet` describes the current state only.
  */
 export function GoalList({ goals }) {
-  const styles = useStyles(createStyles);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { reachedIds, latestId } = useGoalProgress(goals);
   const currentGoal =
     goals.find(({ id }) => id === latestId) ?? goals.find(({ id }) => !reachedIds.includes(id));
 
   return (
-    <View style={styles.strip}>
+    <>
       <GoalSummary
         label={currentGoal?.label}
         isReached={latestId !== null || !currentGoal}
         reachedCount={reachedIds.length}
         goalCount={goals.length}
-        isExpanded={isExpanded}
-        onExpandedChange={setIsExpanded}
+        setIsSheetVisible={setIsSheetVisible}
       />
-      {isExpanded && (
-        <View style={styles.list}>
-          {goals.map(({ id, label }) => (
-            <GoalRow key={id} label={label} isReached={reachedIds.includes(id)} />
-          ))}
-        </View>
+      {isSheetVisible && (
+        <GoalSheet goals={goals} reachedIds={reachedIds} onClose={() => setIsSheetVisible(false)} />
       )}
-    </View>
+    </>
   );
 }
 
@@ -46,8 +43,7 @@ const GoalSummary = memo(function GoalSummary({
   isReached,
   reachedCount,
   goalCount,
-  isExpanded,
-  onExpandedChange,
+  setIsSheetVisible,
 }) {
   const { t } = useTranslation('widgets');
   const styles = useStyles(createStyles);
@@ -57,10 +53,9 @@ const GoalSummary = memo(function GoalSummary({
 
   return (
     <PressFeedback
-      aria-expanded={isExpanded}
       pressedScale={0.99}
-      onPress={() => onExpandedChange(!isExpanded)}
-      style={[styles.row, styles.summary, isReached && styles.reached]}
+      onPress={() => setIsSheetVisible(true)}
+      style={[styles.strip, isReached && styles.reached]}
     >
       <Icon name={isReached ? 'checkmark-circle' : 'flag-outline'} color="accentText" />
       <View style={styles.text}>
@@ -69,29 +64,53 @@ const GoalSummary = memo(function GoalSummary({
         </AppText>
         <AppText variant="caption">{goalText}</AppText>
       </View>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
+      <Icon name="chevron-up" size={16} color="textSecondary" />
     </PressFeedback>
   );
 });
 
-const GoalRow = memo(function GoalRow({ label, isReached }) {
-  const styles = useStyles(createStyles);
-  const color = isReached ? 'accentText' : 'textSecondary';
+function GoalSheet({ goals, reachedIds, onClose }) {
+  const { t } = useTranslation('widgets');
   return (
-    <View accessible role="checkbox" aria-checked={isReached} aria-label={label} style={styles.row}>
-      <Icon name={isReached ? 'checkmark-circle' : 'ellipse-outline'} color={color} />
-      <AppText variant="caption" color={color} style={styles.text}>
-        {label}
-      </AppText>
-    </View>
+    <Sheet isVisible title={t('goals.title')} onClose={onClose}>
+      <ListCard>
+        {goals.map(({ id, label }) => (
+          <GoalRow key={id} label={label} isReached={reachedIds.includes(id)} />
+        ))}
+      </ListCard>
+    </Sheet>
   );
-});
+}
+
+function GoalRow({ label, isReached }) {
+  const icon = isReached ? (
+    <Icon name="checkmark-circle" color="accentText" />
+  ) : (
+    <Icon name="ellipse-outline" color="textSecondary" />
+  );
+  return (
+    <ListRow
+      accessible
+      role="checkbox"
+      aria-checked={isReached}
+      aria-label={label}
+      title={label}
+      leading={icon}
+    />
+  );
+}
 
 const createStyles = ({ colors }) => ({
-  strip: { borderTopWidth: 1, borderColor: colors.hairline },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
-  summary: { minHeight: 48, paddingVertical: 6 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
   reached: { backgroundColor: colors.accentTint },
   text: { flex: 1 },
-  list: { gap: 10, paddingTop: 8, paddingBottom: 14 },
 });
