@@ -21,7 +21,7 @@ function isOutshone(frame, { id, record }) {
  * Returns null if it does, or without a selection. A figure is too large to count as occluded.
  */
 export function findHiddenReason(frame) {
-  const { inputs, sky, isOccluded } = frame;
+  const { inputs, sky, surfaces, isOccluded } = frame;
   if (!inputs.selectedObjectId) return null;
   const object = getSkyObject(inputs.selectedObjectId);
   const center = getApparentDirection(sky, object.id);
@@ -29,5 +29,6 @@ export function findHiddenReason(frame) {
   const upperLimb = normalizeVector(addScaledVector(center, ZENITH, radiusRad));
   if (isBelowSkyline(frame, upperLimb)) return 'belowHorizon';
   if (isOutshone(frame, object)) return 'outshone';
-  return !object.record?.lines && isOccluded?.(upperLimb) && isOccluded(center) ? 'occluded' : null;
+  if (object.record?.lines || !surfaces || surfaces.isEyeMoving) return null;
+  return isOccluded(upperLimb) && isOccluded(center) ? 'occluded' : null;
 }

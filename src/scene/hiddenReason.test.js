@@ -20,3 +20,15 @@ test.each([
   const preset = { jd: parseJulianDay(isoTime), selectedObjectId, ...presetChanges };
   expect(findHiddenReason((await createTestScene({ preset })).drawFrame())).toBe(expected);
 });
+
+test('an object is not reported as occluded during the move to another viewpoint', async () => {
+  const preset = {
+    jd: parseJulianDay('2026-12-14T23:30Z'),
+    selectedObjectId: SIRIUS_ID,
+    ...CHAMBER,
+  };
+  const { store, drawFrame } = await createTestScene({ preset });
+  drawFrame();
+  store.getState().setViewpoint('overview');
+  expect(findHiddenReason(drawFrame())).toBeNull();
+});
