@@ -115,12 +115,12 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   repeated: { position: 'absolute', top: 12, left: 12 },
   caption: {
-    flex: 1,
+    marginVertical: 'auto',
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'center',
     gap: 10,
     paddingHorizontal: 12,
   },
-  meaning: { flexShrink: 1, marginTop: 6 },
+  meaning: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ const SUNBEAM_LENGTH = 76;
 const GAUGE_RADIUS = 78;
 const OBLIQUITY_LIMITS_DEG = [22, 24.5];
 // Separates the two labels at true scale.
-const LIMIT_LABEL_OFFSETS_DEG = [-2, 2];
+const LIMIT_LABEL_OFFSETS_DEG = [-10, 2];
 const MEAN_OBLIQUITY_DEG = 23.3;
 const AXIS_PATH = `M-1.3 ${-GLOBE.radius}L0 ${-GAUGE_RADIUS}L1.3 ${-GLOBE.radius}ZM-1 ${GLOBE.radius}h2v6h-2Z`;
 
@@ -74,7 +74,7 @@ export function TiltGauge({ exaggeration }) {
             angleDeg + LIMIT_LABEL_OFFSETS_DEG[index],
           )}
           size={10}
-          anchor={index === 0 ? 'end' : 'start'}
+          anchor={index === 0 ? 'middle' : 'start'}
           color="constellation"
         >
           {formatDegrees(OBLIQUITY_LIMITS_DEG[index], 1)}
