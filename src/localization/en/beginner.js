@@ -74,7 +74,7 @@ export const beginner = {
     none: 'None',
     explanations: {
       regular:
-        'A longer arc makes a longer day, and a higher one makes a shorter noon shadow. The dotted arcs are the two solstices: all year, the sunrise swings between their ends.',
+        'A longer arc makes a longer day, and a higher one makes a shorter noon shadow. The dotted arcs are the solstices: sunrise swings between their ends.',
       midnightSun:
         'On this day the whole of the Sun’s circle is above your horizon, so it never sets.',
       polarNight:

@@ -15,7 +15,7 @@ export const calendarWidgets = {
     lead_other: 'New Year is {{count}} days early',
     goals: {
       harvest: 'Drag New Year left, into the harvest',
-      growing: 'Keep going until the fields are green',
+      growing: 'Keep going, into the growing season',
       reunion: 'Bring New Year round to Sirius again',
     },
   },

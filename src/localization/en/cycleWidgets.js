@@ -55,7 +55,7 @@ export const cycleWidgets = {
     signs: 'Inner: signs',
     signNames: 'ARI TAU GEM CAN LEO VIR LIB SCO SAG CAP AQU PIS'.split(' '),
     goals: {
-      aquarius: 'Turn the Sun into the Age of Aquarius',
+      aquarius: 'Drag the Sun into the Age of Aquarius',
       leo: 'Go back to the Age of Leo',
       ophiuchus: 'Find a constellation that has no sign',
     },
