@@ -14,7 +14,8 @@ import constellationNotes from '../../content/constellationNotes.json';
 import { getConstellation } from '../../content/constellations';
 import { listLineStars } from '../../content/listLineStars';
 
-const CAPTION_HEIGHT = 52;
+// Fits two lines at COMPACT_FONT_SCALE, for a long name whose meaning wraps under it.
+const CAPTION_HEIGHT = 60;
 const CHART_PADDING = 30;
 const RING_RADIUS = 6;
 const MIN_MAGNITUDE_LIMIT = 5.8;
@@ -102,7 +103,11 @@ export const Flashcard = memo(function Flashcard({
           {isRevealed ? name : t('question')}
         </AppText>
         {isRevealed && meaning !== name && (
-          <AppText variant="caption" color="textSecondary" style={styles.meaning}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {meaning}
           </AppText>
         )}
@@ -117,10 +122,10 @@ const styles = StyleSheet.create({
   caption: {
     marginVertical: 'auto',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: 12,
   },
-  meaning: { flexShrink: 1 },
 });
