@@ -1,6 +1,7 @@
 import { getButton } from '../../e2e/support/app';
 import { answerFlashcard } from '../../e2e/support/flashcards';
 import { dragCanvas } from '../../e2e/support/widgets';
+import { getConstellations } from '../../src/content/constellations';
 import { getSitePlace } from '../../src/content/sites';
 import { SYDNEY, TROMSO } from '../../test/places';
 import { defineScreenshot } from './defineScreenshot';
@@ -33,6 +34,16 @@ defineScreenshot(
     }
     await getButton(page, 'Next').click();
   },
+);
+
+// The only unknown card, Triangulum Australe, comes first.
+const knownIds = getConstellations()
+  .map(({ id }) => id)
+  .filter((id) => id !== 'TrA');
+defineScreenshot(
+  'flashcards-longest-name',
+  { route: 'Flashcards', params: { deckId: 'all' }, records: { flashcardProgress: { knownIds } } },
+  (page) => answerFlashcard(page),
 );
 
 defineScreenshot('flashcards-midnight-sun', {
