@@ -21,8 +21,6 @@ const SHORT_MARKER_LINE_LENGTH_PT = 34;
 const DISC_MARGIN_PT = 7;
 // Above this distance from a marker's foot, the Sun or Moon no longer stands for the foot.
 const MAXIMUM_DISC_LIFT_PT = 28;
-// An amber line is otherwise invisible against a sunrise.
-const LINE_SHADOW_STYLE = { color: [0, 0, 0], opacity: 0.5 };
 
 const COMPASS_POINTS = [0, 45, 90, 135, 180, 225, 270, 315].map((azimuthDeg) => ({
   text: formatCompassPoint(azimuthDeg),
@@ -142,15 +140,14 @@ export function addMarkers(frame, overlay) {
       y < point.y
         ? [Math.max(findLineStartY(frame, point), rectangle.bottom), rectangle.bottom]
         : [point.y, rectangle.top];
-    const line = {
+    overlay.shapes.push({
       type: SHAPE_TYPES.dashedLine,
       x: point.x,
       y: (lineStartY + lineEndY) / 2,
       width: 1,
       height: Math.abs(lineStartY - lineEndY),
       color,
-    };
-    overlay.shapes.push({ ...line, ...LINE_SHADOW_STYLE, x: line.x + line.width }, line);
+    });
     chips.push({ type: SHAPE_TYPES.chip, x, y, width, height, color });
     obstacles.push(rectangle);
     addCenteredLabel(overlay, run, { x, y, width, height });

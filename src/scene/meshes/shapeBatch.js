@@ -39,29 +39,36 @@ float computeCoverage(float signedDistancePt) {
   return clamp(0.5 - signedDistancePt * pixelRatio, 0.0, 1.0);
 }
 
-void main() {
-  int type = int(vType + 0.5);
+vec4 shadeChip() {
+  float edgeDistance = length(max(abs(vOffsetPt) - vHalfSizePt + CHIP_RADIUS_PT, 0.0)) - CHIP_RADIUS_PT;
+  vec3 color = mix(vec3(0.04, 0.04, 0.07), vColor.rgb, mix(0.6, 0.1, computeCoverage(edgeDistance + 1.0)));
+  return vec4(convertOutputColor(color), 1.0) * 0.86 * computeCoverage(edgeDistance);
+}
+
+float computeStrokeDistance(int type) {
   vec2 offset = abs(vOffsetPt);
   float axisDistance = min(offset.x, offset.y);
   float ringDistance = abs(length(offset) - vHalfSizePt.x);
-  vec3 color = vColor.rgb;
-  float alpha;
-  if (type == ${SHAPE_TYPES.chip}) {
-    float edgeDistance = length(max(offset - vHalfSizePt + CHIP_RADIUS_PT, 0.0)) - CHIP_RADIUS_PT;
-    color = mix(vec3(0.04, 0.04, 0.07), color, mix(0.6, 0.1, computeCoverage(edgeDistance + 1.0)));
-    alpha = 0.86 * computeCoverage(edgeDistance);
-  } else if (type == ${SHAPE_TYPES.dashedLine}) {
-    float dashDistance = abs(mod(vHalfSizePt.y - vOffsetPt.y, 6.0) - 2.0) - 1.7;
-    alpha = computeCoverage(max(max(offset.x - 0.6, dashDistance), offset.y - vHalfSizePt.y));
-  } else if (type == ${SHAPE_TYPES.ring}) {
-    alpha = computeCoverage(ringDistance - 0.55);
-  } else if (type == ${SHAPE_TYPES.segmentedRing}) {
-    alpha = computeCoverage(max(ringDistance - 0.8, 2.6 - axisDistance));
-  } else {
-    float armDistance = abs(length(offset) - 0.65 * vHalfSizePt.x) - 0.35 * vHalfSizePt.x;
-    alpha = computeCoverage(max(axisDistance - 0.6, armDistance));
+  if (type == ${SHAPE_TYPES.ring}) return ringDistance - 0.55;
+  if (type == ${SHAPE_TYPES.segmentedRing}) return max(ringDistance - 0.8, 2.6 - axisDistance);
+  if (type == ${SHAPE_TYPES.dashedLine}) {
+    float dashDistance = abs(mod(vHalfSizePt.y - vOffsetPt.y + 1.0, 6.0) - 3.0) - 1.7;
+    return max(max(offset.x - 0.6, dashDistance), offset.y - vHalfSizePt.y);
   }
-  gl_FragColor = vec4(convertOutputColor(color), 1.0) * alpha * vColor.a;
+  float armDistance = abs(length(offset) - 0.65 * vHalfSizePt.x) - 0.35 * vHalfSizePt.x;
+  return max(axisDistance - 0.6, armDistance);
+}
+
+// The dark outline separates a stroke from a sky of the same luminance, as amber is at sunrise.
+vec4 shadeStroke(float signedDistancePt) {
+  vec4 outline = vec4(0.0, 0.0, 0.0, mix(0.36, 0.7, redMode) * computeCoverage(signedDistancePt - 0.8));
+  vec3 color = convertOutputColor(mix(vColor.rgb, vec3(1.0), 0.8 * redMode));
+  return mix(outline, vec4(color, 1.0), computeCoverage(signedDistancePt));
+}
+
+void main() {
+  int type = int(vType + 0.5);
+  gl_FragColor = (type == ${SHAPE_TYPES.chip} ? shadeChip() : shadeStroke(computeStrokeDistance(type))) * vColor.a;
 }
 `;
 

@@ -46,7 +46,7 @@ void main() {
   float field = texture2D(glyphTexture, vUv).r;
   float coverage = clamp(0.5 + (field - 0.5) * vFieldRangePx, 0.0, 1.0);
   // In red mode a daytime sky is as bright as the text, so the shadow becomes a solid outline.
-  float shadow = mix(0.34 * smoothstep(0.0, 0.6, field), smoothstep(0.0, 0.2, field), redMode);
+  float shadow = mix(0.44 * smoothstep(0.0, 0.6, field), smoothstep(0.0, 0.2, field), redMode);
   // Red has a fifth of the luminance of white, so red text needs nearly its full intensity.
   vec3 color = convertOutputColor(mix(vColor.rgb, vec3(1.0), 0.8 * redMode));
   gl_FragColor = mix(vec4(color, 1.0) * coverage, vec4(0.0, 0.0, 0.0, shadow), vIsShadow) * vColor.a;

@@ -16,7 +16,7 @@ import { AboutStoryButton } from './AboutStoryButton';
 // From top to bottom. The long tail leaves no visible edge on a bright sky.
 const SCRIM_OPACITIES = [0.68, 0.66, 0.62, 0.56, 0.42, 0.2, 0.06, 0];
 // Red text has too little luminance to stand out from a red daytime sky.
-const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.9, 0.6, 0.2, 0];
+const RED_SCRIM_OPACITIES = [0.94, 0.94, 0.94, 0.92, 0.9, 0.84, 0.64, 0];
 const SKY_SAMPLE_INTERVAL_MS = 200;
 
 const selectIsSkyDark = ({ sky }) => sky.lighting.nightFraction > 0.7;
@@ -37,7 +37,7 @@ export function StoryHeader({ story, stepIndex, controller, onLayout }) {
     <View style={[styles.header, { paddingTop: insets.top + 12 }]} onLayout={onLayout}>
       <Scrim
         opacities={isRed ? RED_SCRIM_OPACITIES : SCRIM_OPACITIES}
-        style={[styles.scrim, isSkyDark && styles.nightScrim]}
+        style={[styles.scrim, (isRed || isSkyDark) && styles.shortScrim]}
       />
       <ProgressSegments
         label={t('progress', { number: stepIndex + 1, total: steps.length })}
@@ -56,8 +56,8 @@ export function StoryHeader({ story, stepIndex, controller, onLayout }) {
 const createStyles = ({ colors }) => ({
   header: { gap: 10, paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: -70, left: 0, pointerEvents: 'none' },
-  // At night the tail would only dim the stars below the title.
-  nightScrim: { bottom: -8 },
+  // The long tail would dim the stars, and in red mode the markers, just below the title.
+  shortScrim: { bottom: -12 },
   segment: { flex: 1, height: 3, backgroundColor: addOpacity(colors.text, 0.28) },
   row: {
     flexDirection: 'row',
