@@ -15,6 +15,8 @@ import {
   computeFigureOpacity,
   computeGlareStrength,
   computeMoonOpacity,
+  computeOuterRadiusPt,
+  computePlanetDiscOpacity,
   computeStarMagnitudeLimit,
   isBelowSkyline,
   listVisibleDeepSkyObjects,
@@ -113,14 +115,18 @@ function addBodyCandidates(frame, addCandidate) {
     lighting.limitingMagnitude,
     interpolateTable(LABEL_MAGNITUDE_LIMITS, frame.view.fovDeg, 2),
   );
+  const glareCosine = Math.cos(computeGlareRadiusPt(frame) / frame.view.focalLengthPt);
   for (const { id, direction, magnitude } of pointSources) {
     if (magnitude > magnitudeLimit) break;
+    if (computeDotProduct(direction, bodies.sun.apparentDirection) > glareCosine) continue;
+    const discGapPt =
+      computePlanetDiscOpacity(frame, id) > 0 ? computeOuterRadiusPt(frame, id) + 5 : 0;
     addCandidate(
       id,
       getSkyObject(id).name,
       LABEL_STYLES.body,
       direction,
-      computePointGapPt(magnitude),
+      Math.max(computePointGapPt(magnitude), discGapPt),
     );
   }
 }
@@ -184,11 +190,12 @@ function addDeepSkyCandidates(frame, addCandidate) {
 }
 
 /** Returns the areas of the conspicuous stars that a candidate's label could cover. */
-export function listStarRectangles({ sky, view }, candidate) {
+export function listStarRectangles(frame, candidate) {
+  const { sky, view } = frame;
   const stars = findRecordsInCone(getCatalogStarField(), sky, {
     axis: unprojectPoint(view, candidate),
     radiusRad: (candidate.gapPt + candidate.run.width) / view.focalLengthPt,
-    magnitudeLimit: CONSPICUOUS_STAR_MAGNITUDE,
+    magnitudeLimit: Math.min(CONSPICUOUS_STAR_MAGNITUDE, computeStarMagnitudeLimit(frame)),
   });
   return stars
     .map(({ direction }) => projectDirection(view, direction))

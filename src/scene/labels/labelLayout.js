@@ -99,9 +99,11 @@ function findBestPlacement(candidate, options, occupiedRectangles, preferredOffs
 /** Returns { placement, opacity }, or null for a label that is not drawn in this frame. */
 function placeLabel(candidate, previous, options, occupiedRectangles) {
   const fadeStep = options.deltaMs / FADE_DURATION_MS;
-  if (candidate.isHighlight && previous?.run === candidate.run) {
-    // A highlight outlasts a jump in time, which turns other stars under its label.
-    const placement = findBestPlacement(candidate, options, occupiedRectangles, previous.offset);
+  // A jump in time turns other stars under a highlight's label, and parts planets in conjunction.
+  const isDisplacedBody = candidate.isBody && !SIDE_OFFSETS.includes(previous?.offset);
+  if ((candidate.isHighlight || isDisplacedBody) && previous?.run === candidate.run) {
+    const preferredOffset = isDisplacedBody ? null : previous.offset;
+    const placement = findBestPlacement(candidate, options, occupiedRectangles, preferredOffset);
     return placement ? { placement, opacity: Math.min(previous.opacity + fadeStep, 1) } : null;
   }
   const previousPlacement =

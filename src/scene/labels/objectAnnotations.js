@@ -1,5 +1,5 @@
 import { getSkyObject } from '../../content/skyObjects';
-import { computeDiscRadiusPt, isBelowSkyline } from '../appearance';
+import { computeOuterRadiusPt, isBelowSkyline } from '../appearance';
 import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
 import { SHAPE_TYPES } from '../meshes/shapeBatch';
 import { getApparentDirection } from '../skyState';
@@ -19,7 +19,7 @@ const BELOW_SKYLINE_OPACITY = 0.55;
 function computeRingRadiusPt(frame, { id, kind, record }) {
   if (record?.lines) return 0;
   let objectRadiusPt = 0;
-  if (id in frame.sky.bodies) objectRadiusPt = computeDiscRadiusPt(frame, id);
+  if (id in frame.sky.bodies) objectRadiusPt = computeOuterRadiusPt(frame, id);
   if (kind === 'deepSky') {
     objectRadiusPt = convertAngleToPoints(frame.view, record.majorAxisArcmin / 120);
   }

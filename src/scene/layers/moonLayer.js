@@ -42,7 +42,7 @@ vec3 computeEclipseTint() {
   float sunlit = smoothstep(-0.12, 0.16, axisDistance - earthShadow.z);
   float umbraEdge = smoothstep(0.25, 1.0, axisDistance / earthShadow.z);
   vec3 umbra = mix(vec3(0.36, 0.08, 0.04), vec3(0.92, 0.42, 0.18), umbraEdge * umbraEdge);
-  return mix(umbra * umbraExposure, vec3(0.66 + 0.34 * penumbra), sunlit);
+  return mix(umbra * umbraExposure, vec3(0.78 + 0.22 * penumbra), sunlit);
 }
 
 void main() {
@@ -128,7 +128,7 @@ export function createMoonLayer({ uniforms, requestFrame }) {
       lightDirection: widenCrescent(convertToDiscFrame(axes, bodies.sun.direction), discRadiusPt),
       bodyAxes: computeBodyAxes(frame.sky, axes),
       earthShadow: lunarEclipse ? packEarthShadow(lunarEclipse, axes) : NO_SHADOW,
-      umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1),
+      umbraExposure: computeRamp(lunarEclipse?.umbralMagnitude ?? 0, -0.3, 1) ** 2,
       sunlitExposure: computeSunlitExposure(unlitFraction, discRadiusPt),
       earthshine: 0.2 * unlitFraction ** 2 * duskFraction,
       discOpacity: computeMoonOpacity(frame),

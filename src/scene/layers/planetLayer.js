@@ -1,8 +1,8 @@
 import { Group, Points } from 'three';
 import { DEG_TO_RAD, PLANET_NAMES, computeDotProduct } from '../../astronomy';
-import { computeRamp } from '../../astronomy/interpolation';
 import { getSupernovae } from '../../content/supernovae';
-import { convertAngleToPoints, isPointInView, projectDirection } from '../camera/projection';
+import { computeDiscRadiusPt, computePlanetDiscOpacity } from '../appearance';
+import { isPointInView, projectDirection } from '../camera/projection';
 import { PLANET_COLORS } from '../colors';
 import { createPlanetDiscBatch } from '../meshes/planetDiscBatch';
 import { createGeometry, createSkyMesh } from '../meshes/skyMesh';
@@ -10,9 +10,6 @@ import { RENDER_ORDER } from '../renderOrder';
 import { POINT_SOURCE_FRAGMENT_SHADER, POINT_SOURCE_VERTEX_GLSL } from '../shaders/pointSource';
 
 const SUPERNOVA_COLOR = [0.86, 0.92, 1];
-// A planet's glare gives way to its disc, at true scale, between these radii.
-const DISC_FADE_START_PT = 0.7;
-const DISC_FADE_END_PT = 1.5;
 const GLARE_RADIUS_PT = 50;
 
 const vertexShader = /* glsl */ `
@@ -50,7 +47,8 @@ export function createPlanetLayer({ uniforms }) {
   });
   const discs = createPlanetDiscBatch(uniforms);
 
-  function update({ sky, view }) {
+  function update(frame) {
+    const { sky, view } = frame;
     const { position, pointColor, magnitude, pointOpacity } = geometry.attributes;
     const sources = sky.pointSources.filter(
       ({ direction }) =>
@@ -60,9 +58,11 @@ export function createPlanetLayer({ uniforms }) {
     );
     const resolvedPlanets = [];
     sources.forEach((source, index) => {
-      const radiusPt = convertAngleToPoints(view, sky.bodies[source.id]?.angularRadiusDeg ?? 0);
-      const opacity = computeRamp(radiusPt, DISC_FADE_START_PT, DISC_FADE_END_PT);
-      if (opacity > 0) resolvedPlanets.push({ name: source.id, radiusPt, opacity });
+      const opacity = computePlanetDiscOpacity(frame, source.id);
+      if (opacity > 0) {
+        const radiusPt = computeDiscRadiusPt(frame, source.id);
+        resolvedPlanets.push({ name: source.id, radiusPt, opacity });
+      }
       position.array.set(source.direction, index * 3);
       pointColor.array.set(PLANET_COLORS[source.id] ?? SUPERNOVA_COLOR, index * 3);
       magnitude.array[index] = source.magnitude;
