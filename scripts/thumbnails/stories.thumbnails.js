@@ -4,10 +4,10 @@ import { defineThumbnail } from './defineThumbnail';
 import nightPictures from './nights.json';
 import storyPictures from './stories.json';
 
-for (const { id, stepIndex, camera } of storyPictures) {
+for (const { id, stepIndex, ...overrides } of storyPictures) {
   const { placeId, steps } = getStory(id);
   const { viewpointId, moment, highlight } = steps[stepIndex];
-  defineThumbnail(`stories/${id}`, { placeId, viewpointId, moment, camera, highlight });
+  defineThumbnail(`stories/${id}`, { placeId, viewpointId, moment, highlight, ...overrides });
 }
 
 for (const { id, viewIndex, camera } of nightPictures) {

@@ -17,7 +17,7 @@ export const search = {
   resultCount_one: '{{count}} match',
   resultCount_other: '{{count}} matches',
   rises: 'Rises {{clockTime}}',
-  neverRises: 'Never rises here',
+  neverRises: 'Never rises',
   downAllDay: 'Down all day',
   notices: {
     rises: '{{name}}: below the horizon. It rises in this direction at {{clockTime}}.',

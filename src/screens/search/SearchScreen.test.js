@@ -19,7 +19,7 @@ test('the empty search lists what is up, with its position in each label', async
 
 test.each([
   ['venus', 'Rises 03:53'],
-  ['canopus', 'Never rises here'],
+  ['canopus', 'Never rises'],
   ['1054', 'Not in this sky'],
   ['plough', '“Plough”'],
   ['zzzz', 'Nothing by that name'],
