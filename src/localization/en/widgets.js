@@ -56,7 +56,7 @@ export const widgets = {
     tabsLabel: 'Pole',
     tabs: { north: 'North', south: 'South' },
     goals: {
-      pyramids: 'Visit the pyramid age, about 2600 BC',
+      pyramids: 'Find the North Star of the pyramid age',
       brightest: 'Find the brightest North Star of all',
       starless: 'Find a time with no North Star within 5°',
       south: 'Find a South Star within 1° of the pole',
@@ -118,7 +118,7 @@ export const widgets = {
     },
     goals: {
       thirteen: 'Turn a wheel to a day numbered 13',
-      zero: 'Roll the k’in drum to the shell for zero',
+      zero: 'Turn until the k’in drum shows a shell',
       birthday: 'Find your Maya birthday',
       wayeb: 'Spin to Wayeb, the five unlucky days',
     },
