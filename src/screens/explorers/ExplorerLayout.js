@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { SCREEN_PADDING } from '../../components/theme';
@@ -25,7 +25,14 @@ export function ExplorerLayout({ title, Explorer, createPreset, hasLevelHorizon 
     isOtherClock && 'otherClock',
     hasLevelHorizon && place.skyline && 'levelHorizon',
   ];
-  const placeChip = <Chip icon="location-outline" label={place.name} style={styles.place} />;
+  const placeChip = (
+    <Chip
+      icon="location-outline"
+      label={place.name}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.place}
+    />
+  );
 
   return (
     <Screen title={title} hasBackButton isScrollable={false} action={placeChip}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { computePhaseAppearance } from '../../astronomy/phaseAppearance';
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { MoonDisc } from '../../components/MoonDisc';
 import { PressFeedback } from '../../components/PressFeedback';
 import { useStyles } from '../../components/ThemeContext';
@@ -30,6 +30,7 @@ export const PhasePicker = memo(function PhasePicker({ selectedIndex, isSouthern
           <AppText
             variant="small"
             color={index === selectedIndex ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             isCentered
           >
             {formatMoonPhase(phaseDeg).replace(' ', '\n')}
