@@ -43,6 +43,8 @@ const LABEL_MAGNITUDE_LIMITS = [
 ];
 const CONSPICUOUS_STAR_MAGNITUDE = 3.6;
 const STAR_SIZE_PT = 3;
+// The chip of a ring's label extends beyond its text, so it needs more clearance.
+const STAR_SIZE_BESIDE_CHIP_PT = 18;
 const MINIMUM_LABELLED_OPACITY = 0.4;
 // At full strength, the Sun's glare is as bright as a label up to this distance from the limb.
 const GLARE_MARGINS_PT = { daylight: 26, darkSky: 6 };
@@ -197,10 +199,12 @@ export function listStarRectangles(frame, candidate) {
     radiusRad: (candidate.gapPt + candidate.run.width) / view.focalLengthPt,
     magnitudeLimit: Math.min(CONSPICUOUS_STAR_MAGNITUDE, computeStarMagnitudeLimit(frame)),
   });
+  const sizePt =
+    candidate.isHighlight && candidate.gapPt > 0 ? STAR_SIZE_BESIDE_CHIP_PT : STAR_SIZE_PT;
   return stars
     .map(({ direction }) => projectDirection(view, direction))
     .filter(Boolean)
-    .map(({ x, y }) => createRectangle(x, y, STAR_SIZE_PT, STAR_SIZE_PT));
+    .map(({ x, y }) => createRectangle(x, y, sizePt, sizePt));
 }
 
 /** Returns the area of the Sun and its glare, or no rectangle if the Sun is down or behind the view. */
