@@ -29,6 +29,7 @@ varying vec3 vCanopy;
 // position is (azimuth in radians, 0 at the crest or 1 at the foot, altitude of the foot).
 const vertexShader = /* glsl */ `
 ${PROJECTION_GLSL}
+${OUTPUT_COLOR_GLSL}
 ${SKY_COLOR_GLSL}
 ${VALUE_NOISE_GLSL}
 ${VARYINGS_GLSL}

@@ -40,6 +40,7 @@ void main() {
   float edgeFade = 1.0 - smoothstep(0.0, quadRadius, radius);
   float glareFalloff = 0.45 + 0.6 * computeValueNoise(5.0 * vDiscPoint / max(radius, 1e-4) + 9.0);
   float glare = glareStrength * edgeFade * edgeFade / (1.0 + glareFalloff * max(radius - 1.0, 0.0));
+  glare *= 1.0 - 0.6 * redMode;
   vec3 glareColor = mix(vec3(1.0, 0.98, 0.9), vec3(1.0, 0.88, 0.56), horizonReddening);
   vec4 color = vec4(mix(glareColor, limbColor, 0.8 * sqrt(glare)), 1.0) * glare;
   if (coronaStrength > 0.0) {

@@ -1,4 +1,7 @@
-/** Declares computeSkyColor(unit ENU direction), in display sRGB. lighting.js sets the colours. */
+/**
+ * Declares computeSkyColor(unit ENU direction), in display sRGB. lighting.js sets the colours.
+ * Requires OUTPUT_COLOR_GLSL.
+ */
 export const SKY_COLOR_GLSL = /* glsl */ `
 uniform vec3 skyZenith;
 uniform vec3 skyMiddle;
@@ -26,6 +29,8 @@ vec3 computeSkyColor(vec3 direction) {
   // Screen blending keeps the aureole from clipping to a hard-edged white disc.
   float sunDistance = distance(direction, skySunDirection);
   color += (1.0 - color) * skySunGlow / (1.0 + sunDistance * (7.0 + 42.0 * sunDistance));
+  // Red mode has no hue to tell the Sun from a bright sky, so it compresses the sky's highlights.
+  color -= 0.3 * redMode * color * color;
   float moonDistance = distance(direction, skyMoonDirection);
   return color + skyMoonGlow / (1.0 + moonDistance * (14.0 + 260.0 * moonDistance));
 }
