@@ -6,6 +6,7 @@ import { i18n } from '../../localization/i18n';
 import { formatCompassPoint, formatDegrees } from '../../utils/formatSky';
 import {
   formatClockName,
+  formatClockTime,
   formatDayMonth,
   formatEventTime,
   formatWeekday,
@@ -68,8 +69,8 @@ export function formatHeadline(headline, place) {
   const { kind, view, interval } = headline;
   const viewValues = view && {
     location: formatLocation(view),
-    time: formatEventTime(view.jdUt, place),
-    roundedTime: formatEventTime(roundTime(view.jdUt, ROUNDING_STEP_MINUTES), place),
+    time: formatClockTime(view.jdUt, place),
+    roundedTime: formatClockTime(roundTime(view.jdUt, ROUNDING_STEP_MINUTES), place),
   };
   return t(`headlines.${kind}`, {
     ...formatSightValues(headline),
@@ -83,7 +84,7 @@ export function formatEvent(event, place) {
   const { kind, season, obscuration, isVisible = true } = event;
   const values = {
     ...formatSightValues(event),
-    time: formatEventTime(event.jdUt, place),
+    time: formatClockTime(event.jdUt, place),
     compassPoint: formatCompassPoint(event.view.azimuthDeg),
     period: t(event.isEvening ? 'periods.evening' : 'periods.morning'),
     season: season && formatSeasonName(season, place),
