@@ -35,13 +35,13 @@ export function Callout({
 const createStyles = ({ colors, radii }) => ({
   callout: {
     gap: 10,
-    paddingHorizontal: 12,
+    paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.amberBorder,
     backgroundColor: colors.amberPanel,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   message: { flex: 1 },
 });

@@ -22,7 +22,7 @@ export function HeroHeader({ title, scrollY }) {
     <>
       <Animated.View aria-hidden style={[styles.bar, { paddingTop: top }, fadeStyle]}>
         <View style={styles.title}>
-          <AppText variant="subtitle" numberOfLines={1}>
+          <AppText variant="subtitle" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </AppText>
         </View>

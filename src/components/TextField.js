@@ -53,7 +53,7 @@ export function TextField({
             autoCorrect={false}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={addOpacity(colors.textSecondary, 0.75)}
+            placeholderTextColor={addOpacity(colors.textSecondary, 0.85)}
             selectionColor={colors.accent}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}

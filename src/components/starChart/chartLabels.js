@@ -12,6 +12,8 @@ export const LABEL_STYLES = {
 export const LABEL_LINE_HEIGHT = 13;
 
 const LABEL_GAP = 4;
+// Leaves room for the ring that the editor draws around a joined star.
+const MIN_STAR_CLEARANCE = 4;
 // Closer labels on one line read as one name.
 const LABEL_SPACING = 10;
 const EDGE_PADDING = 4;
@@ -43,7 +45,7 @@ export function listStarLabels(projection, chartStars) {
       kind: 'star',
       text: point.star.name,
       point,
-      clearance: computeStarRadius(point.star.mag, scaleMagnitude),
+      clearance: Math.max(computeStarRadius(point.star.mag, scaleMagnitude), MIN_STAR_CLEARANCE),
     }));
 }
 

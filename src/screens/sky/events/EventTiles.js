@@ -20,16 +20,17 @@ export function EventTiles({ tiles }) {
           <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
             {title}
           </AppText>
-          {details.map((detail, index) => (
-            <View key={detail} style={styles.detailRow}>
-              <AppText variant="caption" color="textSecondary" style={styles.detail}>
-                {detail}
-              </AppText>
-              {index === details.length - 1 && (
-                <Icon name="arrow-forward" size={16} color="accentText" />
-              )}
-            </View>
+          {details.slice(0, -1).map((detail) => (
+            <AppText key={detail} variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
           ))}
+          <View style={styles.lastRow}>
+            <AppText variant="caption" color="textSecondary" style={styles.lastDetail}>
+              {details.at(-1)}
+            </AppText>
+            <Icon name="arrow-forward" size={16} color="accentText" />
+          </View>
         </PressFeedback>
       ))}
     </View>
@@ -49,6 +50,6 @@ const createStyles = ({ colors, radii }) => ({
     backgroundColor: colors.raised,
   },
   title: { fontSize: 14, marginBottom: 2 },
-  detailRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  detail: { flex: 1 },
+  lastRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  lastDetail: { flex: 1, alignSelf: 'flex-start' },
 });
