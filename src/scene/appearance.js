@@ -1,12 +1,5 @@
 // Rules for what is drawn and how large, shared by the layers, the labels and picking.
-import {
-  DEG_TO_RAD,
-  PLANET_NAMES,
-  RAD_TO_DEG,
-  clampValue,
-  computeSeparationDeg,
-  convertVectorToHorizontal,
-} from '../astronomy';
+import { DEG_TO_RAD, PLANET_NAMES, RAD_TO_DEG, convertVectorToHorizontal } from '../astronomy';
 import { computeRamp } from '../astronomy/interpolation';
 import { FLAT_SKYLINE } from '../astronomy/skyline';
 import { getDeepSkyObjects } from '../content/deepSkyObjects';
@@ -19,8 +12,6 @@ import { memoizeLastCall } from './memoizeLastCall';
 const MINIMUM_DISC_RADIUS_PT = { sun: 10, moon: 13 };
 // Between these fields of view, every planet's glare gives way to its disc.
 const PLANET_DISC_FOV_RANGE_DEG = [2.8, 1.8];
-// At true scale, Saturn's rings are under 7 points across on a small phone at full zoom.
-const PLANET_MAGNIFICATION = 3;
 const SATURN_RING_RADII = 2.27;
 
 /** Returns the apparent angle in degrees by which an ENU direction clears the drawn skyline. */
@@ -50,17 +41,6 @@ export function computePlanetDiscOpacity({ sky, view }, objectId) {
   return zoomFraction * computeRamp(trueRadiusPt, 0.4, 0.7);
 }
 
-/** Two planets in conjunction are enlarged only until they span 80% of their separation. */
-function computePlanetMagnification({ bodies }, planetName) {
-  const { direction, angularRadiusDeg } = bodies[planetName];
-  const limits = PLANET_NAMES.filter((name) => name !== planetName).map(
-    (name) =>
-      (0.8 * computeSeparationDeg(direction, bodies[name].direction)) /
-      (angularRadiusDeg + bodies[name].angularRadiusDeg),
-  );
-  return clampValue(Math.min(...limits), 1, PLANET_MAGNIFICATION);
-}
-
 /**
  * Returns the drawn radius of a body's disc. The Sun and Moon are enlarged in a wide view, but
  * never so far as to touch the skyline, so they rise and set at their true size.
@@ -68,9 +48,6 @@ function computePlanetMagnification({ bodies }, planetName) {
 export function computeDiscRadiusPt(frame, bodyName) {
   const { angularRadiusDeg, apparentDirection } = frame.sky.bodies[bodyName];
   const trueRadiusPt = convertAngleToPoints(frame.view, angularRadiusDeg);
-  if (computePlanetDiscOpacity(frame, bodyName) > 0) {
-    return trueRadiusPt * computePlanetMagnification(frame.sky, bodyName);
-  }
   const clearancePt = convertAngleToPoints(
     frame.view,
     computeSkylineClearanceDeg(frame, apparentDirection),
